@@ -1,0 +1,29 @@
+// What a match record means, for app and server alike.
+
+export const isInPlay = (match) => match.status === 'LIVE' || match.status === 'HALFTIME';
+
+export const hasScore = (match) => match.homeScore != null && match.awayScore != null;
+
+export const hasResult = (match) => match.status === 'FINISHED' && hasScore(match);
+
+export const hasTeam = (match, teamId) => match.homeTeamId === teamId || match.awayTeamId === teamId;
+
+/** The day that `/matches?date=` lists a match under. */
+export const utcDayOf = (match) => new Date(match.kickoffUtc).toISOString().slice(0, 10);
+
+/** 'home' or 'away' once a match is decided, by penalties if need be; otherwise null. */
+export function winningSide(match) {
+  if (!hasResult(match)) return null;
+  const margin = match.homeScore - match.awayScore || (match.homePens ?? 0) - (match.awayPens ?? 0);
+  if (margin === 0) return null;
+  return margin > 0 ? 'home' : 'away';
+}
+
+/** Reads `1A`, `3ABCDF`, `W74` or `L101`; anything else gives null. */
+export function parseSlot(slot) {
+  const [, place, groups] = /^([123])([A-L]+)$/.exec(slot) ?? [];
+  if (place) return { place: Number(place), groups: [...groups] };
+  const [, outcome, number] = /^([WL])(\d+)$/.exec(slot) ?? [];
+  if (outcome) return { outcome: outcome === 'W' ? 'winner' : 'loser', matchId: `m${number}` };
+  return null;
+}

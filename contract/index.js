@@ -1,0 +1,2 @@
+export * from './football.js';
+export * from './records.js';

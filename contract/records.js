@@ -1,0 +1,182 @@
+// The feed's records. Unknown fields are dropped, and every field beyond the core model is optional.
+import * as z from 'zod/mini';
+
+export const GROUPS = [...'ABCDEFGHIJKL'];
+export const STAGES = ['GROUP', 'R32', 'R16', 'QF', 'SF', 'THIRD', 'FINAL'];
+export const STATUSES = ['SCHEDULED', 'LIVE', 'HALFTIME', 'FINISHED', 'POSTPONED'];
+export const PERIODS = ['FIRST_HALF', 'SECOND_HALF', 'EXTRA_FIRST', 'EXTRA_SECOND', 'PENALTIES'];
+export const POSITIONS = ['GK', 'DF', 'MF', 'FW'];
+export const GOAL_TYPES = ['GOAL', 'OWN_GOAL', 'PENALTY_GOAL'];
+export const EVENT_TYPES = [...GOAL_TYPES, 'YELLOW', 'RED', 'SUB'];
+export const QUALIFYING_THIRDS = 8;
+
+// Ids become object keys, so the names that every object inherits are refused.
+export const id = z.string().check(
+  z.minLength(1),
+  z.maxLength(120),
+  z.refine((value) => !(value in Object.prototype), 'is a reserved word'),
+);
+export const instant = z.iso.datetime({ offset: true });
+export const count = z.int().check(z.minimum(0));
+const text = z.string();
+const group = z.enum(GROUPS);
+const maybe = z.nullish;
+
+export const teamSchema = z.object({
+  id,
+  name: text,
+  code: z.string().check(z.length(3)),
+  group,
+  crestUrl: text,
+  coach: text,
+  worldRanking: maybe(count),
+});
+
+export const playerSchema = z.object({
+  id,
+  teamId: id,
+  name: text,
+  position: z.enum(POSITIONS),
+  number: count,
+  goals: maybe(count),
+  assists: maybe(count),
+  minutes: maybe(count),
+  yellow: maybe(count),
+  red: maybe(count),
+  matchesPlayed: maybe(count),
+});
+
+export const teamStatsSchema = z.object({
+  played: count,
+  goalsFor: count,
+  goalsAgainst: count,
+  yellow: count,
+  red: count,
+});
+
+export const matchSchema = z.object({
+  id,
+  stage: z.enum(STAGES),
+  group: maybe(group),
+  matchday: maybe(count),
+  homeTeamId: maybe(id),
+  awayTeamId: maybe(id),
+  homePlaceholder: maybe(text),
+  awayPlaceholder: maybe(text),
+  homeSlot: maybe(text),
+  awaySlot: maybe(text),
+  kickoffUtc: instant,
+  stadium: text,
+  city: text,
+  status: z.enum(STATUSES),
+  period: maybe(z.enum(PERIODS)),
+  minute: maybe(count),
+  addedMinute: maybe(count),
+  homeScore: maybe(count),
+  awayScore: maybe(count),
+  homePens: maybe(count),
+  awayPens: maybe(count),
+  homeRedCards: maybe(count),
+  awayRedCards: maybe(count),
+  nextMatchId: maybe(id),
+});
+
+export const eventSchema = z.object({
+  id,
+  matchId: id,
+  minute: count,
+  addedMinute: maybe(count),
+  type: z.enum(EVENT_TYPES),
+  teamId: id,
+  playerId: maybe(id),
+  playerName: maybe(text),
+  relatedPlayerId: maybe(id),
+  relatedPlayerName: maybe(text),
+  secondYellow: maybe(z.boolean()),
+});
+
+export const matchStatsSchema = z.object({
+  matchId: id,
+  teamId: id,
+  possession: maybe(count),
+  shots: maybe(count),
+  shotsOnTarget: maybe(count),
+  corners: maybe(count),
+  fouls: maybe(count),
+  yellow: maybe(count),
+  red: maybe(count),
+});
+
+export const lineupSchema = z.object({
+  teamId: id,
+  formation: maybe(text),
+  starters: z.array(playerSchema),
+});
+
+export const standingSchema = z.object({
+  group,
+  teamId: id,
+  played: count,
+  won: count,
+  drawn: count,
+  lost: count,
+  goalsFor: count,
+  goalsAgainst: count,
+  goalDiff: z.int(),
+  points: z.int(),
+  rank: count,
+  thirdRank: maybe(count),
+});
+
+export const scorerSchema = z.object({
+  playerId: id,
+  playerName: maybe(text),
+  teamId: id,
+  goals: count,
+  assists: count,
+  minutes: count,
+  rank: count,
+});
+
+export const availabilitySchema = z.object({
+  id,
+  playerId: id,
+  playerName: maybe(text),
+  teamId: id,
+  status: z.enum(['OUT', 'DOUBTFUL']),
+  reason: text,
+  expectedReturnMatchId: maybe(id),
+  updatedAt: instant,
+  sample: maybe(z.boolean()),
+});
+
+export const transferSchema = z.object({
+  id,
+  playerId: maybe(id),
+  playerName: text,
+  fromClub: text,
+  toClub: text,
+  feeText: maybe(text),
+  status: z.enum(['RUMOUR', 'AGREED', 'OFFICIAL']),
+  date: z.union([instant, z.iso.date()]),
+  sample: maybe(z.boolean()),
+});
+
+export const articleSchema = z.object({
+  id,
+  title: text,
+  author: text,
+  publishedAt: instant,
+  category: text,
+  imageUrl: maybe(text),
+  bodyMarkdown: text,
+  important: z.boolean(),
+  sample: maybe(z.boolean()),
+});
+
+export const jackpotSchema = z.object({
+  amount: z.number().check(z.minimum(0)),
+  currency: text,
+  updatedAt: instant,
+  sample: maybe(z.boolean()),
+});
