@@ -4,7 +4,15 @@ const BLUE = '#1F56B5';
 const LIGHT_BACKGROUND = '#EEF2F9';
 const DARK_BACKGROUND = '#0E131B';
 
-const LAUNCHER_NAMES = { es: 'Mundial 2026', en: 'Cup 2026' };
+const LAUNCHER_NAMES = { es: 'Mundial 2026', en: 'Football 2026' };
+
+// Apple's reason codes, as the libraries' own privacy manifests give them.
+const API_REASONS = {
+  DiskSpace: ['85F4.1', 'E174.1'],
+  FileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
 
 const appId = process.env.APP_ID || 'com.example.mundial2026';
 const buildNumber = process.env.APP_BUILD_NUMBER || '1';
@@ -22,11 +30,26 @@ module.exports = {
       { ios: { CFBundleDisplayName: name }, android: { app_name: name } },
     ]),
   ),
-  ios: { bundleIdentifier: appId, buildNumber },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
   android: {
     package: appId,
     versionCode: Number(buildNumber),
-    allowBackup: false,
+    // Without it, Android 12 and later may deliver a reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',
@@ -35,6 +58,13 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: BLUE },
   plugins: [
+    // Expo applies the first plugin last, so these undo what the libraries' plugins add.
+    './plugins/anonymous-http',
+    './plugins/https-only-release',
+    './plugins/no-backup',
+    './plugins/no-emoji-download',
+    './plugins/no-remote-push',
+    './plugins/no-unused-permissions',
     ['expo-localization', { supportedLocales: Object.keys(LAUNCHER_NAMES) }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
     [

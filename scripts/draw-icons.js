@@ -18,33 +18,45 @@ const pentagon = (radius) => FIFTHS.map((degrees) => pointAt(radius, degrees)).j
 
 const seamAndPanel = (degrees) => `
   <g transform="rotate(${degrees})">
-    <path d="M0,-20 V-44 M${pointAt(60, 19)} L${pointAt(60, 53)}"/>
-    <polygon transform="translate(0 -65) rotate(180)" points="${pentagon(22)}"/>
+    <path d="M0,-20 V-48"/>
+    <polygon transform="translate(0 -66) rotate(180)" points="${pentagon(19)}"/>
   </g>`;
 
-// The panels are holes, so that the one-colour icons keep the pattern.
-const ball = (colour) => `
-  <mask id="panels">
-    <circle r="68" fill="white"/>
-    <g stroke="black" stroke-width="4.5" stroke-linejoin="round">
-      <polygon points="${pentagon(22)}"/>${FIFTHS.map(seamAndPanel).join('')}
-    </g>
-  </mask>
-  <circle r="64" fill="${colour}" mask="url(#panels)"/>
-  <circle r="64" fill="none" stroke="${colour}" stroke-width="7"/>`;
+// One colour with holes, so that the monochrome icons keep the pattern. On a light ground
+// the panels are painted; on a dark one the leather is.
+function ball(colour, onLight) {
+  const [leather, panels] = onLight ? ['black', 'white'] : ['white', 'black'];
+  return `
+    <mask id="pattern">
+      <circle r="68" fill="${leather}"/>
+      <g fill="${panels}" stroke="${panels}" stroke-width="4.5" stroke-linejoin="round">
+        <polygon points="${pentagon(23)}"/>${FIFTHS.map(seamAndPanel).join('')}
+      </g>
+    </mask>
+    <circle r="65" fill="${colour}" mask="url(#pattern)"/>
+    <circle r="65" fill="none" stroke="${colour}" stroke-width="6"/>`;
+}
 
 const wave = (colour, degrees) => `
   <path d="M${pointAt(90, degrees - 33)} A90,90 0 0 1 ${pointAt(90, degrees + 33)}"
     fill="none" stroke="${colour}" stroke-width="14" stroke-linecap="round"/>`;
 
-function drawing({ pixels, markShare, ballColour = WHITE, waveColour = MINT, ground, cornerShare = 0 }) {
+function drawing({
+  pixels,
+  markShare,
+  ballColour = WHITE,
+  waveColour = MINT,
+  onLight,
+  ground,
+  cornerShare = 0,
+}) {
   const side = 200 / markShare;
   const corner = -side / 2;
   const backdrop = `<rect x="${corner}" y="${corner}" width="${side}" height="${side}"
     rx="${side * cornerShare}" fill="${ground}"/>`;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}"
       viewBox="${corner} ${corner} ${side} ${side}">
-    ${ground ? backdrop : ''}${ball(ballColour)}${wave(waveColour, 90)}${wave(waveColour, 270)}
+    ${ground ? backdrop : ''}${ball(ballColour, onLight)}${wave(waveColour, 90)}${wave(waveColour, 270)}
   </svg>`;
 }
 
@@ -57,7 +69,7 @@ const PICTURES = {
   'icon-monochrome': { pixels: 1024, markShare: ADAPTIVE_SHARE, waveColour: WHITE },
   'notification-icon': { pixels: 96, markShare: 1, waveColour: WHITE },
   favicon: { pixels: 48, markShare: 0.94, ground: BLUE, cornerShare: 0.22 },
-  'splash-light': { pixels: 640, markShare: 1, ballColour: BLUE, waveColour: DEEP_MINT },
+  'splash-light': { pixels: 640, markShare: 1, ballColour: BLUE, waveColour: DEEP_MINT, onLight: true },
   'splash-dark': { pixels: 640, markShare: 1, ballColour: PALE_BLUE },
 };
 
