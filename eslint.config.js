@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const APP = ['App.js', 'index.js', 'src/**/*.js'];
+const APP = ['App.js', 'index.js', 'src/**/*.{js,jsx,mjs,cjs}'];
 const TESTS = ['**/*.test.js', 'test/**/*.js'];
 
 // Each layer may import only from the layers after it.
@@ -13,26 +13,58 @@ const layerZones = LAYERS.flatMap((layer, depth) =>
     .flatMap((above) => layer.map((name) => ({ target: `src/${name}`, from: `src/${above}` }))),
 );
 
+const banned = (message, selectors) => selectors.map((selector) => ({ selector, message }));
+
+// A member read as `a.name`, `a['name']` or `const { name } = a`.
+const member = (pattern) =>
+  [
+    ['MemberExpression', 'property'],
+    ['ObjectPattern > Property', 'key'],
+  ].flatMap(([node, field]) =>
+    ['name', 'value', 'quasis.0.value.raw'].map((spelling) => `${node}[${field}.${spelling}=${pattern}]`),
+  );
+
+// The same, or a name that is imported or exported.
+const api = (pattern) => [
+  ...member(pattern),
+  `ImportSpecifier[imported.name=${pattern}]`,
+  `ExportSpecifier[local.name=${pattern}]`,
+];
+
+// A module loaded by `import`, `export … from`, `import()` or `require()`. A selector's pattern
+// cannot hold a slash, so a dot stands for one.
+const loading = (pattern) => [
+  `[source.value=${pattern}]`,
+  `CallExpression[callee.name="require"][arguments.0.value=${pattern}]`,
+];
+
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'RTCPeerConnection'];
 const NETWORK_MESSAGE = 'Network code lives in src/feed, which talks to the feed alone.';
-const pushCalls = {
-  selector:
-    'Identifier[name=/PushToken|^(un)?subscribe(To|From)TopicAsync$|^setAutoServerRegistrationEnabledAsync$/]',
-  message: 'Push tokens and topics contact Expo, Google or Apple.',
-};
-const networkCalls = [
-  `MemberExpression[property.name=/^(${NETWORK_GLOBALS.join('|')}|sendBeacon)$/]`,
-  `MemberExpression[property.value=/^(${NETWORK_GLOBALS.join('|')}|sendBeacon)$/]`,
+const networkCalls = banned(NETWORK_MESSAGE, [
+  ...member(`/^(${NETWORK_GLOBALS.join('|')}|sendBeacon)$/`),
+  ...api('/^(download(File)?Async|upload(Async)?|(create)?(Download|Upload)Task|Networking)$/'),
   'MemberExpression[object.name="Image"][property.name=/^(prefetch|getSize)/]',
-  'Identifier[name=/^(download(File)?Async|uploadAsync|create(Download|Upload)Task|DownloadTask|UploadTask)$/]',
-].map((selector) => ({ selector, message: NETWORK_MESSAGE }));
-const networkImports = ['expo/fetch', '@react-native-community/netinfo', 'expo-file-system/legacy'].map(
-  (name) => ({ name, message: NETWORK_MESSAGE }),
-);
+  ...loading(
+    '/^(expo.(fetch|src|build)|expo-asset|expo-file-system.legacy|@react-native-community.netinfo|react-native.Libraries)/',
+  ),
+]);
+const identifyingCalls = [
+  ...banned('Push tokens and topics contact Expo, Google or Apple.', [
+    ...api('/PushToken|TopicAsync$|AutoServerRegistration|^unregisterForNotifications/'),
+    ...loading('/^expo-notifications./'),
+  ]),
+  ...banned('expo-application reads device ids and the install referrer.', loading('/^expo-application/')),
+];
+const IMAGE_MESSAGE = 'An image can come from any host. Use FeedImage.';
+const imageLoads = banned(IMAGE_MESSAGE, [
+  'JSXMemberExpression[property.name=/^(Image|Cover)$/]',
+  'JSXExpressionContainer > ObjectExpression > Property[key.name="uri"]',
+  'NewExpression[callee.name="Image"]',
+]);
 const imageImports = {
   name: 'react-native',
   importNames: ['Image', 'ImageBackground'],
-  message: 'Image loads any host, with cookies. Use FeedImage.',
+  message: IMAGE_MESSAGE,
 };
 
 module.exports = defineConfig([
@@ -46,9 +78,10 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
+          basePath: __dirname,
           zones: [
             ...layerZones,
-            { target: ['src', 'App.js', 'contract'], from: 'server' },
+            { target: ['src', 'App.js', 'index.js', 'contract'], from: 'server' },
             { target: ['server', 'contract'], from: 'src' },
           ],
         },
@@ -60,7 +93,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['test/app/**/*.js', 'src/**/*.test.js'], languageOptions: { globals: globals.jest } },
-  { files: APP, ignores: TESTS, rules: { 'no-restricted-syntax': ['error', pushCalls] } },
+  { files: APP, ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...identifyingCalls] } },
   {
     files: [...APP, 'contract/**/*.js'],
     ignores: ['src/feed/**', ...TESTS],
@@ -69,12 +102,15 @@ module.exports = defineConfig([
         'error',
         ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
       ],
-      'no-restricted-syntax': ['error', pushCalls, ...networkCalls],
-      'no-restricted-imports': ['error', ...networkImports, imageImports],
+      'no-restricted-syntax': ['error', ...identifyingCalls, ...networkCalls, ...imageLoads],
+      'no-restricted-imports': ['error', imageImports],
     },
   },
   {
     files: ['src/components/FeedImage.js'],
-    rules: { 'no-restricted-imports': ['error', ...networkImports] },
+    rules: {
+      'no-restricted-syntax': ['error', ...identifyingCalls, ...networkCalls],
+      'no-restricted-imports': 'off',
+    },
   },
 ]);
