@@ -1,0 +1,7 @@
+playerName: Jugador de ejemplo B
+fromClub: Club de ejemplo Este
+toClub: Club de ejemplo Oeste
+feeText: Cesión por una temporada
+sample: true
+status: AGREED
+date: 2026-06-20
