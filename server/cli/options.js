@@ -1,0 +1,81 @@
+import { statSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import { MAX_SPEED } from '../clock.js';
+import { instant, whole } from '../content/fields.js';
+
+const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/;
+
+/** A mistake in how a command was called; it is shown without a stack. */
+export class UsageError extends Error {}
+
+export const inPackage = (name) => fileURLToPath(new URL(`../../${name}`, import.meta.url));
+
+export const isLoopback = (host) => LOOPBACK.test(host);
+
+export const COMMON_HELP = `  --port N       the port; 0 takes a free one (default 8080)
+  --host HOST    the address to listen on (default 127.0.0.1)
+  --content DIR  the content folder (default: the 2026 tournament that comes with the package)
+  --at ISO       replay from this instant, such as 2026-06-24T22:38:30Z
+  --speed N      the replay's speed; 0 freezes the clock (default 1)
+  --stand-in     add the /_control routes for tests; loopback only
+  --help         show this text`;
+
+export async function runCommand(command) {
+  try {
+    await command();
+  } catch (error) {
+    if (!(error instanceof UsageError) && !error.code?.startsWith('ERR_PARSE_ARGS')) throw error;
+    console.error(error.message);
+    process.exitCode = 2;
+  }
+}
+
+export function contentFolderFrom(given) {
+  if (given === undefined) return inPackage('content');
+  // npm runs a script in the package's folder, and INIT_CWD is where the command was typed.
+  const isOwnScript = process.env.npm_package_json === inPackage('package.json');
+  const folder = path.resolve((isOwnScript && process.env.INIT_CWD) || '.', given);
+  if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory())
+    throw new UsageError(`${folder} is not a folder.`);
+  return folder;
+}
+
+function read(name, schema, typed) {
+  const { data, error } = schema.safeParse(typed);
+  if (error) throw new UsageError(`--${name}: ${error.issues[0].message}`);
+  return data;
+}
+
+export const parseServerArgs = (extra = {}) =>
+  parseArgs({
+    options: {
+      port: { type: 'string', default: '8080' },
+      host: { type: 'string', default: '127.0.0.1' },
+      content: { type: 'string' },
+      at: { type: 'string' },
+      speed: { type: 'string' },
+      'stand-in': { type: 'boolean' },
+      help: { type: 'boolean', short: 'h' },
+      ...extra,
+    },
+  }).values;
+
+export function serverOptionsFrom({ port, host, content, at, speed, 'stand-in': isStandIn }) {
+  if (isStandIn && !isLoopback(host)) {
+    throw new UsageError('--stand-in lets anyone change the scores, so it listens on loopback only.');
+  }
+  if (speed !== undefined && at === undefined) throw new UsageError('--speed belongs to a replay; add --at.');
+  if (speed !== undefined && !(/^\d*\.?\d+$/.test(speed) && Number(speed) <= MAX_SPEED)) {
+    throw new UsageError(`--speed must be a number from 0 to ${MAX_SPEED}.`);
+  }
+  return {
+    port: read('port', whole(65_535), port),
+    host,
+    contentFolder: contentFolderFrom(content),
+    at: at === undefined ? undefined : Date.parse(read('at', instant, at)),
+    speed: Number(speed ?? 1),
+    isStandIn,
+  };
+}

@@ -1,0 +1,25 @@
+import { startServer } from '../server.js';
+import { UsageError } from './options.js';
+
+export const addressOf = (host, port) => `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+
+export const isEveryAddress = (host) => host === '0.0.0.0' || host === '::';
+
+/** Serves until SIGTERM or Ctrl-C. Prints the address once it listens, and resolves to the port. */
+export async function serve(what, options) {
+  const { host, at, speed } = options;
+  const { port, stop } = await startServer({ ...options, report: console.error }).catch((error) => {
+    if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+    const cause = error.code === 'EADDRINUSE' ? 'the port is in use; choose another with --port' : error.code;
+    throw new UsageError(`Cannot listen on ${host}:${options.port}: ${cause}.`);
+  });
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, stop);
+
+  console.log(`${what}: ${addressOf(isEveryAddress(host) ? '127.0.0.1' : host, port)}`);
+  console.log(
+    at === undefined
+      ? 'Serving the content as it stands, on the real clock.'
+      : `Replaying from ${new Date(at).toISOString()} at speed ${speed}.`,
+  );
+  return port;
+}

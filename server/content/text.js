@@ -1,0 +1,56 @@
+// From a file's bytes to its checked fields.
+import { LineCounter, parseDocument } from 'yaml';
+
+/** What is wrong with one file, as `[field, cause]` pairs. */
+export class ContentError extends Error {
+  constructor(faults) {
+    super(faults.map((fault) => fault.join(': ')).join('; '));
+    this.faults = faults;
+  }
+
+  static of(field, cause) {
+    return new ContentError([[field, cause]]);
+  }
+}
+
+const utf8 = new TextDecoder('utf-8', { fatal: true });
+
+export function decode(bytes) {
+  try {
+    return utf8.decode(bytes).replace(/\r\n?/g, '\n').normalize();
+  } catch {
+    throw ContentError.of('encoding', 'is not UTF-8; save the file as UTF-8');
+  }
+}
+
+export function splitFrontMatter(text) {
+  const [head, frontMatter] = /^(\s*---[ \t]*\n[^]*?)^---[ \t]*$/my.exec(text) ?? [];
+  if (!head) throw ContentError.of('front matter', 'must open the file, between two lines of ---');
+  return { frontMatter, body: text.slice(head.length).trim() };
+}
+
+const YAML_ADVICE = {
+  BLOCK_AS_IMPLICIT_KEY: 'check the indentation, and put quotes around a value that holds “: ”',
+  TAB_AS_INDENT: 'indent with spaces',
+};
+
+function parseYaml(text) {
+  const lineCounter = new LineCounter();
+  // The failsafe schema leaves every value as text, so that 1.500 and 4-4-2 arrive as they were typed.
+  const document = parseDocument(text, { schema: 'failsafe', prettyErrors: false, lineCounter, logLevel: 'error' });
+  const [error] = [...document.errors, ...document.warnings];
+  if (error) {
+    const cause = [error.message, YAML_ADVICE[error.code]].filter(Boolean).join('; ');
+    throw ContentError.of(`line ${lineCounter.linePos(error.pos[0]).line}`, cause);
+  }
+  if (!document.contents) throw ContentError.of('file', 'is empty');
+  return document.toJS();
+}
+
+const fieldName = (path) => path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' ');
+
+export function readFields(yaml, schema) {
+  const { data, error } = schema.safeParse(parseYaml(yaml));
+  if (error) throw new ContentError(error.issues.map(({ path, message }) => [fieldName(path) || 'file', message]));
+  return data;
+}

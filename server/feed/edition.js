@@ -1,0 +1,80 @@
+// Everything that the feed says at one instant. Each part is worked out when it is first asked for.
+import { utcDayOf } from '../../contract/index.js';
+import { fillBracket } from '../tournament/bracket.js';
+import { playerTotals, scorersOf } from '../tournament/players.js';
+import { replayMatch } from '../tournament/replay.js';
+import { standingsOf } from '../tournament/standings.js';
+import { matchDetail, matchRecord, teamDetail, teamRecord } from './records.js';
+
+export const LISTED_ARTICLES = 50;
+
+const compareText = (a, b) => Number(a > b) - Number(a < b);
+const byId = (a, b) => a.id.length - b.id.length || compareText(a.id, b.id);
+const byDraw = (a, b) => compareText(a.group, b.group) || (a.order ?? 99) - (b.order ?? 99) || byId(a, b);
+const byKickoff = (a, b) => Date.parse(a.kickoffUtc) - Date.parse(b.kickoffUtc) || byId(a, b);
+const newestFirst = (name) => (a, b) => Date.parse(b[name]) - Date.parse(a[name]) || byId(a, b);
+const indexed = (records) => new Map(records.map((record) => [record.id, record]));
+
+function lazy(compute) {
+  let value;
+  return () => (value ??= compute());
+}
+
+/** An instant that remembers the nearest later one it was compared with: nothing changes before that. */
+function momentAt(now) {
+  const moment = {
+    nextChange: Infinity,
+    hasReached(instant) {
+      if (instant > now) moment.nextChange = Math.min(moment.nextChange, instant);
+      return instant <= now;
+    },
+  };
+  return moment;
+}
+
+/** `amend` lets the stand-in change a match before the tables and the bracket are derived. */
+export function editionOf(content, { now, isReplay, amend = (match) => match }) {
+  const moment = momentAt(now);
+  const hasCome = (date) => moment.hasReached(Date.parse(date));
+  const isKnown = (date) => !isReplay || hasCome(date);
+
+  const teams = content.teams.toSorted(byDraw);
+  const known = content.matches.map((match) => amend(isReplay ? replayMatch(match, moment) : match));
+  const standings = standingsOf(teams, known);
+  const matches = fillBracket(known, standings).sort(byKickoff);
+  // An article waits for its hour on the real clock too, so that an embargo holds.
+  const articles = content.articles.filter(({ publishedAt }) => hasCome(publishedAt));
+  const availability = content.availability.filter(
+    ({ updatedAt, until }) => isKnown(updatedAt) && !(until && hasCome(until)),
+  );
+  const transfers = content.transfers.filter(({ date }) => isKnown(date));
+  const jackpot = content.jackpot.find(({ updatedAt }) => isKnown(updatedAt));
+
+  const [matchesById, teamsById] = [indexed(matches), indexed(teams)];
+  const players = lazy(() => indexed(teams.flatMap(({ squad }) => squad)));
+  const totals = lazy(() => playerTotals(teams, matches));
+  const articlesById = lazy(() => indexed(articles));
+  const matchDays = lazy(() => new Set(matches.map(utcDayOf)));
+
+  return {
+    validFrom: now,
+    validUntil: moment.nextChange,
+    players,
+    matches: () => matches.map(matchRecord),
+    hasMatchesOn: (day) => matchDays().has(day),
+    matchesOn: (day) => matches.filter((match) => utcDayOf(match) === day).map(matchRecord),
+    match: (id) => matchesById.has(id) && matchDetail(matchesById.get(id), players()),
+    standings: () => standings,
+    scorers: () => scorersOf(totals()),
+    teams: () => teams.map(teamRecord),
+    team: (id) => teamsById.has(id) && teamDetail(teamsById.get(id), matches, totals()),
+    availability: () =>
+      availability
+        .toSorted(newestFirst('updatedAt'))
+        .map(({ until, ...note }) => ({ ...note, playerName: players().get(note.playerId)?.name })),
+    transfers: () => transfers.toSorted(newestFirst('date')),
+    articles: () => articles.toSorted(newestFirst('publishedAt')).slice(0, LISTED_ARTICLES),
+    article: (id) => articlesById().get(id),
+    jackpot: () => jackpot,
+  };
+}

@@ -1,0 +1,66 @@
+// Keeps the present edition and its prepared answers, and replaces them together when anything changes.
+import { crestUrlOf, renderCrest } from '../content/images.js';
+import { answerOf, jsonAnswer } from './answer.js';
+import { editionOf } from './edition.js';
+
+export function createFeed({ content, clock, amend }) {
+  let edition;
+  let answers = new Map();
+  let earlierAnswers = answers;
+  let pictures;
+  const crests = new Map();
+
+  function currentEdition(now = clock.now()) {
+    if (!edition || now < edition.validFrom || now >= edition.validUntil) {
+      edition = editionOf(content, { now, isReplay: clock.isReplay(), amend });
+      earlierAnswers = answers;
+      answers = new Map();
+    }
+    return edition;
+  }
+
+  /** The answer for one part of the edition, such as `('match', 'm74')`, or undefined if there is none. */
+  function answer(now, part, id) {
+    currentEdition(now);
+    const key = id === undefined ? part : `${part}/${id}`;
+    const prepared = answers.get(key);
+    if (prepared) return prepared;
+
+    const document = edition[part](id);
+    if (!document) return undefined;
+    const fresh = jsonAnswer(document);
+    const earlier = earlierAnswers.get(key);
+    // What a change left as it was keeps its compressed bytes.
+    answers.set(key, earlier?.etag === fresh.etag ? earlier : fresh);
+    return answers.get(key);
+  }
+
+  function crest(url) {
+    if (!crests.has(url)) {
+      const team = content.teams.find((candidate) => crestUrlOf(candidate) === url);
+      if (!team) return undefined;
+      crests.set(
+        url,
+        renderCrest(team.flag).then((bytes) => answerOf(bytes, 'image/png')),
+      );
+    }
+    return crests.get(url);
+  }
+
+  function picture(url) {
+    pictures ??= new Map(content.pictures.map((image) => [image.url, answerOf(image.bytes, 'image/webp')]));
+    return pictures.get(url);
+  }
+
+  function invalidate() {
+    edition = undefined;
+  }
+
+  function publish(newContent) {
+    content = newContent;
+    pictures = undefined;
+    invalidate();
+  }
+
+  return { currentEdition, answer, crest, picture, invalidate, publish };
+}

@@ -1,0 +1,30 @@
+import { GOAL_TYPES } from '../../contract/index.js';
+
+export const SIDES = ['home', 'away'];
+
+export const otherSide = (side) => (side === 'home' ? 'away' : 'home');
+
+export const playerIdOf = (teamId, number) => (number === undefined ? undefined : `${teamId}-${number}`);
+
+export const isGoal = (event) => GOAL_TYPES.includes(event.type);
+
+export const byMinute = (a, b) => a.minute - b.minute || (a.addedMinute ?? 0) - (b.addedMinute ?? 0);
+
+/** An event carries its player's own team, so an own goal counts for the other side. */
+export function scoringSide(match, goal) {
+  const side = goal.teamId === match.homeTeamId ? 'home' : 'away';
+  return goal.type === 'OWN_GOAL' ? otherSide(side) : side;
+}
+
+export function scoreFrom(match, events) {
+  const score = { homeScore: 0, awayScore: 0 };
+  for (const goal of events.filter(isGoal)) score[`${scoringSide(match, goal)}Score`] += 1;
+  return score;
+}
+
+export function cardsOf(events, teamId) {
+  const count = (type) => events.filter((event) => event.teamId === teamId && event.type === type).length;
+  return { yellow: count('YELLOW'), red: count('RED') };
+}
+
+export const hasStarted = (match) => match.status !== 'SCHEDULED' && match.status !== 'POSTPONED';
