@@ -6,7 +6,7 @@ const APP = ['App.js', 'index.js', 'src/**/*.{js,jsx,mjs,cjs}'];
 const TESTS = ['**/*.test.js', 'test/**/*.js'];
 
 // Each layer may import only from the layers after it.
-const LAYERS = [['navigation'], ['screens'], ['components'], ['redux'], ['feed', 'pool', 'alerts']];
+const LAYERS = [['navigation'], ['screens'], ['components'], ['redux'], ['feed', 'pool', 'alerts', 'device']];
 const layerZones = LAYERS.flatMap((layer, depth) =>
   LAYERS.slice(0, depth)
     .flat()

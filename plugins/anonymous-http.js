@@ -1,4 +1,5 @@
-// Images bypass fetch's options, so cookies and the disk cache are turned off in the native clients.
+// fetch ignores its `cache` option, so the disk cache is turned off in the native HTTP clients.
+// Cookies go too, for any request that does not pass through src/feed.
 const { withKotlinAtLaunch, withSwiftAtLaunch } = require('./launch-code');
 
 module.exports = (config) =>

@@ -8,7 +8,7 @@ const { ROOT, temporaryCopy } = require('./native-project');
 const isGuard = ({ ruleId }) => ruleId.includes('no-restricted-');
 
 // The layer rule sees only imports that resolve, so the copy has a module in every folder.
-const LAYERS = [['navigation'], ['screens'], ['components'], ['redux'], ['feed', 'pool', 'alerts']];
+const LAYERS = [['navigation'], ['screens'], ['components'], ['redux'], ['feed', 'pool', 'alerts', 'device']];
 const project = temporaryCopy(['eslint.config.js', 'package.json']);
 for (const folder of [...LAYERS.flat().map((name) => `src/${name}`), 'contract', 'server']) {
   fs.mkdirSync(path.join(project, folder), { recursive: true });
