@@ -3,5 +3,5 @@ fromClub: Club de ejemplo Este
 toClub: Club de ejemplo Oeste
 feeText: Cesión por una temporada
 sample: true
-status: AGREED
 date: 2026-06-20
+status: AGREED

@@ -81,6 +81,8 @@ function readTeam(bytes, id) {
 }
 
 function readMatch(bytes, id) {
+  // A stray copy, such as “m12 (1).yaml”, would count twice in the tables.
+  if (!/^m[1-9]\d*$/.test(id)) throw ContentError.of('name of file', 'must be the match’s number, such as m12.yaml');
   const typed = readFields(decode(bytes), matchFields);
   if (typed.id && typed.id !== id) throw ContentError.of('id', `differs from the file’s name, ${id}`);
   const match = toMatch(typed, id);

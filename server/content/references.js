@@ -2,19 +2,20 @@
 import { parseSlot } from '../../contract/index.js';
 import { SIDES } from '../tournament/events.js';
 
-function* unknownPlayer(name, playerId, { teams }) {
+function* unknownPlayer(name, playerId, { records: { teams }, ids }) {
   if (!playerId) return;
-  const [teamId, number] = playerId.split('-');
-  if (teams.get(teamId)?.squad.some((player) => player.id === playerId)) return;
-  yield [name, `unknown player: teams/ has no “${teamId}” with shirt number ${number ?? '(none given)'}`];
+  const [teamId] = playerId.split('-');
+  const squad = teams.get(teamId)?.squad;
+ if (squad ? squad.some((player) => player.id === playerId) : ids.teams.has(teamId)) return;
+  yield [name, `unknown player: no squad in teams/ has “${playerId}”`];
 }
 
-function* unknownMatch(name, matchId, { matchIds }) {
-  if (matchId && !matchIds.has(matchId)) yield [name, `unknown match: matches/ has no “${matchId}”`];
+function* unknownMatch(name, matchId, { ids }) {
+  if (matchId && !ids.matches.has(matchId)) yield [name, `unknown match: matches/ has no “${matchId}”`];
 }
 
-function* unknownTeam(name, teamId, { teams }) {
-  if (teamId && !teams.has(teamId)) yield [name, `unknown team: teams/ has no “${teamId}”`];
+function* unknownTeam(name, teamId, { ids }) {
+  if (teamId && !ids.teams.has(teamId)) yield [name, `unknown team: teams/ has no “${teamId}”`];
 }
 
 function* match(record, known) {
@@ -24,8 +25,8 @@ function* match(record, known) {
   yield* unknownMatch('nextMatchId', record.nextMatchId, known);
   for (const side of SIDES) {
     yield* unknownMatch(`${side}Slot`, parseSlot(record[`${side}Slot`])?.matchId, known);
-    const team = known.teams.get(record[`${side}TeamId`]);
-    if (record.stage === 'GROUP' && team.group !== record.group) {
+    const team = known.records.teams.get(record[`${side}TeamId`]);
+    if (record.stage === 'GROUP' && team && team.group !== record.group) {
       yield [`${side}TeamId`, `“${team.id}” is in group ${team.group}, not ${record.group}`];
     }
   }
@@ -40,7 +41,7 @@ function* match(record, known) {
 
 function* availability(record, known) {
   yield* unknownTeam('team', record.teamId, known);
-  if (known.teams.has(record.teamId)) yield* unknownPlayer('player', record.playerId, known);
+  if (known.ids.teams.has(record.teamId)) yield* unknownPlayer('player', record.playerId, known);
   yield* unknownMatch('expectedReturnMatchId', record.expectedReturnMatchId, known);
 }
 

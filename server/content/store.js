@@ -10,6 +10,8 @@ import { ContentError } from './text.js';
 
 export const describeFault = ({ file, field, cause }) => `${file}: ${field}: ${cause}`;
 
+const byKind = (make) => Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, make(kind)]));
+
 async function readRecord(folder, file, { kind, size, id }) {
   const { endings, maxBytes, read } = KINDS[kind];
   if (!endings.includes(path.extname(file).toLowerCase())) {
@@ -23,56 +25,65 @@ async function readRecord(folder, file, { kind, size, id }) {
 }
 
 export function createContentStore(folder) {
-  // By path: { kind, id, version, latest, faults, published }. `latest` is unset while the file is broken.
-  const entries = new Map();
+  // For each kind, by path: { id, version, latest, faults, published }. `latest` is what the file holds
+  // now, and is unset while the file is broken or not yet read.
+  const shelves = byKind(() => new Map());
 
-  async function reread(file, listed) {
-    const entry = entries.get(file) ?? { kind: listed.kind, id: idOfFile(file) };
-    entries.set(file, Object.assign(entry, listed, { latest: undefined, faults: [] }));
-    try {
-      entry.latest = await readRecord(folder, file, entry);
-    } catch (error) {
-      entry.faults = error.faults ?? [['file', `cannot be read (${error.code ?? error.message})`]];
-    }
+  async function reread(file, listed, entry) {
+    const outcome = await readRecord(folder, file, { ...listed, id: entry.id }).then(
+      (latest) => ({ latest, faults: [] }),
+      (error) => ({
+        latest: undefined,
+        faults: error.faults ?? [['file', `cannot be read (${error.code ?? error.message})`]],
+      }),
+    );
+    Object.assign(entry, outcome, { version: listed.version });
   }
 
   function publish() {
     const faults = [];
-    const records = Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, new Map()]));
-    const filesOf = (kind) => [...entries].filter(([, entry]) => entry.kind === kind);
-    const known = { teams: records.teams, matchIds: new Set(filesOf('matches').map(([, { id }]) => id)) };
+    const records = byKind(() => new Map());
+    // A reference to a file that exists but is broken is that file's fault, and holds nothing else back.
+    const ids = byKind((kind) => new Set([...shelves[kind].values()].map(({ id }) => id)));
 
-    for (const [kind, { maxFiles }] of Object.entries(KINDS)) {
-      for (const [file, entry] of filesOf(kind)) {
-        const report = (field, cause) => faults.push({ file, field, cause });
-        if (records[kind].has(entry.id)) report('name of file', `another file already has the id “${entry.id}”`);
-        else if (records[kind].size >= maxFiles) report('file', `is past the limit of ${maxFiles} in ${kind}`);
-        else {
-          const slips = entry.latest ? [...(REFERENCE_CHECKS[kind]?.(entry.latest, known) ?? [])] : entry.faults;
-          for (const slip of slips) report(...slip);
-          if (slips.length === 0) entry.published = entry.latest;
-          if (!entry.published) continue;
-          const isArticle = kind === 'articles';
-          records[kind].set(
-            entry.id,
-            isArticle ? withPictures(entry.published, records.pictures, report) : entry.published,
-          );
-        }
-      }
+    function admit(kind, entry, report) {
+      if (records[kind].has(entry.id)) return report('name of file', `another file has the id “${entry.id}”`);
+      const check = entry.latest && REFERENCE_CHECKS[kind];
+      const slips = check ? [...check(entry.latest, { records, ids })] : entry.faults;
+      for (const slip of slips) report(...slip);
+      if (slips.length === 0) entry.published = entry.latest;
+
+      const { id, published } = entry;
+      if (!published) return;
+      records[kind].set(id, kind === 'articles' ? withPictures(published, { records, ids }, report) : published);
     }
-    const content = Object.fromEntries(Object.entries(records).map(([kind, byId]) => [kind, [...byId.values()]]));
-    return { content, faults, fileCount: entries.size };
+
+    for (const [kind, shelf] of Object.entries(shelves)) {
+      for (const [file, entry] of shelf) admit(kind, entry, (field, cause) => faults.push({ file, field, cause }));
+    }
+    return { content: byKind((kind) => [...records[kind].values()]), faults };
   }
 
-  /** Brings in what changed on disk, except the files that `isSettled` says are still being written. */
-  async function load(files = listFiles(folder), isSettled = () => true) {
-    for (const file of entries.keys()) {
-      if (!files.has(file) && isSettled(file)) entries.delete(file);
+  /** Brings in what changed on disk, among the files for which `isDue(file, kind)` holds. */
+  async function load(files = listFiles(folder), isDue = () => true) {
+    for (const [kind, shelf] of Object.entries(shelves)) {
+      for (const file of shelf.keys()) if (!files.has(file) && isDue(file, kind)) shelf.delete(file);
     }
+
+    const excess = [];
+    for (const [file, { kind }] of files) {
+      const { maxFiles } = KINDS[kind];
+      if (shelves[kind].has(file)) continue;
+      if (shelves[kind].size < maxFiles) shelves[kind].set(file, { id: idOfFile(file), faults: [] });
+      else excess.push({ file, field: 'file', cause: `is past the limit of ${maxFiles} for ${kind}` });
+    }
+
     for (const [file, listed] of files) {
-      if (entries.get(file)?.version !== listed.version && isSettled(file)) await reread(file, listed);
+      const entry = shelves[listed.kind].get(file);
+      if (entry && entry.version !== listed.version && isDue(file, listed.kind)) await reread(file, listed, entry);
     }
-    return publish();
+    const { content, faults } = publish();
+    return { content, faults: [...faults, ...excess], fileCount: files.size };
   }
 
   return { folder, load };

@@ -1,5 +1,5 @@
 // From a file's bytes to its checked fields.
-import { LineCounter, parseDocument } from 'yaml';
+import { LineCounter, parseDocument, visit } from 'yaml';
 
 /** What is wrong with one file, as `[field, cause]` pairs. */
 export class ContentError extends Error {
@@ -38,12 +38,18 @@ function parseYaml(text) {
   const lineCounter = new LineCounter();
   // The failsafe schema leaves every value as text, so that 1.500 and 4-4-2 arrive as they were typed.
   const document = parseDocument(text, { schema: 'failsafe', prettyErrors: false, lineCounter, logLevel: 'error' });
-  const [error] = [...document.errors, ...document.warnings];
-  if (error) {
-    const cause = [error.message, YAML_ADVICE[error.code]].filter(Boolean).join('; ');
-    throw ContentError.of(`line ${lineCounter.linePos(error.pos[0]).line}`, cause);
-  }
+  const refusalAt = (offset, cause) => ContentError.of(`line ${lineCounter.linePos(offset).line}`, cause);
+ const [error] = [...document.errors, ...document.warnings];
+  if (error) throw refusalAt(error.pos[0], [error.message, YAML_ADVICE[error.code]].filter(Boolean).join('; '));
   if (!document.contents) throw ContentError.of('file', 'is empty');
+  visit(document, {
+    Scalar(key, { type, comment, range }) {
+      // YAML would silently cut “El #10 marca” down to “El”.
+      if (type === 'PLAIN' && comment && /^ #\S/.test(text.slice(range[1], range[1] + 3))) {
+        throw refusalAt(range[0], '“ #” starts a comment; put quotes around a value that holds it');
+      }
+    },
+  });
   return document.toJS();
 }
 

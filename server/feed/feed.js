@@ -3,7 +3,8 @@ import { crestUrlOf, renderCrest } from '../content/images.js';
 import { answerOf, jsonAnswer } from './answer.js';
 import { editionOf } from './edition.js';
 
-export function createFeed({ content, clock, amend }) {
+export function createFeed({ clock, amend }) {
+  let content;
   let edition;
   let answers = new Map();
   let earlierAnswers = answers;

@@ -1,0 +1,107 @@
+// A running feed whose folder is edited under it.
+import assert from 'node:assert/strict';
+import { readFileSync, renameSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { inPackage } from '../cli/options.js';
+import { eventually, runToEnd, startCommand } from '../test/feedProcess.js';
+import { articleFile, groupFolderWith, matchFile, writeFiles } from '../test/folders.js';
+
+const MATCH = 'matches/m1.yaml';
+const READERS = 8;
+const MOST_READS_EACH = 20_000;
+
+function winBy(goals) {
+  const events = Array.from({ length: goals }, (_, n) => `  - { minute: ${n + 1}, type: GOAL, team: mar, player: 2 }`);
+  return matchFile(['status: FINISHED', `homeScore: ${goals}`, 'awayScore: 0', 'events:', ...events].join('\n'));
+}
+
+async function newsroom(t) {
+  const folder = groupFolderWith({ [MATCH]: winBy(1) });
+  const feed = await startCommand('feed', '--content', folder);
+  t.after(feed.stop);
+  const score = async () => (await feed.get('/matches/m1')).match.homeScore;
+  return { folder, feed, score, scoreBecomes: (goals) => eventually(async () => assert.equal(await score(), goals)) };
+}
+
+// Each route's account of Morocco's goals, once it has been checked against itself.
+const GOALS_IN = {
+  '/matches': ([match]) => match.homeScore,
+  '/scorers': ([scorer]) => scorer.goals,
+  '/matches/m1': ({ match, events }) => {
+    assert.equal(events.length, match.homeScore);
+    return match.homeScore;
+  },
+  '/standings': (rows) => {
+    assert.equal(rows[0].goalsFor, rows.at(-1).goalsAgainst);
+    return rows[0].goalsFor;
+  },
+};
+
+test('content is edited, broken and mended under load, and no request fails or sees half an update', async (t) => {
+  const { folder, feed, score, scoreBecomes } = await newsroom(t);
+  let isEditing = true;
+  const seen = new Set();
+
+  async function read() {
+    let latest = 0;
+    for (let reads = 0; isEditing && reads < MOST_READS_EACH; reads += 1) {
+      const [route, goalsIn] = Object.entries(GOALS_IN)[reads % 4];
+      const response = await fetch(feed.url + route);
+      assert.equal(response.status, 200);
+      const goals = goalsIn(await response.json());
+      assert.ok(goals >= latest, `${route} went back from ${latest} to ${goals}`);
+      seen.add((latest = goals));
+    }
+  }
+
+  async function edit() {
+    const breakages = [
+      [winBy(9).slice(0, 100), /m1\.yaml: line \d+: /],
+      ['', /m1\.yaml: file: is empty/],
+      [winBy(9).replace('homeScore: 9', 'homeScore: 8'), /m1\.yaml: homeScore: the score is 8–0/],
+      [winBy(9).replace('player: 2', 'player: 77'), /m1\.yaml: events #1 player: unknown player/],
+    ];
+    for (const [round, [broken, report]] of breakages.entries()) {
+      writeFiles(folder, { [MATCH]: broken, [`articles/a${round}.md`]: articleFile() });
+      await eventually(async () => {
+        assert.match(feed.output(), report);
+        assert.equal((await feed.get('/articles')).length, round + 1);
+      });
+      assert.deepEqual([await score(), (await feed.get('/health')).contentFaults], [round + 1, 1]);
+      writeFiles(folder, { [MATCH]: winBy(round + 2) });
+      await scoreBecomes(round + 2);
+    }
+    await eventually(() => assert.ok(seen.has(5)));
+  }
+
+  await Promise.all([edit().finally(() => (isEditing = false)), ...Array.from({ length: READERS }, read)]);
+  assert.deepEqual([...seen].sort(), [1, 2, 3, 4, 5]);
+  assert.match(feed.output(), /m1\.yaml: no faults now\n$/);
+});
+
+test('the server and check-content report a fault in the same words', async (t) => {
+  const { folder, feed } = await newsroom(t);
+  writeFiles(folder, { 'jackpot.yaml': 'amount: 1.500\ncurrency: USD\nupdatedAt: 2026-06-24 18:00\n' });
+  const { stderr } = await runToEnd('check-content', folder);
+  assert.match(stderr, /two ways.*\n.*no time zone/);
+  await eventually(() => assert.ok(feed.output().endsWith(stderr)));
+});
+
+test('saves by rename, new folders, late pictures and deletions all reach the feed', async (t) => {
+  const { folder, feed, scoreBecomes } = await newsroom(t);
+  for (const goals of [2, 3]) {
+    writeFiles(folder, { [`${MATCH}.tmp`]: winBy(goals) });
+    renameSync(path.join(folder, `${MATCH}.tmp`), path.join(folder, MATCH));
+    await scoreBecomes(goals);
+  }
+
+  writeFiles(folder, { 'articles/a.md': articleFile({ image: 'balon.svg' }) });
+  await eventually(async () => assert.equal((await feed.ask('/articles/a')).status, 200));
+  writeFiles(folder, { 'pictures/balon.svg': readFileSync(inPackage('content/pictures/balon.svg')) });
+  const imageUrl = await eventually(async () => (await feed.get('/articles/a')).imageUrl ?? assert.fail());
+  assert.equal((await feed.ask(imageUrl)).status, 200);
+
+  rmSync(path.join(folder, 'articles/a.md'));
+  await eventually(async () => assert.equal((await feed.ask('/articles/a')).status, 404));
+});
