@@ -58,9 +58,12 @@ function readInstant(typed, refuse) {
 /** A date and time with its zone, as a UTC ISO string. */
 export const instant = scalar(readInstant);
 
-export const dayOrInstant = scalar((typed, refuse) =>
-  z.iso.date().safeParse(typed).success ? typed : readInstant(typed, refuse),
-);
+const isoDay = z.iso.date();
+
+export const dayOrInstant = scalar((typed, refuse) => {
+  if (typed.includes(':')) return readInstant(typed, refuse);
+  return isoDay.safeParse(typed).success ? typed : refuse('must be a day with its year first, such as 2026-06-24');
+});
 
 /** `67` or `45+2`, as `{ minute, addedMinute }`. */
 export const matchMinute = scalar((typed, refuse) => {

@@ -31,7 +31,8 @@ export function splitFrontMatter(text) {
 
 const YAML_ADVICE = {
   BLOCK_AS_IMPLICIT_KEY: 'check the indentation, and put quotes around a value that holds “: ”',
-  TAB_AS_INDENT: 'indent with spaces',
+  MULTILINE_IMPLICIT_KEY: 'write each line as “name: value”, with a space after the colon',
+TAB_AS_INDENT: 'indent with spaces',
 };
 
 function parseYaml(text) {
@@ -56,7 +57,8 @@ function parseYaml(text) {
 const fieldName = (path) => path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' ');
 
 export function readFields(yaml, schema) {
-  const { data, error } = schema.safeParse(parseYaml(yaml));
+// Text pasted from a web page brings no-break spaces, which YAML does not take for spaces.
+  const { data, error } = schema.safeParse(parseYaml(yaml.replaceAll('\u00A0', ' ')));
   if (error) throw new ContentError(error.issues.map(({ path, message }) => [fieldName(path) || 'file', message]));
   return data;
 }
