@@ -1,0 +1,2 @@
+/** A phone build is installed, so it already opens with no connection. */
+export function keepAppForOffline() {}

@@ -1,0 +1,22 @@
+export const paths = {
+  matches: '/matches',
+  matchesOn: (utcDay) => `/matches?date=${utcDay}`,
+  match: (id) => `/matches/${encodeURIComponent(id)}`,
+  standings: '/standings',
+  scorers: '/scorers',
+  teams: '/teams',
+  team: (id) => `/teams/${encodeURIComponent(id)}`,
+  availability: '/availability',
+  transfers: '/transfers',
+  articles: '/articles',
+  article: (id) => `/articles/${encodeURIComponent(id)}`,
+  jackpot: '/jackpot',
+};
+
+export const withoutQuery = (path) => path.split('?')[0];
+
+/** `/teams/mex` gives `/teams/{id}`. */
+export const routeOf = (path) => withoutQuery(path).replace(/^(\/\w+)\/.+/, '$1/{id}');
+
+/** The UTC day that a path asks for, if it asks for one. */
+export const dayAskedBy = (path) => path.split('?date=')[1];

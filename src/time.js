@@ -1,0 +1,74 @@
+import { DateTime, IANAZone } from 'luxon';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const kickoffOf = (match) => Date.parse(match.kickoffUtc);
+
+export const byKickoff = (a, b) =>
+  kickoffOf(a) - kickoffOf(b) || a.id.length - b.id.length || (a.id < b.id ? -1 : 1);
+
+/**
+ * The app's one clock: the phone's, corrected by the feed's. Between corrections it never runs backwards.
+ * If the phone's clock is set back, it carries on from its last reading by the time that really passes.
+ */
+export function createClock() {
+  let offset = 0;
+  let floor = 0;
+  let floorSetAt = performance.now();
+
+  function set(reading) {
+    ({ offset, now: floor } = reading);
+    floorSetAt = performance.now();
+  }
+
+  function now() {
+    const carriedOn = floor + (performance.now() - floorSetAt);
+    set({ offset, now: Math.max(Date.now() + offset, carriedOn) });
+    return Math.floor(floor);
+  }
+
+  return {
+    now,
+    read: () => ({ offset, now: now() }),
+    restore: set,
+    correct: (feedTime) => set({ offset: feedTime - Date.now(), now: feedTime }),
+  };
+}
+
+/** Words instants, given as ISO text or milliseconds, for one time zone and locale. */
+export function createCalendar(timeZone, locale) {
+  const options = {
+    zone: IANAZone.isValidZone(timeZone) ? timeZone : 'system',
+    locale,
+    numberingSystem: 'latn',
+  };
+
+  // Zone arithmetic is slow on Hermes, and the same kickoffs are worded again and again.
+  function remembering(word) {
+    const worded = new Map();
+    return (instant) => {
+      if (typeof instant === 'number') return word(DateTime.fromMillis(instant, options));
+      if (!worded.has(instant)) worded.set(instant, word(DateTime.fromISO(instant, options)));
+      return worded.get(instant);
+    };
+  }
+
+  return {
+    locale,
+    day: remembering((at) => at.toISODate()),
+    time: remembering((at) => at.toISOTime().slice(0, 5)),
+    longDay: remembering((at) => at.toLocaleString({ weekday: 'long', day: 'numeric', month: 'long' })),
+    shortDay: remembering((at) => at.toLocaleString({ day: 'numeric', month: 'short' })),
+    date: remembering((at) => at.toLocaleString(DateTime.DATE_FULL)),
+  };
+}
+
+/** A span in whole days, hours and minutes. */
+export const splitSpan = (span) => ({
+  days: Math.floor(span / DAY),
+  hours: Math.floor((span % DAY) / HOUR),
+  minutes: Math.floor((span % HOUR) / MINUTE),
+});
