@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { themes } from './themes';
+
+export const ThemeContext = createContext(themes.light);
+
+export const useRoles = () => useContext(ThemeContext).roles;
+
+/** Makes a hook for a style sheet that depends on the theme. Each theme's sheet is built once. */
+export function themedStyles(describe) {
+  const sheets = new Map();
+  return function useStyles() {
+    const roles = useRoles();
+    if (!sheets.has(roles)) sheets.set(roles, StyleSheet.create(describe(roles)));
+    return sheets.get(roles);
+  };
+}
+
+/** Past 130%, rows stack what they otherwise put side by side. */
+export function useTextScale() {
+  const { fontScale } = useWindowDimensions();
+  return { fontScale, isLargeText: fontScale > 1.3 };
+}
