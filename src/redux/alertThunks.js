@@ -1,0 +1,100 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { openSystemSettings, planReminders, syncReminders } from '../alerts';
+import { createWording, i18n } from '../i18n';
+import { isUpcoming } from '../pool';
+import { selectTeamsById } from './cacheSlices';
+import { selectNow } from './clockSlice';
+import { deviceChanged, selectPermission } from './deviceSlice';
+import { selectMatches } from './matchesSlice';
+import { noticeRaised } from './noticeSlice';
+import { selectPredictionsById } from './predictionsSlice';
+import { createStableSelector } from './sameJson';
+import { selectLanguage, selectSettings, selectTopics } from './settingsSlice';
+
+export const selectWording = createSelector([selectLanguage, selectTeamsById], (language, teamsById) =>
+  createWording(i18n.getFixedT(language), language, teamsById),
+);
+
+const selectWantsNotifications = (state) =>
+  selectTopics(state).length > 0 || selectSettings(state).remindPredictions;
+
+/** Android reports one refusal as "may ask again", so wanting alerts without permission counts too. */
+export const selectAreNotificationsBlocked = (state) =>
+  selectPermission(state) === 'denied' ||
+  (selectPermission(state) === 'undetermined' && selectWantsNotifications(state));
+
+export const checkPermission =
+  () =>
+  async (dispatch, getState, { push }) =>
+    dispatch(deviceChanged({ permission: await push.gateway.getPermissionState() }));
+
+/** Changes a setting, and asks for permission if that turned an alert on. */
+export const changeAlerts =
+  (action) =>
+  async (dispatch, getState, { push }) => {
+    const wantedCount = () => selectTopics(getState()).length + selectSettings(getState()).remindPredictions;
+    const before = wantedCount();
+    dispatch(action);
+    if (wantedCount() <= before || selectPermission(getState()) === 'granted') return;
+    const permission = await push.gateway.requestPermission();
+    dispatch(deviceChanged({ permission }));
+    if (permission !== 'granted') dispatch(noticeRaised('alerts.blockedNotice'));
+  };
+
+export const openNotificationSettings = () => async (dispatch) => {
+  if (!(await openSystemSettings())) dispatch(noticeRaised('alerts.useBrowserSettings'));
+};
+
+function wordHappening({ kind, match, side, article }, wording) {
+  const { t } = wording;
+  if (kind === 'article') return { title: t('alerts.news'), body: article.title };
+  const title = kind === 'goal' ? t('alerts.goal', { team: wording.side(match, side) }) : t('alerts.result');
+  return { title, body: wording.matchLine(match) };
+}
+
+export const announce =
+  (happenings) =>
+  (dispatch, getState, { push }) => {
+    for (const happening of happenings) {
+      const message = wordHappening(happening, selectWording(getState()));
+      // Where the system will not show it, the snackbar does.
+      push
+        .announce(happening, message)
+        .catch(() => dispatch(noticeRaised('alerts.inApp', { values: message })));
+    }
+  };
+
+// Matches whose teams are not known yet count too: the app may stay closed until they are.
+export const selectMatchesToRemind = createStableSelector(
+  [
+    (state) => selectSettings(state).remindPredictions && selectPermission(state) === 'granted',
+    selectMatches,
+    selectPredictionsById,
+    selectNow,
+  ],
+  (isOn, matches, predictions, now) =>
+    isOn ? matches.filter((match) => isUpcoming(match, now) && !predictions[match.id]) : [],
+);
+
+export const updateReminders =
+  () =>
+  (dispatch, getState, { clock, notificationChanges }) =>
+    notificationChanges(() => {
+      const wording = selectWording(getState());
+      const wanted = planReminders(selectMatchesToRemind(getState()), clock.now()).map(
+        ({ match, delay }) => ({
+          id: `reminder:${match.id}`,
+          at: Date.now() + delay,
+          title: wording.t('alerts.reminderTitle'),
+          body: wording.t('alerts.reminderBody', { match: wording.matchLine(match) }),
+          target: { screen: 'PoolEntry', id: match.id },
+        }),
+      );
+      return syncReminders(wanted).catch(() => dispatch(noticeRaised('alerts.reminderFailed')));
+    });
+
+/** Returns the function that stops listening. */
+export const watchOpenedAlerts =
+  (handler) =>
+  (dispatch, getState, { push }) =>
+    push.gateway.onNotificationOpened(handler);

@@ -1,0 +1,14 @@
+// { locale, timeZone, isOnline, permission }: what the phone says of itself. Never stored.
+import { createSlice } from '@reduxjs/toolkit';
+import { readRegion } from '../device';
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: () => ({ ...readRegion(), isOnline: true, permission: null }),
+  reducers: { deviceChanged: (state, { payload }) => void Object.assign(state, payload) },
+});
+
+export const { deviceChanged } = deviceSlice.actions;
+
+export const selectIsOnline = (state) => state.device.isOnline;
+export const selectPermission = (state) => state.device.permission;

@@ -1,0 +1,18 @@
+// null, or { id, key, values, undo }: the snackbar's message as a catalogue key. `undo` is a deleted prediction.
+import { createSlice, nanoid } from '@reduxjs/toolkit';
+
+export const noticeSlice = createSlice({
+  name: 'notice',
+  initialState: null,
+  reducers: {
+    noticeRaised: {
+      prepare: (key, extras) => ({ payload: { id: nanoid(), key, ...extras } }),
+      reducer: (state, { payload }) => payload,
+    },
+    noticeDismissed: (state, { payload: id }) => (state?.id === id ? null : state),
+  },
+});
+
+export const { noticeRaised, noticeDismissed } = noticeSlice.actions;
+
+export const selectNotice = (state) => state.notice;
