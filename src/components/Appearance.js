@@ -1,0 +1,45 @@
+import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { selectLanguage, selectSettings } from '../redux';
+import { FONT_FILES, ThemeContext, themes } from '../theme';
+import { Icon } from './Icon';
+
+// The splash stays until the stored theme and scores can be drawn.
+SplashScreen.preventAutoHideAsync();
+
+const paperSettings = { icon: Icon };
+
+/** Gives its children the theme and the fonts, and paints the system's bars to match. */
+export function Appearance({ children }) {
+  const systemScheme = useColorScheme();
+  const choice = useSelector((state) => selectSettings(state).theme);
+  const language = useSelector(selectLanguage);
+  const isDark = choice === 'SYSTEM' ? systemScheme === 'dark' : choice === 'DARK';
+  const theme = isDark ? themes.dark : themes.light;
+
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  // A browser downloads the fonts, and cached scores never wait for the network.
+  const isReady = hasFonts || Boolean(fontError) || Platform.OS === 'web';
+
+  useEffect(() => void SystemUI.setBackgroundColorAsync(theme.roles.background), [theme]);
+  useEffect(() => void (isReady && SplashScreen.hideAsync()), [isReady]);
+  useEffect(() => globalThis.document?.documentElement.setAttribute('lang', language), [language]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={theme} settings={paperSettings}>
+        <StatusBar style="light" />
+        {/* The style names the colour of the buttons, not of the bar. */}
+        {Platform.OS === 'android' && <NavigationBar style={isDark ? 'light' : 'dark'} />}
+        {isReady && children}
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { scoreText } from '../i18n';
+import { selectMatch, selectPrediction } from '../redux';
+import { useTextScale } from '../theme';
+import { Row, Tag } from './blocks';
+import { useCalendar, useWording } from './hooks';
+import { Scoreline, scorelineHeight } from './Scoreline';
+import { Text } from './Text';
+
+const captionHeight = ({ fontScale }) => 20 * fontScale;
+
+export const matchRowHeight = (scale) => Math.ceil(18 + captionHeight(scale) + scorelineHeight(scale));
+
+const redCardsLabels = (match, { t, side }) =>
+  ['home', 'away']
+    .filter((which) => match[`${which}RedCards`] > 0)
+    .map((which) => t('match.redCards', { count: match[`${which}RedCards`], team: side(match, which) }));
+
+/** One match in a list. It subscribes to its own record, so it redraws only when that changes. */
+export const MatchRow = memo(function MatchRow({ id, showsDate }) {
+  const navigation = useNavigation();
+  const wording = useWording();
+  const calendar = useCalendar();
+  const scale = useTextScale();
+  const match = useSelector((state) => selectMatch(state, id));
+  const predicted = useSelector((state) => {
+    const prediction = selectPrediction(state, id);
+    return prediction && scoreText(prediction.home, prediction.away);
+  });
+  if (!match) return null;
+
+  const date = showsDate && calendar.shortDay(match.kickoffUtc);
+  const time = calendar.time(match.kickoffUtc);
+  const place = [wording.round(match), match.stadium];
+  const caption = [date, match.status !== 'SCHEDULED' && time, ...place];
+  const label = [
+    wording.matchLine(match),
+    wording.status(match),
+    ...redCardsLabels(match, wording),
+    date,
+    time,
+    ...place,
+    predicted && wording.t('pool.yours', { score: predicted }),
+  ];
+  return (
+    <Row
+      testID={`match-${id}`}
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Match', { id })}
+      style={[styles.row, { height: matchRowHeight(scale) }]}
+    >
+      <View style={[styles.caption, { height: captionHeight(scale) }]}>
+        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.place}>
+          {caption.filter(Boolean).join(' · ')}
+        </Text>
+        {predicted && <Tag kind="good" icon="edit-2" title={predicted} />}
+      </View>
+      <Scoreline match={match} />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingVertical: 8 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  place: { flex: 1 },
+});

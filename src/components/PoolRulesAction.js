@@ -1,0 +1,15 @@
+import { useState } from 'react';
+import { Dialog } from './Dialog';
+import { useWording } from './hooks';
+import { BarAction } from './Screen';
+
+export function PoolRulesAction() {
+  const { t } = useWording();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <BarAction icon="help-circle" label={t('pool.rules')} onPress={() => setOpen(true)} />
+      {isOpen && <Dialog title={t('pool.rules')} body={t('pool.rulesBody')} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

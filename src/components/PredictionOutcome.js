@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { isInPlay } from '../../contract';
+import { scoreText } from '../i18n';
+import { isSettled, POINTS, verdictOn } from '../pool';
+import { Tag } from './blocks';
+import { useWording } from './hooks';
+import { Text } from './Text';
+
+/** A prediction's score, and its points with their reason: final ones, or those that the present score would give. */
+export function describeOutcome(prediction, t) {
+  const yours = t('pool.yours', { score: scoreText(prediction.home, prediction.away) });
+  const verdict =
+    (isSettled(prediction) || isInPlay(prediction.match)) && verdictOn(prediction, prediction.match);
+  if (!verdict) return { yours };
+  const points = t('pool.points', { count: POINTS[verdict] });
+  return {
+    yours,
+    points: isSettled(prediction)
+      ? `${t(`pool.verdicts.${verdict}`)} · ${points}`
+      : t('pool.provisional', { points }),
+  };
+}
+
+export function PredictionOutcome({ prediction }) {
+  const { yours, points } = describeOutcome(prediction, useWording().t);
+  return (
+    <View style={styles.line}>
+      <Text variant="label">{yours}</Text>
+      {points && <Tag title={points} kind={prediction.points > 0 ? 'good' : 'plain'} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+});
