@@ -1,0 +1,20 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Appearance, NoticeBar } from './src/components';
+import { Navigation } from './src/navigation';
+import { StoreProvider } from './src/redux';
+
+export default function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StoreProvider>
+          <Appearance>
+            <Navigation />
+            <NoticeBar />
+          </Appearance>
+        </StoreProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

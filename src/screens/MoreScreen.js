@@ -1,0 +1,29 @@
+import { Icon, MenuRow, Page, Screen, useWording } from '../components';
+
+const ICONS = {
+  Pool: 'award',
+  Injuries: 'activity',
+  Transfers: 'repeat',
+  Settings: 'settings',
+  Privacy: 'shield',
+};
+
+export function MoreScreen({ navigation }) {
+  const { t } = useWording();
+  return (
+    <Screen>
+      <Page>
+        {Object.entries(ICONS).map(([screen, icon]) => (
+          <MenuRow
+            key={screen}
+            icon={icon}
+            title={t(`screens.${screen}`)}
+            description={t(`more.${screen}`)}
+            right={<Icon name="chevron-right" />}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { BarAction, PoolRulesAction, Screen, Segments, useWording } from '../../components';
+import { paths } from '../../feed';
+import { History } from './History';
+import { OpenMatches } from './OpenMatches';
+
+export function PoolScreen({ navigation }) {
+  const { t } = useWording();
+  const [index, setIndex] = useState(0);
+  const segments = [
+    { key: 'matches', title: t('pool.matches'), Page: OpenMatches },
+    { key: 'history', title: t('pool.history'), Page: History },
+  ];
+  const actions = (
+    <>
+      <PoolRulesAction />
+      <BarAction
+        icon="settings"
+        label={t('screens.Settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+  return (
+    <Screen path={paths.matches} actions={actions}>
+      <Segments segments={segments} index={index} onIndexChange={setIndex} />
+    </Screen>
+  );
+}

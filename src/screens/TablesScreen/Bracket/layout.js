@@ -1,0 +1,46 @@
+import { hasTeam, parseSlot } from '../../../../contract';
+
+export const COLUMNS = ['R32', 'R16', 'QF', 'SF', 'FINAL'];
+
+/** The matches whose winners meet in `match`, the home side's first. */
+function feedersOf(match, matches) {
+  const feedsHome = (feeder) =>
+    parseSlot(match.homeSlot)?.matchId === feeder.id ||
+    Boolean(match.homeTeamId && hasTeam(feeder, match.homeTeamId));
+  return matches
+    .filter(
+      (feeder) =>
+        feeder.nextMatchId === match.id && COLUMNS.indexOf(feeder.stage) < COLUMNS.indexOf(match.stage),
+    )
+    .sort((a, b) => feedsHome(b) - feedsHome(a));
+}
+
+/**
+ * Places each knockout match at `{id, column, row, feederIds}`, midway between its feeders.
+ * A row is the height of one first-round match.
+ */
+export function layOutBracket(allMatches) {
+  const matches = allMatches.filter(({ stage }) => COLUMNS.includes(stage));
+  const places = new Map();
+  let rows = 0;
+
+  function place(match) {
+    const feeders = feedersOf(match, matches).map(place);
+    const row = feeders.length > 0 ? (feeders[0].row + feeders.at(-1).row) / 2 : rows++;
+    const feederIds = feeders.map(({ id }) => id);
+    places.set(match.id, { id: match.id, column: COLUMNS.indexOf(match.stage), row, feederIds });
+    return places.get(match.id);
+  }
+
+  // From the final backwards, so that a match with a broken link still gets a place of its own.
+  for (const stage of [...COLUMNS].reverse()) {
+    matches.filter((match) => match.stage === stage && !places.has(match.id)).forEach(place);
+  }
+
+  const column = COLUMNS.length - 1;
+  const finalRow = [...places.values()].find((other) => other.column === column)?.row ?? 0;
+  const thirdPlace = allMatches
+    .filter(({ stage }) => stage === 'THIRD')
+    .map(({ id }) => ({ id, column, row: finalRow + 2, feederIds: [], isThirdPlace: true }));
+  return [...places.values(), ...thirdPlace];
+}
