@@ -2,6 +2,7 @@
 import { createClock } from './clock.js';
 import { createContentStore } from './content/store.js';
 import { followContent } from './content/watch.js';
+import { jsonAnswer } from './feed/answer.js';
 import { createFeed } from './feed/feed.js';
 import { createStandIn } from './feed/standIn.js';
 import { createApp } from './http/app.js';
@@ -9,18 +10,23 @@ import { defectReporter, faultReporter } from './reports.js';
 
 const STOP_GRACE_MS = 3000;
 
+function healthAnswer(matches, faults) {
+  const [status, code] = matches.length > 0 ? ['ok', 200] : ['no matches', 503];
+  return jsonAnswer({ status, contentFaults: faults.length }, code);
+}
+
 export async function startServer({ port, host, contentFolder, webFolder, at, speed, isStandIn, report }) {
   const clock = createClock({ at, speed });
   const standIn = isStandIn ? createStandIn() : undefined;
   const feed = createFeed({ clock, amend: standIn?.amend });
   const reportFaults = faultReporter(report);
-  let health = { status: 'no matches' };
+  let health = healthAnswer([], []);
 
   const stopWatching = await followContent(createContentStore(contentFolder), {
     onLoad({ content, faults }) {
       feed.publish(content);
       reportFaults(faults);
-      health = { status: content.matches.length > 0 ? 'ok' : 'no matches', contentFaults: faults.length };
+      health = healthAnswer(content.matches, faults);
     },
     onError: (error) => report(`The content folder cannot be followed: ${error.message}`),
   });

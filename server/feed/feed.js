@@ -3,6 +3,9 @@ import { crestUrlOf, renderCrest } from '../content/images.js';
 import { answerOf, jsonAnswer } from './answer.js';
 import { editionOf } from './edition.js';
 
+// Room for every route and a few hundred articles: reading the whole archive does not fill the memory.
+const MOST_KEPT_ANSWERS = 600;
+
 export function createFeed({ clock, amend }) {
   let content;
   let edition;
@@ -32,8 +35,9 @@ export function createFeed({ clock, amend }) {
     const fresh = jsonAnswer(document);
     const earlier = earlierAnswers.get(key);
     // What a change left as it was keeps its compressed bytes.
-    answers.set(key, earlier?.etag === fresh.etag ? earlier : fresh);
-    return answers.get(key);
+    const current = earlier?.etag === fresh.etag ? earlier : fresh;
+    if (part !== 'article' || answers.size < MOST_KEPT_ANSWERS) answers.set(key, current);
+    return current;
   }
 
   function crest(url) {

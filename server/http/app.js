@@ -1,5 +1,5 @@
 import Fastify from 'fastify';
-import { errorAnswer, jsonAnswer } from '../feed/answer.js';
+import { errorAnswer } from '../feed/answer.js';
 import { controlRoutes } from './controlRoutes.js';
 import { NOT_FOUND, addFeedRoutes, feedHeadersFor } from './feedRoutes.js';
 import { send } from './send.js';
@@ -45,10 +45,7 @@ export function createApp({ feed, clock, standIn, webFolder, health, onDefect })
   });
 
   addFeedRoutes(app, { feed, clock, feedHeaders, standIn });
-  app.get('/health', (request, reply) => {
-    const state = health();
-    send(reply, jsonAnswer(state, state.status === 'ok' ? 200 : 503), ['Cache-Control', 'no-store']);
-  });
+  app.get('/health', (request, reply) => send(reply, health(), ['Cache-Control', 'no-store']));
   if (standIn) app.register(controlRoutes, { prefix: '/_control', feed, clock, standIn });
   if (webFolder) addWebRoutes(app, webFolder);
   return app;
