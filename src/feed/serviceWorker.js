@@ -14,7 +14,8 @@ self.addEventListener('install', (event) => {
 self.addEventListener('activate', (event) => {
   const dropOlderBuilds = (names) =>
     Promise.all(names.filter((name) => name !== SHELL.name).map((name) => caches.delete(name)));
-  event.waitUntil(caches.keys().then(dropOlderBuilds));
+  // Until the worker has the page, the browser asks the server for the icon at each change of screen.
+  event.waitUntil(Promise.all([caches.keys().then(dropOlderBuilds), self.clients.claim()]));
 });
 
 self.addEventListener('fetch', (event) => {

@@ -12,15 +12,14 @@ import { createPersistedReducers } from './persistence';
 import { loadPredictions } from './predictionThunks';
 import { predictionsSlice } from './predictionsSlice';
 
-/** Runs tasks one at a time. Once `ended`, it drops those that have not begun. */
+/** Runs tasks one at a time; with no task, it waits its turn. Once `ended`, it drops those not yet begun. */
 function createQueue(ended) {
   let last = Promise.resolve();
-  const enqueue = (task) => {
+  return (task = () => {}) => {
     const result = last.then(() => (ended.aborted ? undefined : task()));
     last = result.catch(() => {});
     return result;
   };
-  return enqueue;
 }
 
 /** Opens the store with what is on the phone. It asks nothing of the network. */
@@ -67,6 +66,7 @@ export async function openStore() {
   async function close() {
     lifetime.abort();
     services.poller.sleep();
+    store.dispatch(tickClock());
     const flushed = persistor.flush();
     persistor.pause();
     await Promise.all([flushed, services.predictionWrites(), services.notificationChanges()]);
