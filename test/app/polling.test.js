@@ -1,0 +1,219 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE, SECOND } from '../../src/time';
+import {
+  back,
+  button,
+  goOffline,
+  goOnline,
+  idsOf,
+  inside,
+  launch,
+  leaveApp,
+  open,
+  pass,
+  pullToRefresh,
+  requestsDuring,
+  restart,
+  returnToApp,
+  rewriteAnswers,
+  tap,
+  tapTab,
+} from './support/app';
+import { network, setOnline } from './support/native/network';
+import { storage } from './support/native/storage';
+import { brazilGoal, feed, travelTo, withStandIn } from './support/standIn';
+
+withStandIn();
+
+const TODAY = '/matches?date=2026-06-24';
+const REST_DAY = '2026-07-08T16:00:00Z';
+
+/** The seconds since launch at which a path was asked for. */
+function timesOf(path) {
+  const [first] = network.requests;
+  return network.requests
+    .filter((request) => request.path === path)
+    .map(({ at }) => Math.round((at - first.at) / SECOND));
+}
+
+describe('the schedule', () => {
+  test('asks for the day every 30 s while a match is in play, and for the whole list every 5 min', async () => {
+    await launch();
+    await pass(5.5 * MINUTE);
+    expect(timesOf(TODAY)).toEqual([30, 60, 90, 120, 150, 180, 210, 240, 270, 330]);
+    expect(timesOf('/matches')).toEqual([0, 300]);
+    expect(timesOf('/standings')).toEqual([0]);
+  });
+
+  test('asks only every 5 min with no match in play', async () => {
+    travelTo(REST_DAY);
+    await launch();
+    expect(await requestsDuring(() => pass(10 * MINUTE))).toEqual(
+      Array(2).fill(['/matches', '/articles', '/jackpot']).flat(),
+    );
+  });
+
+  test('asks at once at a kickoff, and every 30 s while the start is late', async () => {
+    travelTo('2026-07-09T19:59:15Z');
+    await feed.patch('m97', { status: 'SCHEDULED' });
+    await launch();
+    await pass(2 * MINUTE);
+    expect(timesOf('/matches?date=2026-07-09')).toEqual([45, 60, 90, 120]);
+  });
+
+  test('polls a Match Detail only while it is open', async () => {
+    await launch();
+    await open('Match', { id: 'm49' });
+    expect(await requestsDuring(() => pass(30 * SECOND))).toEqual([TODAY, '/matches/m49']);
+    await back();
+    expect(await requestsDuring(() => pass(30 * SECOND))).toEqual([TODAY]);
+  });
+
+  test('is silent in the background, and asks at once on return and on reconnecting', async () => {
+    await launch();
+    await leaveApp();
+    expect(await requestsDuring(() => pass(6 * MINUTE))).toEqual([]);
+    expect(await requestsDuring(returnToApp)).toContain('/matches');
+    await goOffline();
+    expect(await requestsDuring(goOnline)).toContain('/matches');
+  });
+
+  test('refreshes the tables when a result comes', async () => {
+    await launch();
+    await tapTab('Tables');
+    await feed.finish('m53', 1, 0);
+    await feed.finish('m49', 0, 1);
+    await pass(30 * SECOND);
+    expect(
+      inside('table-A').getByRole('button', { name: /Czech Republic.*Played 3.*Points 4$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('follows a match that was moved off its day', async () => {
+    await launch();
+    await feed.patch('m49', { status: 'POSTPONED', kickoffUtc: '2026-06-27T18:00:00Z' });
+    await pass(30 * SECOND);
+    expect(idsOf('match')).not.toContain('m49');
+  });
+
+  test('a 304 for the whole list undoes a goal that only a day’s answer had shown', async () => {
+    feed.freeze();
+    await launch();
+    const goal = await feed.addEvent('m49', brazilGoal);
+    await pass(30 * SECOND);
+    await feed.removeEvent('m49', goal.id);
+    const statuses = [];
+    network.meddle = (path, { status }) => void statuses.push(status);
+    await pullToRefresh();
+    expect(statuses).toEqual([304]);
+    expect(inside('match-m49').getByText('0–1')).toBeOnTheScreen();
+  });
+});
+
+describe('failure', () => {
+  test('a 5xx is retried after 2, 4 and 8 s, then at the normal interval, with the scores kept', async () => {
+    await launch();
+    await feed.fault({ status: 500 });
+    await pass(2 * MINUTE);
+    expect(timesOf(TODAY)).toEqual([30, 32, 36, 44, 60, 90, 120]);
+    expect(button(/^Scotland 0–1 Brazil/)).toBeOnTheScreen();
+    expect(screen.getByText('Offline – updated 18:38')).toBeOnTheScreen();
+    await feed.fault({});
+    await pass(30 * SECOND);
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
+
+  test('a request times out after 10 s, and cached scores do not wait for it', async () => {
+    await launch();
+    network.meddle = () => new Promise(() => {});
+    await restart(() => (network.requests = []));
+    expect(button(/^Scotland 0–1 Brazil/)).toBeOnTheScreen();
+    await pass(50 * SECOND);
+    expect(timesOf('/matches')).toEqual([0, 12, 26, 44]);
+  });
+
+  test('a 4xx is not retried, and shows a toast only on pull to refresh', async () => {
+    await launch();
+    await feed.fault({ status: 404 });
+    await pass(50 * SECOND);
+    expect(timesOf(TODAY)).toEqual([30]);
+    expect(screen.queryByText(/turned the request down/)).toBeNull();
+    await pullToRefresh();
+    expect(screen.getByText('Could not refresh. The feed turned the request down.')).toBeOnTheScreen();
+  });
+
+  test('old data shows its date once that is not today', async () => {
+    await launch();
+    await goOffline();
+    await restart(() => travelTo('2026-06-25T16:00:00Z'));
+    expect(screen.getByText('Offline – updated 24 Jun 18:38')).toBeOnTheScreen();
+  });
+
+  test('a first launch with no network says so, and its retry loads everything', async () => {
+    setOnline(false);
+    await launch();
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    await pass(20 * SECOND);
+    network.isOnline = true;
+    await tap('Try again');
+    expect(button(/^Scotland 0–1 Brazil/)).toBeOnTheScreen();
+    expect(inside('match-m49').getAllByTestId('image', { includeHiddenElements: true })).toHaveLength(2);
+  });
+
+  test.each([
+    ['a captive portal’s page', '<html>Buy more data</html>'],
+    ['null', 'null'],
+    ['an object', '{"error":1}'],
+    ['a list of junk', '[1,{"id":"m49"}]'],
+    ['an empty list', '[]'],
+  ])('a 200 holding %s counts as a 5xx and empties nothing', async (_, body) => {
+    await launch();
+    network.meddle = () => ({ status: 200, headers: { 'feed-time': '2030-01-01T00:00:00Z' }, body });
+    await restart(() => (network.requests = []));
+    await pass(3 * SECOND);
+    expect(timesOf('/matches')).toEqual([0, 2]);
+    await goOffline();
+    await restart();
+    expect(button(/^Scotland 0–1 Brazil/)).toBeOnTheScreen();
+  });
+
+  test('a malformed match keeps its cached copy while the others move on', async () => {
+    await launch();
+    rewriteAnswers(/^\/matches/, (matches) =>
+      matches.map((match) => ({ ...match, homeScore: match.id === 'm49' ? 'two' : 7 })),
+    );
+    await pullToRefresh();
+    expect(inside('match-m49').getByText('0–1')).toBeOnTheScreen();
+    expect(inside('match-m50').getByText('7–1')).toBeOnTheScreen();
+  });
+
+  test('a corrupt cache is replaced from the feed', async () => {
+    await launch();
+    await restart(() =>
+      [...storage.items.keys()]
+        .filter((key) => key.includes('cache'))
+        .forEach((key) => storage.items.set(key, '{"ids":"[1]"')),
+    );
+    expect(button(/^Scotland 0–1 Brazil/)).toBeOnTheScreen();
+  });
+});
+
+test('works on a feed with only the core fields, and ignores unknown ones', async () => {
+  const ADDED = /^(period|addedMinute|\w+RedCards|\w+Slot|\w*[pP]layerName|thirdRank|secondYellow|lineups)$/;
+  const plain = (value) =>
+    JSON.parse(
+      JSON.stringify(value, (key, field) => (ADDED.test(key) ? undefined : key === 'city' ? 'City' : field)),
+    );
+  rewriteAnswers(/^\/(matches|scorers|standings)/, (body) =>
+    Array.isArray(body) ? plain(body).map((record) => ({ ...record, extra: {} })) : plain(body),
+  );
+  await launch();
+  await open('Match', { id: 'm49' });
+  expect(screen.getByText('Vinícius Júnior')).toBeOnTheScreen();
+  await back();
+  await tapTab('Tables');
+  await tapTab('Scorers');
+  expect(screen.getByText('Lionel Messi')).toBeOnTheScreen();
+  await tapTab('Bracket');
+  expect(screen.getByText('Winner Group E')).toBeOnTheScreen();
+});

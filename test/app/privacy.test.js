@@ -1,0 +1,203 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE, SECOND } from '../../src/time';
+import {
+  back,
+  button,
+  currentRoute,
+  goOffline,
+  launch,
+  open,
+  openFromMore,
+  pass,
+  perform,
+  predict,
+  press,
+  pullToRefresh,
+  quit,
+  requestsDuring,
+  rewriteAnswers,
+  tap,
+  tapTab,
+} from './support/app';
+import { files } from './support/native/files';
+import { FEED_URL, network } from './support/native/network';
+import { notifications } from './support/native/notifications';
+import { storage } from './support/native/storage';
+import { system } from './support/native/system';
+import { visitEveryScreen } from './support/screens';
+import { travelTo, TWO_IN_PLAY, withStandIn } from './support/standIn';
+
+withStandIn();
+
+const drawnImages = () =>
+  screen.UNSAFE_root.findAll(({ type }) => type === 'Image').map(({ props }) => props.source.uri);
+
+async function becomeAFan({ predicted, favourite, followed }) {
+  await predict(predicted, 2, 1);
+  await open('Favourites');
+  await tap(favourite, 'checkbox');
+  await open('Match', { id: followed });
+  await tap('Turn on alerts for this match');
+  await open('Settings');
+  await tap('Remind me to predict', 'switch');
+}
+
+test('every screen and the pool talk to one origin, by plain GETs with the same headers', async () => {
+  await launch();
+  const images = [];
+  await visitEveryScreen(() => images.push(...drawnImages()));
+  await becomeAFan({ predicted: 'm53', favourite: 'Brazil', followed: 'm50' });
+  // Long enough for netinfo's own check, were it on.
+  await pass(2 * MINUTE);
+
+  expect(network.requests.length).toBeGreaterThan(60);
+  for (const { url, path, at, headers, ...options } of network.requests) {
+    const { 'If-None-Match': etag, ...otherHeaders } = headers ?? {};
+    expect(new URL(url).origin).toBe(FEED_URL);
+    expect(options).toEqual({ method: 'GET', credentials: 'omit', redirect: 'error', cache: 'no-store' });
+    expect(otherHeaders).toEqual({ 'Accept-Language': '*', 'User-Agent': 'WorldCupLiveScores' });
+  }
+  expect(images.length).toBeGreaterThan(20);
+  expect(images.filter((uri) => uri && !uri.startsWith('data:image/'))).toEqual([]);
+});
+
+test('two different fans make the same unprompted requests', async () => {
+  async function requestsOf({ locale, timeZone, ...choices }) {
+    storage.items.clear();
+    Object.assign(system, { locale: 'en-GB', timeZone });
+    travelTo(TWO_IN_PLAY);
+    const firstLaunch = await requestsDuring(launch);
+    await becomeAFan(choices);
+    await quit();
+
+    // From before the final whistles, so that goals, results and tables all come into it.
+    system.locale = locale;
+    travelTo('2026-06-24T23:45:00Z');
+    network.requests = [];
+    await launch();
+    await pass(20 * MINUTE);
+    await quit();
+    const [{ at: start }] = network.requests;
+    return {
+      firstLaunch,
+      later: network.requests.map(({ at, path, headers }) => [
+        Math.round((at - start) / SECOND),
+        path,
+        headers,
+      ]),
+    };
+  }
+  const caracas = await requestsOf({
+    locale: 'es-VE',
+    timeZone: 'America/Caracas',
+    predicted: 'm53',
+    favourite: 'Brazil',
+    followed: 'm50',
+  });
+  const tokyo = await requestsOf({
+    locale: 'en-US',
+    timeZone: 'Asia/Tokyo',
+    predicted: 'm60',
+    favourite: 'Australia',
+    followed: 'm61',
+  });
+  expect(notifications.shown.length).toBeGreaterThan(0);
+  expect(caracas.later.filter(([, path]) => path === '/standings').length).toBeGreaterThan(1);
+  expect(tokyo).toEqual(caracas);
+});
+
+test('predicting makes no request', async () => {
+  await launch();
+  const paths = await requestsDuring(async () => {
+    await openFromMore('Pool');
+    await predict('m53', 2, 1);
+    await tap(/^Delete /);
+    await tap('Undo');
+  });
+  expect(paths).toEqual([]);
+});
+
+test('images on other hosts are never asked for, and only HTTPS links open, on a tap', async () => {
+  const elsewhere = [
+    'https://tracker.example/a.png',
+    '//tracker.example/b.png',
+    `${FEED_URL}.tracker.example/c.png`,
+    `${FEED_URL}@tracker.example/d.png`,
+  ];
+  const bodyMarkdown = `${elsewhere.map((url) => `![](${url})`).join('\n\n')}\n\n<img src="${elsewhere[0]}"> <b>bold</b>\n\n[safe](https://paper.example/a) [plain](http://paper.example) [call](tel:123)`;
+  rewriteAnswers(/^\/teams$/, (teams) =>
+    teams.map((team, index) => ({ ...team, crestUrl: elsewhere[index % 4] })),
+  );
+  rewriteAnswers(/^\/articles$/, ([article]) => [{ ...article, imageUrl: elsewhere[0], bodyMarkdown }]);
+  await launch();
+  expect(screen.getByText('BRA', { includeHiddenElements: true })).toBeOnTheScreen();
+  await tapTab('News');
+  await press(screen.getByTestId('article'));
+  expect(screen.getByText(/<b>bold<\/b>/)).toBeOnTheScreen();
+  expect(network.requests.filter(({ url }) => url.includes('tracker') || url.endsWith('.png'))).toEqual([]);
+  expect(drawnImages().filter(Boolean)).toEqual([]);
+  expect(system.opened).toEqual([]);
+  for (const link of ['safe', 'plain', 'call']) await press(screen.getByText(link));
+  expect(system.opened).toEqual(['https://paper.example/a']);
+});
+
+test('Privacy shows what is stored, the one address and the requests, which are not stored', async () => {
+  await launch();
+  await becomeAFan({ predicted: 'm53', favourite: 'Brazil', followed: 'm50' });
+  await open('Privacy');
+  for (const count of [
+    'Predictions: 1',
+    'Favourite teams: 1',
+    'Followed matches: 1',
+    'Matches: 104',
+    'Images: 48',
+    `Scheduled reminders: ${notifications.pending.size}`,
+  ]) {
+    expect(screen.getByLabelText(count)).toBeOnTheScreen();
+  }
+  expect(screen.getByText(FEED_URL)).toBeOnTheScreen();
+  expect(screen.getByText(`Requests since launch: ${network.requests.length}`)).toBeOnTheScreen();
+  expect(screen.getAllByTestId('request')[0]).toHaveTextContent(/GET \/matches\/m50$/);
+  await goOffline();
+  await quit();
+  const before = network.requests.length;
+  await launch();
+  await open('Privacy');
+  expect(screen.getByText(`Requests since launch: ${network.requests.length - before}`)).toBeOnTheScreen();
+});
+
+test('erasing everything leaves the app as freshly installed, even with an answer on its way', async () => {
+  await goOffline();
+  await launch();
+  const { clock, ...fresh } = Object.fromEntries(storage.items);
+  await quit();
+
+  network.isOnline = true;
+  await launch();
+  await becomeAFan({ predicted: 'm53', favourite: 'Brazil', followed: 'm50' });
+  await tap(/^Export predictions/);
+  files.byUri.set('file:///cache/left-by-the-system', 'x');
+  await open('Tabs', { screen: 'Live' });
+  let deliver;
+  network.meddle = () => new Promise((resolve) => (deliver = resolve));
+  await pullToRefresh();
+  await openFromMore('Privacy');
+  await tap('Erase everything on this phone');
+  await tap('Cancel');
+  expect(storage.items.has('predictions')).toBe(true);
+
+  await goOffline();
+  await tap('Erase everything on this phone');
+  await tap('Erase');
+  await perform(deliver);
+  expect(screen.getByText('Everything was erased.')).toBeOnTheScreen();
+  expect(currentRoute().name).toBe('Live');
+  expect(Object.fromEntries(storage.items)).toEqual({
+    ...fresh,
+    clock: expect.stringContaining('"offset":"0"'),
+  });
+  expect([files.byUri.size, notifications.pending.size]).toEqual([0, 0]);
+  await openFromMore('Settings');
+  expect(button('Favourite teams, No favourites')).toBeOnTheScreen();
+  await back();
+});

@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+import { SECOND } from '../../src/time';
+import storageV1 from './fixtures/storage-v1.json';
+import {
+  back,
+  button,
+  goOffline,
+  launch,
+  open,
+  openFromMore,
+  pass,
+  perform,
+  predict,
+  pullToRefresh,
+  restart,
+  rewriteAnswers,
+  tap,
+  tapTab,
+} from './support/app';
+import { storage } from './support/native/storage';
+import { feed, withStandIn } from './support/standIn';
+
+withStandIn();
+
+const failing = (operation, key) => (storage.fails = (...call) => call[0] === operation && call[1] === key);
+const working = () => (storage.fails = () => false);
+
+test('what version 1 stored opens whole', async () => {
+  Object.entries(storageV1).forEach(([key, text]) => storage.items.set(key, text));
+  await launch();
+  await open('Pool');
+  expect(screen.getByLabelText('Your points: 3')).toBeOnTheScreen();
+  await open('Settings');
+  expect(button('Theme, Dark')).toBeOnTheScreen();
+  expect(button('Favourite teams, Brazil')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Goals' })).toBeChecked();
+  await open('Match', { id: 'm53' });
+  expect(button('Turn off alerts for this match')).toBeOnTheScreen();
+});
+
+test('"Saved" appears only after the write has succeeded', async () => {
+  await launch();
+  let finishWrite;
+  storage.beforeWrite = (key) => key === 'predictions' && new Promise((resolve) => (finishWrite = resolve));
+  await predict('m53', 1, 0);
+  expect(screen.queryByText(/^(Prediction s|S)aved$/)).toBeNull();
+  await perform(finishWrite);
+  expect(screen.getAllByText(/^(Prediction s|S)aved$/)).toHaveLength(2);
+});
+
+test('a failed write says so and keeps the draft, which can then be saved', async () => {
+  await launch();
+  failing('write', 'predictions');
+  await predict('m53', 1, 0);
+  expect(screen.getByText(/^Not saved: the phone could not store it/)).toBeOnTheScreen();
+  expect(screen.queryByText('Saved')).toBeNull();
+  working();
+  await tap('Save Czech Republic 1–0 Mexico');
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('3 MB of articles cost no prediction, and the newest can be read offline', async () => {
+  await launch();
+  await predict('m53', 2, 1);
+  await back();
+  rewriteAnswers(/^\/articles$/, ([article]) =>
+    Array.from({ length: 50 }, (_, index) => ({
+      ...article,
+      id: `a${index}`,
+      title: `Story ${index}`,
+      bodyMarkdown: 'ñandú '.repeat(10_000),
+    })),
+  );
+  await tapTab('News');
+  await pullToRefresh();
+  await goOffline();
+  await restart();
+  expect(Buffer.byteLength(storage.items.get('cache.news'))).toBeLessThan(1_000_000);
+  expect(button(/^Czech Republic vs Mexico.*Your prediction: 2–1$/)).toBeOnTheScreen();
+  await tapTab('News');
+  await tap(/^Story 0,/);
+  expect(screen.getByText(/^ñandú ñandú/)).toBeOnTheScreen();
+});
+
+test('predictions that cannot be read at one launch are not overwritten, and the fan is told', async () => {
+  await launch();
+  await predict('m53', 2, 1);
+  const stored = storage.items.get('predictions');
+  await restart(() => failing('read', 'predictions'));
+  expect(screen.getByText(/^The phone could not read your stored predictions/)).toBeOnTheScreen();
+  await openFromMore('Pool');
+  expect(screen.getByText('Your predictions could not be opened')).toBeOnTheScreen();
+  expect(screen.queryByText('Make your first prediction.')).toBeNull();
+  await predict('m54', 1, 0);
+  expect(storage.items.get('predictions')).toBe(stored);
+
+  working();
+  await tap(/^Save /);
+  await back();
+  expect(screen.getAllByText('Saved')).toHaveLength(2);
+});
+
+test.each([
+  ['cut short', storageV1.predictions.slice(0, 90), /^Your stored predictions are damaged/],
+  [
+    'out of range',
+    storageV1.predictions.replace('"home":2', '"home":99'),
+    /^Your stored predictions are damaged/,
+  ],
+  ['from a newer version', '{"version":2,"picks":[]}', /^A newer version of the app/],
+])('stored predictions that are %s survive saving, clearing and results', async (_, text, message) => {
+  storage.items.set('predictions', text);
+  await launch();
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  await predict('m53', 1, 0);
+  await open('Settings');
+  await tap('Clear my predictions');
+  await tap('Clear');
+  await feed.finish('m49', 0, 1);
+  await pass(30 * SECOND);
+  await restart();
+  expect(storage.items.get('predictions')).toBe(text);
+});
+
+test('starting afresh sets damaged predictions aside instead of destroying them', async () => {
+  storage.items.set('predictions', '{"version":1,"predi');
+  await launch();
+  await openFromMore('Pool');
+  await tap('Start afresh');
+  await tap('Set aside');
+  await predict('m53', 1, 0);
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  expect([...storage.items.values()]).toContain('{"version":1,"predi');
+});
+
+test.each([
+  ['cannot be read', () => failing('read', 'settings')],
+  ['are from a newer version', () => storage.items.set('settings', storageV1.settings.replace(':1,', ':2,'))],
+])('settings that %s are not overwritten, and the fan is told', async (_, spoil) => {
+  storage.items.set('settings', storageV1.settings);
+  spoil();
+  const stored = storage.items.get('settings');
+  await launch();
+  await openFromMore('Settings');
+  await tap('Theme, System');
+  await tap('Light', 'radio');
+  expect(screen.getByText(/^Settings cannot be stored/)).toBeOnTheScreen();
+  expect(storage.items.get('settings')).toBe(stored);
+});

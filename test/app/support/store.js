@@ -1,0 +1,20 @@
+// Drives the real store with no screens, for tests that run thousands of steps.
+import { paths } from '../../../src/feed';
+import { draftChanged, loadPath, openStore, saveDrafts } from '../../../src/redux';
+
+export async function openPhone() {
+  const { store, services, close } = await openStore();
+  const { dispatch, getState } = store;
+  return {
+    dispatch,
+    getState,
+    close,
+    clock: services.clock,
+    /** Resolves once the matches are in, and their results written. */
+    poll: () => dispatch(loadPath(paths.matches)).then(() => services.predictionWrites()),
+    save(matchId, home, away) {
+      dispatch(draftChanged({ matchId, score: { home, away } }));
+      return dispatch(saveDrafts([matchId]));
+    },
+  };
+}
