@@ -73,7 +73,7 @@ export function MatchHeader({ match, wentToExtraTime }) {
         <View style={isLargeText ? styles.stack : styles.line}>
           <Team match={match} side="home" />
           <View style={[styles.middle, !isLargeText && styles.narrow]}>
-            <Score match={match} variant="display" />
+            <Score match={match} variant={match.homePens == null ? 'display' : 'score'} />
             {match.status === 'SCHEDULED' ? (
               <Text variant="caption" tone="muted">
                 {status(match)}

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
     paddingRight: 8,
   },
-  top: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  top: { flexDirection: 'row', alignItems: 'center', paddingRight: 4, marginBottom: 2 },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: TARGET },
   when: { flexShrink: 1 },
 });
