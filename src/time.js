@@ -1,4 +1,4 @@
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime, IANAZone, SystemZone } from 'luxon';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -40,13 +40,11 @@ export function createClock() {
 
 /** Words instants, given as ISO text or milliseconds, for one time zone and locale. */
 export function createCalendar(timeZone, locale) {
-  const options = {
-    zone: IANAZone.isValidZone(timeZone) ? timeZone : 'system',
-    locale,
-    numberingSystem: 'latn',
-  };
+  // Date knows the system's zone without Intl, which is many times quicker.
+  const isOtherZone = timeZone !== SystemZone.instance.name && IANAZone.isValidZone(timeZone);
+  const options = { zone: isOtherZone ? timeZone : 'system', locale, numberingSystem: 'latn' };
 
-  // Zone arithmetic is slow on Hermes, and the same kickoffs are worded again and again.
+  // Intl is slow on Hermes, and the same kickoffs are worded again and again.
   function remembering(word) {
     const worded = new Map();
     return (instant) => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createClock, DAY } from './time';
 
 const span = fc.integer({ min: 0, max: DAY });

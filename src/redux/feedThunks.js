@@ -106,7 +106,9 @@ export const loadPath =
 export const refreshByHand =
   (path) =>
   async (dispatch, getState, { poller }) => {
-    poller.refresh(poller.owedPaths().filter((owed) => owed !== path));
+    // The Pool refreshes the matches, and shows the jackpot beside them.
+    const extras = [...poller.owedPaths(), ...(path === paths.matches ? [paths.jackpot] : [])];
+    poller.refresh(extras.filter((extra) => extra !== path));
     const [outcome] = await poller.refresh([path]);
     if (outcome !== 'ok') dispatch(noticeRaised(`feed.toast.${outcome}`));
   };

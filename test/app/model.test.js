@@ -1,5 +1,5 @@
 // Runs random lives of a phone against a plain model of what the fan was promised.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deletePrediction, selectPredictions, selectPredictionsProblem } from '../../src/redux';
 import { HOUR } from '../../src/time';
 import { network } from './support/native/network';

@@ -103,7 +103,7 @@ describe('the schedule', () => {
     await pass(30 * SECOND);
     await feed.removeEvent('m49', goal.id);
     const statuses = [];
-    network.meddle = (path, { status }) => void statuses.push(status);
+    network.meddle = (path, { status }) => void (path === '/matches' && statuses.push(status));
     await pullToRefresh();
     expect(statuses).toEqual([304]);
     expect(inside('match-m49').getByText('0–1')).toBeOnTheScreen();

@@ -112,6 +112,17 @@ describe('editorial screens', () => {
     expect(button(new RegExp(`${absences[0].playerName}, (Out|Doubtful)$`))).toBeOnTheScreen();
   });
 
+  test('an absence shows its status and the expected return match', async () => {
+    rewriteAnswers(/^\/availability$/, ([absence]) => [
+      { ...absence, status: 'DOUBTFUL', expectedReturnMatchId: 'm53' },
+    ]);
+    await launch();
+    await openFromMore('Injuries');
+    expect(screen.getByTestId('absence')).toHaveTextContent(
+      /Expected back: Czech Republic vs Mexico, 24 Jun.*Doubtful/,
+    );
+  });
+
   test('Transfers lists each move', async () => {
     const [{ fromClub, toClub }] = await feed.get('/transfers');
     await launch();
@@ -189,7 +200,7 @@ describe('language', () => {
 
   test.each([
     ['es-VE', 2],
-    ['fr-FR', 1],
+    ['fr-FR@euro', 1],
   ])(
     'on a %s phone at text size %i, no screen asks for a missing string or has a control with no label',
     async (locale, fontScale) => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { selectOpenIds, selectPrediction, selectPredictionCount, selectTally } from '../../src/redux';
 import { HOUR } from '../../src/time';
 import { feed, TOURNAMENT_OVER, travelTo, withStandIn } from './support/standIn';
