@@ -4,7 +4,9 @@ import * as z from 'zod';
 
 const isBlank = (value) => value == null || value === '' || value === 'null' || value === '~';
 const isMapping = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
-const expecting = (what) => ({ error: ({ input }) => (input === undefined ? 'is missing' : `must be ${what}`) });
+const expecting = (what) => ({
+  error: ({ input }) => (input === undefined ? 'is missing' : `must be ${what}`),
+});
 const simplified = (word) => word.toLowerCase().replace(/[\s_-]/g, '');
 
 /** A value on one line. `read` gives its meaning, or calls `refuse` with the cause. */
@@ -17,7 +19,9 @@ const scalar = (read) =>
   );
 
 export const text = (limit = 120) =>
-  scalar((typed, refuse) => (typed.length > limit ? refuse(`is over the limit of ${limit} characters`) : typed));
+  scalar((typed, refuse) =>
+    typed.length > limit ? refuse(`is over the limit of ${limit} characters`) : typed,
+  );
 
 export const whole = (limit, least = 0) =>
   scalar((typed, refuse) =>
@@ -29,7 +33,8 @@ export const whole = (limit, least = 0) =>
 export const oneOf = (words) =>
   scalar(
     (typed, refuse) =>
-      words.find((word) => simplified(word) === simplified(typed)) ?? refuse(`must be one of ${words.join(', ')}`),
+      words.find((word) => simplified(word) === simplified(typed)) ??
+      refuse(`must be one of ${words.join(', ')}`),
   );
 
 export const yesOrNo = scalar((typed, refuse) => {
@@ -44,7 +49,9 @@ export const shaped = (pattern, example) =>
 
 function readInstant(typed, refuse) {
   const [, day, time, zone] =
-    /^(\d{4}-\d\d-\d\d)(?:[T ]+(\d\d?:\d\d(?::\d\d(?:\.\d+)?)?) *(Z|UTC|[+-]\d\d(?::?\d\d)?)?)?$/i.exec(typed) ?? [];
+    /^(\d{4}-\d\d-\d\d)(?:[T ]+(\d\d?:\d\d(?::\d\d(?:\.\d+)?)?) *(Z|UTC|[+-]\d\d(?::?\d\d)?)?)?$/i.exec(
+      typed,
+    ) ?? [];
   if (!time) return refuse('must be a date and time with its zone, such as 2026-06-24T18:00-04:00');
   if (!zone) return refuse('has no time zone; add Z for UTC, or an offset such as -04:00');
   const parsed = DateTime.fromISO(`${day}T${time.replace(/^\d:/, '0$&')}${zone.replace(/utc|z/i, 'Z')}`, {
@@ -52,7 +59,9 @@ function readInstant(typed, refuse) {
     // Naming a locale spares Luxon a slow look-up of the system's.
     locale: 'en',
   });
-  return parsed.isValid ? parsed.toISO({ suppressMilliseconds: true }) : refuse('is not a real date and time');
+  return parsed.isValid
+    ? parsed.toISO({ suppressMilliseconds: true })
+    : refuse('is not a real date and time');
 }
 
 /** A date and time with its zone, as a UTC ISO string. */
@@ -62,7 +71,9 @@ const isoDay = z.iso.date();
 
 export const dayOrInstant = scalar((typed, refuse) => {
   if (typed.includes(':')) return readInstant(typed, refuse);
-  return isoDay.safeParse(typed).success ? typed : refuse('must be a day with its year first, such as 2026-06-24');
+  return isoDay.safeParse(typed).success
+    ? typed
+    : refuse('must be a day with its year first, such as 2026-06-24');
 });
 
 /** `67` or `45+2`, as `{ minute, addedMinute }`. */
@@ -105,7 +116,8 @@ export function fields(shape) {
       const known = {};
       for (const [key, value] of Object.entries(typed)) {
         const name = names.get(simplified(key));
-        const refuse = (message) => context.issues.push({ code: 'custom', input: typed, path: [key], message });
+        const refuse = (message) =>
+          context.issues.push({ code: 'custom', input: typed, path: [key], message });
         if (!name) refuse(`is not a field here; the fields are ${Object.keys(shape).join(', ')}`);
         else if (name in known) refuse('is given twice');
         else if (!isBlank(value)) known[name] = value;
@@ -117,6 +129,7 @@ export function fields(shape) {
 }
 
 /** The same optional value under each of several names. */
-export const each = (names, value) => fields(Object.fromEntries(names.map((name) => [name, value.optional()])));
+export const each = (names, value) =>
+  fields(Object.fromEntries(names.map((name) => [name, value.optional()])));
 
 export const mapping = (key, value) => z.record(key, value, expecting('a group of “name: value” lines'));

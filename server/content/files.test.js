@@ -24,7 +24,8 @@ const SAMPLES = {
   'matches/m50.yaml': shipped('matches/m50.yaml'),
   'teams/bra.yaml': shipped('teams/bra.yaml'),
   'articles/cronica.md': articleFile({ body: 'Vinícius marcó.\n\nDos veces.' }),
-  'availability/nota.yaml': 'team: bra\nplayer: 7\nstatus: OUT\nreason: Sanción\nupdatedAt: 2020-01-01T00:00Z\n',
+  'availability/nota.yaml':
+    'team: bra\nplayer: 7\nstatus: OUT\nreason: Sanción\nupdatedAt: 2020-01-01T00:00Z\n',
   'transfers/ejemplo.yaml': shipped('transfers/ejemplo-b.yaml'),
   'jackpot.yaml': shipped('jackpot.yaml'),
 };
@@ -36,7 +37,7 @@ for (const [how, resave] of Object.entries({
   'accents as separate marks': (text) => text.normalize('NFD'),
   'blank lines around it': (text) => `\n${text}\n\n`,
   'no-break spaces': (text) => text.replaceAll(': ', ':\u00A0'),
-'no last line end': (text) => text.trimEnd(),
+  'no last line end': (text) => text.trimEnd(),
   'field names in capitals': (text) => text.replace(/\w+(?=: )/g, (name) => name.toUpperCase()),
   'keywords in lower case': (text) => text.replace(/\b[A-Z_]{3,}\b/g, (word) => word.toLowerCase()),
   'teams in capitals': (text) => text.replace(/: (mar|hai|bra)\b/g, (team) => team.toUpperCase()),
@@ -82,8 +83,12 @@ for (const [file, text, message] of [
   ['matches/m1.yaml.txt', matchFile(), /name of file: must end in \.yaml/],
   ['jackpot.yaml', jackpotFile('1.500'), /amount: “1.500” can be read two ways; write 1500 or 1.50/],
   ['jackpot.yaml', jackpotFile('1,500'), /amount: “1,500” can be read two ways/],
-  ['transfers/t.yaml', SAMPLES['transfers/ejemplo.yaml'].replace('2026-06-20', '06/07/2026'), /date: .* year first/],
-['jackpot.yaml', jackpotFile('-5'), /amount: .* must be a number/],
+  [
+    'transfers/t.yaml',
+    SAMPLES['transfers/ejemplo.yaml'].replace('2026-06-20', '06/07/2026'),
+    /date: .* year first/,
+  ],
+  ['jackpot.yaml', jackpotFile('-5'), /amount: .* must be a number/],
   ['articles/a.md', Buffer.from(articleFile(), 'latin1'), /encoding: is not UTF-8/],
   ['articles/a.md', Buffer.from(`\uFEFF${articleFile()}`, 'utf16le'), /encoding: is not UTF-8/],
   ['articles/a.md', articleFile({ title: 'Final: España' }), /line 2: .*put quotes around/],
@@ -104,19 +109,30 @@ for (const [file, text, message] of [
 
 test('an amount reads the same in either convention, or is refused as ambiguous', () => {
   fc.assert(
-    fc.property(fc.nat(9_999_999), fc.constantFrom(0, 5, 50), fc.constantFrom('en-US', 'es-VE', 'fr-FR'), (units, cents, locale) => {
-      const value = Number(`${units}.${String(cents).padStart(2, '0')}`);
-      const typed = value.toLocaleString(locale);
-      const { data, error } = amount.safeParse(typed);
-      if (/^\d+[.,]\d{3}$/.test(typed)) assert.match(error.issues[0].message, /two ways/);
-      else assert.equal(data, value);
-    }),
+    fc.property(
+      fc.nat(9_999_999),
+      fc.constantFrom(0, 5, 50),
+      fc.constantFrom('en-US', 'es-VE', 'fr-FR'),
+      (units, cents, locale) => {
+        const value = Number(`${units}.${String(cents).padStart(2, '0')}`);
+        const typed = value.toLocaleString(locale);
+        const { data, error } = amount.safeParse(typed);
+        if (/^\d+[.,]\d{3}$/.test(typed)) assert.match(error.issues[0].message, /two ways/);
+        else assert.equal(data, value);
+      },
+    ),
     { seed: 2026, numRuns: 500 },
   );
 });
 
 test('a shipped file that is cut short is refused, wherever the cut', () => {
-  const files = ['matches/m50.yaml', 'matches/m74.yaml', 'teams/bra.yaml', 'availability/bel-ngoy.yaml', 'jackpot.yaml'];
+  const files = [
+    'matches/m50.yaml',
+    'matches/m74.yaml',
+    'teams/bra.yaml',
+    'availability/bel-ngoy.yaml',
+    'jackpot.yaml',
+  ];
   fc.assert(
     fc.property(fc.constantFrom(...files), fc.noBias(fc.nat(100_000)), (file, cut) => {
       const [kind, id] = file.split(/[/.]/);
@@ -136,7 +152,8 @@ test('a match needs only the Match fields, and what is not known stays null', as
 });
 
 test('a goal keeps its id when its scorer is corrected or an earlier event is added', async () => {
-  const goalId = async (...events) => (await load({ [MATCH]: scored('1-0', ...events) })).content.matches[0].events.at(-1).id;
+  const goalId = async (...events) =>
+    (await load({ [MATCH]: scored('1-0', ...events) })).content.matches[0].events.at(-1).id;
   const yellow = '{ minute: 5, type: YELLOW, team: mar }';
   assert.equal(await goalId(GOAL), await goalId(yellow, '{ minute: 39, type: PENALTY_GOAL, team: mar }'));
 });
@@ -147,7 +164,10 @@ test('a broken team file holds back none of its matches', async () => {
 });
 
 test('a file past the limit on their number is refused', async () => {
-  const files = Array.from({ length: 501 }, (_, n) => [`transfers/t${n}.yaml`, SAMPLES['transfers/ejemplo.yaml']]);
+  const files = Array.from({ length: 501 }, (_, n) => [
+    `transfers/t${n}.yaml`,
+    SAMPLES['transfers/ejemplo.yaml'],
+  ]);
   const { content, faults } = await loadFolder(folderWith(Object.fromEntries(files)));
   assert.deepEqual([content.transfers.length, faults.length], [500, 1]);
   assert.match(faults[0].cause, /past the limit of 500/);
@@ -171,17 +191,27 @@ test('a photograph is turned upright, scaled down and stripped of its metadata',
     .toBuffer();
   const { content, faults } = await load({
     'pictures/Afición (1).JPG': photo,
-    'articles/a.md': articleFile({ image: 'afición (1).jpg', body: '(Foto: ![Fans](../pictures/Afición%20(1).JPG "Título"))' }),
+    'articles/a.md': articleFile({
+      image: 'afición (1).jpg',
+      body: '(Foto: ![Fans](../pictures/Afición%20(1).JPG "Título"))',
+    }),
   });
+  const article = editionFrom({ content }).article('a');
   const [{ url, bytes }] = content.pictures;
   const { width, height, exif } = await sharp(bytes).metadata();
   assert.deepEqual([faults, width, height, exif], [[], 720, 900, undefined]);
-  assert.deepEqual([content.articles[0].imageUrl, content.articles[0].bodyMarkdown], [url, `(Foto: ![Fans](${url}))`]);
+  assert.deepEqual([article.imageUrl, article.bodyMarkdown], [url, `(Foto: ![Fans](${url}))`]);
 });
 
 test('a missing picture, or one on another server, is left out and reported, and the article still appears', async () => {
   const body = '![Uno](http://127.0.0.1:9/a.png) y ![Dos](none.png)';
-  const { content, faults } = await load({ 'articles/a.md': articleFile({ image: '//127.0.0.1:9/b.png', body }) });
-  assert.deepEqual([content.articles[0].imageUrl, content.articles[0].bodyMarkdown], [undefined, 'Uno y Dos']);
-  assert.match(faults.map(describeFault).join('\n'), /image: .*another server.*\n.*another server.*\n.*no “none.png”/);
+  const { content, faults } = await load({
+    'articles/a.md': articleFile({ image: '//127.0.0.1:9/b.png', body }),
+  });
+  const article = editionFrom({ content }).article('a');
+  assert.deepEqual([article.imageUrl, article.bodyMarkdown], [undefined, 'Uno y Dos']);
+  assert.match(
+    faults.map(describeFault).join('\n'),
+    /image: .*another server.*\n.*another server.*\n.*no “none.png”/,
+  );
 });

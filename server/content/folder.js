@@ -1,7 +1,8 @@
 // Which files a content folder holds.
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { KINDS, idOfFile } from './kinds.js';
+import { idOfFile } from './fileNames.js';
+import { KINDS } from './kinds.js';
 
 // What editors and file managers leave beside the real files.
 const LITTER = /^[.~#]|~$|\.(tmp|swp|bak|part|crdownload)$|^(thumbs\.db|desktop\.ini)$/i;
@@ -25,7 +26,8 @@ export function listFiles(folder) {
   const files = new Map();
   function add(kind, file) {
     const stats = statOf(path.join(folder, file));
-    if (stats) files.set(file, { kind, size: stats.size, version: `${stats.ino} ${stats.ctimeMs} ${stats.size}` });
+    if (stats)
+      files.set(file, { kind, size: stats.size, version: `${stats.ino} ${stats.ctimeMs} ${stats.size}` });
   }
 
   for (const name of namesIn(folder)) {

@@ -1,8 +1,8 @@
 // Each kind of content file: where it lives, its limits, and how its bytes become a record.
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { GROUPS, POSITIONS } from '../../contract/index.js';
 import { playerIdOf } from '../tournament/events.js';
+import { packBody } from './articleBody.js';
 import * as field from './fields.js';
 import { flagFile, renderPicture } from './images.js';
 import { matchFields, matchSlips, toMatch } from './matchFile.js';
@@ -82,7 +82,8 @@ function readTeam(bytes, id) {
 
 function readMatch(bytes, id) {
   // A stray copy, such as “m12 (1).yaml”, would count twice in the tables.
-  if (!/^m[1-9]\d*$/.test(id)) throw ContentError.of('name of file', 'must be the match’s number, such as m12.yaml');
+  if (!/^m[1-9]\d*$/.test(id))
+    throw ContentError.of('name of file', 'must be the match’s number, such as m12.yaml');
   const typed = readFields(decode(bytes), matchFields);
   if (typed.id && typed.id !== id) throw ContentError.of('id', `differs from the file’s name, ${id}`);
   const match = toMatch(typed, id);
@@ -95,7 +96,8 @@ function readArticle(bytes, id) {
   const { frontMatter, body } = splitFrontMatter(decode(bytes));
   const article = readFields(frontMatter, articleFields);
   if (!body) throw ContentError.of('body', 'is empty');
-  return { id, ...article, bodyMarkdown: body };
+  // Without the copy, the title, being a slice of the file's text, would keep all of that in memory.
+  return structuredClone({ id, ...article, body: packBody(body) });
 }
 
 function readAvailability(bytes, id) {
@@ -124,13 +126,3 @@ export const KINDS = {
   transfers: { ...yaml, maxFiles: 500, read: readTransfer },
   jackpot: { ...yaml, maxFiles: 1, read: readJackpot },
 };
-
-/** A file's name without its ending, in plain lower case: `Crónica final.md` is `cronica-final`. */
-export const idOfFile = (file) =>
-  path
-    .parse(file)
-    .name.normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .replace(/[^a-z0-9]+/g, '-')
-    .replace(/^-|-$/g, '');

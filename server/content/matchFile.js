@@ -1,13 +1,5 @@
 // A match file: its fields, the slips that it can hold, and the match that it describes.
-import {
-  EVENT_TYPES,
-  GROUPS,
-  PERIODS,
-  STAGES,
-  STATUSES,
-  hasScore,
-  parseSlot,
-} from '../../contract/index.js';
+import { EVENT_TYPES, GROUPS, PERIODS, STAGES, STATUSES, hasScore, parseSlot } from '../../contract/index.js';
 import { SIDES, byMinute, hasStarted, isGoal, playerIdOf, scoreFrom } from '../tournament/events.js';
 import { completePeriods } from '../tournament/periods.js';
 import * as field from './fields.js';
@@ -144,7 +136,8 @@ export function* matchSlips(typed, match) {
   if (match.homePens !== undefined && (isGroupMatch || match.homeScore !== match.awayScore)) {
     yield ['homePens', 'belongs to a drawn knockout match only'];
   }
-  if (!hasStarted(match) && match.events.some(isGoal)) yield ['status', `is ${match.status}, but a goal is listed`];
+  if (!hasStarted(match) && match.events.some(isGoal))
+    yield ['status', `is ${match.status}, but a goal is listed`];
 
   for (const [line, { minute: when, type, team, assist, off }] of (typed.events ?? []).entries()) {
     const name = `events #${line + 1}`;

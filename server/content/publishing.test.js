@@ -12,8 +12,13 @@ const READERS = 8;
 const MOST_READS_EACH = 20_000;
 
 function winBy(goals) {
-  const events = Array.from({ length: goals }, (_, n) => `  - { minute: ${n + 1}, type: GOAL, team: mar, player: 2 }`);
-  return matchFile(['status: FINISHED', `homeScore: ${goals}`, 'awayScore: 0', 'events:', ...events].join('\n'));
+  const events = Array.from(
+    { length: goals },
+    (_, n) => `  - { minute: ${n + 1}, type: GOAL, team: mar, player: 2 }`,
+  );
+  return matchFile(
+    ['status: FINISHED', `homeScore: ${goals}`, 'awayScore: 0', 'events:', ...events].join('\n'),
+  );
 }
 
 async function newsroom(t) {
@@ -21,7 +26,12 @@ async function newsroom(t) {
   const feed = await startCommand('feed', '--content', folder);
   t.after(feed.stop);
   const score = async () => (await feed.get('/matches/m1')).match.homeScore;
-  return { folder, feed, score, scoreBecomes: (goals) => eventually(async () => assert.equal(await score(), goals)) };
+  return {
+    folder,
+    feed,
+    score,
+    scoreBecomes: (goals) => eventually(async () => assert.equal(await score(), goals)),
+  };
 }
 
 // Each route's account of Morocco's goals, once it has been checked against itself.

@@ -6,7 +6,7 @@ function* unknownPlayer(name, playerId, { records: { teams }, ids }) {
   if (!playerId) return;
   const [teamId] = playerId.split('-');
   const squad = teams.get(teamId)?.squad;
- if (squad ? squad.some((player) => player.id === playerId) : ids.teams.has(teamId)) return;
+  if (squad ? squad.some((player) => player.id === playerId) : ids.teams.has(teamId)) return;
   yield [name, `unknown player: no squad in teams/ has “${playerId}”`];
 }
 
@@ -19,7 +19,9 @@ function* unknownTeam(name, teamId, { ids }) {
 }
 
 function* match(record, known) {
-  const unknownTeams = SIDES.flatMap((side) => [...unknownTeam(`${side}TeamId`, record[`${side}TeamId`], known)]);
+  const unknownTeams = SIDES.flatMap((side) => [
+    ...unknownTeam(`${side}TeamId`, record[`${side}TeamId`], known),
+  ]);
   if (unknownTeams.length > 0) return yield* unknownTeams;
 
   yield* unknownMatch('nextMatchId', record.nextMatchId, known);

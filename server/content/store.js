@@ -2,9 +2,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { id as idSchema } from '../../contract/index.js';
-import { withPictures } from './articlePictures.js';
+import { withPictures } from './articleBody.js';
 import { listFiles } from './folder.js';
-import { KINDS, idOfFile } from './kinds.js';
+import { idOfFile } from './fileNames.js';
+import { KINDS } from './kinds.js';
 import { REFERENCE_CHECKS } from './references.js';
 import { ContentError } from './text.js';
 
@@ -55,11 +56,15 @@ export function createContentStore(folder) {
 
       const { id, published } = entry;
       if (!published) return;
-      records[kind].set(id, kind === 'articles' ? withPictures(published, { records, ids }, report) : published);
+      records[kind].set(
+        id,
+        kind === 'articles' ? withPictures(published, { records, ids }, report) : published,
+      );
     }
 
     for (const [kind, shelf] of Object.entries(shelves)) {
-      for (const [file, entry] of shelf) admit(kind, entry, (field, cause) => faults.push({ file, field, cause }));
+      for (const [file, entry] of shelf)
+        admit(kind, entry, (field, cause) => faults.push({ file, field, cause }));
     }
     return { content: byKind((kind) => [...records[kind].values()]), faults };
   }
@@ -80,7 +85,8 @@ export function createContentStore(folder) {
 
     for (const [file, listed] of files) {
       const entry = shelves[listed.kind].get(file);
-      if (entry && entry.version !== listed.version && isDue(file, listed.kind)) await reread(file, listed, entry);
+      if (entry && entry.version !== listed.version && isDue(file, listed.kind))
+        await reread(file, listed, entry);
     }
     const { content, faults } = publish();
     return { content, faults: [...faults, ...excess], fileCount: files.size };

@@ -32,16 +32,22 @@ export function splitFrontMatter(text) {
 const YAML_ADVICE = {
   BLOCK_AS_IMPLICIT_KEY: 'check the indentation, and put quotes around a value that holds “: ”',
   MULTILINE_IMPLICIT_KEY: 'write each line as “name: value”, with a space after the colon',
-TAB_AS_INDENT: 'indent with spaces',
+  TAB_AS_INDENT: 'indent with spaces',
 };
 
 function parseYaml(text) {
   const lineCounter = new LineCounter();
   // The failsafe schema leaves every value as text, so that 1.500 and 4-4-2 arrive as they were typed.
-  const document = parseDocument(text, { schema: 'failsafe', prettyErrors: false, lineCounter, logLevel: 'error' });
+  const document = parseDocument(text, {
+    schema: 'failsafe',
+    prettyErrors: false,
+    lineCounter,
+    logLevel: 'error',
+  });
   const refusalAt = (offset, cause) => ContentError.of(`line ${lineCounter.linePos(offset).line}`, cause);
- const [error] = [...document.errors, ...document.warnings];
-  if (error) throw refusalAt(error.pos[0], [error.message, YAML_ADVICE[error.code]].filter(Boolean).join('; '));
+  const [error] = [...document.errors, ...document.warnings];
+  if (error)
+    throw refusalAt(error.pos[0], [error.message, YAML_ADVICE[error.code]].filter(Boolean).join('; '));
   if (!document.contents) throw ContentError.of('file', 'is empty');
   visit(document, {
     Scalar(key, { type, comment, range }) {
@@ -57,8 +63,9 @@ function parseYaml(text) {
 const fieldName = (path) => path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' ');
 
 export function readFields(yaml, schema) {
-// Text pasted from a web page brings no-break spaces, which YAML does not take for spaces.
+  // Text pasted from a web page brings no-break spaces, which YAML does not take for spaces.
   const { data, error } = schema.safeParse(parseYaml(yaml.replaceAll('\u00A0', ' ')));
-  if (error) throw new ContentError(error.issues.map(({ path, message }) => [fieldName(path) || 'file', message]));
+  if (error)
+    throw new ContentError(error.issues.map(({ path, message }) => [fieldName(path) || 'file', message]));
   return data;
 }

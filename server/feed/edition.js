@@ -4,9 +4,9 @@ import { fillBracket } from '../tournament/bracket.js';
 import { playerTotals, scorersOf } from '../tournament/players.js';
 import { replayMatch } from '../tournament/replay.js';
 import { standingsOf } from '../tournament/standings.js';
-import { matchDetail, matchRecord, teamDetail, teamRecord } from './records.js';
+import { articleRecord, matchDetail, matchRecord, teamDetail, teamRecord } from './records.js';
 
-export const LISTED_ARTICLES = 50;
+const LISTED_ARTICLES = 50;
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 const byId = (a, b) => a.id.length - b.id.length || compareText(a.id, b.id);
@@ -73,8 +73,9 @@ export function editionOf(content, { now, isReplay, amend = (match) => match }) 
         .toSorted(newestFirst('updatedAt'))
         .map(({ until, ...note }) => ({ ...note, playerName: players().get(note.playerId)?.name })),
     transfers: () => transfers.toSorted(newestFirst('date')),
-    articles: () => articles.toSorted(newestFirst('publishedAt')).slice(0, LISTED_ARTICLES),
-    article: (id) => articlesById().get(id),
+    articles: () =>
+      articles.toSorted(newestFirst('publishedAt')).slice(0, LISTED_ARTICLES).map(articleRecord),
+    article: (id) => articlesById().has(id) && articleRecord(articlesById().get(id)),
     jackpot: () => jackpot,
   };
 }

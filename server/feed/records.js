@@ -1,5 +1,14 @@
 // The server's own objects as the contract's records. The schemas drop every field that is not public.
-import { eventSchema, hasResult, hasTeam, isInPlay, matchSchema, teamSchema } from '../../contract/index.js';
+import {
+  articleSchema,
+  eventSchema,
+  hasResult,
+  hasTeam,
+  isInPlay,
+  matchSchema,
+  teamSchema,
+} from '../../contract/index.js';
+import { markdownOf } from '../content/articleBody.js';
 import { crestUrlOf } from '../content/images.js';
 import { SIDES, cardsOf, hasStarted } from '../tournament/events.js';
 import { recordOf } from '../tournament/standings.js';
@@ -11,6 +20,9 @@ const withoutNulls = (record) =>
 
 export const teamRecord = (team) =>
   teamSchema.parse({ ...team, code: team.id.toUpperCase(), crestUrl: crestUrlOf(team) });
+
+export const articleRecord = (article) =>
+  articleSchema.parse({ ...article, bodyMarkdown: markdownOf(article) });
 
 export function matchRecord(match) {
   // The badge counts players sent off, so a team official's card earns none.

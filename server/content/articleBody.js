@@ -1,0 +1,49 @@
+// An article's text and pictures. Most of an archive is rarely read, so bodies are kept compressed.
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
+import { idOfFile } from './fileNames.js';
+
+// A name may hold brackets of its own, as in “photo (1).jpg”.
+const INLINE_IMAGE =
+  /!\[([^\]\n]{0,500})\]\( ?<?((?:[^\n<>"()]|\([^\n()]{0,50}\)){1,2000}?)>?(?: "[^"\n]*")? ?\)/g;
+const REFERENCE_IMAGE = /!\[[^\]\n]{0,500}\]\[/;
+
+export const packBody = (markdown) => ({
+  deflated: deflateRawSync(markdown).toString('latin1'),
+  pictureNames: [...markdown.matchAll(INLINE_IMAGE)].map(([, , name]) => name),
+  hasReferenceImage: REFERENCE_IMAGE.test(markdown),
+});
+
+/**
+ * The article with the feed's addresses for its pictures. A picture that the feed does not hold is left
+ * out and passed to `report`: the story should not wait for it.
+ */
+export function withPictures(article, { records, ids }, report) {
+  function urlOf(name, field) {
+    if (/^([a-z]+:|\/\/)/i.test(name)) {
+      report(field, `“${name}” is on another server and is left out; put the file in pictures/`);
+      return undefined;
+    }
+    const id = idOfFile(name.replaceAll('%20', ' ').replaceAll('\\', '/'));
+    if (!ids.pictures.has(id)) report(field, `pictures/ has no “${name}”, so it is left out`);
+    return records.pictures.get(id)?.url;
+  }
+
+  const { image, body } = article;
+  if (body.hasReferenceImage) report('body', 'write a picture as ![description](name of file)');
+  return {
+    ...article,
+    imageUrl: image && urlOf(image, 'image'),
+    bodyPictureUrls: body.pictureNames.map((name) => urlOf(name, 'body')),
+  };
+}
+
+/** The Markdown of an article that has been through `withPictures`. */
+export function markdownOf({ body, bodyPictureUrls }) {
+  return String(inflateRawSync(Buffer.from(body.deflated, 'latin1'))).replace(
+    INLINE_IMAGE,
+    (_, description, name) => {
+      const url = bodyPictureUrls[body.pictureNames.indexOf(name)];
+      return url ? `![${description}](${url})` : description;
+    },
+  );
+}
