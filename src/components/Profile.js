@@ -1,12 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../theme';
 import { Row } from './blocks';
 import { Crest } from './FeedImage';
-import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 
 /** The top of a team's or a player's screen. */
 export function Profile({ teamId, name, facts, ...props }) {
+  const { isLargeText } = useTextScale();
   return (
-    <Row style={styles.row} {...props}>
+    <Row style={[styles.row, isLargeText && styles.stacked]} {...props}>
       <Crest teamId={teamId} size={60} />
       <View style={styles.words}>
         <Text variant="headline">{name}</Text>
@@ -18,4 +20,8 @@ export function Profile({ teamId, name, facts, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: 16 }, words: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: 16 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  words: { flexShrink: 1, gap: 2 },
+});

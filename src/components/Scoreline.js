@@ -109,7 +109,7 @@ const useStyles = themedStyles((roles) => ({
   line: { flexDirection: 'row', alignItems: 'center' },
   stack: { justifyContent: 'space-between' },
   middle: { minWidth: 68, paddingHorizontal: 4, alignItems: 'center' },
-  stackedMiddle: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 32 },
+  stackedMiddle: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   side: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   half: { flex: 1 },
   mirrored: { flexDirection: 'row-reverse' },

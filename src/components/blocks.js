@@ -6,11 +6,19 @@ import { Tappable } from './controls';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Heading({ title, tone = 'muted', style, lines, children }) {
+/** Kept to one line with `lines`, it is always TARGET high. */
+export function Heading({ title, tone = 'muted', lines, children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.heading, style]}>
-      <Text role="heading" variant="label" tone={tone} numberOfLines={lines} style={styles.headingTitle}>
+    <View style={styles.heading}>
+      <Text
+        role="heading"
+        variant="label"
+        tone={tone}
+        numberOfLines={lines}
+        maxFontSizeMultiplier={lines && 1.3}
+        style={styles.headingTitle}
+      >
         {title}
       </Text>
       {children}

@@ -23,6 +23,7 @@ export function FeedList({ path, data, empty, ...props }) {
       data={data}
       refreshControl={usePullToRefresh(path)}
       ListEmptyComponent={data ? <MessageCard {...empty} /> : <Awaiting path={path} />}
+      style={styles.list}
       contentContainerStyle={styles.content}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
@@ -45,4 +46,8 @@ export const Page = ({ children }) => (
   <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
 );
 
-const styles = StyleSheet.create({ content: { paddingBottom: 24 } });
+const styles = StyleSheet.create({
+  // A browser that may pan sideways garbles the touches of a swipe between segments.
+  list: { touchAction: 'pan-y pinch-zoom' },
+  content: { paddingBottom: 24 },
+});

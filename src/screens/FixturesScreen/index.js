@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   Awaiting,
@@ -37,32 +37,24 @@ function openingIndex(items, today) {
   return ahead >= 0 ? ahead : items.map((item) => Boolean(item.instant)).lastIndexOf(true);
 }
 
+const renderItem = ({ item }) =>
+  item.id ? <MatchRow id={item.id} /> : <DayHeading instant={item.instant} lines={1} />;
+
 function FixtureList({ group, round }) {
   const { t } = useWording();
   const scale = useTextScale();
   const today = useSelector(selectToday);
   const items = useSelector(useMemo(() => createItemsSelector({ group, round }), [group, round]));
   const rowHeight = matchRowHeight(scale);
-  const headingHeight = Math.max(TARGET, Math.ceil(24 * scale.fontScale));
 
   const layouts = useMemo(() => {
     const list = [];
     for (const [index, item] of items.entries()) {
       const above = list.at(-1) ?? { offset: 0, length: 0 };
-      list.push({ index, offset: above.offset + above.length, length: item.id ? rowHeight : headingHeight });
+      list.push({ index, offset: above.offset + above.length, length: item.id ? rowHeight : TARGET });
     }
     return list;
-  }, [items, rowHeight, headingHeight]);
-
-  const renderItem = useCallback(
-    ({ item }) =>
-      item.id ? (
-        <MatchRow id={item.id} />
-      ) : (
-        <DayHeading instant={item.instant} lines={1} style={{ height: headingHeight }} />
-      ),
-    [headingHeight],
-  );
+  }, [items, rowHeight]);
 
   const isFiltered = Boolean(group || round);
   return (

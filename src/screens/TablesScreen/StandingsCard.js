@@ -73,7 +73,7 @@ function StandingRow({ row, rank }) {
       testID="standing"
       label={label.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Team', { id: teamId })}
-      style={[styles.line, styles.row]}
+      style={[styles.line, styles.row, isLargeText && styles.stacked]}
     >
       <View style={styles.team}>
         <Rank place={place}>{rank}</Rank>
@@ -94,9 +94,10 @@ function StandingRow({ row, rank }) {
 export const StandingsCard = memo(function StandingsCard({ group, rows }) {
   const styles = useStyles();
   const wording = useWording();
+  const { isLargeText } = useTextScale();
   return (
     <View testID={`table-${group ?? 'thirds'}`} style={styles.card}>
-      <View style={[styles.line, styles.head]}>
+      <View style={[styles.line, styles.head, isLargeText && styles.stacked]}>
         <Text role="heading" variant="title" tone="primary" style={styles.team}>
           {group ? wording.group(group) : wording.t('tables.thirds')}
         </Text>
@@ -113,21 +114,20 @@ const useStyles = themedStyles((roles) => ({
   card: { marginHorizontal: 8, marginBottom: 10, borderRadius: RADIUS, backgroundColor: roles.surface },
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     paddingLeft: 8,
     paddingRight: 4,
   },
   head: { paddingVertical: 9 },
   row: { minHeight: 48, borderTopWidth: StyleSheet.hairlineWidth, borderColor: roles.divider },
-  team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: 6 },
+  team: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1, fontSize: 14, lineHeight: 16 },
   cells: { flexDirection: 'row', width: 184 },
   wide: { width: '100%' },
   cell: { flex: 1, textAlign: 'center' },
   rank: {
-    width: 20,
+    minWidth: 20,
     height: 20,
     fontSize: 12,
     lineHeight: 16,
