@@ -21,7 +21,9 @@ async function assertInstallServes(t, source) {
   const installed = (name) => path.join(home, 'node_modules', name);
   assert.equal(existsSync(installed('expo')), false, 'the app’s libraries are not needed to serve it');
 
-  const server = await startProgram(installed(`.bin/${NAME}`), ['--port', '0', '--speed', '0'], { cwd: home });
+  const server = await startProgram(installed(`.bin/${NAME}`), ['--port', '0', '--speed', '0'], {
+    cwd: home,
+  });
   t.after(server.stop);
 
   const live = (await server.get('/matches')).filter(({ status }) => status === 'LIVE');
@@ -37,7 +39,9 @@ async function assertInstallServes(t, source) {
   assert.deepEqual([script.status, script.headers['content-encoding']], [200, 'br']);
 
   // Fonts lie under a folder named node_modules, which npm is apt to leave out of a package.
-  const assets = new Set(String((await server.ask(scriptPath)).bytes).match(/(?<=")\/assets\/[^"]+\.ttf(?=")/g));
+  const assets = new Set(
+    String((await server.ask(scriptPath)).bytes).match(/(?<=")\/assets\/[^"]+\.ttf(?=")/g),
+  );
   assert.ok(assets.size > 0);
   for (const asset of assets) assert.equal((await server.ask(asset)).status, 200, asset);
 
