@@ -1,0 +1,34 @@
+// Local servers that write down what reaches them.
+import { once } from 'node:events';
+import http from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+/** Serves `answer(request)`, which gives `{status, headers, bytes}`, and lists the requests. */
+export async function startRecorder(answer) {
+  const requests = [];
+  const server = http.createServer(async (incoming, response) => {
+    const { method, url: path, headers } = incoming;
+    const request = { method, path, headers, body: '' };
+    requests.push(request);
+    try {
+      request.body = String(await buffer(incoming));
+      const answered = await answer(request, incoming);
+      response.writeHead(answered.status, answered.headers).end(answered.bytes);
+    } catch {
+      response.destroy();
+    }
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    requests,
+    async stop() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
+/** Passes requests on to the feed. Unlike the browser's own events, it sees what really went on the wire. */
+export const startProxy = (feed) =>
+  startRecorder(({ path, method, headers, body }) => feed.ask(path, { method, headers, body }));

@@ -1,0 +1,22 @@
+import { answered } from './waiting.js';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const POLL_INTERVAL = 30 * SECOND;
+
+/** Stops the phone's clock at the feed's time, so that only `pass` moves it. Call it before opening the app. */
+export async function stopClock(page, feed) {
+  await page.clock.install({ time: feed.now() - 10 * MINUTE });
+  await page.clock.pauseAt(feed.now());
+}
+
+/** Lets time pass on the feed and on the phones together, half a minute at a time. */
+export async function pass(span, feed, ...pages) {
+  // A jump would time out a request that is still under way.
+  await Promise.all(pages.map(answered));
+  for (let left = span; left > 0; left -= POLL_INTERVAL) {
+    const step = Math.min(left, POLL_INTERVAL);
+    await feed.moveTo(feed.now() + step);
+    await Promise.all(pages.map((page) => page.clock.fastForward(step).then(() => answered(page))));
+  }
+}

@@ -1,0 +1,53 @@
+// Waiting for the app by what it does, never by the clock on the wall.
+
+function countRequestsUnderWay() {
+  const send = window.fetch;
+  window.requestsUnderWay = 0;
+  window.fetch = async (...request) => {
+    window.requestsUnderWay += 1;
+    try {
+      const response = await send(...request);
+      await response.clone().arrayBuffer();
+      return response;
+    } finally {
+      window.requestsUnderWay -= 1;
+    }
+  };
+}
+
+/** Lets `answered` work in this context's pages. */
+export const watchRequests = (context) => context.addInitScript(countRequestsUnderWay);
+
+/** Waits until every request has its answer and none has led to another. It works with the clock stopped. */
+export const answered = (page) =>
+  page.evaluate(async () => {
+    for (let quietTurns = 0; quietTurns < 5;) {
+      await scheduler.postTask(() => {}, { priority: 'background', delay: 4 });
+      quietTurns = window.requestsUnderWay > 0 ? 0 : quietTurns + 1;
+    }
+  });
+
+/** Waits until the app has stopped loading, drawing and moving. */
+export const atRest = (page) =>
+  page.evaluate(async () => {
+    let stillFrames = 0;
+    const observer = new MutationObserver(() => (stillFrames = 0));
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+    while (stillFrames < 8) {
+      await new Promise(requestAnimationFrame);
+      stillFrames = window.requestsUnderWay > 0 ? 0 : stillFrames + 1;
+    }
+    observer.disconnect();
+  });
+
+/** Waits until the service worker holds the app's files, so that the app opens with no network. */
+export const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
+/** Waits until the app, which writes its cache and settings a little late, has stored `text` under `key`. */
+export const stored = (page, key, text) =>
+  page.waitForFunction((wanted) => localStorage.getItem(wanted.key)?.includes(wanted.text), { key, text });
