@@ -20,7 +20,7 @@ import {
   tapTab,
 } from './support/app';
 import { files } from './support/native/files';
-import { FEED_URL, network } from './support/native/network';
+import { FEED_URL, network, setOnline } from './support/native/network';
 import { notifications } from './support/native/notifications';
 import { storage } from './support/native/storage';
 import { system } from './support/native/system';
@@ -166,21 +166,23 @@ test('Privacy shows what is stored, the one address and the requests, which are 
   expect(screen.getByText(`Requests since launch: ${network.requests.length - before}`)).toBeOnTheScreen();
 });
 
-test('erasing everything leaves the app as freshly installed, even with an answer on its way', async () => {
+test('erasing everything leaves the app as freshly installed, even with answers on their way', async () => {
   await goOffline();
   await launch();
   const { clock, ...fresh } = Object.fromEntries(storage.items);
   await quit();
 
-  network.isOnline = true;
+  setOnline(true);
   await launch();
   await becomeAFan({ predicted: 'm53', favourite: 'Brazil', followed: 'm50' });
   await tap(/^Export predictions/);
   files.byUri.set('file:///cache/left-by-the-system', 'x');
   await open('Tabs', { screen: 'Live' });
-  let deliver;
-  network.meddle = () => new Promise((resolve) => (deliver = resolve));
+  notifications.shown.push({ title: 'Goal for Brazil!' });
+  const heldAnswers = [];
+  network.meddle = () => new Promise((deliver) => heldAnswers.push(deliver));
   await pullToRefresh();
+  await tapTab('News');
   await openFromMore('Privacy');
   await tap('Erase everything on this phone');
   await tap('Cancel');
@@ -189,14 +191,14 @@ test('erasing everything leaves the app as freshly installed, even with an answe
   await goOffline();
   await tap('Erase everything on this phone');
   await tap('Erase');
-  await perform(deliver);
+  await perform(() => heldAnswers.forEach((deliver) => deliver()));
   expect(screen.getByText('Everything was erased.')).toBeOnTheScreen();
   expect(currentRoute().name).toBe('Live');
   expect(Object.fromEntries(storage.items)).toEqual({
     ...fresh,
     clock: expect.stringContaining('"offset":"0"'),
   });
-  expect([files.byUri.size, notifications.pending.size]).toEqual([0, 0]);
+  expect([files.byUri.size, notifications.pending.size, notifications.shown.length]).toEqual([0, 0, 0]);
   await openFromMore('Settings');
   expect(button('Favourite teams, No favourites')).toBeOnTheScreen();
   await back();

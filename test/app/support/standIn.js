@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { network } from './native/network';
+import { network, networkIdle } from './native/network';
 
 /** Scotland 0–1 Brazil (m49) and Morocco 0–1 Haiti (m50) are in their 38th minute. */
 export const TWO_IN_PLAY = '2026-06-24T22:38:30Z';
@@ -81,7 +81,11 @@ export function withStandIn() {
     });
     [url] = /http:\/\/\S+/.exec(await once(server.stdout, 'data'));
   });
-  afterAll(() => server.kill());
+  afterAll(async () => {
+    await networkIdle();
+    server.kill();
+    await once(server, 'close');
+  });
 
   beforeEach(async () => {
     await clockChanges;
