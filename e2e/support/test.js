@@ -38,6 +38,10 @@ export const test = base.extend({
     const errors = [];
     await provide(async (context) => {
       context.on('weberror', (event) => errors.push(event.error()));
+      // Playwright's clock logs what a timer throws. The browser's own reports, of failed requests, have no arguments.
+      context.on('console', (message) => {
+        if (message.type() === 'error' && message.args().length > 0) errors.push(message.text());
+      });
       await watchRequests(context);
       return context;
     });
