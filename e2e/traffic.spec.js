@@ -9,6 +9,10 @@ import { answered, installed, stored } from './support/waiting.js';
 
 const isAppFile = ({ path }) => /^\/($|app\/|_expo\/|assets\/|favicon|service-worker)/.test(path);
 
+// Chromium's own check for a newer worker gives the worker's script as its own referrer, whatever the policy says.
+const hasReferrer = ({ path, headers: { referer, host } }) =>
+  Boolean(referer) && !(path === '/service-worker.js' && referer === `http://${host}${path}`);
+
 /** A fresh phone that reaches the feed through a proxy of its own, with the requests that the proxy saw. */
 const watchedPhoneMaker = ({ feed, during, newPhone }, provide) =>
   provide(async (options) => {
@@ -80,12 +84,7 @@ wireTest('every screen and the pool talk to one origin, by plain GET', async ({ 
       'cookies sent',
     )
     .toEqual([]);
-  expect
-    .soft(
-      requests.filter(({ headers }) => headers.referer),
-      'referrers',
-    )
-    .toEqual([]);
+  expect.soft(requests.filter(hasReferrer), 'referrers').toEqual([]);
   expect.soft(await page.context().cookies(), 'cookies stored').toEqual([]);
   expect.soft(violations, 'Content-Security-Policy violations').toEqual([]);
 });
