@@ -113,7 +113,7 @@ export const BracketMatch = memo(function BracketMatch({
     <Animated.View
       testID={`bracket-${id}`}
       aria-selected={isOnPath}
-      style={[styles.card, frame, isOnPath && styles.onPath, fade]}
+      style={[styles.card, frame, isOnPath && styles.onPath, isOnPath && isWhole && styles.smallOnPath, fade]}
     >
       {isWhole ? (
         <Miniature match={match} onPress={() => onZoom(id)} />
@@ -134,6 +134,8 @@ const useStyles = themedStyles((roles) => ({
     backgroundColor: roles.surface,
   },
   onPath: { borderWidth: 2, borderColor: roles.accentText },
+  // A miniature has no room for a thicker border.
+  smallOnPath: { borderWidth: 1, backgroundColor: roles.accentSoft },
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 8 },
   team: { borderTopWidth: 1, borderColor: roles.divider },
   followed: { backgroundColor: roles.accentSoft },

@@ -13,7 +13,7 @@ export function sizesFor({ isWhole, viewport, fontScale }) {
     };
   const columnGap = 10;
   const width = (viewport.width - 2 * MARGIN - (COLUMNS.length - 1) * columnGap) / COLUMNS.length;
-  return { width, height: Math.max(23, (viewport.height - 2 * MARGIN) / 16 - 1), columnGap, rowGap: 1 };
+  return { width, height: Math.max(24, (viewport.height - 2 * MARGIN) / 16 - 1), columnGap, rowGap: 1 };
 }
 
 export const frameOf = ({ column, row }, { width, height, columnGap, rowGap }) => ({
