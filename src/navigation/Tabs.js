@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Tappable, Text, useWording } from '../components';
@@ -10,7 +11,25 @@ const Tab = createBottomTabNavigator();
 
 const ICONS = { Live: 'radio', Fixtures: 'calendar', Tables: 'bar-chart-2', News: 'file-text', More: 'menu' };
 
+/** Draws the other tabs ahead, one in each idle spell, so that a first visit is as quick as a return. */
+function usePreloadedTabs(navigation) {
+  useEffect(() => {
+    const waiting = Object.keys(TAB_ROUTES);
+    let idleSpell;
+    function preloadNext() {
+      // Safari has no idle callbacks, and draws each tab at its first visit.
+      idleSpell = globalThis.requestIdleCallback?.(() => {
+        navigation.preload(waiting.shift());
+        if (waiting.length > 0) preloadNext();
+      });
+    }
+    preloadNext();
+    return () => globalThis.cancelIdleCallback?.(idleSpell);
+  }, [navigation]);
+}
+
 function TabBar({ state, navigation }) {
+  usePreloadedTabs(navigation);
   const styles = useStyles();
   const { t } = useWording();
   const { bottom } = useSafeAreaInsets();

@@ -15,6 +15,10 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 require('react-native-reanimated').setUpTests();
 
+// React Native has these, and its Jest preset does not.
+globalThis.requestIdleCallback = (task) => setTimeout(task, 1);
+globalThis.cancelIdleCallback = (timer) => clearTimeout(timer);
+
 // Hermes has neither.
 delete Intl.RelativeTimeFormat;
 delete Intl.PluralRules;
