@@ -5,6 +5,7 @@ import {
   button,
   currentRoute,
   goOffline,
+  inside,
   launch,
   open,
   openFromMore,
@@ -130,7 +131,7 @@ test('images on other hosts are never asked for, and only HTTPS links open, on a
   );
   rewriteAnswers(/^\/articles$/, ([article]) => [{ ...article, imageUrl: elsewhere[0], bodyMarkdown }]);
   await launch();
-  expect(screen.getByText('BRA', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(inside('match-m49').getByText('BRA', { includeHiddenElements: true })).toBeOnTheScreen();
   await tapTab('News');
   await press(screen.getByTestId('article'));
   expect(screen.getByText(/<b>bold<\/b>/)).toBeOnTheScreen();
