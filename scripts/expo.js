@@ -5,15 +5,22 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
-/** Exits with Expo's status if it fails. */
-export function runExpo(args, { env, stdio = 'inherit' } = {}) {
+/** Returns Expo's exit status. */
+export function spawnExpo(args, { env, cwd = ROOT, stdio = 'inherit' } = {}) {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const { status } = spawnSync(process.execPath, [cli, ...args], {
-    cwd: ROOT,
+  const { status, error } = spawnSync(process.execPath, [cli, ...args], {
+    cwd,
     stdio,
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...env },
   });
-  if (status !== 0) process.exit(status ?? 1);
+  if (error) throw error;
+  return status ?? 1;
+}
+
+/** Exits with Expo's status if it fails. */
+export function runExpo(args, options) {
+  const status = spawnExpo(args, options);
+  if (status !== 0) process.exit(status);
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) runExpo(process.argv.slice(2));
