@@ -1,5 +1,12 @@
 // What a match record means, for app and server alike.
 
+export const SIDES = ['home', 'away'];
+
+/** Shorter ids first, so that `m9` comes before `m10`. */
+export const byId = (a, b) => a.id.length - b.id.length || Number(a.id > b.id) - Number(a.id < b.id);
+
+export const byKickoff = (a, b) => Date.parse(a.kickoffUtc) - Date.parse(b.kickoffUtc) || byId(a, b);
+
 export const isInPlay = (match) => match.status === 'LIVE' || match.status === 'HALFTIME';
 
 export const hasScore = (match) => match.homeScore != null && match.awayScore != null;

@@ -7,9 +7,6 @@ export const DAY = 24 * HOUR;
 
 export const kickoffOf = (match) => Date.parse(match.kickoffUtc);
 
-export const byKickoff = (a, b) =>
-  kickoffOf(a) - kickoffOf(b) || a.id.length - b.id.length || (a.id < b.id ? -1 : 1);
-
 /**
  * The app's one clock: the phone's, corrected by the feed's. Between corrections it never runs backwards.
  * If the phone's clock is set back, it carries on from its last reading by the time that really passes.

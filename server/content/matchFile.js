@@ -1,6 +1,6 @@
 // A match file: its fields, the slips that it can hold, and the match that it describes.
-import { EVENT_TYPES, GROUPS, PERIODS, STAGES, STATUSES, hasScore, parseSlot } from '../../contract/index.js';
-import { SIDES, byMinute, hasStarted, isGoal, playerIdOf, scoreFrom } from '../tournament/events.js';
+import { EVENT_TYPES, GROUPS, hasScore, parseSlot, PERIODS, SIDES, STAGES, STATUSES } from '../../contract/index.js';
+import { byMinute, hasStarted, isGoal, playerIdOf, scoreFrom } from '../tournament/events.js';
 import { completePeriods } from '../tournament/periods.js';
 import * as field from './fields.js';
 

@@ -1,6 +1,5 @@
 // What one file says about another. Each check yields `[field, cause]` for a reference that leads nowhere.
-import { parseSlot } from '../../contract/index.js';
-import { SIDES } from '../tournament/events.js';
+import { parseSlot, SIDES } from '../../contract/index.js';
 
 function* unknownPlayer(name, playerId, { records: { teams }, ids }) {
   if (!playerId) return;

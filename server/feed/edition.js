@@ -1,5 +1,5 @@
 // Everything that the feed says at one instant. Each part is worked out when it is first asked for.
-import { utcDayOf } from '../../contract/index.js';
+import { byId, byKickoff, utcDayOf } from '../../contract/index.js';
 import { fillBracket } from '../tournament/bracket.js';
 import { playerTotals, scorersOf } from '../tournament/players.js';
 import { replayMatch } from '../tournament/replay.js';
@@ -9,9 +9,7 @@ import { articleRecord, matchDetail, matchRecord, teamDetail, teamRecord } from 
 const LISTED_ARTICLES = 50;
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
-const byId = (a, b) => a.id.length - b.id.length || compareText(a.id, b.id);
 const byDraw = (a, b) => compareText(a.group, b.group) || (a.order ?? 99) - (b.order ?? 99) || byId(a, b);
-const byKickoff = (a, b) => Date.parse(a.kickoffUtc) - Date.parse(b.kickoffUtc) || byId(a, b);
 const newestFirst = (name) => (a, b) => Date.parse(b[name]) - Date.parse(a[name]) || byId(a, b);
 const indexed = (records) => new Map(records.map((record) => [record.id, record]));
 

@@ -6,11 +6,12 @@ import {
   hasTeam,
   isInPlay,
   matchSchema,
+  SIDES,
   teamSchema,
 } from '../../contract/index.js';
 import { markdownOf } from '../content/articleBody.js';
 import { crestUrlOf } from '../content/images.js';
-import { SIDES, cardsOf, hasStarted } from '../tournament/events.js';
+import { cardsOf, hasStarted } from '../tournament/events.js';
 import { recordOf } from '../tournament/standings.js';
 
 const STATISTICS = ['possession', 'shots', 'shotsOnTarget', 'corners', 'fouls'];

@@ -1,6 +1,6 @@
 // Fills each knockout slot once it is decided.
-import { STAGES, parseSlot, winningSide } from '../../contract/index.js';
-import { SIDES, otherSide } from './events.js';
+import { parseSlot, SIDES, STAGES, winningSide } from '../../contract/index.js';
+import { otherSide } from './events.js';
 
 const MATCHES_PER_TEAM = 3;
 const PLACE_NAMES = { 1: 'Winner', 2: 'Runner-up' };

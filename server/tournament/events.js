@@ -1,7 +1,5 @@
 import { GOAL_TYPES } from '../../contract/index.js';
 
-export const SIDES = ['home', 'away'];
-
 export const otherSide = (side) => (side === 'home' ? 'away' : 'home');
 
 export const playerIdOf = (teamId, number) => (number === undefined ? undefined : `${teamId}-${number}`);

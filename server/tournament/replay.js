@@ -1,6 +1,6 @@
 // A match as it was known at an earlier instant.
-import { hasScore } from '../../contract/index.js';
-import { SIDES, hasStarted, scoreFrom } from './events.js';
+import { hasScore, SIDES } from '../../contract/index.js';
+import { hasStarted, scoreFrom } from './events.js';
 import { MINUTE_MS, endOfMinute, scoreboardMinute } from './periods.js';
 
 const LINEUPS_AHEAD_MS = 60 * MINUTE_MS;

@@ -1,6 +1,6 @@
 // What counts as news. Goals are read from the scores that every phone polls: asking for a followed
 // match's events would tell the server who follows what.
-import { hasResult } from '../../contract';
+import { hasResult, SIDES } from '../../contract';
 import { MINUTE } from '../time';
 import { matchTopic, teamTopic } from './topics';
 
@@ -17,7 +17,7 @@ export function matchHappenings(before, match) {
 
   const topics = [matchTopic(match.id), teamTopic(match.homeTeamId), teamTopic(match.awayTeamId)];
   const target = { screen: 'Match', id: match.id };
-  const happenings = ['home', 'away'].flatMap((side) => {
+  const happenings = SIDES.flatMap((side) => {
     const gained = (match[`${side}Score`] ?? 0) - (before[`${side}Score`] ?? 0);
     const goal = { kind: 'goal', topics: ['goals', ...topics], target, match, side };
     return Array(Math.min(Math.max(gained, 0), MOST_GOALS_AT_ONCE)).fill(goal);

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { SIDES } from '../../contract';
 import { MAX_GOALS } from '../pool';
 import { stepDraft } from '../redux';
 import { TARGET, themedStyles, useTextScale } from '../theme';
@@ -61,7 +62,7 @@ const GoalStepper = memo(function GoalStepper({ matchId, side, teamId, team, goa
 
 export function GoalSteppers({ match, score, disabled }) {
   const wording = useWording();
-  return ['home', 'away'].map((side) => (
+  return SIDES.map((side) => (
     <GoalStepper
       key={side}
       matchId={match.id}

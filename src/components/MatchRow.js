@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { SIDES } from '../../contract';
 import { scoreText } from '../i18n';
 import { selectMatch, selectPrediction } from '../redux';
 import { useTextScale } from '../theme';
@@ -15,9 +16,9 @@ const captionHeight = ({ fontScale }) => 20 * fontScale;
 export const matchRowHeight = (scale) => Math.ceil(18 + captionHeight(scale) + scorelineHeight(scale));
 
 const redCardsLabels = (match, { t, side }) =>
-  ['home', 'away']
-    .filter((which) => match[`${which}RedCards`] > 0)
-    .map((which) => t('match.redCards', { count: match[`${which}RedCards`], team: side(match, which) }));
+  SIDES.filter((which) => match[`${which}RedCards`] > 0).map((which) =>
+    t('match.redCards', { count: match[`${which}RedCards`], team: side(match, which) }),
+  );
 
 /** One match in a list. It subscribes to its own record, so it redraws only when that changes. */
 export const MatchRow = memo(function MatchRow({ id, showsDate }) {

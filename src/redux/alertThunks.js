@@ -15,13 +15,13 @@ export const selectWording = createSelector([selectLanguage, selectTeamsById], (
   createWording(i18n.getFixedT(language), language, teamsById),
 );
 
-const selectWantsNotifications = (state) =>
-  selectTopics(state).length > 0 || selectSettings(state).remindPredictions;
+const selectWantedCount = (state) =>
+  selectTopics(state).length + Number(selectSettings(state).remindPredictions);
 
 /** Android reports one refusal as "may ask again", so wanting alerts without permission counts too. */
 export const selectAreNotificationsBlocked = (state) =>
   selectPermission(state) === 'denied' ||
-  (selectPermission(state) === 'undetermined' && selectWantsNotifications(state));
+  (selectPermission(state) === 'undetermined' && selectWantedCount(state) > 0);
 
 export const checkPermission =
   () =>
@@ -32,10 +32,9 @@ export const checkPermission =
 export const changeAlerts =
   (action) =>
   async (dispatch, getState, { push }) => {
-    const wantedCount = () => selectTopics(getState()).length + selectSettings(getState()).remindPredictions;
-    const before = wantedCount();
+    const before = selectWantedCount(getState());
     dispatch(action);
-    if (wantedCount() <= before || selectPermission(getState()) === 'granted') return;
+    if (selectWantedCount(getState()) <= before || selectPermission(getState()) === 'granted') return;
     const permission = await push.gateway.requestPermission();
     dispatch(deviceChanged({ permission }));
     if (permission !== 'granted') dispatch(noticeRaised('alerts.blockedNotice'));

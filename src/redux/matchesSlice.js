@@ -1,7 +1,7 @@
 // { ids, entities, heard }: the matches in kickoff order. `heard[id]` is `{request, feedTime, at}` of the
 // answer that last gave that match since launch; it is kept apart so that an unchanged match stays the same object.
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
-import { byKickoff } from '../time';
+import { byKickoff } from '../../contract';
 
 const adapter = createEntityAdapter({ sortComparer: byKickoff });
 

@@ -1,8 +1,8 @@
 // { ids, entities, problem }: the stored predictions by match id, each with its points and a copy of its match.
 // `problem` is null, or why the stored ones could not be read.
 import { createEntityAdapter, createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { byKickoff } from '../../contract';
 import { tally } from '../pool';
-import { byKickoff } from '../time';
 import { sameJson } from './sameJson';
 
 const adapter = createEntityAdapter({

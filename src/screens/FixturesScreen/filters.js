@@ -1,4 +1,4 @@
-import { parseSlot, STAGES } from '../../../contract';
+import { parseSlot, SIDES, STAGES } from '../../../contract';
 
 /** A matchday is a number, and a knockout round is a stage. */
 export const ROUNDS = [1, 2, 3, ...STAGES.filter((stage) => stage !== 'GROUP')];
@@ -7,7 +7,7 @@ const isInRound = (match, round) => match.matchday === round || match.stage === 
 
 /** Whether a knockout match has, or may yet have, a team from the group. */
 const drawsFromGroup = (match, group, teamsById) =>
-  ['home', 'away'].some((side) => {
+  SIDES.some((side) => {
     const team = teamsById[match[`${side}TeamId`]];
     return team ? team.group === group : parseSlot(match[`${side}Slot`])?.groups?.includes(group);
   });

@@ -3,13 +3,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
-import { hasTeam, isInPlay, winningSide } from '../../../../contract';
+import { hasTeam, isInPlay, SIDES, winningSide } from '../../../../contract';
 import { Crest, Icon, Tappable, Text, useCalendar, useWording } from '../../../components';
 import { showsScore } from '../../../i18n';
 import { selectMatch } from '../../../redux';
 import { themedStyles } from '../../../theme';
-
-const SIDES = ['home', 'away'];
 
 function CloseUp({ match, pathTeamId, onTeamPress }) {
   const styles = useStyles();
