@@ -82,16 +82,30 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             { target: ['src', 'App.js', 'index.js', 'contract'], from: 'server' },
-            { target: ['server', 'contract'], from: 'src' },
+            { target: ['server', 'desk', 'contract'], from: 'src' },
+            {
+              target: [
+                'src',
+                'App.js',
+                'index.js',
+                'contract',
+                'server/content',
+                'server/tournament',
+                'server/feed',
+                'server/http',
+              ],
+              from: 'desk',
+            },
           ],
         },
       ],
     },
   },
   {
-    files: ['*.config.js', '{server,scripts,plugins,bench,e2e,test}/**/*.js'],
+    files: ['*.config.js', '{server,desk,scripts,plugins,bench,e2e,test}/**/*.js'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['desk/page/**/*.js'], languageOptions: { globals: globals.browser } },
   { files: ['test/app/**/*.js', 'src/**/*.test.js'], languageOptions: { globals: globals.jest } },
   { files: APP, ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...identifyingCalls] } },
   {
