@@ -4,19 +4,12 @@ import { fillBracket } from '../tournament/bracket.js';
 import { playerTotals, scorersOf } from '../tournament/players.js';
 import { replayMatch } from '../tournament/replay.js';
 import { standingsOf } from '../tournament/standings.js';
-import { articleRecord, matchDetail, matchRecord, teamDetail, teamRecord } from './records.js';
-
-const LISTED_ARTICLES = 50;
+import { editorialOf } from './editorial.js';
+import { indexed, lazy } from './lookups.js';
+import { matchDetail, matchRecord, teamDetail, teamRecord } from './records.js';
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 const byDraw = (a, b) => compareText(a.group, b.group) || (a.order ?? 99) - (b.order ?? 99) || byId(a, b);
-const newestFirst = (name) => (a, b) => Date.parse(b[name]) - Date.parse(a[name]) || byId(a, b);
-const indexed = (records) => new Map(records.map((record) => [record.id, record]));
-
-function lazy(compute) {
-  let value;
-  return () => (value ??= compute());
-}
 
 /** An instant that remembers the nearest later one it was compared with: nothing changes before that. */
 function momentAt(now) {
@@ -33,26 +26,17 @@ function momentAt(now) {
 /** `amend` lets the stand-in change a match before the tables and the bracket are derived. */
 export function editionOf(content, { now, isReplay, amend = (match) => match }) {
   const moment = momentAt(now);
-  const hasCome = (date) => moment.hasReached(Date.parse(date));
-  const isKnown = (date) => !isReplay || hasCome(date);
 
   const teams = content.teams.toSorted(byDraw);
   const known = content.matches.map((match) => amend(isReplay ? replayMatch(match, moment) : match));
   const standings = standingsOf(teams, known);
   const matches = fillBracket(known, standings).sort(byKickoff);
-  // An article waits for its hour on the real clock too, so that an embargo holds.
-  const articles = content.articles.filter(({ publishedAt }) => hasCome(publishedAt));
-  const availability = content.availability.filter(
-    ({ updatedAt, until }) => isKnown(updatedAt) && !(until && hasCome(until)),
-  );
-  const transfers = content.transfers.filter(({ date }) => isKnown(date));
-  const jackpot = content.jackpot.find(({ updatedAt }) => isKnown(updatedAt));
 
   const [matchesById, teamsById] = [indexed(matches), indexed(teams)];
   const players = lazy(() => indexed(teams.flatMap(({ squad }) => squad)));
   const totals = lazy(() => playerTotals(teams, matches));
-  const articlesById = lazy(() => indexed(articles));
   const matchDays = lazy(() => new Set(matches.map(utcDayOf)));
+  const editorial = editorialOf(content, { moment, isReplay, matches, players });
 
   return {
     validFrom: now,
@@ -66,14 +50,6 @@ export function editionOf(content, { now, isReplay, amend = (match) => match }) 
     scorers: () => scorersOf(totals()),
     teams: () => teams.map(teamRecord),
     team: (id) => teamsById.has(id) && teamDetail(teamsById.get(id), matches, totals()),
-    availability: () =>
-      availability
-        .toSorted(newestFirst('updatedAt'))
-        .map(({ until, ...note }) => ({ ...note, playerName: players().get(note.playerId)?.name })),
-    transfers: () => transfers.toSorted(newestFirst('date')),
-    articles: () =>
-      articles.toSorted(newestFirst('publishedAt')).slice(0, LISTED_ARTICLES).map(articleRecord),
-    article: (id) => articlesById().has(id) && articleRecord(articlesById().get(id)),
-    jackpot: () => jackpot,
+    ...editorial,
   };
 }

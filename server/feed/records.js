@@ -1,6 +1,5 @@
 // The server's own objects as the contract's records. The schemas drop every field that is not public.
 import {
-  articleSchema,
   eventSchema,
   hasResult,
   hasTeam,
@@ -9,7 +8,6 @@ import {
   SIDES,
   teamSchema,
 } from '../../contract/index.js';
-import { markdownOf } from '../content/articleBody.js';
 import { crestUrlOf } from '../content/images.js';
 import { cardsOf, hasStarted } from '../tournament/events.js';
 import { recordOf } from '../tournament/standings.js';
@@ -21,9 +19,6 @@ const withoutNulls = (record) =>
 
 export const teamRecord = (team) =>
   teamSchema.parse({ ...team, code: team.id.toUpperCase(), crestUrl: crestUrlOf(team) });
-
-export const articleRecord = (article) =>
-  articleSchema.parse({ ...article, bodyMarkdown: markdownOf(article) });
 
 export function matchRecord(match) {
   // The badge counts players sent off, so a team official's card earns none.
