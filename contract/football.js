@@ -26,6 +26,18 @@ export function winningSide(match) {
   return margin > 0 ? 'home' : 'away';
 }
 
+/** Orders and numbers ScorerRows. The id parts equal rows, so that the feed and a listening app agree. */
+export const rankScorers = (rows) =>
+  [...rows]
+    .sort(
+      (a, b) =>
+        b.goals - a.goals ||
+        b.assists - a.assists ||
+        a.minutes - b.minutes ||
+        byId({ id: a.playerId }, { id: b.playerId }),
+    )
+    .map((row, index) => ({ ...row, rank: index + 1 }));
+
 /** Reads `1A`, `3ABCDF`, `W74` or `L101`; anything else gives null. */
 export function parseSlot(slot) {
   const [, place, groups] = /^([123])([A-L]+)$/.exec(slot) ?? [];

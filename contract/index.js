@@ -1,2 +1,3 @@
 export * from './football.js';
 export * from './records.js';
+export * from './patches.js';

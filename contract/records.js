@@ -4,6 +4,8 @@ import * as z from 'zod/mini';
 export const GROUPS = [...'ABCDEFGHIJKL'];
 export const STAGES = ['GROUP', 'R32', 'R16', 'QF', 'SF', 'THIRD', 'FINAL'];
 export const STATUSES = ['SCHEDULED', 'LIVE', 'HALFTIME', 'FINISHED', 'POSTPONED'];
+export const INTERRUPTIONS = ['SUSPENDED', 'ABANDONED'];
+export const FATES = ['THROUGH', 'OUT'];
 export const PERIODS = ['FIRST_HALF', 'SECOND_HALF', 'EXTRA_FIRST', 'EXTRA_SECOND', 'PENALTIES'];
 export const POSITIONS = ['GK', 'DF', 'MF', 'FW'];
 export const GOAL_TYPES = ['GOAL', 'OWN_GOAL', 'PENALTY_GOAL'];
@@ -76,6 +78,9 @@ export const matchSchema = z.object({
   awayScore: maybe(count),
   homePens: maybe(count),
   awayPens: maybe(count),
+  afterExtraTime: maybe(z.boolean()),
+  interruption: maybe(z.enum(INTERRUPTIONS)),
+  note: maybe(text),
   homeRedCards: maybe(count),
   awayRedCards: maybe(count),
   nextMatchId: maybe(id),
@@ -93,6 +98,13 @@ export const eventSchema = z.object({
   relatedPlayerId: maybe(id),
   relatedPlayerName: maybe(text),
   secondYellow: maybe(z.boolean()),
+});
+
+export const kickSchema = z.object({
+  teamId: id,
+  playerId: maybe(id),
+  playerName: maybe(text),
+  scored: z.boolean(),
 });
 
 export const matchStatsSchema = z.object({
@@ -113,9 +125,7 @@ export const lineupSchema = z.object({
   starters: z.array(playerSchema),
 });
 
-export const standingSchema = z.object({
-  group,
-  teamId: id,
+const standingFigures = {
   played: count,
   won: count,
   drawn: count,
@@ -126,6 +136,14 @@ export const standingSchema = z.object({
   points: z.int(),
   rank: count,
   thirdRank: maybe(count),
+};
+
+export const standingSchema = z.object({
+  group,
+  teamId: id,
+  ...standingFigures,
+  live: maybe(z.object(standingFigures)),
+  fate: maybe(z.enum(FATES)),
 });
 
 export const scorerSchema = z.object({
@@ -169,14 +187,26 @@ export const articleSchema = z.object({
   publishedAt: instant,
   category: text,
   imageUrl: maybe(text),
+  thumbnailUrl: maybe(text),
   bodyMarkdown: text,
   important: z.boolean(),
   sample: maybe(z.boolean()),
 });
 
+/** An article without its body. `revision` changes whenever the article does. */
+export const headlineSchema = z.extend(z.omit(articleSchema, { bodyMarkdown: true }), { revision: text });
+
 export const jackpotSchema = z.object({
   amount: z.number().check(z.minimum(0)),
   currency: text,
+  howToEnter: maybe(text),
   updatedAt: instant,
+  sample: maybe(z.boolean()),
+});
+
+export const publisherSchema = z.object({
+  name: text,
+  website: maybe(text),
+  contact: maybe(text),
   sample: maybe(z.boolean()),
 });

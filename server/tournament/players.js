@@ -1,4 +1,5 @@
 // Each player's tournament so far, matches in play included.
+import { rankScorers } from '../../contract/index.js';
 import { hasStarted, isGoal } from './events.js';
 import { fullLength, minutesPlayedBy } from './periods.js';
 
@@ -55,15 +56,15 @@ export function playerTotals(teams, matches) {
 }
 
 export const scorersOf = (totals) =>
-  [...totals.values()]
-    .filter(({ goals }) => goals > 0)
-    .sort((a, b) => b.goals - a.goals || b.assists - a.assists || a.minutes - b.minutes)
-    .map(({ id, name, teamId, goals, assists, minutes }, index) => ({
-      playerId: id,
-      playerName: name,
-      teamId,
-      goals,
-      assists,
-      minutes,
-      rank: index + 1,
-    }));
+  rankScorers(
+    [...totals.values()]
+      .filter(({ goals }) => goals > 0)
+      .map(({ id, name, teamId, goals, assists, minutes }) => ({
+        playerId: id,
+        playerName: name,
+        teamId,
+        goals,
+        assists,
+        minutes,
+      })),
+  );
