@@ -18,22 +18,24 @@ export const packBody = (markdown) => ({
  * out and passed to `report`: the story should not wait for it.
  */
 export function withPictures(article, { records, ids }, report) {
-  function urlOf(name, field) {
+  function pictureOf(name, field) {
     if (/^([a-z]+:|\/\/)/i.test(name)) {
       report(field, `“${name}” is on another server and is left out; put the file in pictures/`);
       return undefined;
     }
     const id = idOfFile(name.replaceAll('%20', ' ').replaceAll('\\', '/'));
     if (!ids.pictures.has(id)) report(field, `pictures/ has no “${name}”, so it is left out`);
-    return records.pictures.get(id)?.url;
+    return records.pictures.get(id);
   }
 
   const { image, body } = article;
   if (body.hasReferenceImage) report('body', 'write a picture as ![description](name of file)');
+  const picture = image && pictureOf(image, 'image');
   return {
     ...article,
-    imageUrl: image && urlOf(image, 'image'),
-    bodyPictureUrls: body.pictureNames.map((name) => urlOf(name, 'body')),
+    imageUrl: picture?.full.url,
+    thumbnailUrl: picture?.thumbnail.url,
+    bodyPictureUrls: body.pictureNames.map((name) => pictureOf(name, 'body')?.full.url),
   };
 }
 

@@ -47,6 +47,14 @@ export const reference = text().transform((typed) => typed.toLowerCase());
 export const shaped = (pattern, example) =>
   scalar((typed, refuse) => (pattern.test(typed) ? typed : refuse(`must look like ${example}`)));
 
+/** A site's address. The app opens only `https:`, which is taken as meant when no scheme is typed. */
+export const website = scalar((typed, refuse) => {
+  const address = /^[a-z]+:/i.test(typed) ? typed : `https://${typed}`;
+  return /^https:\/\/[^\s/@]+\.[^\s/@]+(\/\S*)?$/i.test(address) && address.length <= 200 && URL.canParse(address)
+    ? address.replace(/^https/i, 'https')
+    : refuse('must be an https address, such as https://example.com');
+});
+
 function readInstant(typed, refuse) {
   const [, day, time, zone] =
     /^(\d{4}-\d\d-\d\d)(?:[T ]+(\d\d?:\d\d(?::\d\d(?:\.\d+)?)?) *(Z|UTC|[+-]\d\d(?::?\d\d)?)?)?$/i.exec(

@@ -32,7 +32,7 @@ export function listFiles(folder) {
 
   for (const name of namesIn(folder)) {
     const kind = name.toLowerCase();
-    if (idOfFile(name) === 'jackpot') add('jackpot', name);
+    if (['jackpot', 'publisher'].includes(idOfFile(name))) add(idOfFile(name), name);
     else if (Object.hasOwn(KINDS, kind) && statOf(path.join(folder, name))?.isDirectory()) {
       for (const inner of namesIn(path.join(folder, name))) add(kind, `${name}/${inner}`);
     }

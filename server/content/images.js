@@ -7,7 +7,11 @@ import { contentHash } from '../hash.js';
 import { ContentError } from './text.js';
 
 const CREST_SIZE = 96;
-const PICTURE_BOX = { width: 720, height: 1080 };
+// Tall enough for a long infographic to stay legible.
+const PICTURE_BOX = { width: 720, height: 2880 };
+const THUMBNAIL_BOX = { width: 256, height: 256 };
+// The app refuses a larger one.
+const MAX_PICTURE_BYTES = 500_000;
 const MAX_MEGAPIXELS = 50;
 
 const flagsPackage = createRequire(import.meta.url).resolve('circle-flags/package.json');
@@ -26,15 +30,25 @@ export const renderCrest = async (flag) =>
     .png({ palette: true })
     .toBuffer();
 
-/** Upright, no larger than a phone needs, and without the camera's metadata. */
+async function rendition(image) {
+  const bytes = await image.webp({ quality: 70 }).toBuffer();
+  return { url: `/pictures/${contentHash(bytes)}.webp`, bytes };
+}
+
+const within = (image, box) => image.resize({ ...box, fit: 'inside', withoutEnlargement: true });
+
+async function fullRendition(image, { width, height }) {
+  const full = await rendition(within(image, { width, height }));
+  if (full.bytes.length <= MAX_PICTURE_BYTES) return full;
+  return fullRendition(image, { width: Math.round(width * 0.8), height: Math.round(height * 0.8) });
+}
+
+/** `full` and `thumbnail`: whole, upright, no larger than a phone needs, and without the camera's metadata. */
 export async function renderPicture(original) {
   try {
-    const bytes = await sharp(original, { limitInputPixels: MAX_MEGAPIXELS * 1e6 })
-      .autoOrient()
-      .resize({ ...PICTURE_BOX, fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: 70 })
-      .toBuffer();
-    return { url: `/pictures/${contentHash(bytes)}.webp`, bytes };
+    const upright = sharp(original, { limitInputPixels: MAX_MEGAPIXELS * 1e6 }).autoOrient();
+    const full = await fullRendition(upright, PICTURE_BOX);
+    return { full, thumbnail: await rendition(within(sharp(full.bytes), THUMBNAIL_BOX)) };
   } catch (error) {
     throw ContentError.of(
       'picture',

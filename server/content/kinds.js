@@ -59,7 +59,15 @@ const transferFields = field.fields({
 const jackpotFields = field.fields({
   amount: field.amount,
   currency: field.shaped(/^[a-z]{3}$/i, 'USD or VES').transform((code) => code.toUpperCase()),
+  howToEnter: field.text(300).optional(),
   updatedAt: field.instant,
+  sample,
+});
+
+const publisherFields = field.fields({
+  name: field.text(60),
+  website: field.website.optional(),
+  contact: field.text().optional(),
   sample,
 });
 
@@ -107,6 +115,7 @@ function readAvailability(bytes, id) {
 
 const readTransfer = (bytes, id) => ({ id, ...readFields(decode(bytes), transferFields) });
 const readJackpot = (bytes) => readFields(decode(bytes), jackpotFields);
+const readPublisher = (bytes) => readFields(decode(bytes), publisherFields);
 const readPicture = async (bytes, id) => ({ id, ...(await renderPicture(bytes)) });
 
 const yaml = { endings: ['.yaml', '.yml'], maxBytes: 64 * KB };
@@ -125,4 +134,5 @@ export const KINDS = {
   availability: { ...yaml, maxFiles: 500, read: readAvailability },
   transfers: { ...yaml, maxFiles: 500, read: readTransfer },
   jackpot: { ...yaml, maxFiles: 1, read: readJackpot },
+  publisher: { ...yaml, maxFiles: 1, read: readPublisher },
 };

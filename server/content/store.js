@@ -66,7 +66,9 @@ export function createContentStore(folder) {
       for (const [file, entry] of shelf)
         admit(kind, entry, (field, cause) => faults.push({ file, field, cause }));
     }
-    return { content: byKind((kind) => [...records[kind].values()]), faults };
+    const content = byKind((kind) => [...records[kind].values()]);
+    content.pictures = content.pictures.flatMap(({ full, thumbnail }) => [full, thumbnail]);
+    return { content, faults };
   }
 
   /** Brings in what changed on disk, among the files for which `isDue(file, kind)` holds. */
