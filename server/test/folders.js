@@ -62,3 +62,8 @@ export const articleFile = ({ body = 'Texto.', ...fields } = {}) => {
 export const loadFolder = (folder) => createContentStore(folder).load();
 
 export const loadTournament = () => loadFolder(inPackage('content'));
+
+let states;
+
+/** For `XDG_STATE_HOME`, so that no feed under test keeps its copies in the real home folder. */
+export const stateHome = () => (states ??= folderWith());
