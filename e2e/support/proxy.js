@@ -1,9 +1,10 @@
 // Local servers that write down what reaches them.
 import { once } from 'node:events';
 import http from 'node:http';
+import { pipeline } from 'node:stream/promises';
 import { buffer } from 'node:stream/consumers';
 
-/** Serves `answer(request)`, which gives `{status, headers, bytes}`, and lists the requests. */
+/** Serves `answer(request)`, which gives `{status, headers}` with `bytes` or a `stream`, and lists the requests. */
 export async function startRecorder(answer) {
   const requests = [];
   const server = http.createServer(async (incoming, response) => {
@@ -13,7 +14,10 @@ export async function startRecorder(answer) {
     try {
       request.body = String(await buffer(incoming));
       const answered = await answer(request, incoming);
-      response.writeHead(answered.status, answered.headers).end(answered.bytes);
+      response.writeHead(answered.status, answered.headers);
+      if (!answered.stream) return response.end(answered.bytes);
+      response.flushHeaders();
+      await pipeline(answered.stream, response);
     } catch {
       response.destroy();
     }
@@ -29,6 +33,11 @@ export async function startRecorder(answer) {
   };
 }
 
+/** The feed's answer to a recorded request, passed on as it arrives: /live never ends. */
+export async function passOn(feed, { path, method, headers, body }, options) {
+  const stream = await feed.open(path, { method, headers, body, ...options });
+  return { status: stream.statusCode, headers: stream.headers, stream };
+}
+
 /** Passes requests on to the feed. Unlike the browser's own events, it sees what really went on the wire. */
-export const startProxy = (feed) =>
-  startRecorder(({ path, method, headers, body }) => feed.ask(path, { method, headers, body }));
+export const startProxy = (feed) => startRecorder((request) => passOn(feed, request));
