@@ -15,8 +15,11 @@ export function createClock(initial) {
     setAt = performance.now();
   }
 
+  /** The real time that must pass before this clock reaches an instant. */
+  const msUntil = (instant) => Math.ceil((instant - now()) / (at === undefined ? 1 : speed));
+
   reset();
-  return { now, set, reset, isReplay: () => at !== undefined };
+  return { now, msUntil, set, reset, isReplay: () => at !== undefined };
 }
 
 export const MAX_SPEED = 100_000;

@@ -6,12 +6,27 @@ import { editionOf } from './edition.js';
 // Room for every route and a few hundred articles: reading the whole archive does not fill the memory.
 const MOST_KEPT_ANSWERS = 600;
 
+/** The parts of an edition that are served whole, each at `/` and its name. */
+export const LISTS = [
+  'matches',
+  'teams',
+  'standings',
+  'scorers',
+  'articles',
+  'headlines',
+  'availability',
+  'transfers',
+  'jackpot',
+  'publisher',
+];
+
 export function createFeed({ clock, amend }) {
   let content;
   let edition;
   let answers = new Map();
   let earlierAnswers = answers;
   let pictures;
+  let follower;
   const crests = new Map();
 
   function currentEdition(now = clock.now()) {
@@ -19,6 +34,7 @@ export function createFeed({ clock, amend }) {
       edition = editionOf(content, { now, isReplay: clock.isReplay(), amend });
       earlierAnswers = answers;
       answers = new Map();
+      follower?.(edition, now);
     }
     return edition;
   }
@@ -59,13 +75,19 @@ export function createFeed({ clock, amend }) {
 
   function invalidate() {
     edition = undefined;
+    if (follower) currentEdition();
+  }
+
+  /** `onEdition(edition, now)` hears of each new edition, before any poll is answered from it. */
+  function follow(onEdition) {
+    follower = onEdition;
   }
 
   function publish(newContent) {
+    if (newContent.pictures !== content?.pictures) pictures = undefined;
     content = newContent;
-    pictures = undefined;
     invalidate();
   }
 
-  return { currentEdition, answer, crest, picture, invalidate, publish };
+  return { currentEdition, answer, crest, picture, invalidate, publish, follow };
 }

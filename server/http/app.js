@@ -1,7 +1,9 @@
 import Fastify from 'fastify';
 import { errorAnswer } from '../feed/answer.js';
+import { createStream } from '../feed/stream.js';
 import { controlRoutes } from './controlRoutes.js';
 import { NOT_FOUND, addFeedRoutes, feedHeadersFor } from './feedRoutes.js';
+import { addLiveRoute } from './liveRoute.js';
 import { send } from './send.js';
 import { addWebRoutes } from './webRoutes.js';
 
@@ -15,7 +17,8 @@ const noCompiler = () => () => {
 };
 
 /** No logger, and no hook that sees a request: nothing about a reader can reach a log. */
-export function createApp({ feed, clock, standIn, webFolder, health, onDefect }) {
+export function createApp({ feed, clock, standIn, webFolder, health, maxListeners, onDefect }) {
+  const stream = createStream({ feed, clock, maxListeners, onDefect });
   const feedHeaders = feedHeadersFor(clock);
 
   function refuse(request, reply, answer) {
@@ -45,8 +48,9 @@ export function createApp({ feed, clock, standIn, webFolder, health, onDefect })
   });
 
   addFeedRoutes(app, { feed, clock, feedHeaders, standIn });
+  addLiveRoute(app, { stream, clock, standIn });
   app.get('/health', (request, reply) => send(reply, health(), ['Cache-Control', 'no-store']));
-  if (standIn) app.register(controlRoutes, { prefix: '/_control', feed, clock, standIn });
+  if (standIn) app.register(controlRoutes, { prefix: '/_control', feed, stream, clock, standIn });
   if (webFolder) addWebRoutes(app, webFolder);
   return app;
 }

@@ -1,4 +1,4 @@
-// The stand-in's controls. Each has taken effect by the time it answers.
+// The stand-in's controls. Each has taken effect, on the stream too, by the time it answers.
 import * as z from 'zod';
 import { eventSchema, hasTeam, instant, matchSchema } from '../../contract/index.js';
 import { MAX_SPEED } from '../clock.js';
@@ -8,6 +8,8 @@ const newEvent = z.strictObject(eventSchema.shape).partial({ id: true, matchId: 
 const fault = z.strictObject({
   delayMs: z.int().min(0).max(600_000).optional(),
   status: z.int().min(400).max(599).optional(),
+  retryAfter: z.int().min(0).optional(),
+  stream: z.enum(['absent', 'refused', 'cut', 'buffered']).optional(),
 });
 const clockChange = z.strictObject({
   at: z.optional(instant),
@@ -22,7 +24,7 @@ function bodyOf(request, schema) {
   return data;
 }
 
-export async function controlRoutes(app, { feed, clock, standIn }) {
+export async function controlRoutes(app, { feed, stream, clock, standIn }) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) =>
     parseJson(request, body || '{}', done),
@@ -40,7 +42,7 @@ export async function controlRoutes(app, { feed, clock, standIn }) {
   }
 
   function clockMoved() {
-    feed.invalidate();
+    stream.tellTime();
     return { at: new Date(clock.now()).toISOString() };
   }
 
@@ -69,18 +71,22 @@ export async function controlRoutes(app, { feed, clock, standIn }) {
 
   app.put('/fault', async (request) => {
     standIn.setFault(bodyOf(request, fault));
+    if (standIn.streamRefusal()) stream.endAll();
     return standIn.fault() ?? {};
   });
 
   app.put('/clock', async (request) => {
     const { at, speed } = bodyOf(request, clockChange);
+    const wasReplay = clock.isReplay();
     clock.set({ at: at && Date.parse(at), speed });
+    if (!wasReplay) feed.invalidate();
     return clockMoved();
   });
 
   app.post('/reset', async () => {
     standIn.reset();
     clock.reset();
+    feed.invalidate();
     return clockMoved();
   });
 }

@@ -1,0 +1,99 @@
+// Tells every listener of each new edition, in the same bytes. With no listener it does nothing.
+import { changesBetween, messageBytes, openingOf, snapshotOf } from './messages.js';
+
+export const DEFAULT_MAX_LISTENERS = 10_000;
+
+// The app gives up on a stream after 30 s of silence.
+const HEARTBEAT_MS = 20_000;
+// However fast a replay runs, its clock alone brings no more than ten messages a second.
+const SHORTEST_WAIT_MS = 100;
+
+/** A listener has `write(bytes)` and `end()`. */
+export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS, onDefect }) {
+  const listeners = new Set();
+  let isStopped = false;
+  // The edition that the listeners hold, with its snapshot and, once someone has needed it, its opening.
+  let told;
+  let heartbeat, nextEdition;
+
+  function broadcast(now, changes) {
+    const bytes = messageBytes(now, changes);
+    heartbeat.refresh();
+    for (const listener of listeners) listener.write(bytes);
+  }
+
+  function awaitNextEdition() {
+    const wait = Math.max(clock.msUntil(told.edition.validUntil), SHORTEST_WAIT_MS);
+    clearTimeout(nextEdition);
+    if (wait <= HEARTBEAT_MS) nextEdition = setTimeout(catchUp, wait);
+  }
+
+  // Listeners who missed a change would stay wrong, so they are sent back to polling.
+  const orEndAll =
+    (work) =>
+    (...args) => {
+      try {
+        work(...args);
+      } catch (error) {
+        endAll();
+        onDefect(error);
+      }
+    };
+
+  const tellOf = orEndAll((edition, now) => {
+    const before = told.snapshot;
+    told = { edition, snapshot: snapshotOf(feed, now) };
+    const changes = changesBetween(before, told.snapshot);
+    awaitNextEdition();
+    if (changes) broadcast(now, changes);
+    told.wasSent = Boolean(changes);
+  });
+
+  /** Brings in the edition that the clock has reached. With `withTime`, a message goes out in any case. */
+  const catchUp = orEndAll(({ withTime } = {}) => {
+    if (listeners.size === 0) return;
+    const [now, before] = [clock.now(), told];
+    feed.currentEdition(now);
+    if (listeners.size === 0) return;
+    awaitNextEdition();
+    if (withTime && !(told !== before && told.wasSent)) broadcast(now);
+  });
+
+  const tellTime = () => catchUp({ withTime: true });
+
+  function join(listener) {
+    const now = clock.now();
+    // Those already listening hear of a new edition here, before the newcomer is among them.
+    const edition = feed.currentEdition(now);
+    if (told?.edition !== edition) told = { edition, snapshot: snapshotOf(feed, now) };
+    told.opening ??= openingOf(told.snapshot, { isReplay: clock.isReplay() });
+    if (listeners.size === 0) {
+      feed.follow(tellOf);
+      heartbeat = setTimeout(tellTime, HEARTBEAT_MS);
+      awaitNextEdition();
+    }
+    listeners.add(listener);
+    listener.write(messageBytes(now, told.opening));
+  }
+
+  function leave(listener) {
+    if (!listeners.delete(listener) || listeners.size > 0) return;
+    feed.follow(undefined);
+    clearTimeout(heartbeat);
+    clearTimeout(nextEdition);
+  }
+
+  function endAll() {
+    for (const listener of listeners) {
+      leave(listener);
+      listener.end();
+    }
+  }
+
+  function stop() {
+    isStopped = true;
+    endAll();
+  }
+
+  return { hasRoom: () => !isStopped && listeners.size < maxListeners, join, leave, tellTime, endAll, stop };
+}
