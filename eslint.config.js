@@ -6,7 +6,15 @@ const APP = ['App.js', 'index.js', 'src/**/*.{js,jsx,mjs,cjs}'];
 const TESTS = ['**/*.test.js', 'test/**/*.js'];
 
 // Each layer may import only from the layers after it.
-const LAYERS = [['navigation'], ['screens'], ['components'], ['redux'], ['feed', 'pool', 'alerts', 'device']];
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['redux'],
+  ['feed', 'pool', 'alerts', 'device'],
+  ['theme', 'i18n'],
+  ['clock.js', 'time.js', 'sameJson.js'],
+];
 const layerZones = LAYERS.flatMap((layer, depth) =>
   LAYERS.slice(0, depth)
     .flat()

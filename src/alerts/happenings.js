@@ -7,8 +7,8 @@ import { matchTopic, teamTopic } from './topics';
 const LONGEST_ABSENCE = 10 * MINUTE;
 const MOST_GOALS_AT_ONCE = 5;
 
-/** Whether a change since `lastHeardAt` is still news. On the first load there is no such time. */
-export const isFollowingLive = (lastHeardAt, now) => now - lastHeardAt <= LONGEST_ABSENCE;
+/** Whether a change is still news after `silence` ms with no word of it; at the first load that is Infinity. */
+export const isFollowingLive = (silence) => silence <= LONGEST_ABSENCE;
 
 /** The goals and the result between two states of one match. */
 export function matchHappenings(before, match) {

@@ -1,7 +1,8 @@
 import { useSelector } from 'react-redux';
-import { selectToday } from '../redux';
-import { Heading } from './blocks';
-import { useCalendar, useWording } from './hooks';
+import { selectToday } from '../redux/settings';
+import { Heading } from './Heading';
+import { useCalendar } from './useCalendar';
+import { useWording } from './useWording';
 
 /** Heads the matches of the local day that `instant` falls on. */
 export function DayHeading({ instant, ...props }) {

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
-import { Button } from './controls';
-import { useWording } from './hooks';
+import { Button } from './Button';
 import { Text } from './Text';
+import { useWording } from './useWording';
 
 /** Render it while it should show. With `confirm` (`{title, tone, onPress}`) it asks; without, it tells. */
 export function Dialog({ title, body, confirm, onClose, children }) {

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SIDES } from '../../contract';
 import { MAX_GOALS } from '../pool';
-import { stepDraft } from '../redux';
+import { stepDraft } from '../redux/pool';
 import { TARGET, themedStyles, useTextScale } from '../theme';
-import { Tappable } from './controls';
-import { Crest } from './FeedImage';
-import { useWording } from './hooks';
+import { Crest } from './Crest';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useWording } from './useWording';
 
 function Step({ icon, ...props }) {
   const styles = useStyles();

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SIDES } from '../../contract';
 import { scoreText } from '../i18n';
-import { selectMatch, selectPrediction } from '../redux';
+import { selectMatch } from '../redux/feed';
+import { selectPrediction } from '../redux/pool';
 import { useTextScale } from '../theme';
-import { Row, Tag } from './blocks';
-import { useCalendar, useWording } from './hooks';
+import { Row } from './Row';
 import { Scoreline, scorelineHeight } from './Scoreline';
+import { Tag } from './Tag';
 import { Text } from './Text';
+import { useCalendar } from './useCalendar';
+import { useWording } from './useWording';
 
 const captionHeight = ({ fontScale }) => 20 * fontScale;
 

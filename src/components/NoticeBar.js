@@ -2,9 +2,10 @@ import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
-import { noticeDismissed, restorePrediction, selectNotice } from '../redux';
+import { noticeDismissed, selectNotice } from '../redux/notice';
+import { restorePrediction } from '../redux/pool';
 import { SECOND } from '../time';
-import { useWording } from './hooks';
+import { useWording } from './useWording';
 
 /** The app's one snackbar. */
 export function NoticeBar() {

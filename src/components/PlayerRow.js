@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Row, RowText, Tag } from './blocks';
-import { useWording } from './hooks';
+import { Row } from './Row';
+import { RowText } from './RowText';
+import { Tag } from './Tag';
 import { Text } from './Text';
+import { useWording } from './useWording';
 
 /** A squad member, who opens Player Stats. `absence` is OUT, DOUBTFUL or undefined. */
 export function PlayerRow({ player: { id, teamId, number, name }, absence }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { BarAction } from './BarAction';
 import { Dialog } from './Dialog';
-import { useWording } from './hooks';
-import { BarAction } from './Screen';
+import { useWording } from './useWording';
 
 export function PoolRulesAction() {
   const { t } = useWording();

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { isInPlay } from '../../contract';
 import { scoreText } from '../i18n';
 import { isSettled, POINTS, verdictOn } from '../pool';
-import { Tag } from './blocks';
-import { useWording } from './hooks';
+import { Tag } from './Tag';
 import { Text } from './Text';
+import { useWording } from './useWording';
 
 /** A prediction's score, and its points with their reason: final ones, or those that the present score would give. */
 export function describeOutcome(prediction, t) {

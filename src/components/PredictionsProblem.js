@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { loadPredictions, selectPredictionsProblem, startPredictionsAfresh } from '../redux';
-import { MessageCard } from './blocks';
-import { Button } from './controls';
+import { loadPredictions, selectPredictionsProblem, startPredictionsAfresh } from '../redux/pool';
+import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { useWording } from './hooks';
+import { MessageCard } from './MessageCard';
+import { useWording } from './useWording';
 
 /** Says so while the stored predictions cannot be read, and offers the ways on. */
 export function PredictionsProblem() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../theme';
-import { Row } from './blocks';
-import { Crest } from './FeedImage';
+import { Crest } from './Crest';
+import { Row } from './Row';
 import { Text } from './Text';
 
 /** The top of a team's or a player's screen. */

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import { isInPlay } from '../../contract';
 import { penaltiesText, scoreText, showsScore } from '../i18n';
 import { themedStyles, useTextScale } from '../theme';
-import { Crest } from './FeedImage';
-import { useCalendar, useWording } from './hooks';
+import { Crest } from './Crest';
 import { Text } from './Text';
+import { useCalendar } from './useCalendar';
+import { useWording } from './useWording';
 
 export function Score({ match, variant = 'score' }) {
   const styles = useStyles();

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { selectIsReplay } from '../redux';
+import { selectIsReplay } from '../redux/feed';
 import { GUTTER, themedStyles } from '../theme';
-import { IconButton } from './controls';
-import { AgeBanner } from './feedStates';
-import { useRefresh, useWatched, useWording } from './hooks';
+import { AgeBanner } from './AgeBanner';
+import { BarAction } from './BarAction';
 import { Text } from './Text';
-
-export const BarAction = (props) => <IconButton tone="onBar" {...props} />;
+import { useRefresh } from './useRefresh';
+import { useWatched } from './useWatched';
+import { useWording } from './useWording';
 
 // A browser has no pull to refresh, and a screen reader makes it awkward.
 function RefreshAction({ path }) {

@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 import { TARGET, themedStyles } from '../theme';
-import { Tappable } from './controls';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** `segments` are `{key, title}`. */

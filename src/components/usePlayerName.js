@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { paths } from '../feed';
-import { selectAnswer } from '../redux';
-import { useWatched } from './hooks';
+import { selectAnswer } from '../redux/feed';
+import { useWatched } from './useWatched';
 
 /** A player's name. A feed may give only the id, and then the team's squad has the name. */
 export function usePlayerName({ teamId, playerId, playerName }) {

@@ -4,7 +4,7 @@ import { useContext, useEffect, useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useWording } from '../components';
-import { watchOpenedAlerts } from '../redux';
+import { watchOpenedAlerts } from '../redux/alerts';
 import { screens } from '../screens';
 import { ThemeContext } from '../theme';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';

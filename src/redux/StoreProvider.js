@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { removeAllNotifications } from '../alerts';
-import { removeCachedFiles } from '../device';
-import { noticeRaised } from './noticeSlice';
-import { startRuntime } from './runtime';
+import { noticeRaised } from './notice';
 import { openStore } from './store';
+import { gathered } from './subjects';
 
 const PrivacyContext = createContext(null);
 
@@ -13,7 +11,7 @@ const PrivacyContext = createContext(null);
 export const usePrivacy = () => useContext(PrivacyContext);
 
 async function wipePhone() {
-  const wipes = [() => AsyncStorage.clear(), removeAllNotifications, removeCachedFiles];
+  const wipes = [() => AsyncStorage.clear(), ...gathered('erase')];
   const results = await Promise.allSettled(wipes.map(async (wipe) => wipe()));
   return results.every(({ status }) => status === 'fulfilled') ? 'privacy.erased' : 'privacy.eraseFailed';
 }
@@ -25,21 +23,17 @@ export function StoreProvider({ children }) {
 
   useEffect(() => {
     const started = openStore().then((opened) => {
-      const stopRuntime = startRuntime(opened);
-      function stop() {
-        stopRuntime();
-        return opened.close();
-      }
+      opened.start();
       async function eraseEverything() {
         setRunning(null);
-        await stop();
+        await opened.close();
         setLaunch({ notice: await wipePhone() });
       }
       if (launch.notice) opened.store.dispatch(noticeRaised(launch.notice));
       setRunning({ store: opened.store, privacy: { feed: opened.services.feed, eraseEverything } });
-      return stop;
+      return opened.close;
     });
-    return () => void started.then((stop) => stop());
+    return () => void started.then((close) => close());
   }, [launch]);
 
   return (

@@ -13,7 +13,7 @@ import {
   useWording,
 } from '../components';
 import { paths } from '../feed';
-import { selectMatch } from '../redux';
+import { selectMatch } from '../redux/feed';
 
 function AbsenceRow({ absence }) {
   const { t, matchLine } = useWording();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FeedList, Picture, Row, Screen, Text, useAnswer, useWording } from '../components';
 import { paths } from '../feed';
-import { selectNow } from '../redux';
+import { selectNow } from '../redux/clock';
 import { useTextScale } from '../theme';
 
 const ArticleRow = memo(function ArticleRow({ article }) {

@@ -20,17 +20,17 @@ import {
 } from '../components';
 import { paths } from '../feed';
 import { scoreText, showsScore } from '../i18n';
+import { selectNow } from '../redux/clock';
+import { selectHasMatches } from '../redux/feed';
 import {
   deletePrediction,
   draftDropped,
   saveDrafts,
   selectDraft,
-  selectHasMatches,
   selectLockReason,
-  selectNow,
   selectPoolMatch,
   selectPrediction,
-} from '../redux';
+} from '../redux/pool';
 import { GUTTER } from '../theme';
 import { kickoffOf } from '../time';
 

@@ -15,7 +15,7 @@ import {
   useWording,
 } from '../components';
 import { paths } from '../feed';
-import { selectMatches, selectTeam } from '../redux';
+import { selectMatches, selectTeam } from '../redux/feed';
 
 const FACTS = ['played', 'goalsFor', 'goalsAgainst', 'yellow', 'red'];
 

@@ -1,6 +1,6 @@
 // Runs random lives of a phone against a plain model of what the fan was promised.
 import * as fc from 'fast-check';
-import { deletePrediction, selectPredictions, selectPredictionsProblem } from '../../src/redux';
+import { deletePrediction, selectPredictions, selectPredictionsProblem } from '../../src/redux/pool';
 import { HOUR } from '../../src/time';
 import { network } from './support/native/network';
 import { storage } from './support/native/storage';

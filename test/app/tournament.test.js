@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { selectOpenIds, selectPrediction, selectPredictionCount, selectTally } from '../../src/redux';
+import { selectOpenIds, selectPrediction, selectPredictionCount, selectTally } from '../../src/redux/pool';
 import { HOUR } from '../../src/time';
 import { feed, TOURNAMENT_OVER, travelTo, withStandIn } from './support/standIn';
 import { openPhone } from './support/store';

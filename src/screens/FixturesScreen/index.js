@@ -11,14 +11,9 @@ import {
   useWording,
 } from '../../components';
 import { paths } from '../../feed';
-import {
-  createStableSelector,
-  selectCalendar,
-  selectHasMatches,
-  selectMatches,
-  selectTeamsById,
-  selectToday,
-} from '../../redux';
+import { createStableSelector } from '../../redux';
+import { selectHasMatches, selectMatches, selectTeamsById } from '../../redux/feed';
+import { selectCalendar, selectToday } from '../../redux/settings';
 import { TARGET, useTextScale } from '../../theme';
 import { FilterChips } from './FilterChips';
 import { fitsFilters } from './filters';

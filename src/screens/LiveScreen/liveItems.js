@@ -1,7 +1,10 @@
 import { isInPlay, winningSide } from '../../../contract';
 import { isDueToStart } from '../../feed';
 import { isUpcoming } from '../../pool';
-import { createStableSelector, selectCalendar, selectMatches, selectNow } from '../../redux';
+import { createStableSelector } from '../../redux';
+import { selectNow } from '../../redux/clock';
+import { selectMatches } from '../../redux/feed';
+import { selectCalendar } from '../../redux/settings';
 import { HOUR, kickoffOf } from '../../time';
 
 // A match that ends after midnight should not vanish with its final whistle.

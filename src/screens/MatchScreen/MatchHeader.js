@@ -15,7 +15,7 @@ import {
   useCalendar,
   useWording,
 } from '../../components';
-import { selectLockReason, selectPrediction } from '../../redux';
+import { selectLockReason, selectPrediction } from '../../redux/pool';
 import { GUTTER, themedStyles, useTextScale } from '../../theme';
 
 function Team({ match, side }) {

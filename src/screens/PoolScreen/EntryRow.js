@@ -15,7 +15,8 @@ import {
   useWording,
 } from '../../components';
 import { scoreText } from '../../i18n';
-import { draftDropped, saveDrafts, selectDraft, selectMatch, selectPrediction } from '../../redux';
+import { selectMatch } from '../../redux/feed';
+import { draftDropped, saveDrafts, selectDraft, selectPrediction } from '../../redux/pool';
 import { TARGET } from '../../theme';
 
 /** An open match with its inputs. It subscribes to its own draft, so a tap redraws this row alone. */

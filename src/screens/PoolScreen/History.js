@@ -5,7 +5,8 @@ import { Button, FactRow, FeedList, Heading, useShare, useWording } from '../../
 import { shareText } from '../../device';
 import { paths } from '../../feed';
 import { isSettled } from '../../pool';
-import { createStableSelector, selectPredictions, selectTally } from '../../redux';
+import { createStableSelector } from '../../redux';
+import { selectPredictions, selectTally } from '../../redux/pool';
 import { GUTTER } from '../../theme';
 import { PredictionRow } from './PredictionRow';
 

@@ -18,17 +18,16 @@ import {
 import { shareText } from '../../device';
 import { paths } from '../../feed';
 import { scoreText } from '../../i18n';
+import { createStableSelector } from '../../redux';
+import { selectHasMatches, selectMatchesById } from '../../redux/feed';
 import {
-  createStableSelector,
   saveDrafts,
-  selectCalendar,
-  selectHasMatches,
-  selectMatchesById,
   selectOpenIds,
   selectPendingIds,
   selectPredictions,
   selectUnsavedIds,
-} from '../../redux';
+} from '../../redux/pool';
+import { selectCalendar } from '../../redux/settings';
 import { EntryRow } from './EntryRow';
 import { PredictionRow } from './PredictionRow';
 import { Summary } from './Summary';

@@ -12,7 +12,8 @@ import {
   useWording,
 } from '../../components';
 import { isSettled } from '../../pool';
-import { selectHeardMatch, selectPrediction } from '../../redux';
+import { selectHeardMatch } from '../../redux/feed';
+import { selectPrediction } from '../../redux/pool';
 
 /** A locked or settled prediction beside its match. */
 export const PredictionRow = memo(function PredictionRow({ id }) {

@@ -10,15 +10,15 @@ import {
   useWording,
 } from '../../components';
 import { paths } from '../../feed';
+import { selectNow } from '../../redux/clock';
 import {
   selectNextLock,
-  selectNow,
   selectOpenIds,
   selectPredictionCount,
   selectPredictionsProblem,
   selectTally,
   selectUnpredictedCount,
-} from '../../redux';
+} from '../../redux/pool';
 import { GUTTER, RADIUS, themedStyles } from '../../theme';
 
 function Jackpot() {

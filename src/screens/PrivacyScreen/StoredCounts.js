@@ -4,13 +4,9 @@ import { listReminders } from '../../alerts';
 import { FactRow, useWording } from '../../components';
 import { countTemporaryFiles } from '../../device';
 import { paths } from '../../feed';
-import {
-  selectAnswer,
-  selectDrafts,
-  selectMatches,
-  selectPredictionCount,
-  selectSettings,
-} from '../../redux';
+import { selectAnswer, selectMatches } from '../../redux/feed';
+import { selectDrafts, selectPredictionCount } from '../../redux/pool';
+import { selectSettings } from '../../redux/settings';
 
 const countPages = (...shelves) => shelves.flatMap(({ pages }) => Object.keys(pages)).length;
 

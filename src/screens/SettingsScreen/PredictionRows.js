@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Dialog, MenuRow, Text, useWording } from '../../components';
 import { IMPORT_FATES } from '../../pool';
-import { clearPredictions, exportPredictions, importPredictions, previewImport } from '../../redux';
+import { clearPredictions, exportPredictions, importPredictions, previewImport } from '../../redux/pool';
 
 function ImportDialog({ preview: { entries, plan }, onClose }) {
   const dispatch = useDispatch();

@@ -10,13 +10,8 @@ import {
   Screen,
   useWording,
 } from '../../components';
-import {
-  LANGUAGES,
-  openNotificationSettings,
-  selectAreNotificationsBlocked,
-  selectSettings,
-  THEMES,
-} from '../../redux';
+import { openNotificationSettings, selectAreNotificationsBlocked } from '../../redux/alerts';
+import { LANGUAGES, selectSettings, THEMES } from '../../redux/settings';
 import { PredictionRows } from './PredictionRows';
 import { AlertRow, ChoiceRow } from './rows';
 

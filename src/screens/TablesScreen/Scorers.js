@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Crest, FeedList, Row, Tappable, Text, useAnswer, usePlayerName, useWording } from '../../components';
 import { paths } from '../../feed';
-import { sameJson } from '../../redux';
+import { sameJson } from '../../sameJson';
 import { GUTTER, TARGET, useTextScale } from '../../theme';
 
 const COLUMNS = ['goals', 'assists', 'minutes'];

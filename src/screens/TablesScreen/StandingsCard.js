@@ -4,7 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { hasTeam, isInPlay, QUALIFYING_THIRDS } from '../../../contract';
 import { Crest, LiveDot, Tappable, Text, useWording } from '../../components';
-import { sameJson, selectMatches } from '../../redux';
+import { selectMatches } from '../../redux/feed';
+import { sameJson } from '../../sameJson';
 import { RADIUS, themedStyles, useTextScale } from '../../theme';
 
 const COLUMNS = ['played', 'won', 'drawn', 'lost', 'goalsFor', 'goalsAgainst', 'goalDiff', 'points'];

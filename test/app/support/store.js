@@ -1,6 +1,8 @@
 // Drives the real store with no screens, for tests that run thousands of steps.
 import { paths } from '../../../src/feed';
-import { draftChanged, loadPath, openStore, saveDrafts } from '../../../src/redux';
+import { openStore } from '../../../src/redux';
+import { loadPath } from '../../../src/redux/feed';
+import { draftChanged, saveDrafts } from '../../../src/redux/pool';
 
 export async function openPhone() {
   const { store, services, close } = await openStore();

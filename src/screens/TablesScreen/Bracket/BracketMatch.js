@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { hasTeam, isInPlay, SIDES, winningSide } from '../../../../contract';
 import { Crest, Icon, Tappable, Text, useCalendar, useWording } from '../../../components';
 import { showsScore } from '../../../i18n';
-import { selectMatch } from '../../../redux';
+import { selectMatch } from '../../../redux/feed';
 import { themedStyles } from '../../../theme';
 
 function CloseUp({ match, pathTeamId, onTeamPress }) {

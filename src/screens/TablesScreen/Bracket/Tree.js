@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { hasTeam } from '../../../../contract';
 import { Text, useWording } from '../../../components';
-import { selectMatches } from '../../../redux';
+import { selectMatches } from '../../../redux/feed';
 import { themedStyles } from '../../../theme';
 import { BracketMatch } from './BracketMatch';
 import { elbowBetween, frameOf, MARGIN } from './geometry';

@@ -1,0 +1,3 @@
+import { IconButton } from './IconButton';
+
+export const BarAction = (props) => <IconButton tone="onBar" {...props} />;

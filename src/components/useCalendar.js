@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectCalendar } from '../redux/settings';
+
+export const useCalendar = () => useSelector(selectCalendar);

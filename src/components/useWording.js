@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectWording } from '../redux/settings';
+
+export const useWording = () => useSelector(selectWording);

@@ -1,0 +1,37 @@
+export const alerts = {
+  alerts: {
+    goal: '¡Gol de {{team}}!',
+    result: 'Final del partido',
+    news: 'Noticia importante',
+    inApp: '{{title}} · {{body}}',
+    reminderTitle: 'Empieza en una hora',
+    reminderBody: 'No tienes pronóstico para {{match}}.',
+    reminderFailed: 'No se pudieron programar los recordatorios.',
+    blocked: 'Las notificaciones están desactivadas en los ajustes del sistema',
+    blockedNotice: 'No llegarán alertas hasta que permitas las notificaciones.',
+    openSettings: 'Abrir ajustes del sistema',
+    useBrowserSettings: 'Permite las notificaciones en los ajustes del navegador para este sitio.',
+  },
+  settings: {
+    look: 'Apariencia',
+    theme: 'Tema',
+    themes: { SYSTEM: 'Sistema', LIGHT: 'Claro', DARK: 'Oscuro' },
+    language: 'Idioma',
+    languages: { SYSTEM: 'Sistema', es: 'Español', en: 'English' },
+    alerts: 'Alertas',
+    alertGoals: 'Goles',
+    alertResults: 'Resultados finales',
+    alertNews: 'Noticias importantes',
+    whileOpen:
+      'Estas alertas solo llegan con la app abierta. Tus favoritas y los partidos con la campana activada siempre avisan de goles y resultados.',
+    noFavourites: 'Sin favoritas',
+    noTeams: 'Aún no hay selecciones',
+    remindPredictions: 'Recordarme pronosticar',
+    remindHint: 'Una hora antes de un partido sin pronóstico',
+    clear: 'Borrar mis pronósticos',
+    clearConfirm: 'Borrar',
+    clearBody:
+      'Se borran todos los pronósticos y puntos de este teléfono, también los cerrados. No se puede deshacer.',
+    unsaved: 'Ahora no se pueden guardar los ajustes. Los cambios duran hasta que cierres la app.',
+  },
+};

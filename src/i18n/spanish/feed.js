@@ -1,0 +1,18 @@
+export const feed = {
+  feed: {
+    refresh: 'Actualizar',
+    replay: 'Repetición',
+    loading: 'Cargando',
+    offline: 'Sin conexión – actualizado {{when}}',
+    stale: 'No se pudo actualizar – datos de {{when}}',
+    unreachable: {
+      title: 'Sin conexión',
+      body: 'Esto aún no se ha descargado. Revisa tu conexión y vuelve a intentarlo.',
+    },
+    refused: { title: 'No disponible', body: 'El servidor del periódico no tiene esto por ahora.' },
+    toast: {
+      unreachable: 'No se pudo actualizar. Revisa tu conexión.',
+      refused: 'No se pudo actualizar. El servidor rechazó la solicitud.',
+    },
+  },
+};

@@ -1,0 +1,19 @@
+import { spanishTeamNames } from '../teamNames';
+import { alerts } from './alerts';
+import { common } from './common';
+import { feed } from './feed';
+import { news } from './news';
+import { pool } from './pool';
+import { privacy } from './privacy';
+import { scores } from './scores';
+
+export const spanish = {
+  teams: spanishTeamNames,
+  ...common,
+  ...feed,
+  ...scores,
+  ...news,
+  ...pool,
+  ...alerts,
+  ...privacy,
+};

@@ -1,0 +1,2 @@
+export { clockSlice, hearFeedTime, selectNow, tickClock } from './clockSlice';
+export { clockSubject } from './subject';

@@ -1,0 +1,1 @@
+export { newsSubject } from './subject';

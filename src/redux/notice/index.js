@@ -1,0 +1,2 @@
+export { noticeDismissed, noticeRaised, noticeSlice, selectNotice } from './noticeSlice';
+export { noticeSubject } from './subject';

@@ -1,7 +1,0 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-
-export const sameJson = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
-
-/** A selector that returns its last result whenever the new one is equal, so that nothing redraws for it. */
-export const createStableSelector = (inputs, derive) =>
-  createSelector(inputs, derive, { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: sameJson } });

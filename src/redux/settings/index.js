@@ -1,0 +1,12 @@
+export { selectCalendar, selectLanguage, selectToday, selectWording } from './localeSelectors';
+export {
+  favouriteToggled,
+  followToggled,
+  LANGUAGES,
+  selectSettings,
+  settingsChanged,
+  settingsSchema,
+  settingsSlice,
+  THEMES,
+} from './settingsSlice';
+export { settingsSubject } from './subject';

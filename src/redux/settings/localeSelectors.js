@@ -1,0 +1,31 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { createWording, i18n } from '../../i18n';
+import { createCalendar } from '../../time';
+import { selectNow } from '../clock';
+import { createStableSelector } from '../createStableSelector';
+import { selectTeamsById } from '../feed';
+
+const languageOf = (locale) => locale.split('-')[0];
+
+export function selectLanguage({ settings, device }) {
+  if (settings.language !== 'SYSTEM') return settings.language;
+  return languageOf(device.locale) === 'es' ? 'es' : 'en';
+}
+
+// Dates follow the phone's locale, unless the fan has chosen another language for the app.
+function selectDateLocale({ settings: { language }, device: { locale } }) {
+  return language === 'SYSTEM' || language === languageOf(locale) ? locale : language;
+}
+
+export const selectCalendar = createSelector(
+  [(state) => state.device.timeZone, selectDateLocale],
+  createCalendar,
+);
+
+export const selectToday = createStableSelector([selectCalendar, selectNow], (calendar, now) =>
+  calendar.day(now),
+);
+
+export const selectWording = createSelector([selectLanguage, selectTeamsById], (language, teamsById) =>
+  createWording(i18n.getFixedT(language), language, teamsById),
+);

@@ -1,0 +1,56 @@
+// Everything but the pool's own records is kept by redux-persist, each slice under a key and a version of its own.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { persistReducer } from 'redux-persist';
+import { noticeRaised } from '../notice';
+
+export const CACHE_PREFIX = 'cache.';
+
+/** Takes what an earlier version stored through `migrations[n]`, each of which gives version n. */
+function upgraded(stored, version, migrations) {
+  let state = stored;
+  let reached = stored._persist?.version;
+  while (reached < version && migrations[reached + 1]) state = migrations[++reached](state);
+  return reached === version ? state : undefined;
+}
+
+/**
+ * A slice's reducer that keeps the `fields` named. `read(stored)` gives them back, or undefined if they
+ * make no sense; such a key, like one of a later version, is left out. With `unsavedNotice` it is also never
+ * written over, and the fan is told of each write that does not happen.
+ */
+export function persisted(stored, dispatch) {
+  const { slice, key = CACHE_PREFIX + slice.name, version, migrations = {}, fields, read } = stored;
+  const { transforms, unsavedNotice } = stored;
+  let isWritable = !unsavedNotice;
+  let storedText;
+
+  const storage = {
+    getItem: async () => (storedText = await AsyncStorage.getItem(key)),
+    async setItem(_, text) {
+      if (text === storedText) return;
+      try {
+        if (!isWritable) throw new Error(`${key} was not read, so it is not written`);
+        await AsyncStorage.setItem(key, text);
+        storedText = text;
+      } catch {
+        if (unsavedNotice) dispatch(noticeRaised(unsavedNotice));
+      }
+    },
+  };
+
+  async function migrate(found) {
+    const current = found && upgraded(found, version, migrations);
+    const state = current && read(current);
+    if (state || !found) isWritable = true;
+    return state;
+  }
+
+  const config = { key, version, timeout: 0, storage, whitelist: fields, transforms, migrate };
+  return persistReducer(config, slice.reducer);
+}
+
+/** The `fields` and `read` of a zod object. */
+export const shapedBy = (schema) => ({
+  fields: Object.keys(schema.shape),
+  read: (stored) => schema.safeParse(stored).data,
+});

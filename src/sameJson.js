@@ -1,0 +1,1 @@
+export const sameJson = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
