@@ -1,1 +1,2 @@
+export { selectPublisher } from './newsSelectors';
 export { newsSubject } from './subject';
