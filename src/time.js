@@ -1,5 +1,3 @@
-import { DateTime, IANAZone, SystemZone } from 'luxon';
-
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
@@ -7,29 +5,62 @@ export const DAY = 24 * HOUR;
 
 export const kickoffOf = (match) => Date.parse(match.kickoffUtc);
 
-/** Words instants, given as ISO text or milliseconds, for one time zone and locale. */
-export function createCalendar(timeZone, locale) {
-  // Date knows the system's zone without Intl, which is many times quicker.
-  const isOtherZone = timeZone !== SystemZone.instance.name && IANAZone.isValidZone(timeZone);
-  const options = { zone: isOtherZone ? timeZone : 'system', locale, numberingSystem: 'latn' };
+const once = (make, made) => () => (made ??= make());
 
-  // Intl is slow on Hermes, and the same kickoffs are worded again and again.
-  function remembering(word) {
-    const worded = new Map();
-    return (instant) => {
-      if (typeof instant === 'number') return word(DateTime.fromMillis(instant, options));
-      if (!worded.has(instant)) worded.set(instant, word(DateTime.fromISO(instant, options)));
-      return worded.get(instant);
-    };
+function remembering(find) {
+  const found = new Map();
+  return (key) => found.get(key) ?? found.set(key, find(key)).get(key);
+}
+
+// Hermes keeps Date's offset for the life of the process, and its `formatToParts` is only approximate on iOS.
+// So every reading comes from `format`, with the zone given by name.
+function createFormat(locale, timeZone, fields) {
+  const options = { ...fields, numberingSystem: 'latn' };
+  try {
+    return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+  } catch {
+    // Android can name its zone `GMT+05:30`, which Intl refuses.
+    return new Intl.DateTimeFormat(locale, options);
+  }
+}
+
+const DIGITS = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+
+/**
+ * Words instants, given as ISO text or milliseconds, for one time zone and locale.
+ * `halfDays` are the words for morning and afternoon on a 12-hour clock; a 24-hour clock has none.
+ */
+export function createCalendar(timeZone, locale, halfDays) {
+  const digits = once(() => createFormat('en-US', timeZone, { ...DIGITS, hour12: false }));
+
+  // Intl is slow on a phone, and the same kickoffs are worded again and again.
+  const readMinute = remembering((minutes) => {
+    const at = minutes * MINUTE;
+    const [month, day, year, hour, minute] = digits().format(at).match(/\d+/g);
+    // Some engines call midnight's hour 24.
+    return { at, day: `${year}-${month}-${day}`, hour: hour % 24, minute };
+  });
+  const read = (instant) => readMinute(Math.floor(new Date(instant) / MINUTE));
+
+  function dayIn(fields) {
+    const format = once(() => createFormat(locale, timeZone, fields));
+    const word = remembering((at) => format().format(at));
+    return (instant) => word(read(instant).at);
+  }
+
+  function time(instant) {
+    const { hour, minute } = read(instant);
+    if (!halfDays) return `${String(hour).padStart(2, '0')}:${minute}`;
+    return `${hour % 12 || 12}:${minute}\u00a0${halfDays[hour < 12 ? 0 : 1]}`;
   }
 
   return {
     locale,
-    day: remembering((at) => at.toISODate()),
-    time: remembering((at) => at.toISOTime().slice(0, 5)),
-    longDay: remembering((at) => at.toLocaleString({ weekday: 'long', day: 'numeric', month: 'long' })),
-    shortDay: remembering((at) => at.toLocaleString({ day: 'numeric', month: 'short' })),
-    date: remembering((at) => at.toLocaleString(DateTime.DATE_FULL)),
+    day: (instant) => read(instant).day,
+    time,
+    longDay: dayIn({ weekday: 'long', day: 'numeric', month: 'long' }),
+    shortDay: dayIn({ day: 'numeric', month: 'short' }),
+    date: dayIn({ day: 'numeric', month: 'long', year: 'numeric' }),
   };
 }
 

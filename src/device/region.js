@@ -1,9 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { plainLocale } from './plainLocale';
 
-// Language, script and region only: Intl throws on the likes of `en-US@posix`, which systems do report.
-const PLAIN_TAG = /^[a-z]{2,3}(-[a-z]{4}\b)?(-([a-z]{2}|\d{3})\b)?/i;
-
-export const readRegion = () => ({
-  locale: PLAIN_TAG.exec(getLocales()[0].languageTag)?.[0] ?? 'en',
-  timeZone: getCalendars()[0].timeZone,
-});
+export function readRegion() {
+  const [{ timeZone, uses24hourClock }] = getCalendars();
+  return { locale: plainLocale(getLocales()[0].languageTag), timeZone, uses24HourClock: uses24hourClock };
+}

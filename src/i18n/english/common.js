@@ -25,6 +25,8 @@ export const common = {
     retry: 'Try again',
     undo: 'Undo',
     today: 'Today',
+    am: 'AM',
+    pm: 'PM',
     sample: 'Sample',
     shareFailed: 'Could not open the share sheet.',
     copied: 'Copied, ready to paste.',

@@ -1,4 +1,4 @@
-import { englishTeamNames } from '../teamNames';
+import { englishTeamNames } from '../../../contract/teamNames';
 import { alerts } from './alerts';
 import { common } from './common';
 import { feed } from './feed';

@@ -25,6 +25,8 @@ export const common = {
     retry: 'Reintentar',
     undo: 'Deshacer',
     today: 'Hoy',
+    am: 'a.\u00a0m.',
+    pm: 'p.\u00a0m.',
     sample: 'Ejemplo',
     shareFailed: 'No se pudo abrir el menú para compartir.',
     copied: 'Copiado, listo para pegar.',

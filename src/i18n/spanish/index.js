@@ -1,4 +1,4 @@
-import { spanishTeamNames } from '../teamNames';
+import { spanishTeamNames } from '../../../contract/teamNames';
 import { alerts } from './alerts';
 import { common } from './common';
 import { feed } from './feed';

@@ -1,4 +1,4 @@
-// { locale, timeZone, isOnline, permission }: what the phone says of itself. Never stored.
+// { locale, timeZone, uses24HourClock, isOnline, permission }: what the phone says of itself. Never stored.
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { readRegion } from '../../device';
 

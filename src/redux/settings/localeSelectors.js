@@ -18,8 +18,11 @@ function selectDateLocale({ settings: { language }, device: { locale } }) {
 }
 
 export const selectCalendar = createSelector(
-  [(state) => state.device.timeZone, selectDateLocale],
-  createCalendar,
+  [({ device }) => device.timeZone, ({ device }) => device.uses24HourClock, selectDateLocale, selectLanguage],
+  (timeZone, uses24HourClock, locale, language) => {
+    const t = i18n.getFixedT(language);
+    return createCalendar(timeZone, locale, uses24HourClock ? null : [t('common.am'), t('common.pm')]);
+  },
 );
 
 export const selectToday = createStableSelector([selectCalendar, selectNow], (calendar, now) =>

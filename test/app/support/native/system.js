@@ -4,6 +4,18 @@ import { AppState, Dimensions, Share } from 'react-native';
 export const system = {};
 const appStateListeners = new Set();
 
+// As on Hermes: a formatter takes the phone's zone of the moment, while Date keeps that of the process.
+// iOS only guesses at a date's parts, so none can be relied on.
+Intl.DateTimeFormat = class extends Intl.DateTimeFormat {
+  constructor(locale, options) {
+    super(locale, { ...options, timeZone: options?.timeZone ?? system.timeZone });
+  }
+
+  formatToParts(date) {
+    return [{ type: 'literal', value: this.format(date) }];
+  }
+};
+
 export function setScreen({ width = 320, fontScale = 1 } = {}) {
   const size = { width, height: 640, scale: 2, fontScale };
   Dimensions.set({ window: size, screen: size });
@@ -15,7 +27,13 @@ export function setAppState(state) {
 }
 
 export function reset() {
-  Object.assign(system, { locale: 'en-GB', timeZone: 'America/Caracas', opened: [], sharedTexts: [] });
+  Object.assign(system, {
+    locale: 'en-GB',
+    timeZone: 'America/Caracas',
+    uses24hourClock: true,
+    opened: [],
+    sharedTexts: [],
+  });
   setScreen();
   appStateListeners.clear();
   AppState.currentState = 'active';
@@ -28,7 +46,7 @@ export function reset() {
 
 export const localizationModule = {
   getLocales: () => [{ languageTag: system.locale }],
-  getCalendars: () => [{ timeZone: system.timeZone }],
+  getCalendars: () => [{ timeZone: system.timeZone, uses24hourClock: system.uses24hourClock }],
 };
 
 export const linkingModule = {
