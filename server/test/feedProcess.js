@@ -2,11 +2,15 @@
 import { execFile } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inPackage } from '../cli/options.js';
+import { stateHome } from './folders.js';
 import { startProgram } from './program.js';
 import { startStandInFrom } from './standInClient.js';
 
 export { ask, startProgram } from './program.js';
 export { REPLAY_START } from './standInClient.js';
+
+// Every feed that a test starts inherits this, and so keeps its copies out of the real home folder.
+process.env.XDG_STATE_HOME = stateHome();
 
 const scriptOf = (command) => inPackage(`server/bin/${command}.js`);
 

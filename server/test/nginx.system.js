@@ -1,100 +1,42 @@
-// The shipped site inside Debian's own nginx.conf, with only its paths and ports changed.
+// What the shipped nginx site does for the feed and for its readers.
 import assert from 'node:assert/strict';
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync, readdirSync } from 'node:fs';
-import http from 'node:http';
-import net from 'node:net';
+import https from 'node:https';
 import path from 'node:path';
-import { after, test } from 'node:test';
+import { after, afterEach, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import tls from 'node:tls';
 import { gunzipSync } from 'node:zlib';
-import { inPackage } from '../cli/options.js';
-import { ask, eventually, startCommand } from './feedProcess.js';
-import { folderWith, writeFiles } from './folders.js';
+import { startProxy } from '../../e2e/support/proxy.js';
+import { ask, eventually, startStandIn } from './feedProcess.js';
+import { listen } from './listener.js';
+import { startNginx } from './nginx.js';
 import { TRACE, visit } from './visits.js';
 import { smallWebBuild } from './webBuild.js';
 
 const READER_ADDRESS = '127.0.0.77';
+// Each needs two of nginx's connections, so that these are more than Debian's settings allow on two cores.
+const MANY_LISTENERS = 800;
 
-async function listening(server) {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return server.address().port;
-}
-
-function rewritten(file, replacements) {
-  return replacements.reduce(
-    (text, [from, to]) => {
-      assert.match(text, from);
-      return text.replace(from, to);
-    },
-    readFileSync(file, 'utf8'),
-  );
-}
-
-const feed = await startCommand('start', '--stand-in', '--web', smallWebBuild());
-
+const feed = await startStandIn('start', '--web', smallWebBuild(), '--speed', '1');
 // Stands between nginx and the feed, to see what nginx passes on.
-const passedOn = [];
-const relay = http.createServer((request, response) => {
-  passedOn.push(request);
-  const { method, headers } = request;
-  const onward = http.request(feed.url + request.url, { method, headers }, (answer) =>
-    answer.pipe(response.writeHead(answer.statusCode, answer.rawHeaders)),
-  );
-  onward.on('error', () => response.destroy()).end();
-});
+const relay = await startProxy(feed);
+const passedOn = relay.requests;
+const nginx = await startNginx(relay.url);
+after(() => Promise.all([nginx.stop(), feed.stop(), relay.stop()]));
 
-const probe = net.createServer();
-const port = await listening(probe);
-const relayPort = await listening(relay);
-probe.close();
+const { url } = nginx;
+const reader = { ca: nginx.ca, localAddress: READER_ADDRESS };
+const agent = new https.Agent({ keepAlive: true });
+const get = (route, headers) => ask(url, { ...reader, agent, path: route, headers });
+const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
+const timesPassedOn = (route) => passedOn.filter((request) => request.path.startsWith(route)).length;
+const timeOf = ({ headers }) => Date.parse(headers['feed-time']);
 
-const home = folderWith({ 'logs/error.log': '' });
-const inHome = (name) => path.join(home, name);
-const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
-  (name) => `${name}_temp_path ${inHome(name)};`,
-);
-writeFiles(home, {
-  'site.conf': rewritten(inPackage('deploy/nginx.conf'), [
-    [/127\.0\.0\.1:8080/, `127.0.0.1:${relayPort}`],
-    [/listen 443/, `listen 127.0.0.1:${port}`],
-    [/listen \[::\].*/, ''],
-    [/\/(etc\/ssl|var\/lib\/nginx)\//g, `${home}/`],
-    [/world-cup\/(?=\w+\.pem)/g, ''],
-  ]),
-  'nginx.conf': rewritten('/etc/nginx/nginx.conf', [
-    [/^user .*/m, process.getuid() === 0 ? 'user root;' : ''],
-    [/\/run\/nginx\.pid/, inHome('nginx.pid')],
-    [/\/var\/log\/nginx/g, inHome('logs')],
-    // The most talkative level that a newsroom might choose.
-    [/error\.log[^;]*/, 'error.log info'],
-    [/include \/etc\/nginx\/conf\.d.*/, temporaryPaths.join('\n')],
-    [/\/etc\/nginx\/sites-enabled\/\*/, inHome('site.conf')],
-  ]),
-});
-const certificate = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=feed -addext subjectAltName=IP:127.0.0.1';
-execFileSync('openssl', `${certificate} -keyout privkey.pem -out fullchain.pem`.split(' '), {
-  cwd: home,
-  stdio: 'ignore',
-});
-
-const nginx = spawn('/usr/sbin/nginx', ['-c', inHome('nginx.conf'), '-e', 'stderr', '-g', 'daemon off;']);
-let nginxOutput = '';
-nginx.stderr.on('data', (text) => (nginxOutput += text));
-const nginxClosed = once(nginx, 'close');
-after(async () => {
-  nginx.kill();
-  await Promise.all([nginxClosed, feed.stop()]);
-  relay.close();
-});
-
-const url = `https://127.0.0.1:${port}`;
-const reader = { ca: readFileSync(inHome('fullchain.pem')), localAddress: READER_ADDRESS };
-const get = (route, headers) => ask(url + route, { ...reader, headers });
+// The last test stops the feed.
+afterEach(() => feed.setFault({}).catch(() => {}));
 
 test('it serves the app and the feed over HTTPS, in the encoding asked for', async () => {
-  await eventually(async () => assert.equal((await get('/health')).status, 200, nginxOutput));
   assert.match((await get('/')).headers['content-security-policy'], /default-src 'self'/);
 
   const plain = await get('/matches');
@@ -123,9 +65,102 @@ test('revalidations are answered from its cache, whatever the browser says about
 test('its cache is short: a change comes through, and Feed-Time moves on when nothing changes', async () => {
   const stamp = async () => (await get('/teams')).headers['feed-time'];
   const [first] = await Promise.all([stamp(), get('/matches/m1')]);
-  await feed.control('PATCH', '/matches/m1', { homeScore: 7 });
+  await feed.changeMatch('m1', { homeScore: 7 });
   await eventually(async () => assert.equal((await get('/matches/m1')).json().match.homeScore, 7));
   await eventually(async () => assert.ok((await stamp()) > first));
+});
+
+test('a day is the only query that counts, and a bad one is still refused', async () => {
+  const day = await get('/matches?a=1&date=2026-06-24&b=2');
+  assert.deepEqual(
+    day.json().map(({ id }) => id),
+    (await feed.get('/matches?date=2026-06-24')).map(({ id }) => id),
+  );
+  assert.equal((await get('/matches?update=2026-06-24')).json().length, 104);
+  for (const query of ['date', 'date=', 'date=today', 'date=2026-02-30', 'date=2026-06-24&date=2026-06-25'])
+    assert.equal((await get(`/matches?${query}`)).status, 400, query);
+});
+
+test('an oddly written address cannot put its answer in the place of another', async () => {
+  for (const odd of ['//standings', '/teams/../standings', '/st%61ndings'])
+    assert.equal((await get(odd)).json().length, 48, odd);
+  assert.equal((await get('/scorers%3F')).status, 404);
+  assert.equal((await get('/scorers%20HTTP/1.1%0D%0AA:%20b')).status, 404);
+  assert.equal((await get('/scorers')).status, 200);
+});
+
+test('a crowd that asks a slow feed for one address, new or expired, sends it one request at a time', async () => {
+  await feed.setFault({ delayMs: 1000 });
+  const started = performance.now();
+  const versions = new Set();
+  await times(100, async (client) => {
+    for (let turn = 0; versions.size < 2; turn += 1) {
+      const answer = await get(`/transfers?client=${client}&turn=${turn}`);
+      assert.equal(answer.status, 200);
+      versions.add(timeOf(answer));
+    }
+  });
+  // An answer lasts 2 s or more, and the key changes every 10 s, however long a busy machine takes over this.
+  const seconds = (performance.now() - started) / 1000;
+  assert.ok(timesPassedOn('/transfers') <= 2 + seconds / 2 + seconds / 10, `${timesPassedOn('/transfers')}`);
+});
+
+test('a crowd that opens the web app shares one request too', async () => {
+  const answers = await times(100, () => get('/app/crowd'));
+  assert.ok(
+    answers.every(({ status, headers }) => status === 200 && headers['cache-control'] === 'no-cache'),
+  );
+  assert.ok(timesPassedOn('/app/crowd') < 20);
+});
+
+test('a failing feed is not hidden behind an old answer, and nor is its recovery', async () => {
+  assert.equal((await get('/jackpot')).status, 200);
+  await feed.setFault({ status: 503, retryAfter: 7 });
+  await eventually(async () => {
+    const answers = await times(10, () => get('/jackpot'));
+    for (const { status, headers } of answers) assert.deepEqual([status, headers['retry-after']], [503, '7']);
+  });
+  await feed.setFault({});
+  await eventually(async () => assert.equal((await get('/jackpot')).status, 200));
+});
+
+test('while the feed hangs, no one who asks over 10 s after its last answer is given that answer', async () => {
+  assert.equal((await get('/availability')).status, 200);
+  await feed.setFault({ delayMs: 60_000 });
+  const hungAt = Date.now();
+  const outcomes = await times(22, async (index) => {
+    await sleep(index * 500);
+    return { askedAfter: Date.now() - hungAt, ...(await get('/availability')) };
+  });
+  const late = outcomes.filter(({ askedAfter }) => askedAfter > 10_000);
+  assert.deepEqual([...new Set(late.map(({ status }) => status))], [504]);
+  assert.ok(timesPassedOn('/availability') < 10);
+});
+
+test('the stream passes through as it is written, and each listener has an opening of its own', async () => {
+  const first = await listen(url, reader);
+  assert.deepEqual([first.status, first.headers['content-type']], [200, 'text/event-stream']);
+  assert.equal((await first.next()).opening, true);
+  await feed.changeMatch('m50', { homeScore: 9 });
+  await first.next(({ patches }) => patches?.m50?.match?.homeScore === 9);
+
+  const second = await listen(url, { ...reader, headers: { 'accept-encoding': 'gzip, br' } });
+  assert.equal((await second.next()).matches.m50.match.homeScore, 9);
+  await feed.setFault({ stream: 'refused', retryAfter: 60 });
+  await Promise.all([first.ended, second.ended]);
+  const { status, headers } = await get('/live');
+  assert.deepEqual([status, headers['retry-after']], [503, '60']);
+});
+
+test('it holds many listeners, and answers polls meanwhile', async () => {
+  const listeners = [];
+  while (listeners.length < MANY_LISTENERS) listeners.push(...(await times(50, () => listen(url, reader))));
+  await feed.changeMatch('m50', { homeScore: 10 });
+  await Promise.all(
+    listeners.map(({ next }) => next(({ patches }) => patches?.m50?.match?.homeScore === 10)),
+  );
+  assert.equal((await get('/matches')).status, 200);
+  for (const listener of listeners) listener.stop();
 });
 
 test('nothing about a reader reaches the feed or any file, with the feed up or down', async () => {
@@ -133,22 +168,30 @@ test('nothing about a reader reaches the feed or any file, with the feed up or d
   // Plain HTTP on the HTTPS port, and a handshake that the reader abandons.
   await visit(url.replace('https', 'http'), { localAddress: READER_ADDRESS });
   await assert.rejects(ask(url, { localAddress: READER_ADDRESS }), /self-signed/);
+  const listener = await listen(url, { ...reader, path: `/live?${TRACE}`, headers: { cookie: TRACE } });
   await feed.stop();
+  await listener.ended;
+  assert.equal((await get('/live')).status, 502);
   answers.push(...(await visit(url, reader, tls.connect)));
   await eventually(async () => assert.equal((await get('/teams')).status, 502));
-  nginx.kill('SIGQUIT');
-  await nginxClosed;
+  await nginx.stop();
 
   for (const { headers } of answers) assert.equal(headers['set-cookie'], undefined);
   const headerNames = new Set(passedOn.flatMap(({ headers }) => Object.keys(headers)));
   assert.deepEqual([...headerNames].sort(), ['accept-encoding', 'host']);
+  assert.deepEqual(
+    passedOn.filter((request) => request.path.includes(`?${TRACE}`)),
+    [],
+  );
 
   const read = (file) => readFileSync(file, 'latin1');
-  const logs = nginxOutput + read(inHome('logs/error.log'));
+  const logs = nginx.output() + read(path.join(nginx.home, 'logs/error.log'));
   assert.match(logs, /start worker process/);
   assert.doesNotMatch(logs, new RegExp(`client|${TRACE}`));
-  assert.equal(read(inHome('logs/access.log')), '');
-  const files = readdirSync(home, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+  assert.equal(read(path.join(nginx.home, 'logs/access.log')), '');
+  const files = readdirSync(nginx.home, { recursive: true, withFileTypes: true }).filter((entry) =>
+    entry.isFile(),
+  );
   for (const { parentPath, name } of files) {
     assert.doesNotMatch(read(path.join(parentPath, name)), new RegExp(`${READER_ADDRESS}|${TRACE}-`), name);
   }
