@@ -15,9 +15,11 @@ export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS
   // The edition that the listeners hold, with its snapshot and, once someone has needed it, its opening.
   let told;
   let heartbeat, nextEdition;
+  let messageCount = 0;
 
   function broadcast(now, changes) {
     const bytes = messageBytes(now, changes);
+    messageCount += 1;
     heartbeat.refresh();
     for (const listener of listeners) listener.write(bytes);
   }
@@ -46,20 +48,20 @@ export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS
     const changes = changesBetween(before, told.snapshot);
     awaitNextEdition();
     if (changes) broadcast(now, changes);
-    told.wasSent = Boolean(changes);
   });
 
-  /** Brings in the edition that the clock has reached. With `withTime`, a message goes out in any case. */
-  const catchUp = orEndAll(({ withTime } = {}) => {
-    if (listeners.size === 0) return;
-    const [now, before] = [clock.now(), told];
+  /** Brings in the edition that the clock has reached, of which the feed then tells. */
+  const catchUp = orEndAll((now = clock.now()) => {
     feed.currentEdition(now);
-    if (listeners.size === 0) return;
-    awaitNextEdition();
-    if (withTime && !(told !== before && told.wasSent)) broadcast(now);
+    if (listeners.size > 0) awaitNextEdition();
   });
 
-  const tellTime = () => catchUp({ withTime: true });
+  /** Sends one message now: what the clock has changed, or else the time alone. */
+  function tellTime() {
+    const [now, countBefore] = [clock.now(), messageCount];
+    if (listeners.size > 0) catchUp(now);
+    if (listeners.size > 0 && messageCount === countBefore) broadcast(now);
+  }
 
   function join(listener) {
     const now = clock.now();
