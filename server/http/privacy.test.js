@@ -43,7 +43,7 @@ test('pages may load from their own origin only, and send no referrer', () => {
   for (const { headers } of pages) {
     assert.equal(
       headers['content-security-policy'],
-      "default-src 'self'; img-src 'self' data:; style-src 'self' 'unsafe-inline'; object-src 'none'; " +
+      "default-src 'self'; img-src 'self' data: blob:; style-src 'self' 'unsafe-inline'; object-src 'none'; " +
         "base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
     );
     assert.equal(headers['referrer-policy'], 'no-referrer');
