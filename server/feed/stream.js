@@ -20,8 +20,13 @@ export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS
   function broadcast(now, changes) {
     const bytes = messageBytes(now, changes);
     messageCount += 1;
-    heartbeat.refresh();
+    awaitSilence();
     for (const listener of listeners) listener.write(bytes);
+  }
+
+  function awaitSilence() {
+    clearTimeout(heartbeat);
+    heartbeat = setTimeout(tellTime, HEARTBEAT_MS);
   }
 
   function awaitNextEdition() {
@@ -71,7 +76,7 @@ export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS
     told.opening ??= openingOf(told.snapshot, { isReplay: clock.isReplay() });
     if (listeners.size === 0) {
       feed.follow(tellOf);
-      heartbeat = setTimeout(tellTime, HEARTBEAT_MS);
+      awaitSilence();
       awaitNextEdition();
     }
     listeners.add(listener);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { KEYED_TABLES, byKickoff, patched, rankScorers } from '../../contract/index.js';
 import { createClock } from '../clock.js';
 import { loadTournament } from '../test/folders.js';
