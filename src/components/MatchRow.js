@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SIDES } from '../../contract';
+import { hasTeam, SIDES } from '../../contract';
 import { scoreText } from '../i18n';
-import { selectMatch } from '../redux/feed';
 import { selectPrediction } from '../redux/pool';
+import { selectSettings } from '../redux/settings';
+import { selectShownMatch } from '../redux/tournament';
 import { useTextScale } from '../theme';
 import { Row } from './Row';
 import { Scoreline, scorelineHeight } from './Scoreline';
@@ -29,7 +30,11 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
   const wording = useWording();
   const calendar = useCalendar();
   const scale = useTextScale();
-  const match = useSelector((state) => selectMatch(state, id));
+  const match = useSelector((state) => selectShownMatch(state, id));
+  const isStarred = useSelector(
+    (state) =>
+      Boolean(match) && selectSettings(state).favouriteTeamIds.some((teamId) => hasTeam(match, teamId)),
+  );
   const predicted = useSelector((state) => {
     const prediction = selectPrediction(state, id);
     return prediction && scoreText(prediction.home, prediction.away);
@@ -39,14 +44,17 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
   const date = showsDate && calendar.shortDay(match.kickoffUtc);
   const time = calendar.time(match.kickoffUtc);
   const place = [wording.round(match), match.stadium];
-  const caption = [date, match.status !== 'SCHEDULED' && time, ...place];
+  const remark = wording.remark(match);
+  const caption = [date, remark, match.status !== 'SCHEDULED' && time, ...place];
   const label = [
     wording.matchLine(match),
     wording.status(match),
+    remark,
     ...redCardsLabels(match, wording),
     date,
     time,
     ...place,
+    isStarred && wording.t('match.favourite'),
     predicted && wording.t('pool.yours', { score: predicted }),
   ];
   return (
@@ -57,7 +65,17 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
       style={[styles.row, { height: matchRowHeight(scale) }]}
     >
       <View style={[styles.caption, { height: captionHeight(scale) }]}>
-        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.place}>
+        <Text
+          variant="caption"
+          tone={remark ? 'warningText' : 'muted'}
+          numberOfLines={1}
+          style={styles.place}
+        >
+          {isStarred && (
+            <Text variant="caption" tone="primary">
+              {'★ '}
+            </Text>
+          )}
           {caption.filter(Boolean).join(' · ')}
         </Text>
         {predicted && <Tag kind="good" icon="edit-2" title={predicted} />}

@@ -8,8 +8,15 @@ export const minuteText = ({ minute, addedMinute }) => `${minute}${addedMinute ?
 export const penaltiesText = ({ homePens, awayPens }) =>
   homePens == null || awayPens == null ? '' : ` (${scoreText(homePens, awayPens)} p)`;
 
+const hasBegun = (match) =>
+  isInPlay(match) || ['FINISHED', 'UNCONFIRMED'].includes(match.status) || match.interruption === 'ABANDONED';
+
 /** A match that has not begun shows no score, whatever numbers it carries. */
-export const showsScore = (match) => hasScore(match) && (isInPlay(match) || match.status === 'FINISHED');
+export const showsScore = (match) => hasScore(match) && (hasBegun(match) || match.status === 'UNKNOWN');
+
+/** On a feed that does not say so, a shoot-out still shows it. */
+export const wentToExtraTime = (match) =>
+  match.status === 'FINISHED' && (match.afterExtraTime ?? match.homePens != null);
 
 /** The words for teams, matches and spans of time in one language. */
 export function createWording(translate, language, teamsById) {
@@ -44,19 +51,17 @@ export function createWording(translate, language, teamsById) {
   const matchday = (number) => `${t('match.matchday')} ${number}`;
   const round = (match) => (match.group ? group(match.group) : t(`stages.${match.stage}`));
 
-  const result = (match) =>
-    showsScore(match)
-      ? scoreText(match.homeScore, match.awayScore) + penaltiesText(match)
-      : t('match.versus');
+  /** The score, or what stands in its place. */
+  function result(match) {
+    if (showsScore(match)) return scoreText(match.homeScore, match.awayScore) + penaltiesText(match);
+    return hasBegun(match) ? '–' : t('match.versus');
+  }
 
   function status(match) {
-    const isExtraTime = match.period?.startsWith('EXTRA') || match.minute > 90;
-    if (
-      match.status === 'HALFTIME' &&
-      (isExtraTime || match.minute >= 90 || match.period === 'SECOND_HALF')
-    ) {
-      return t('match.pause');
-    }
+    if (match.interruption) return t(`statuses.${match.interruption}`);
+    if (wentToExtraTime(match)) return t('match.afterExtraTime');
+    const isPastHalfTime = match.minute >= 90 || (match.period && match.period !== 'FIRST_HALF');
+    if (match.status === 'HALFTIME' && isPastHalfTime) return t('match.pause');
     if (match.status !== 'LIVE') return t(`statuses.${match.status}`);
     if (match.period === 'PENALTIES') return t('match.penalties');
     if (match.minute == null) return t('statuses.LIVE');
@@ -64,6 +69,16 @@ export function createWording(translate, language, teamsById) {
       ? `${t('match.extraTime')} ${minuteText(match)}`
       : minuteText(match);
   }
+
+  /** What a fan must know beyond the score and the status, or '' when there is nothing. */
+  const remark = (match) =>
+    [
+      match.status === 'UNCONFIRMED' && t('match.unconfirmed'),
+      hasBegun(match) && !hasScore(match) && t('match.noScore'),
+      match.note,
+    ]
+      .filter(Boolean)
+      .join(' · ');
 
   const matchLine = (match, middle = result(match)) =>
     `${side(match, 'home')} ${middle} ${side(match, 'away')}`;
@@ -79,5 +94,19 @@ export function createWording(translate, language, teamsById) {
     return t(`span.${Object.keys(parts).find((unit) => parts[unit] > 0) ?? 'minutes'}`, parts);
   }
 
-  return { t, code, team, side, group, matchday, round, result, status, matchLine, timeAgo, timeLeft };
+  return {
+    t,
+    code,
+    team,
+    side,
+    group,
+    matchday,
+    round,
+    result,
+    status,
+    remark,
+    matchLine,
+    timeAgo,
+    timeLeft,
+  };
 }

@@ -1,111 +1,83 @@
-import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { useSelector } from 'react-redux';
-import {
-  Button,
-  describeOutcome,
-  Icon,
-  PredictionOutcome,
-  Row,
-  Score,
-  SideCrest,
-  Status,
-  Tappable,
-  Text,
-  useCalendar,
-  useWording,
-} from '../../components';
-import { selectLockReason, selectPrediction } from '../../redux/pool';
-import { GUTTER, themedStyles, useTextScale } from '../../theme';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SIDES, winningSide } from '../../../contract';
+import { Row, Text, useCalendar, useWording } from '../../components';
+import { Caveat } from '../../components/Caveat';
+import { Disclosure } from '../../components/Disclosure';
+import { Score } from '../../components/Score';
+import { Status } from '../../components/Status';
+import { TARGET, useTextScale } from '../../theme';
+import { GroupTable } from './GroupTable';
+import { HeaderTeam } from './HeaderTeam';
+import { SideSummary } from './SideSummary';
+import { hadExtraTime } from './story';
 
-function Team({ match, side }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { isLargeText } = useTextScale();
-  const name = useWording().side(match, side);
-  const id = match[`${side}TeamId`];
-  const Container = id ? Tappable : View;
-  return (
-    <Container
-      label={name}
-      onPress={() => navigation.navigate('Team', { id })}
-      style={[styles.team, !isLargeText && styles.half]}
-    >
-      <SideCrest match={match} side={side} size={52} />
-      <Text variant="title" tone={id ? 'text' : 'muted'} style={styles.centred}>
-        {name}
-      </Text>
-    </Container>
-  );
-}
-
-function Prediction({ id }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { t } = useWording();
-  const prediction = useSelector((state) => selectPrediction(state, id));
-  const lockReason = useSelector((state) => selectLockReason(state, id));
-  const openEntry = () => navigation.navigate('PoolEntry', { id });
-  const hasStarted = lockReason === 'started' || lockReason === 'finished';
-  return (
-    <>
-      {prediction && (
-        <Row onPress={openEntry} label={Object.values(describeOutcome(prediction, t)).join(', ')}>
-          <PredictionOutcome prediction={prediction} />
-          <Icon name="chevron-right" />
-        </Row>
-      )}
-      {!hasStarted && (
-        <Button icon="edit-2" title={t('match.predict')} onPress={openEntry} style={styles.predict} />
-      )}
-    </>
-  );
-}
-
-export function MatchHeader({ match, wentToExtraTime }) {
-  const styles = useStyles();
-  const { t, status } = useWording();
+export function MatchHeader({ match, detail }) {
+  const wording = useWording();
   const calendar = useCalendar();
-  const { isLargeText } = useTextScale();
+  const isStacked = useTextScale().isLargeText;
+  const [showsTable, setShowsTable] = useState(false);
+  const { t } = wording;
+  const hasShootout = match.homePens != null;
+  const shootoutWinner = hasShootout && winningSide(match);
+  const remark = wording.remark(match);
+  // Scorers from an older detail could contradict the score above them.
+  const summary = (side) =>
+    detail && !detail.isOlder && <SideSummary key={side} detail={detail} side={side} isStacked={isStacked} />;
+
   return (
     <>
       <Row testID="match-header" style={styles.header}>
-        <View style={isLargeText ? styles.stack : styles.line}>
-          <Team match={match} side="home" />
-          <View style={[styles.middle, !isLargeText && styles.narrow]}>
-            <Score match={match} variant={match.homePens == null ? 'display' : 'score'} />
-            {match.status === 'SCHEDULED' ? (
-              <Text variant="caption" tone="muted">
-                {status(match)}
-              </Text>
-            ) : (
-              <Status match={match} />
-            )}
-            {wentToExtraTime && (
-              <Text variant="caption" tone="muted" style={styles.centred}>
-                {t('match.afterExtraTime')}
-              </Text>
-            )}
+        <View style={isStacked ? styles.stack : styles.line}>
+          <HeaderTeam match={match} side="home" isStacked={isStacked} />
+          {isStacked && summary('home')}
+          <View style={styles.middle}>
+            <Score match={match} variant={hasShootout ? 'score' : 'display'} />
+            <Status match={{ ...match, afterExtraTime: hadExtraTime(match, detail?.events) }} />
           </View>
-          <Team match={match} side="away" />
+          <HeaderTeam match={match} side="away" isStacked={isStacked} />
+          {isStacked && summary('away')}
         </View>
-        <Text variant="figure" tone="muted" style={styles.centred}>
-          {`${calendar.longDay(match.kickoffUtc)} · ${calendar.time(match.kickoffUtc)}\n${match.stadium}, ${match.city}`}
-        </Text>
+        {!isStacked && <View style={[styles.line, styles.apart]}>{SIDES.map(summary)}</View>}
+        {shootoutWinner && (
+          <Text variant="label" tone="accentText" style={styles.verdict}>
+            {t('match.wonOnPenalties', { team: wording.side(match, shootoutWinner) })}
+          </Text>
+        )}
+        <View style={!isStacked && styles.facts}>
+          <Text
+            variant="caption"
+            tone="muted"
+            style={[styles.venue, (isStacked || !match.group) && styles.centred]}
+          >
+            {`${calendar.longDay(match.kickoffUtc)} · ${calendar.time(match.kickoffUtc)}\n${match.stadium}, ${match.city}`}
+          </Text>
+          {match.group && (
+            <Disclosure
+              title={wording.round(match)}
+              label={t('match.showTable', { group: wording.round(match) })}
+              isOpen={showsTable}
+              onToggle={setShowsTable}
+              style={styles.group}
+            />
+          )}
+        </View>
       </Row>
-      <Prediction id={match.id} />
+      {remark ? <Caveat testID="match-remark">{remark}</Caveat> : null}
+      {showsTable && <GroupTable group={match.group} />}
     </>
   );
 }
 
-const useStyles = themedStyles(() => ({
-  header: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: 16 },
-  line: { flexDirection: 'row', alignItems: 'flex-start' },
+const styles = StyleSheet.create({
+  header: { flexDirection: 'column', alignItems: 'stretch', gap: 4, paddingTop: 14, paddingBottom: 2 },
+  line: { flexDirection: 'row' },
+  apart: { gap: 12 },
   stack: { gap: 8 },
-  team: { alignItems: 'center', gap: 6 },
-  half: { flex: 1 },
-  middle: { alignItems: 'center', justifyContent: 'center', minHeight: 56 },
-  narrow: { width: 96 },
+  middle: { alignItems: 'center', justifyContent: 'center', minWidth: 88 },
+  verdict: { textAlign: 'center' },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TARGET },
+  venue: { flexGrow: 1, flexShrink: 1 },
   centred: { textAlign: 'center' },
-  predict: { margin: GUTTER },
-}));
+  group: { justifyContent: 'center' },
+});

@@ -1,74 +1,72 @@
-import { View } from 'react-native';
-import { GOAL_TYPES } from '../../../contract';
-import { Crest, Icon, Note, Row, Text, usePlayerName, useWording } from '../../components';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Note, Text, useWording } from '../../components';
+import { useFirstScreenful } from '../../components/useFirstScreenful';
 import { minuteText } from '../../i18n';
-import { themedStyles } from '../../theme';
+import { EventMark } from './EventMark';
+import { KickMark } from './KickMark';
+import { isGoal, lacksGoals, timelineOf } from './story';
+import { TimelineRow } from './TimelineRow';
 
-function EventMark({ type }) {
-  const styles = useStyles();
-  if (type === 'SUB') return <Icon name="repeat" size={18} />;
-  if (GOAL_TYPES.includes(type)) return <Text allowFontScaling={false}>⚽</Text>;
-  return <View style={[styles.card, styles[type]]} />;
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+
+function describeEvent(event, t) {
+  const { type, playerName, relatedPlayerName } = event;
+  const related =
+    relatedPlayerName && `${t(type === 'SUB' ? 'match.replaces' : 'match.assist')} ${relatedPlayerName}`;
+  return {
+    testID: 'event',
+    when: minuteText(event),
+    mark: <EventMark type={type} />,
+    title: playerName ?? t(isGoal(event) ? 'match.unknownScorer' : 'match.official'),
+    caption: joined([t(`events.${event.secondYellow ? 'SECOND_YELLOW' : type}`), related], ' · '),
+    isMajor: isGoal(event),
+  };
 }
 
-function EventRow({ event }) {
-  const styles = useStyles();
-  const { t, team } = useWording();
-  const { type, teamId } = event;
-  const isGoal = GOAL_TYPES.includes(type);
-  const player = usePlayerName(event) ?? t(isGoal ? 'match.unknownScorer' : 'match.official');
-  const related = usePlayerName({
-    teamId,
-    playerId: event.relatedPlayerId,
-    playerName: event.relatedPlayerName,
-  });
-  const what = [
-    t(`events.${event.secondYellow ? 'SECOND_YELLOW' : type}`),
-    related && `${t(type === 'SUB' ? 'match.replaces' : 'match.assist')} ${related}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  return (
-    <Row
-      accessible
-      testID="event"
-      aria-label={[minuteText(event), what, player, team(teamId)].join(', ')}
-      style={styles.row}
-    >
-      <Text variant="label" tone="muted" style={styles.minute}>
-        {minuteText(event)}
-      </Text>
-      <View style={styles.mark}>
-        <EventMark type={type} />
-      </View>
-      <View style={styles.words}>
-        <Text variant={isGoal ? 'title' : 'body'}>{player}</Text>
-        <Text variant="caption" tone="muted">
-          {what}
+const describeKick = ({ playerName, scored }, t) => ({
+  testID: 'kick',
+  mark: <KickMark scored={scored} />,
+  title: playerName ?? t('timeline.unknownTaker'),
+  caption: t(scored ? 'timeline.scored' : 'timeline.missed'),
+});
+
+/** The latest comes first, where a fan who has just opened the match looks. */
+export function Timeline({ detail }) {
+  const { t, side: nameOf } = useWording();
+  const items = useMemo(() => timelineOf(detail), [detail]);
+  const count = useFirstScreenful(4);
+  const { match } = detail;
+
+  function renderItem({ key, event, kick, title, side, score }) {
+    if (title)
+      return (
+        <Text key={key} testID="break" variant="label" tone="muted" style={styles.pause}>
+          {joined([t(title), score], ' · ')}
         </Text>
-      </View>
-      <Crest teamId={teamId} />
-    </Row>
+      );
+    const row = event ? describeEvent(event, t) : describeKick(kick, t);
+    const label = joined([row.when, row.caption, row.title, nameOf(match, side), score], ', ');
+    return (
+      <TimelineRow
+        key={key}
+        aria-label={label}
+        side={side}
+        teamId={match[`${side}TeamId`]}
+        score={score}
+        {...row}
+      />
+    );
+  }
+
+  const emptyKey = match.status === 'FINISHED' ? 'match.noEventsReported' : 'match.noEvents';
+  const noteKey = lacksGoals(detail) ? 'match.goalsToFollow' : items.length === 0 && emptyKey;
+  return (
+    <>
+      {noteKey && <Note>{t(noteKey)}</Note>}
+      {items.slice(0, count).map(renderItem)}
+    </>
   );
 }
 
-/** The latest event comes first, where a fan who has just opened the match looks. */
-export function Timeline({ detail: { events } }) {
-  const { t } = useWording();
-  if (events.length === 0) return <Note>{t('match.noEvents')}</Note>;
-  const order = (event) => event.minute * 100 + (event.addedMinute ?? 0);
-  return [...events]
-    .sort((a, b) => order(a) - order(b))
-    .reverse()
-    .map((event) => <EventRow key={event.id} event={event} />);
-}
-
-const useStyles = themedStyles((roles) => ({
-  row: { gap: 8, paddingVertical: 7 },
-  minute: { minWidth: 42 },
-  mark: { width: 22, alignItems: 'center' },
-  words: { flex: 1 },
-  card: { width: 13, height: 18, borderRadius: 2 },
-  YELLOW: { backgroundColor: roles.yellowCard },
-  RED: { backgroundColor: roles.redCard },
-}));
+const styles = StyleSheet.create({ pause: { padding: 7, textAlign: 'center' } });

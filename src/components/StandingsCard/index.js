@@ -1,0 +1,2 @@
+export { Legend } from './Legend';
+export { StandingsCard } from './StandingsCard';

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { isInPlay } from '../../contract';
+import { LiveDot } from './LiveDot';
+import { Text } from './Text';
+import { useWording } from './useWording';
+
+/** The minute of a match in play, or else its state. */
+export function Status({ match, numberOfLines }) {
+  const status = useWording().status(match);
+  if (!isInPlay(match))
+    return (
+      <Text variant="caption" tone="muted" numberOfLines={numberOfLines} style={styles.words}>
+        {status}
+      </Text>
+    );
+  return (
+    <View style={styles.live}>
+      <LiveDot />
+      <Text variant="label" tone="live">
+        {status}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexShrink: 1, textAlign: 'center' },
+  live: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

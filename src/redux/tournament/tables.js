@@ -1,0 +1,67 @@
+// The feed's standings, arranged for drawing. No place and no fate is worked out here.
+import { createSelector } from '@reduxjs/toolkit';
+import { isInPlay, QUALIFYING_THIRDS } from '../../../contract';
+import { paths } from '../../feed';
+import { createStableSelector } from '../createStableSelector';
+import { selectAnswer } from '../feed';
+import { selectorOfMatches } from './matches';
+
+const selectPlayingTeamIds = createStableSelector(
+  [selectorOfMatches((match) => match.group && isInPlay(match))],
+  (matches) => matches.flatMap((match) => [match.homeTeamId, match.awayTeamId]),
+);
+
+function markOf({ fate }, { played, rank, thirdRank }) {
+  if (fate) return fate === 'THROUGH' ? 'through' : 'out';
+  const isQualifying = rank <= 2 || (thirdRank && thirdRank <= QUALIFYING_THIRDS);
+  return played > 0 && isQualifying ? 'held' : null;
+}
+
+/** `ranking` is 'rank' or 'thirdRank'. */
+function lineOf(row, ranking, playingIds) {
+  const figures = row.live ?? row;
+  // A team that has only now become third has moved within its group.
+  const moved = row[ranking] ? row[ranking] - figures[ranking] : row.rank - figures.rank;
+  return {
+    teamId: row.teamId,
+    group: row.group,
+    rank: figures[ranking],
+    figures,
+    mark: markOf(row, figures),
+    // Before its first result, a team's place is only the order of the draw.
+    placesGained: row.played > 0 ? moved : 0,
+    isPlaying: playingIds.includes(row.teamId),
+  };
+}
+
+function tableOf(rows, ranking, playingIds, isProvisional) {
+  const lines = rows.map((row) => lineOf(row, ranking, playingIds)).sort((a, b) => a.rank - b.rank);
+  const caveat = isProvisional ? 'asItStands' : lines.some((line) => line.isPlaying) && 'notCounted';
+  return { lines, caveat };
+}
+
+const countsMatchInPlay = (row) => row.live && row.live.played !== row.played;
+
+/**
+ * `{groups, thirds, marks}`, or undefined before the standings arrive. A table is `{group, lines, caveat}`,
+ * as it stands if the feed says how; `marks` are those that any line has.
+ */
+export const selectTables = createSelector(
+  [(state) => selectAnswer(state, paths.standings), selectPlayingTeamIds],
+  (standings, playingIds) => {
+    if (!standings) return undefined;
+    const groups = [...new Set(standings.map(({ group }) => group))].map((group) => {
+      const rows = standings.filter((row) => row.group === group);
+      return { group, ...tableOf(rows, 'rank', playingIds, rows.some(countsMatchInPlay)) };
+    });
+    const thirds = standings.filter((row) => (row.live ?? row).thirdRank);
+    const hasThirds = thirds.some((row) => (row.live ?? row).played > 0);
+    return {
+      groups,
+      thirds: hasThirds ? tableOf(thirds, 'thirdRank', playingIds, standings.some(countsMatchInPlay)) : null,
+      marks: ['through', 'held', 'out'].filter((mark) =>
+        groups.some(({ lines }) => lines.some((line) => line.mark === mark)),
+      ),
+    };
+  },
+);

@@ -1,0 +1,18 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { BarAction, useWording } from '../../components';
+import { changeAlerts } from '../../redux/alerts';
+import { followToggled, selectSettings } from '../../redux/settings';
+
+export function Bell({ id }) {
+  const dispatch = useDispatch();
+  const { t } = useWording();
+  const isFollowed = useSelector((state) => selectSettings(state).followedMatchIds.includes(id));
+  return (
+    <BarAction
+      icon={isFollowed ? 'bell' : 'bell-off'}
+      tone={isFollowed ? 'accent' : 'onBar'}
+      label={t(isFollowed ? 'match.unfollow' : 'match.follow')}
+      onPress={() => dispatch(changeAlerts(followToggled(id)))}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { GOAL_TYPES } from '../../../contract';
+import { Icon, Text } from '../../components';
+import { themedStyles } from '../../theme';
+
+export function EventMark({ type }) {
+  const styles = useStyles();
+  if (type === 'SUB') return <Icon name="repeat" size={18} />;
+  if (GOAL_TYPES.includes(type)) return <Text allowFontScaling={false}>⚽</Text>;
+  return <View style={[styles.card, styles[type]]} />;
+}
+
+const useStyles = themedStyles((roles) => ({
+  card: { width: 13, height: 18, marginHorizontal: 3, borderRadius: 2 },
+  YELLOW: { backgroundColor: roles.yellowCard },
+  RED: { backgroundColor: roles.redCard },
+}));

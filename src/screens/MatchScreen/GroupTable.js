@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Awaiting, Note, useWatched, useWording } from '../../components';
+import { Legend, StandingsCard } from '../../components/StandingsCard';
+import { paths } from '../../feed';
+import { selectTables } from '../../redux/tournament';
+
+/** The table of a match's group, without leaving the match. */
+export function GroupTable({ group }) {
+  const { t } = useWording();
+  const tables = useSelector(selectTables);
+  useWatched(paths.standings);
+  if (!tables) return <Awaiting path={paths.standings} />;
+  const table = tables.groups.find((one) => one.group === group);
+  if (!table) return <Note>{t('tables.noGroups')}</Note>;
+  return (
+    <View style={styles.table}>
+      <StandingsCard table={table} />
+      <Legend marks={tables.marks.filter((mark) => table.lines.some((line) => line.mark === mark))} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ table: { paddingTop: 10 } });

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { winningSide } from '../../../contract';
+import { Tappable, Text, useWording } from '../../components';
+import { SideCrest } from '../../components/SideCrest';
+import { REGULAR } from '../../theme';
+
+export function HeaderTeam({ match, side, isStacked }) {
+  const navigation = useNavigation();
+  const name = useWording().side(match, side);
+  const id = match[`${side}TeamId`];
+  const hasLost = (winningSide(match) ?? side) !== side;
+  const Container = id ? Tappable : View;
+  return (
+    <Container
+      label={name}
+      onPress={() => navigation.navigate('Team', { id })}
+      style={[styles.team, !isStacked && styles.half]}
+    >
+      <SideCrest match={match} side={side} size={44} />
+      <Text
+        variant="title"
+        tone={id && !hasLost ? 'text' : 'muted'}
+        style={[styles.name, hasLost && styles.loser]}
+      >
+        {name}
+      </Text>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  team: { alignItems: 'center', gap: 4 },
+  half: { flex: 1 },
+  name: { fontSize: 15, lineHeight: 18, textAlign: 'center' },
+  loser: { fontFamily: REGULAR },
+});

@@ -1,0 +1,5 @@
+import { Icon } from '../../components';
+
+export const KickMark = ({ scored, size = 18 }) => (
+  <Icon name={scored ? 'check-circle' : 'x'} size={size} tone={scored ? 'accentText' : 'danger'} />
+);

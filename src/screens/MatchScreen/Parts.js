@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Awaiting, SegmentBar, useWording } from '../../components';
+import { paths } from '../../feed';
+import { Lineups } from './Lineups';
+import { OlderDetail } from './OlderDetail';
+import { Preview } from './Preview';
+import { Statistics } from './Statistics';
+import { Timeline } from './Timeline';
+
+const PARTS = { timeline: Timeline, statistics: Statistics, lineups: Lineups };
+
+const isStillToPlay = ({ status, interruption }) =>
+  status === 'SCHEDULED' || (status === 'POSTPONED' && !interruption);
+
+/** The segments under the header. Until kickoff, a preview has the timeline's place. */
+export function Parts({ match, detail }) {
+  const { t } = useWording();
+  const [index, setIndex] = useState(0);
+  const keys = [isStillToPlay(match) ? 'preview' : 'timeline', 'statistics', 'lineups'];
+
+  function renderPart(key) {
+    if (key === 'preview') return <Preview match={match} />;
+    if (!detail) return <Awaiting path={paths.match(match.id)} />;
+    const Part = PARTS[key];
+    return (
+      <>
+        {detail.isOlder && <OlderDetail match={detail.match} />}
+        <Part match={match} detail={detail} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SegmentBar
+        segments={keys.map((key) => ({ key, title: t(`match.${key}`) }))}
+        index={index}
+        onIndexChange={setIndex}
+      />
+      {renderPart(keys[index])}
+    </>
+  );
+}
