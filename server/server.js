@@ -1,40 +1,63 @@
 // Puts the parts together: content folder → feed → HTTP.
 import { createClock } from './clock.js';
+import { createLastGood, NO_COPIES } from './content/lastGood.js';
 import { createContentStore } from './content/store.js';
 import { followContent } from './content/watch.js';
 import { jsonAnswer } from './feed/answer.js';
 import { createFeed } from './feed/feed.js';
 import { createStandIn } from './feed/standIn.js';
 import { createApp } from './http/app.js';
-import { defectReporter, faultReporter } from './reports.js';
+import { cannotKeep, contentJournal, defectReporter } from './reports.js';
 
 const STOP_GRACE_MS = 3000;
 
-function healthAnswer(matches, faults) {
+function healthAnswer(matches, faults, isKept) {
   const [status, code] = matches.length > 0 ? ['ok', 200] : ['no matches', 503];
-  return jsonAnswer({ status, contentFaults: faults.length }, code);
+  return jsonAnswer({ status, contentFaults: faults.length, ...(!isKept && { lastGoodKept: false }) }, code);
 }
 
-export async function startServer({ port, host, contentFolder, webFolder, at, speed, isStandIn, report }) {
+/** `report` takes faults, and `confirm` the line for a good save. Without a `stateFolder` nothing is written. */
+export async function startServer({
+  port,
+  host,
+  contentFolder,
+  stateFolder,
+  webFolder,
+  at,
+  speed,
+  maxListeners,
+  isStandIn,
+  report,
+  confirm,
+}) {
   const clock = createClock({ at, speed });
   const standIn = isStandIn ? createStandIn() : undefined;
   const feed = createFeed({ clock, amend: standIn?.amend });
-  const reportFaults = faultReporter(report);
-  let health = healthAnswer([], []);
+  const onDefect = defectReporter(report);
+  const journal = contentJournal({ report, confirm });
+  let health, published;
 
-  const stopWatching = await followContent(createContentStore(contentFolder), {
+  const lastGood = stateFolder
+    ? createLastGood(stateFolder, contentFolder, (error) => report(cannotKeep(stateFolder, error)))
+    : NO_COPIES;
+  const store = createContentStore(contentFolder, {
+    lastGood,
+    now: () => (clock.isReplay() ? undefined : clock.now()),
+    onChange: journal.note,
+  });
+  const stopWatching = await followContent(store, {
     onLoad({ content, faults }) {
-      feed.publish(content);
-      reportFaults(faults);
-      health = healthAnswer(content.matches, faults);
+      if (Object.keys(content).some((kind) => content[kind] !== published?.[kind])) feed.publish(content);
+      published = content;
+      health = healthAnswer(content.matches, faults, lastGood.isWhole());
+      journal.write(faults);
     },
-    onError: (error) => report(`The content folder cannot be followed: ${error.message}`),
+    onError: onDefect,
   });
 
-  const onDefect = defectReporter(report);
-  const app = createApp({ feed, clock, standIn, webFolder, health: () => health, onDefect });
-  await app.listen({ port, host }).catch(async (error) => {
-    await stopWatching();
+  const app = createApp({ feed, clock, standIn, webFolder, maxListeners, health: () => health, onDefect });
+  await app.listen({ port, host }).catch((error) => {
+    stopWatching();
     throw error;
   });
   // The replay starts when it can first be seen.
@@ -44,7 +67,8 @@ export async function startServer({ port, host, contentFolder, webFolder, at, sp
     const impatience = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
     // A kept-alive connection would otherwise linger after its last answer.
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-    await Promise.all([stopWatching(), app.close()]);
+    stopWatching();
+    await app.close();
     clearInterval(sweep);
     clearTimeout(impatience);
   }

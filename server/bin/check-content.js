@@ -3,7 +3,8 @@ import { parseArgs } from 'node:util';
 import { UsageError, contentFolderFrom, runCommand } from '../cli/options.js';
 import { createContentStore, describeFault } from '../content/store.js';
 
-const HELP = `Usage: npm run check-content -- [DIR]
+const HELP = `Usage: world-cup-live-scores check-content [DIR]
+       npm run check-content -- [DIR]
 
 Checks a content folder, and names the file, the field and the cause of each fault.`;
 

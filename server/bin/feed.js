@@ -2,7 +2,8 @@
 import { COMMON_HELP, parseServerArgs, runCommand, serverOptionsFrom } from '../cli/options.js';
 import { serve } from '../cli/serve.js';
 
-const HELP = `Usage: npm run feed -- [options]
+const HELP = `Usage: world-cup-live-scores feed [options]
+       npm run feed -- [options]
 
 Serves the feed alone. With no --at it serves the content as it stands, on the real clock.
 

@@ -1,9 +1,11 @@
 import { statSync } from 'node:fs';
+import { homedir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { MAX_SPEED } from '../clock.js';
 import { instant, whole } from '../content/fields.js';
+import { DEFAULT_MAX_LISTENERS } from '../feed/stream.js';
 
 const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/;
 
@@ -17,8 +19,11 @@ export const isLoopback = (host) => LOOPBACK.test(host);
 export const COMMON_HELP = `  --port N       the port; 0 takes a free one (default 8080)
   --host HOST    the address to listen on (default 127.0.0.1)
   --content DIR  the content folder (default: the 2026 tournament that comes with the package)
+  --state DIR    where last good versions are kept (default: ~/.local/state/world-cup-live-scores)
   --at ISO       replay from this instant, such as 2026-06-24T22:38:30Z
   --speed N      the replay's speed; 0 freezes the clock (default 1)
+  --max-listeners N
+                 the most listeners to /live; past it phones poll (default ${DEFAULT_MAX_LISTENERS})
   --stand-in     add the /_control routes for tests; loopback only
   --help         show this text`;
 
@@ -32,17 +37,39 @@ export async function runCommand(command) {
   }
 }
 
-export function contentFolderFrom(given) {
-  if (given === undefined) return inPackage('content');
+/** A path as its typist meant it. */
+export function pathFrom(given) {
   // npm runs a script in the package's folder, and INIT_CWD is where the command was typed.
   const isOwnScript = process.env.npm_package_json === inPackage('package.json');
-  const folder = path.resolve((isOwnScript && process.env.INIT_CWD) || '.', given);
+  return path.resolve((isOwnScript && process.env.INIT_CWD) || '.', given);
+}
+
+function stateFolderFrom(given) {
+  if (given !== undefined) return pathFrom(given);
+  // systemd sets the first, from a unit's StateDirectory.
+  if (process.env.STATE_DIRECTORY) return process.env.STATE_DIRECTORY.split(':')[0];
+  const states = process.env.XDG_STATE_HOME || path.join(homeFolder(), '.local/state');
+  return path.join(states, 'world-cup-live-scores');
+}
+
+function homeFolder() {
+  try {
+    return homedir();
+  } catch {
+    // A service's user may have none. The feed then says that it cannot write there, and serves.
+    return '/nonexistent';
+  }
+}
+
+export function contentFolderFrom(given) {
+  if (given === undefined) return inPackage('content');
+  const folder = pathFrom(given);
   if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory())
     throw new UsageError(`${folder} is not a folder.`);
   return folder;
 }
 
-function read(name, schema, typed) {
+export function readOption(name, schema, typed) {
   const { data, error } = schema.safeParse(typed);
   if (error) throw new UsageError(`--${name}: ${error.issues[0].message}`);
   return data;
@@ -54,15 +81,18 @@ export const parseServerArgs = (extra = {}) =>
       port: { type: 'string', default: '8080' },
       host: { type: 'string', default: '127.0.0.1' },
       content: { type: 'string' },
+      state: { type: 'string' },
       at: { type: 'string' },
       speed: { type: 'string' },
+      'max-listeners': { type: 'string', default: String(DEFAULT_MAX_LISTENERS) },
       'stand-in': { type: 'boolean' },
       help: { type: 'boolean', short: 'h' },
       ...extra,
     },
   }).values;
 
-export function serverOptionsFrom({ port, host, content, at, speed, 'stand-in': isStandIn }) {
+export function serverOptionsFrom({ port, host, content, state, at, speed, ...flags }) {
+  const { 'stand-in': isStandIn, 'max-listeners': maxListeners } = flags;
   if (isStandIn && !isLoopback(host)) {
     throw new UsageError('--stand-in lets anyone change the scores, so it listens on loopback only.');
   }
@@ -71,11 +101,14 @@ export function serverOptionsFrom({ port, host, content, at, speed, 'stand-in': 
     throw new UsageError(`--speed must be a number from 0 to ${MAX_SPEED}.`);
   }
   return {
-    port: read('port', whole(65_535), port),
+    port: readOption('port', whole(65_535), port),
     host,
     contentFolder: contentFolderFrom(content),
-    at: at === undefined ? undefined : Date.parse(read('at', instant, at)),
+    // A replay of the packaged tournament is a demonstration, and leaves nothing behind.
+    stateFolder: (state ?? content) === undefined && at !== undefined ? undefined : stateFolderFrom(state),
+    at: at === undefined ? undefined : Date.parse(readOption('at', instant, at)),
     speed: Number(speed ?? 1),
+    maxListeners: readOption('max-listeners', whole(1_000_000), maxListeners),
     isStandIn,
   };
 }

@@ -7,6 +7,22 @@ const INLINE_IMAGE =
   /!\[([^\]\n]{0,500})\]\( ?<?((?:[^\n<>"()]|\([^\n()]{0,50}\)){1,2000}?)>?(?: "[^"\n]*")? ?\)/g;
 const REFERENCE_IMAGE = /!\[[^\]\n]{0,500}\]\[/;
 
+const CODE = /^(```|~~~)[^]*?^\1|`[^`\n]+`/gm;
+// The address of an inline link, of a link's definition, or between angle brackets.
+const LINK =
+  /(?<!\\)\]\(\s*<?([^\s<>)]*)|^ {0,3}\[[^\]\n]{1,500}\]: *<?([^\s<>]+)>?(?: +["'(].*)? *$|<([a-z][a-z\d+.-]+:[^\s<>]*|[^\s<>@]+@[^\s<>@]+)>/gim;
+
+/** `[field, cause]` for each link that the app shows as plain text, since it opens `https:` alone. */
+export function deadLinks(markdown) {
+  const links = markdown.replace(CODE, '').replace(INLINE_IMAGE, 'picture').matchAll(LINK);
+  return [...new Set([...links].map(([, ...addresses]) => addresses.join('')))]
+    .filter((address) => !/^https:\/\/[^/]/i.test(address))
+    .map((address) => [
+      'body',
+      `the link to “${address.slice(0, 100)}” is shown as plain text; the app opens only addresses that start with https://`,
+    ]);
+}
+
 export const packBody = (markdown) => ({
   deflated: deflateRawSync(markdown).toString('latin1'),
   pictureNames: [...markdown.matchAll(INLINE_IMAGE)].map(([, , name]) => name),
@@ -17,15 +33,15 @@ export const packBody = (markdown) => ({
  * The article with the feed's addresses for its pictures. A picture that the feed does not hold is left
  * out and passed to `report`: the story should not wait for it.
  */
-export function withPictures(article, { records, ids }, report) {
+export function withPictures(article, pictures, report) {
   function pictureOf(name, field) {
     if (/^([a-z]+:|\/\/)/i.test(name)) {
       report(field, `“${name}” is on another server and is left out; put the file in pictures/`);
       return undefined;
     }
     const id = idOfFile(name.replaceAll('%20', ' ').replaceAll('\\', '/'));
-    if (!ids.pictures.has(id)) report(field, `pictures/ has no “${name}”, so it is left out`);
-    return records.pictures.get(id);
+    if (!pictures.ids.has(id)) report(field, `pictures/ has no “${name}”, so it is left out`);
+    return pictures.byId.get(id);
   }
 
   const { image, body } = article;

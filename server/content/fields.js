@@ -2,16 +2,16 @@
 import { DateTime } from 'luxon';
 import * as z from 'zod';
 
-const isBlank = (value) => value == null || value === '' || value === 'null' || value === '~';
+export const isBlank = (value) => value == null || value === '' || value === 'null' || value === '~';
 const isMapping = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 const expecting = (what) => ({
   error: ({ input }) => (input === undefined ? 'is missing' : `must be ${what}`),
 });
-const simplified = (word) => word.toLowerCase().replace(/[\s_-]/g, '');
+export const simplified = (word) => word.toLowerCase().replace(/[\s_-]/g, '');
 
 /** A value on one line. `read` gives its meaning, or calls `refuse` with the cause. */
 const scalar = (read) =>
-  z.string(expecting('one value, not a list or a group of fields')).transform((typed, context) =>
+  z.string(expecting('one value, not a list or a group of fields; put quotes around it')).transform((typed, context) =>
     read(typed.trim(), (cause) => {
       context.issues.push({ code: 'custom', input: typed, message: `“${typed.slice(0, 60)}” ${cause}` });
       return z.NEVER;
@@ -55,6 +55,11 @@ export const website = scalar((typed, refuse) => {
     : refuse('must be an https address, such as https://example.com');
 });
 
+function isRealOffset(zone) {
+  const [, sign, hours = 0, minutes = 0] = /^([+-])(\d\d):?(\d\d)?$/.exec(zone) ?? [];
+  return Number(minutes) < 60 && Number(hours) + minutes / 60 <= (sign === '+' ? 14 : 12);
+}
+
 function readInstant(typed, refuse) {
   const [, day, time, zone] =
     /^(\d{4}-\d\d-\d\d)(?:[T ]+(\d\d?:\d\d(?::\d\d(?:\.\d+)?)?) *(Z|UTC|[+-]\d\d(?::?\d\d)?)?)?$/i.exec(
@@ -62,6 +67,7 @@ function readInstant(typed, refuse) {
     ) ?? [];
   if (!time) return refuse('must be a date and time with its zone, such as 2026-06-24T18:00-04:00');
   if (!zone) return refuse('has no time zone; add Z for UTC, or an offset such as -04:00');
+  if (!isRealOffset(zone)) return refuse('has an offset that no place has; they run from -12:00 to +14:00');
   const parsed = DateTime.fromISO(`${day}T${time.replace(/^\d:/, '0$&')}${zone.replace(/utc|z/i, 'Z')}`, {
     zone: 'utc',
     // Naming a locale spares Luxon a slow look-up of the system's.

@@ -1,41 +1,112 @@
-// Which files a content folder holds.
+// Which files a content folder holds, and which of them are strays.
 import { readdirSync, statSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { id as idSchema } from '../../contract/index.js';
 import { idOfFile } from './fileNames.js';
 import { KINDS } from './kinds.js';
+import { inTurns } from './pace.js';
 
-// What editors and file managers leave beside the real files.
-const LITTER = /^[.~#]|~$|\.(tmp|swp|bak|part|crdownload)$|^(thumbs\.db|desktop\.ini)$/i;
+// What editors, file managers and atomic writers leave beside the real files.
+const LITTER =
+  /^[.~#]|~$|\.(tmp|swp|bak|part|filepart|crdownload|(ya?ml|json|md)\.\d+)$|^(thumbs\.db|desktop\.ini)$/i;
+// What a newsroom may keep at the top for its own use.
+const OWN_USE = /^(_|readme|l[eé]eme|lost\+found$)/i;
 
-const namesIn = (folder) =>
-  readdirSync(folder)
-    .filter((name) => !LITTER.test(name))
-    .sort();
+const PLACES = Object.entries(KINDS)
+  .map(([kind, { isSingle }]) => (isSingle ? `${kind}.yaml` : `${kind}/`))
+  .join(', ');
 
-function statOf(file) {
+const withoutLitter = (names) => names.filter((name) => !LITTER.test(name)).sort();
+
+export function statOf(file) {
   try {
-    return statSync(file);
+    return statSync(file, { throwIfNoEntry: false });
   } catch {
-    // It went between the listing and now, or it is a link that leads nowhere.
+    // Such as a link that leads round in a circle.
     return undefined;
   }
 }
 
-/** Each content file by its path in the folder, with a `version` that changes whenever it is written. */
-export function listFiles(folder) {
-  const files = new Map();
-  function add(kind, file) {
-    const stats = statOf(path.join(folder, file));
-    if (stats)
-      files.set(file, { kind, size: stats.size, version: `${stats.ino} ${stats.ctimeMs} ${stats.size}` });
-  }
+/** Changes whenever the file is written. */
+export const versionOf = (stats) => stats && `${stats.ino} ${stats.ctimeMs} ${stats.size}`;
 
-  for (const name of namesIn(folder)) {
-    const kind = name.toLowerCase();
-    if (['jackpot', 'publisher'].includes(idOfFile(name))) add(idOfFile(name), name);
-    else if (Object.hasOwn(KINDS, kind) && statOf(path.join(folder, name))?.isDirectory()) {
-      for (const inner of namesIn(path.join(folder, name))) add(kind, `${name}/${inner}`);
-    }
+function kindAtTop(folder, name) {
+  if (KINDS[idOfFile(name)]?.isSingle) return idOfFile(name);
+  const kind = name.toLowerCase();
+  return Object.hasOwn(KINDS, kind) && statOf(path.join(folder, name))?.isDirectory() ? kind : undefined;
+}
+
+/** The top of the folder: `namesOf(kind)` that hold a kind, the `strays`, and the `error` if it is not there. */
+export function layoutOf(folder) {
+  let names = [];
+  let error;
+  try {
+    names = withoutLitter(readdirSync(folder));
+  } catch ({ code }) {
+    error = code;
   }
-  return files;
+  const places = names.map((name) => ({ name, kind: kindAtTop(folder, name) }));
+  return {
+    error,
+    namesOf: (kind) => places.filter((place) => place.kind === kind).map(({ name }) => name),
+    strays: places
+      .filter(({ name, kind }) => !kind && !OWN_USE.test(name))
+      .map(({ name }) => ({
+        file: name,
+        field: 'place',
+        cause: `is not read here; the top of the folder holds ${PLACES}`,
+      })),
+  };
+}
+
+export const endingOf = (file) => path.extname(file).toLowerCase();
+
+function misnaming(file, id, stats, { endings }) {
+  if (!stats.isFile()) return 'is not a file; a folder within this one is not read';
+  if (!endings.includes(endingOf(file))) return `must end in ${endings.join(' or ')}`;
+  if (!idSchema.safeParse(id).success) return 'must have 1 to 120 letters or digits, and be no reserved word';
+  return undefined;
+}
+
+/**
+ * Of two files with one id, the lower is read: the plainly named one, then the one with the usual ending.
+ * It depends on nothing but names, so that every process agrees, before a restart and after.
+ */
+function rankOf({ file, id }, kind) {
+  const { isSingle, endings } = KINDS[kind];
+  const isPlain = file === (isSingle ? id : `${kind}/${id}`) + endingOf(file);
+  return (isPlain ? 0 : endings.length) + endings.indexOf(endingOf(file));
+}
+
+async function pathsOf(folder, kind) {
+  const names = layoutOf(folder).namesOf(kind);
+  if (KINDS[kind].isSingle) return names;
+  const inner = async (name) =>
+    withoutLitter(await readdir(path.join(folder, name))).map((file) => `${name}/${file}`);
+  return (await Promise.all(names.map(inner))).flat();
+}
+
+/** One kind's `files`, as `{ file, id, size, version }` by id, and its `strays`, as faults. */
+export async function listKind(folder, kind) {
+  const files = new Map();
+  const strays = [];
+  const refuse = ({ file, id }, cause) => strays.push({ file, field: 'name of file', cause, kind, id });
+
+  await inTurns(await pathsOf(folder, kind), (file) => {
+    const stats = statOf(path.join(folder, file));
+    // It went after the listing, or it is a link that leads nowhere.
+    if (!stats) return;
+    const listed = { file, id: idOfFile(file), size: stats.size, version: versionOf(stats) };
+    const cause = misnaming(file, listed.id, stats, KINDS[kind]);
+    const rival = files.get(listed.id);
+    if (cause) refuse(listed, cause);
+    else if (!rival) files.set(listed.id, listed);
+    else {
+      const [winner, loser] = [rival, listed].sort((a, b) => rankOf(a, kind) - rankOf(b, kind));
+      files.set(listed.id, winner);
+      refuse(loser, `${winner.file} has the id “${winner.id}” too, and is the one read; remove one of them`);
+    }
+  });
+  return { files, strays };
 }

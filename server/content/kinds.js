@@ -2,11 +2,12 @@
 import { existsSync } from 'node:fs';
 import { GROUPS, POSITIONS } from '../../contract/index.js';
 import { playerIdOf } from '../tournament/events.js';
-import { packBody } from './articleBody.js';
+import { deadLinks, packBody } from './articleBody.js';
 import * as field from './fields.js';
 import { flagFile, renderPicture } from './images.js';
-import { matchFields, matchSlips, toMatch } from './matchFile.js';
-import { ContentError, decode, readFields, splitFrontMatter } from './text.js';
+import { MATCH_ENDINGS, readMatch } from './matchReader.js';
+import { ContentError, decode, splitFrontMatter } from './text.js';
+import { readFields } from './yamlFields.js';
 
 const KB = 1000;
 const sample = field.yesOrNo.optional();
@@ -71,9 +72,8 @@ const publisherFields = field.fields({
   sample,
 });
 
-function readTeam(bytes, id) {
+function toTeam({ squad = {}, ...team }, id) {
   if (!/^[a-z]{3}$/.test(id)) throw ContentError.of('name of file', 'must be the team’s three-letter code');
-  const { squad = {}, ...team } = readFields(decode(bytes), teamFields);
   const players = new Map();
   for (const position of POSITIONS) {
     for (const [shirt, name] of Object.entries(squad[position] ?? {})) {
@@ -88,51 +88,43 @@ function readTeam(bytes, id) {
   return { ...team, id, squad: [...players.values()] };
 }
 
-function readMatch(bytes, id) {
-  // A stray copy, such as “m12 (1).yaml”, would count twice in the tables.
-  if (!/^m[1-9]\d*$/.test(id))
-    throw ContentError.of('name of file', 'must be the match’s number, such as m12.yaml');
-  const typed = readFields(decode(bytes), matchFields);
-  if (typed.id && typed.id !== id) throw ContentError.of('id', `differs from the file’s name, ${id}`);
-  const match = toMatch(typed, id);
-  const slips = [...matchSlips(typed, match)];
-  if (slips.length > 0) throw new ContentError(slips);
-  return match;
-}
-
 function readArticle(bytes, id) {
   const { frontMatter, body } = splitFrontMatter(decode(bytes));
-  const article = readFields(frontMatter, articleFields);
+  const { fields, slips } = readFields(frontMatter, articleFields);
   if (!body) throw ContentError.of('body', 'is empty');
   // Without the copy, the title, being a slice of the file's text, would keep all of that in memory.
-  return structuredClone({ id, ...article, body: packBody(body) });
+  return structuredClone({ record: { id, ...fields, body: packBody(body) }, slips: [...slips, ...deadLinks(body)] });
 }
 
-function readAvailability(bytes, id) {
-  const { team, player, ...note } = readFields(decode(bytes), availabilityFields);
-  return { id, teamId: team, playerId: playerIdOf(team, player), ...note };
-}
+const yamlKind = (schema, toRecord = (fields) => fields) => ({
+  endings: ['.yaml', '.yml'],
+  maxBytes: 64 * KB,
+  read(bytes, id) {
+    const { fields, slips } = readFields(decode(bytes), schema);
+    return { record: toRecord(fields, id), slips };
+  },
+});
 
-const readTransfer = (bytes, id) => ({ id, ...readFields(decode(bytes), transferFields) });
-const readJackpot = (bytes) => readFields(decode(bytes), jackpotFields);
-const readPublisher = (bytes) => readFields(decode(bytes), publisherFields);
-const readPicture = async (bytes, id) => ({ id, ...(await renderPicture(bytes)) });
+const toNote = ({ team, player, ...note }, id) => ({ id, teamId: team, playerId: playerIdOf(team, player), ...note });
 
-const yaml = { endings: ['.yaml', '.yml'], maxBytes: 64 * KB };
-
-/** By folder, each after the kinds that it may refer to. The jackpot is a single file at the top. */
+/**
+ * Each kind after those that it may refer to. It is a folder, or with `isSingle` one file at the top.
+ * `read(bytes, id, ending)` gives the `record` with the `slips` that do not hold it back, or throws a ContentError.
+ */
 export const KINDS = {
-  teams: { ...yaml, maxFiles: 64, read: readTeam },
-  matches: { ...yaml, maxFiles: 200, read: readMatch },
+  teams: { ...yamlKind(teamFields, toTeam), maxFiles: 64 },
+  matches: { endings: MATCH_ENDINGS, maxBytes: 64 * KB, maxFiles: 200, read: readMatch },
   pictures: {
     endings: ['.jpg', '.jpeg', '.png', '.webp', '.svg'],
     maxBytes: 10_000 * KB,
     maxFiles: 1000,
-    read: readPicture,
+    isArchive: true,
+    isRendered: true,
+    read: async (bytes, id) => ({ record: { id, ...(await renderPicture(bytes)) }, slips: [] }),
   },
-  articles: { endings: ['.md', '.markdown'], maxBytes: 32 * KB, maxFiles: 10_000, read: readArticle },
-  availability: { ...yaml, maxFiles: 500, read: readAvailability },
-  transfers: { ...yaml, maxFiles: 500, read: readTransfer },
-  jackpot: { ...yaml, maxFiles: 1, read: readJackpot },
-  publisher: { ...yaml, maxFiles: 1, read: readPublisher },
+  articles: { endings: ['.md', '.markdown'], maxBytes: 32 * KB, maxFiles: 10_000, isArchive: true, read: readArticle },
+  availability: { ...yamlKind(availabilityFields, toNote), maxFiles: 500 },
+  transfers: { ...yamlKind(transferFields, (fields, id) => ({ id, ...fields })), maxFiles: 500 },
+  jackpot: { ...yamlKind(jackpotFields), maxFiles: 1, isSingle: true },
+  publisher: { ...yamlKind(publisherFields), maxFiles: 1, isSingle: true },
 };

@@ -1,98 +1,99 @@
-// The content in service: for each file, the last version that was good.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { id as idSchema } from '../../contract/index.js';
+// The content in service, and its faults: each kind's shelf, and what the files say about one another.
 import { withPictures } from './articleBody.js';
-import { listFiles } from './folder.js';
-import { idOfFile } from './fileNames.js';
+import { layoutOf } from './folder.js';
 import { KINDS } from './kinds.js';
+import { NO_COPIES } from './lastGood.js';
+import { reviewTournament } from './matchReader.js';
 import { REFERENCE_CHECKS } from './references.js';
-import { ContentError } from './text.js';
+import { createShelf } from './shelf.js';
 
 export const describeFault = ({ file, field, cause }) => `${file}: ${field}: ${cause}`;
 
 const byKind = (make) => Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, make(kind)]));
 
-async function readRecord(folder, file, { kind, size, id }) {
-  const { endings, maxBytes, read } = KINDS[kind];
-  if (!endings.includes(path.extname(file).toLowerCase())) {
-    throw ContentError.of('name of file', `must end in ${endings.join(' or ')}`);
-  }
-  if (!idSchema.safeParse(id).success) {
-    throw ContentError.of('name of file', 'must have 1 to 120 letters or digits, and be no reserved word');
-  }
-  if (size > maxBytes) throw ContentError.of('size', `${size} bytes is over the limit of ${maxBytes}`);
-  return read(readFileSync(path.join(folder, file)), id);
+/** Works a result out again only when an argument differs from the last call's. */
+function remembered(compute) {
+  let last;
+  return (...args) => {
+    if (!last || args.some((arg, place) => arg !== last.args[place])) last = { args, result: compute(...args) };
+    return last.result;
+  };
 }
 
-export function createContentStore(folder) {
-  // For each kind, by path: { id, version, latest, faults, published }. `latest` is what the file holds
-  // now, and is unset while the file is broken or not yet read.
-  const shelves = byKind(() => new Map());
+/**
+ * `kinds` are the ones that `load` reads. `now()` is the time that matches are checked against, or undefined
+ * for none. Nothing is written without a `lastGood`. An array in `content` stays the same one until it changes.
+ */
+export function createContentStore(
+  folder,
+  { kinds = Object.keys(KINDS), lastGood = NO_COPIES, now = Date.now, onChange = () => {} } = {},
+) {
+  const shelves = byKind((kind) => {
+    const check = (record) => [...(REFERENCE_CHECKS[kind]?.(record, tournament()) ?? [])];
+    return createShelf({ folder, kind, lastGood, check, onChange });
+  });
+  const faultIn = (kind, id, field, cause) => ({ file: shelves[kind].fileOf(id), field, cause, kind, id });
 
-  async function reread(file, listed, entry) {
-    const outcome = await readRecord(folder, file, { ...listed, id: entry.id }).then(
-      (latest) => ({ latest, faults: [] }),
-      (error) => ({
-        latest: undefined,
-        faults: error.faults ?? [['file', `cannot be read (${error.code ?? error.message})`]],
-      }),
-    );
-    Object.assign(entry, outcome, { version: listed.version });
-  }
+  // A reference to a file that exists but is broken is that file's fault, so `ids` has the broken ones too.
+  const tournamentOf = remembered((teams, matches) => ({
+    teams: teams.records,
+    matches: matches.records,
+    ids: { teams: teams.ids, matches: matches.ids },
+  }));
+  const tournament = () => tournamentOf(shelves.teams.view(), shelves.matches.view());
 
-  function publish() {
+  const recheckAgainst = remembered(() => Object.keys(REFERENCE_CHECKS).forEach((kind) => shelves[kind].recheck()));
+
+  const matchFaults = remembered((known, time) =>
+    reviewTournament(known, { now: time, ids: known.ids }).faults.map(({ id, field, cause }) =>
+      faultIn('matches', id, field, cause),
+    ),
+  );
+
+  const illustrated = remembered((articles, { records, ids }) => {
+    const pictures = { byId: new Map(records.map((picture) => [picture.id, picture])), ids };
     const faults = [];
-    const records = byKind(() => new Map());
-    // A reference to a file that exists but is broken is that file's fault, and holds nothing else back.
-    const ids = byKind((kind) => new Set([...shelves[kind].values()].map(({ id }) => id)));
+    const reportOn = (id) => (field, cause) => faults.push(faultIn('articles', id, field, cause));
+    return { faults, records: articles.map((article) => withPictures(article, pictures, reportOn(article.id))) };
+  });
 
-    function admit(kind, entry, report) {
-      if (records[kind].has(entry.id)) return report('name of file', `another file has the id “${entry.id}”`);
-      const check = entry.latest && REFERENCE_CHECKS[kind];
-      const slips = check ? [...check(entry.latest, { records, ids })] : entry.faults;
-      for (const slip of slips) report(...slip);
-      if (slips.length === 0) entry.published = entry.latest;
+  const renditions = remembered((pictures) => pictures.flatMap(({ full, thumbnail }) => [full, thumbnail]));
 
-      const { id, published } = entry;
-      if (!published) return;
-      records[kind].set(
-        id,
-        kind === 'articles' ? withPictures(published, { records, ids }, report) : published,
-      );
-    }
-
-    for (const [kind, shelf] of Object.entries(shelves)) {
-      for (const [file, entry] of shelf)
-        admit(kind, entry, (field, cause) => faults.push({ file, field, cause }));
-    }
-    const content = byKind((kind) => [...records[kind].values()]);
-    content.pictures = content.pictures.flatMap(({ full, thumbnail }) => [full, thumbnail]);
-    return { content, faults };
+  /** What is in service now. `layout` is the top of the folder, for its strays. */
+  function snapshot({ strays }) {
+    recheckAgainst(tournament());
+    const views = byKind((kind) => shelves[kind].view());
+    const articles = illustrated(views.articles.records, views.pictures);
+    return {
+      content: {
+        ...byKind((kind) => views[kind].records),
+        articles: articles.records,
+        pictures: renditions(views.pictures.records),
+      },
+      faults: [
+        ...Object.values(views).flatMap(({ faults }) => faults),
+        ...matchFaults(tournament(), now()),
+        ...articles.faults,
+        ...strays,
+      ],
+      fileCount: Object.values(views).reduce((sum, { fileCount }) => sum + fileCount, 0),
+    };
   }
 
-  /** Brings in what changed on disk, among the files for which `isDue(file, kind)` holds. */
-  async function load(files = listFiles(folder), isDue = () => true) {
-    for (const [kind, shelf] of Object.entries(shelves)) {
-      for (const file of shelf.keys()) if (!files.has(file) && isDue(file, kind)) shelf.delete(file);
-    }
-
-    const excess = [];
-    for (const [file, { kind }] of files) {
-      const { maxFiles } = KINDS[kind];
-      if (shelves[kind].has(file)) continue;
-      if (shelves[kind].size < maxFiles) shelves[kind].set(file, { id: idOfFile(file), faults: [] });
-      else excess.push({ file, field: 'file', cause: `is past the limit of ${maxFiles} for ${kind}` });
-    }
-
-    for (const [file, listed] of files) {
-      const entry = shelves[listed.kind].get(file);
-      if (entry && entry.version !== listed.version && isDue(file, listed.kind))
-        await reread(file, listed, entry);
-    }
-    const { content, faults } = publish();
-    return { content, faults: [...faults, ...excess], fileCount: files.size };
+  async function readAll() {
+    for (const kind of Object.keys(KINDS)) if (kinds.includes(kind)) await shelves[kind].refresh();
+    return snapshot(layoutOf(folder));
   }
 
-  return { folder, load };
+  let loading = Promise.resolve();
+
+  return {
+    folder,
+    shelves,
+    snapshot,
+    /** Reads what has changed, and gives the snapshot. Calls take turns. */
+    load: () => (loading = loading.then(readAll, readAll)),
+    /** The file that is read for an id, even while it is broken. */
+    fileOf: (kind, id) => shelves[kind].fileOf(id),
+  };
 }

@@ -1,53 +1,112 @@
+// Keeps a store up with its folder. Each kind has a lane of its own, so a goal waits behind no other kind.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { watch } from 'chokidar';
-import { listFiles } from './folder.js';
+import { layoutOf } from './folder.js';
+import { createHints } from './hints.js';
+import { KINDS } from './kinds.js';
+import { absenceOf, createRemovals } from './removals.js';
 
-// A file is read only once it has stood still this long, which also bridges a save by delete and rename.
-const SETTLE_MS = 120;
+// A file is read only once it has stood still this long.
+const SETTLE_MS = 50;
+const REMOVAL_RETRY_MS = 150;
+// Polls find what no hint tells: a swapped link, a network share, the folder's return, the clock's faults.
+const POLL_MS = 1000;
+const POLLS_PER_LONG_LISTING = 3;
+const POLLS_PER_CLOCK_CHECK = 10;
+const PROGRESS_MS = 1000;
 const FIRST_PICTURES_MS = 5000;
+
+const ALL_KINDS = Object.keys(KINDS);
+
+/** Gives a function that runs `job`, one run at a time, and once more if it is called during one. */
+function lane(job) {
+  let running, isStale;
+  async function run() {
+    do {
+      isStale = false;
+      await job();
+    } while (isStale);
+    running = undefined;
+  }
+  return () => {
+    isStale = true;
+    return (running ??= run());
+  };
+}
 
 /** Loads the store now and after each change on disk. Resolves to a function that stops it. */
 export async function followContent(store, { onLoad, onError }) {
+  const { folder, shelves } = store;
   let isStopped = false;
+  const removals = createRemovals(() => Boolean(absenceOf(store, layoutOf(folder))));
+  let layout = layoutOf(folder);
+  let published = { views: [], at: 0 };
 
-  /** Gives a function that loads the given kinds of file, one load at a time. */
-  function lane(isOwnKind) {
-    let isStale = false;
-    let isLoading = false;
-
-    async function loadSettledFiles(settleMs) {
-      const before = listFiles(store.folder);
-      const after = settleMs ? await sleep(settleMs).then(() => listFiles(store.folder)) : before;
-      const isSettled = (file) => before.get(file)?.version === after.get(file)?.version;
-      onLoad(await store.load(after, (file, kind) => !isStopped && isOwnKind(kind) && isSettled(file)));
-      if (![...before.keys(), ...after.keys()].every(isSettled)) isStale = true;
-    }
-
-    return async function refresh(settleMs) {
-      if (isLoading || isStopped) {
-        isStale = true;
-        return;
-      }
-      [isStale, isLoading] = [false, true];
-      await loadSettledFiles(settleMs).catch(onError);
-      isLoading = false;
-      if (isStale) refresh(SETTLE_MS);
-    };
+  function publish() {
+    const views = () => ALL_KINDS.map((kind) => shelves[kind].view());
+    const absence = absenceOf(store, layout);
+    const strays = absence ? [absence, ...layout.strays] : layout.strays;
+    const top = JSON.stringify(strays);
+    const isSame = top === published.top && views().every((view, place) => view === published.views[place]);
+    if (isStopped || isSame) return;
+    onLoad(store.snapshot({ strays }));
+    published = { top, views: views(), at: performance.now() };
   }
 
-  // Pictures are slow to render, so they have a lane of their own and a goal never waits behind them.
-  const refreshPictures = lane((kind) => kind === 'pictures');
-  const refreshText = lane((kind) => kind !== 'pictures');
+  async function refresh(kind, hooks) {
+    if (isStopped) return;
+    await shelves[kind].refresh({ mayRead: () => !isStopped, mayRemove: (count) => removals.allows(kind, count), ...hooks });
+    publish();
+    if (removals.isWaiting(kind)) setTimeout(lanes[kind], REMOVAL_RETRY_MS).unref();
+  }
 
-  const watcher = watch('.', { cwd: store.folder, ignoreInitial: true, depth: 1 }).on('error', onError);
-  watcher.on('all', (event, file) => (/^pictures/i.test(file) ? refreshPictures : refreshText)(SETTLE_MS));
-  await new Promise((resolve) => watcher.once('ready', resolve));
+  const settle = () => sleep(SETTLE_MS);
+  // A hundred pictures take a while, and each can be shown once it is made.
+  const showProgress = () => performance.now() - published.at > PROGRESS_MS && publish();
+  const lanes = Object.fromEntries(
+    ALL_KINDS.map((kind) => [
+      kind,
+      lane(() => refresh(kind, { settle, onRead: KINDS[kind].isRendered ? showProgress : undefined }).catch(onError)),
+    ]),
+  );
 
-  await refreshText();
-  await Promise.race([refreshPictures(), sleep(FIRST_PICTURES_MS, undefined, { ref: false })]);
+  const hints = createHints(folder, (kind) => (kind ? lanes[kind]() : refreshAll()));
+  const refreshTop = lane(async () => {
+    // An editor's passing file is no stray.
+    await settle();
+    if (isStopped) return;
+    layout = layoutOf(folder);
+    hints.follow(layout);
+    try {
+      publish();
+    } catch (error) {
+      onError(error);
+    }
+  });
+  const refreshAll = () => [refreshTop, ...Object.values(lanes)].forEach((refreshOne) => refreshOne());
+
+  let polls = 0;
+  function poll() {
+    polls += 1;
+    if (polls % POLLS_PER_CLOCK_CHECK === 0) published.views = [];
+    refreshTop();
+    for (const kind of ALL_KINDS) {
+      if (!KINDS[kind].isArchive || polls % POLLS_PER_LONG_LISTING === 0) lanes[kind]();
+    }
+  }
+
+  for (const kind of ALL_KINDS) if (!KINDS[kind].isRendered) await shelves[kind].refresh();
+  // Pictures that were made before are served at once. Only a first start waits for some to be made.
+  await shelves.pictures.refresh({ mayRead: () => false });
+  if (shelves.pictures.view().records.length === 0) {
+    await Promise.race([lanes.pictures(), sleep(FIRST_PICTURES_MS, undefined, { ref: false })]);
+  }
+  publish();
+  hints.follow(layout);
+  const poller = setInterval(poll, POLL_MS);
 
   return () => {
     isStopped = true;
-    return watcher.close();
+    clearInterval(poller);
+    hints.close();
   };
 }

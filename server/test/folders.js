@@ -47,6 +47,17 @@ kickoffUtc: 2026-06-24T22:00:00Z
 stage: GROUP
 `;
 
+/** Morocco–Haiti, finished, with this many goals by Hakimi. */
+export function winBy(goals) {
+  const events = Array.from(
+    { length: goals },
+    (_, n) => `  - { minute: ${n + 1}, type: GOAL, team: mar, player: 2 }`,
+  );
+  return matchFile(
+    ['status: FINISHED', `homeScore: ${goals}`, 'awayScore: 0', 'events:', ...events].join('\n'),
+  );
+}
+
 export const articleFile = ({ body = 'Texto.', ...fields } = {}) => {
   const all = {
     title: 'Título',
@@ -59,7 +70,8 @@ export const articleFile = ({ body = 'Texto.', ...fields } = {}) => {
   return ['---', ...lines, '---', '', body, ''].join('\n');
 };
 
-export const loadFolder = (folder) => createContentStore(folder).load();
+/** Without the faults that depend on today's date. */
+export const loadFolder = (folder) => createContentStore(folder, { now: () => undefined }).load();
 
 export const loadTournament = () => loadFolder(inPackage('content'));
 
