@@ -1,3 +1,47 @@
-export * from './football.js';
-export * from './records.js';
-export * from './patches.js';
+export {
+  byId,
+  byKickoff,
+  hasResult,
+  hasScore,
+  hasTeam,
+  isInPlay,
+  parseSlot,
+  rankScorers,
+  SIDES,
+  utcDayOf,
+  winningSide,
+} from './football.js';
+export { KEYED_TABLES, patchBetween, patched } from './patches.js';
+export {
+  articleSchema,
+  availabilitySchema,
+  count,
+  eventSchema,
+  headlineSchema,
+  id,
+  instant,
+  jackpotSchema,
+  kickSchema,
+  lineupSchema,
+  matchSchema,
+  matchStatsSchema,
+  playerSchema,
+  publisherSchema,
+  scorerSchema,
+  standingSchema,
+  teamSchema,
+  teamStatsSchema,
+  transferSchema,
+} from './records.js';
+export {
+  EVENT_TYPES,
+  FATES,
+  GOAL_TYPES,
+  GROUPS,
+  INTERRUPTIONS,
+  PERIODS,
+  POSITIONS,
+  QUALIFYING_THIRDS,
+  STAGES,
+  STATUSES,
+} from './vocabulary.js';

@@ -1,16 +1,15 @@
 // The feed's records. Unknown fields are dropped, and every field beyond the core model is optional.
 import * as z from 'zod/mini';
-
-export const GROUPS = [...'ABCDEFGHIJKL'];
-export const STAGES = ['GROUP', 'R32', 'R16', 'QF', 'SF', 'THIRD', 'FINAL'];
-export const STATUSES = ['SCHEDULED', 'LIVE', 'HALFTIME', 'FINISHED', 'POSTPONED'];
-export const INTERRUPTIONS = ['SUSPENDED', 'ABANDONED'];
-export const FATES = ['THROUGH', 'OUT'];
-export const PERIODS = ['FIRST_HALF', 'SECOND_HALF', 'EXTRA_FIRST', 'EXTRA_SECOND', 'PENALTIES'];
-export const POSITIONS = ['GK', 'DF', 'MF', 'FW'];
-export const GOAL_TYPES = ['GOAL', 'OWN_GOAL', 'PENALTY_GOAL'];
-export const EVENT_TYPES = [...GOAL_TYPES, 'YELLOW', 'RED', 'SUB'];
-export const QUALIFYING_THIRDS = 8;
+import {
+  EVENT_TYPES,
+  FATES,
+  GROUPS,
+  INTERRUPTIONS,
+  PERIODS,
+  POSITIONS,
+  STAGES,
+  STATUSES,
+} from './vocabulary.js';
 
 // Ids become object keys, so the names that every object inherits are refused.
 export const id = z.string().check(
@@ -188,6 +187,7 @@ export const articleSchema = z.object({
   category: text,
   imageUrl: maybe(text),
   thumbnailUrl: maybe(text),
+  revision: maybe(text),
   bodyMarkdown: text,
   important: z.boolean(),
   sample: maybe(z.boolean()),
