@@ -1,9 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Provider } from 'react-redux';
+import { MINUTE } from '../time';
 import { noticeRaised } from './notice';
+import { clearCache } from './storage';
 import { openStore } from './store';
 import { gathered } from './subjects';
+
+// A second failure this soon is not the cache's doing, and clearing it again would only cost data.
+const RECOVERY_PAUSE = MINUTE;
 
 const PrivacyContext = createContext(null);
 
@@ -16,31 +22,62 @@ async function wipePhone() {
   return results.every(({ status }) => status === 'fulfilled') ? 'privacy.erased' : 'privacy.eraseFailed';
 }
 
-/** Shows its children once the store is open. Erasing everything launches a new store, as on a first install. */
-export function StoreProvider({ children }) {
+/**
+ * Shows its children once the store is open. Erasing everything launches a new store, as on a first install.
+ * So does a failure to start or to draw, with only the cache cleared; if that does not help, `Failure` shows.
+ */
+export function StoreProvider({ Failure, children }) {
   const [launch, setLaunch] = useState({});
   const [running, setRunning] = useState(null);
+  const recoveredAt = useRef(-Infinity);
 
   useEffect(() => {
-    const started = openStore().then((opened) => {
-      opened.start();
-      async function eraseEverything() {
-        setRunning(null);
-        await opened.close();
-        setLaunch({ notice: await wipePhone() });
-      }
-      if (launch.notice) opened.store.dispatch(noticeRaised(launch.notice));
-      setRunning({ store: opened.store, privacy: { feed: opened.services.feed, eraseEverything } });
-      return opened.close;
-    });
-    return () => void started.then((close) => close());
+    const opening = openStore();
+    const close = () => opening.then((opened) => opened.close()).catch(() => {});
+
+    async function relaunch(prepare) {
+      setRunning(null);
+      await close();
+      setLaunch({ notice: await prepare() });
+    }
+
+    const startWithoutCache = () =>
+      relaunch(() =>
+        clearCache().then(
+          () => 'feed.recovered',
+          () => {},
+        ),
+      );
+
+    function recover() {
+      const isRepeat = performance.now() - recoveredAt.current < RECOVERY_PAUSE;
+      recoveredAt.current = performance.now();
+      if (!isRepeat) return startWithoutCache();
+      setRunning({ retry: startWithoutCache });
+      return close();
+    }
+
+    opening
+      .then(({ store, services, start }) => {
+        start();
+        if (launch.notice) store.dispatch(noticeRaised(launch.notice));
+        setRunning({
+          store,
+          recover,
+          privacy: { feed: services.feed, eraseEverything: () => relaunch(wipePhone) },
+        });
+      })
+      .catch(recover);
+    return () => void close();
   }, [launch]);
 
+  if (!running) return null;
+  if (running.retry) return <Failure onRetry={running.retry} />;
   return (
-    running && (
+    <ErrorBoundary fallback={null} onError={running.recover}>
       <Provider store={running.store}>
         <PrivacyContext value={running.privacy}>{children}</PrivacyContext>
       </Provider>
-    )
+    </ErrorBoundary>
   );
 }

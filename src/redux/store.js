@@ -39,8 +39,8 @@ export async function openStore() {
   });
   await Promise.all(gathered('open').map((open) => dispatch(open())));
 
-  let stops = [];
-  const start = () => void (stops = gathered('watchers').map((watch) => watch(store, services)));
+  const stops = [];
+  const start = () => gathered('watchers').forEach((watch) => stops.push(watch(store, services)));
 
   /** Finishes the writes under way, after which this store never writes or asks for anything again. */
   async function close() {

@@ -5,6 +5,9 @@ export const feed = {
     loading: 'Loading',
     offline: 'Offline – updated {{when}}',
     stale: 'Could not refresh – updated {{when}}',
+    updating: 'Updating – scores as of {{when}}',
+    recovered: 'The saved scores and news were damaged, and are being downloaded again.',
+    crashed: { title: 'Something went wrong', body: 'Your predictions and settings are safe.' },
     unreachable: {
       title: 'No connection',
       body: 'This has not been downloaded yet. Check your connection and try again.',

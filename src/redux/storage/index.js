@@ -1,2 +1,2 @@
-export { CACHE_PREFIX, persisted, shapedBy } from './persistence';
-export { shelve, storedShelf } from './shelf';
+export { clearCache, persisted, shapedBy } from './persistence';
+export { fitPages, shelve, storedShelf } from './shelf';

@@ -3,7 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistReducer } from 'redux-persist';
 import { noticeRaised } from '../notice';
 
-export const CACHE_PREFIX = 'cache.';
+const CACHE_PREFIX = 'cache.';
+
+/** Removes what the feed can give again, and nothing that is the fan's. */
+export async function clearCache() {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(CACHE_PREFIX)));
+}
 
 /** Takes what an earlier version stored through `migrations[n]`, each of which gives version n. */
 function upgraded(stored, version, migrations) {

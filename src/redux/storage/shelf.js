@@ -20,7 +20,7 @@ function topOf(records, room) {
 }
 
 /** The most recent pages that fit in `cap`. */
-function fitPages(pages, cap) {
+export function fitPages(pages, cap) {
   const kept = [];
   let room = cap;
   for (const [path, page] of Object.entries(pages).reverse()) {

@@ -24,5 +24,8 @@ export const module = {
     if (storage.fails('write', key) || total > TOTAL_LIMIT) throw new Error('Disk full');
     storage.items.set(key, text);
   },
+  removeItem: async (key) => void storage.items.delete(key),
+  multiRemove: async (keys) => keys.forEach((key) => storage.items.delete(key)),
+  getAllKeys: async () => [...storage.items.keys()],
   clear: async () => storage.items.clear(),
 };
