@@ -7,7 +7,10 @@ function countRequestsUnderWay() {
     window.requestsUnderWay += 1;
     try {
       const response = await send(...request);
-      await response.clone().arrayBuffer();
+      const copy = response.clone();
+      // The stream never ends, so it counts as answered once it is open.
+      if (response.headers.get('Content-Type') === 'text/event-stream') copy.body.cancel().catch(() => {});
+      else await copy.arrayBuffer();
       return response;
     } finally {
       window.requestsUnderWay -= 1;

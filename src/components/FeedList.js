@@ -1,15 +1,21 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useImperativeHandle, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Awaiting } from './Awaiting';
 import { MessageCard } from './MessageCard';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** A list of a path's data, which is undefined until it has arrived. `empty` is a MessageCard's props. */
-export function FeedList({ path, data, empty, ...props }) {
+export function FeedList({ path, data, empty, ref, ...props }) {
+  const list = useRef(null);
+  useImperativeHandle(ref, () => list.current);
+  useScrollToTop(list);
   return (
     <FlatList
+      ref={list}
       data={data}
       refreshControl={usePullToRefresh(path)}
-      ListEmptyComponent={data ? <MessageCard {...empty} /> : <Awaiting path={path} />}
+      ListEmptyComponent={data ? <MessageCard {...empty} /> : <Awaiting path={[path].flat()[0]} />}
       style={styles.list}
       contentContainerStyle={styles.content}
       initialNumToRender={8}

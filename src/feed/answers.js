@@ -1,5 +1,21 @@
+import * as z from 'zod/mini';
 import * as contract from '../../contract';
 import { routeOf } from './paths';
+
+/** A later feed may use words that this app does not know. That is no reason to leave a record out. */
+const lenient = (schema, fallbacks) =>
+  z.extend(
+    schema,
+    Object.fromEntries(
+      Object.entries(fallbacks).map(([name, fallback]) => [name, z.catch(schema.shape[name], fallback)]),
+    ),
+  );
+
+const matchSchema = lenient(contract.matchSchema, { status: 'UNKNOWN', period: null, interruption: null });
+const standingSchema = lenient(contract.standingSchema, { fate: null });
+
+// A record that is listed twice counts once.
+const identityOf = (record) => record.id ?? record.playerId ?? record.teamId;
 
 /**
  * Checks an answer's body against the contract. A malformed record is left out and makes the answer
@@ -8,11 +24,11 @@ import { routeOf } from './paths';
 export function readAnswer(path, body) {
   let isPartial = false;
 
-  function usable(schema, records) {
+  function usable(schema, records, identify = identityOf) {
     const good = new Map();
-    for (const [index, record] of (records ?? []).entries()) {
+    for (const [index, record] of records.entries()) {
       const { data } = schema.safeParse(record);
-      if (data) good.set(data.id ?? data.playerId ?? data.teamId ?? index, data);
+      if (data) good.set(identify(data, index), data);
       else isPartial = true;
     }
     return [...good.values()];
@@ -25,17 +41,18 @@ export function readAnswer(path, body) {
     return records;
   }
 
-  const part = (schema, records) => usable(schema, Array.isArray(records) ? records : []);
+  const part = (schema, records, identify) => usable(schema, Array.isArray(records) ? records : [], identify);
 
   const readers = {
-    '/matches': () => list(contract.matchSchema),
+    '/matches': () => list(matchSchema),
     '/matches/{id}': () => ({
-      match: contract.matchSchema.parse(body.match),
+      match: matchSchema.parse(body.match),
       events: part(contract.eventSchema, body.events),
       stats: part(contract.matchStatsSchema, body.stats),
       lineups: part(contract.lineupSchema, body.lineups),
+      shootout: part(contract.kickSchema, body.shootout, (kick, index) => index),
     }),
-    '/standings': () => list(contract.standingSchema),
+    '/standings': () => list(standingSchema),
     '/scorers': () => list(contract.scorerSchema),
     '/teams': () => list(contract.teamSchema),
     '/teams/{id}': () => ({
@@ -46,8 +63,10 @@ export function readAnswer(path, body) {
     '/availability': () => list(contract.availabilitySchema),
     '/transfers': () => list(contract.transferSchema),
     '/articles': () => list(contract.articleSchema),
+    '/headlines': () => list(contract.headlineSchema),
     '/articles/{id}': () => contract.articleSchema.parse(body),
     '/jackpot': () => contract.jackpotSchema.parse(body),
+    '/publisher': () => contract.publisherSchema.parse(body),
   };
 
   const data = readers[routeOf(path)]();

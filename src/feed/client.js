@@ -1,76 +1,109 @@
 import { fromByteArray } from 'base64-js';
-import { SECOND } from '../time';
+import { createParser } from 'eventsource-parser';
 import { readAnswer } from './answers';
+import { FeedError } from './FeedError';
+import { createLanes } from './lanes';
+import { paths } from './paths';
+import { request } from './request';
 import { createRequestLog } from './requestLog';
+import { LONGEST_SILENCE } from './schedule';
 
-const TIMEOUT = 10 * SECOND;
 const MAX_IMAGE_BYTES = 500_000;
 const IMAGE_TYPES = ['image/png', 'image/jpeg', 'image/webp'];
 
-// Left alone, the system would add the phone's language and version.
-const HEADERS = { 'Accept-Language': '*', 'User-Agent': 'WorldCupLiveScores' };
+const typeOf = ({ headers }) => headers.get('Content-Type')?.split(';')[0];
 
-/** `kind` is 'refused' when asking again would not help, as with a 4xx, and otherwise 'unreachable'. */
-export class FeedError extends Error {
-  constructor(kind) {
-    super(`The feed request failed: ${kind}`);
-    this.kind = kind;
-  }
+function eachText(eachChunk, take) {
+  const decoder = new TextDecoder();
+  return eachChunk((bytes) => take(decoder.decode(bytes, { stream: true })));
 }
 
-/** The app's only way onto the network: plain GETs to one origin. */
+async function readJson(eachChunk) {
+  let text = '';
+  await eachText(eachChunk, (piece) => (text += piece));
+  return JSON.parse(text);
+}
+
+async function readImage(response, eachChunk) {
+  const type = typeOf(response);
+  // A captive portal answers everything with a page.
+  if (type === 'text/html') throw new FeedError('unreachable');
+  if (!IMAGE_TYPES.includes(type)) throw new FeedError('refused');
+
+  const room = new Uint8Array(MAX_IMAGE_BYTES);
+  let length = 0;
+  await eachChunk((chunk) => {
+    if (length + chunk.length > MAX_IMAGE_BYTES) throw new FeedError('refused');
+    room.set(chunk, length);
+    length += chunk.length;
+  });
+  // Android can end a body that was cut off as if it were whole.
+  if (length === 0 || length < Number(response.headers.get('Content-Length')))
+    throw new FeedError('unreachable');
+  return { bytes: room.slice(0, length), type };
+}
+
+/** What the app can ask of the feed's one origin. `options` are `{priority, signal}`, as the lanes take them. */
 export function createFeedClient({ origin, now }) {
   const log = createRequestLog();
+  const inLane = createLanes();
+  let hasHeadlines = true;
 
-  async function get(path, headers, read) {
+  function get(path, options, read) {
     log.add({ path, at: now() });
-    const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), TIMEOUT);
+    return request(origin + path, options, read);
+  }
+
+  const getRoute = (path, kept, { signal }) =>
+    get(
+      path,
+      { signal, headers: kept?.etag && { 'If-None-Match': kept.etag } },
+      async ({ status, headers }, eachChunk) => {
+        const { data, isPartial } =
+          status === 304 ? { data: kept.data } : readAnswer(path, await readJson(eachChunk));
+        return {
+          data,
+          isPartial,
+          // A partial answer is not the one that its ETag names.
+          etag: isPartial ? null : (headers.get('ETag') ?? (status === 304 ? kept.etag : null)),
+          feedTime: Date.parse(headers.get('Feed-Time')) || null,
+          isReplay: headers.get('Feed-Mode') === 'replay',
+        };
+      },
+    );
+
+  /** The list without its bodies, where the feed offers that. */
+  async function getArticles(kept, options) {
+    if (!hasHeadlines) return getRoute(paths.articles, kept, options);
     try {
-      const response = await fetch(origin + path, {
-        method: 'GET',
-        headers: { ...HEADERS, ...headers },
-        credentials: 'omit',
-        redirect: 'error',
-        // The app keeps its own cache, where "Erase everything" can reach it.
-        cache: 'no-store',
-        signal: abort.signal,
-      });
-      if (response.status >= 400 && response.status < 500) throw new FeedError('refused');
-      if (response.status !== 200 && response.status !== 304) throw new FeedError('unreachable');
-      return await read(response);
+      return await getRoute(paths.headlines, kept, options);
     } catch (error) {
-      throw error instanceof FeedError ? error : new FeedError('unreachable');
-    } finally {
-      clearTimeout(timer);
+      if (error.status !== 404) throw error;
+      const answer = await getRoute(paths.articles, kept, options);
+      hasHeadlines = false;
+      return answer;
     }
   }
 
   /** Asks for a route. `kept` is the last answer to the same path, which a 304 stands for. */
-  const getAnswer = (path, kept) =>
-    get(path, kept?.etag ? { 'If-None-Match': kept.etag } : {}, async (response) => {
-      const { data, isPartial } =
-        response.status === 304 ? { data: kept.data } : readAnswer(path, await response.json());
-      return {
-        data,
-        isPartial,
-        // A partial answer is not the one that its ETag names.
-        etag: isPartial ? null : (response.headers.get('ETag') ?? (data === kept?.data ? kept.etag : null)),
-        feedTime: Date.parse(response.headers.get('Feed-Time')) || null,
-        isReplay: response.headers.get('Feed-Mode') === 'replay',
-      };
-    });
+  const getAnswer = (path, kept, options = {}) =>
+    inLane(
+      () => (path === paths.articles ? getArticles(kept, options) : getRoute(path, kept, options)),
+      options,
+    );
 
-  /** An image as a data URI, so that no image view ever touches the network. */
+  /** Resolves to `{bytes, type}`, whole or not at all. */
+  const getImageBytes = (path, options = {}) => inLane(() => get(path, options, readImage), options);
+
   const getImage = (path) =>
-    get(path, {}, async (response) => {
-      const type = response.headers.get('Content-Type')?.split(';')[0];
-      // A captive portal answers everything with a page.
-      if (type === 'text/html') throw new FeedError('unreachable');
-      if (!IMAGE_TYPES.includes(type)) throw new FeedError('refused');
-      const bytes = new Uint8Array(await response.arrayBuffer());
-      if (bytes.length > MAX_IMAGE_BYTES) throw new FeedError('refused');
-      return `data:${type};base64,${fromByteArray(bytes)}`;
+    getImageBytes(path).then(({ bytes, type }) => `data:${type};base64,${fromByteArray(bytes)}`);
+
+  /** Calls `onMessage` with each whole message of the stream, until it ends. */
+  const listen = (onMessage, signal) =>
+    get(paths.live, { signal, longestPause: LONGEST_SILENCE }, (response, eachChunk) => {
+      if (typeOf(response) !== 'text/event-stream') throw new FeedError('refused');
+      const parser = createParser({ onEvent: ({ data }) => onMessage(JSON.parse(data)) });
+      return eachText(eachChunk, parser.feed);
     });
 
   /** The path of an image's address, or null if it is not on the feed's origin. */
@@ -85,5 +118,5 @@ export function createFeedClient({ origin, now }) {
     }
   }
 
-  return { origin, log, getAnswer, getImage, imagePath };
+  return { origin, log, getAnswer, getImage, getImageBytes, listen, imagePath };
 }

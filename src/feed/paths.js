@@ -10,7 +10,10 @@ export const paths = {
   transfers: '/transfers',
   articles: '/articles',
   article: (id) => `/articles/${encodeURIComponent(id)}`,
+  headlines: '/headlines',
   jackpot: '/jackpot',
+  publisher: '/publisher',
+  live: '/live',
 };
 
 export const withoutQuery = (path) => path.split('?')[0];

@@ -21,9 +21,10 @@ import {
 } from './support/app';
 import { network, setOnline } from './support/native/network';
 import { storage } from './support/native/storage';
-import { brazilGoal, feed, travelTo, withStandIn } from './support/standIn';
+import { brazilGoal, feed, travelTo, withoutStream, withStandIn } from './support/standIn';
 
 withStandIn();
+beforeEach(withoutStream);
 
 const TODAY = '/matches?date=2026-06-24';
 const REST_DAY = '2026-07-08T16:00:00Z';
@@ -36,20 +37,23 @@ function timesOf(path) {
     .map(({ at }) => Math.round((at - first.at) / SECOND));
 }
 
+const pollsDuring = async (action) => (await requestsDuring(action)).filter((path) => path !== '/live');
+
 describe('the schedule', () => {
   test('asks for the day every 30 s while a match is in play, and for the whole list every 5 min', async () => {
     await launch();
     await pass(5.5 * MINUTE);
     expect(timesOf(TODAY)).toEqual([30, 60, 90, 120, 150, 180, 210, 240, 270, 330]);
     expect(timesOf('/matches')).toEqual([0, 300]);
-    expect(timesOf('/standings')).toEqual([0]);
+    // Two goals come in this time. The tables follow each, and again in case a shared cache lagged.
+    expect(timesOf('/standings')).toEqual([0, 60, 90, 300, 330]);
   });
 
   test('asks only every 5 min with no match in play', async () => {
     travelTo(REST_DAY);
     await launch();
-    expect(await requestsDuring(() => pass(10 * MINUTE))).toEqual(
-      Array(2).fill(['/matches', '/articles', '/jackpot']).flat(),
+    expect(await pollsDuring(() => pass(10 * MINUTE))).toEqual(
+      Array(2).fill(['/matches', '/headlines', '/availability', '/jackpot']).flat(),
     );
   });
 
@@ -62,11 +66,12 @@ describe('the schedule', () => {
   });
 
   test('polls a Match Detail only while it is open', async () => {
+    feed.freeze();
     await launch();
     await open('Match', { id: 'm49' });
-    expect(await requestsDuring(() => pass(30 * SECOND))).toEqual([TODAY, '/matches/m49']);
+    expect(await pollsDuring(() => pass(30 * SECOND))).toEqual([TODAY, '/matches/m49']);
     await back();
-    expect(await requestsDuring(() => pass(30 * SECOND))).toEqual([TODAY]);
+    expect(await pollsDuring(() => pass(30 * SECOND))).toEqual([TODAY]);
   });
 
   test('is silent in the background, and asks at once on return and on reconnecting', async () => {
@@ -96,7 +101,7 @@ describe('the schedule', () => {
     expect(idsOf('match')).not.toContain('m49');
   });
 
-  test('a 304 for the whole list undoes a goal that only a day’s answer had shown', async () => {
+  test('the whole list, though as it was before, undoes a goal that only a day’s answer had shown', async () => {
     feed.freeze();
     await launch();
     const goal = await feed.addEvent('m49', brazilGoal);
@@ -105,8 +110,9 @@ describe('the schedule', () => {
     const statuses = [];
     network.meddle = (path, { status }) => void (path === '/matches' && statuses.push(status));
     await pullToRefresh();
-    expect(statuses).toEqual([304]);
     expect(inside('match-m49').getByText('0–1')).toBeOnTheScreen();
+    await pullToRefresh();
+    expect(statuses).toEqual([200, 304]);
   });
 });
 

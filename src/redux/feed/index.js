@@ -1,15 +1,15 @@
-export { answerReceived, requestFailed } from './events';
-export { loadPath, refreshByHand, watchPath } from './feedThunks';
-export { freshnessSlice, selectIsReplay, selectProblem, selectUpdatedAt } from './freshnessSlice';
+export { loadPath } from './answerThunks';
+export { answerReceived, pageDropped, requestFailed, streamHeard } from './events';
+export { selectAreScoresOld, selectIsReplay, selectProblem, selectUpdatedAt } from './freshnessSlice';
 export {
   matchesReceived,
-  matchesSlice,
   selectHasMatches,
   selectHeardMatch,
   selectMatch,
   selectMatches,
   selectMatchesById,
 } from './matchesSlice';
-export { selectAnswer, selectPage, storedPages } from './pageSlices';
+export { selectAnswer, selectPage, selectStoredPages } from './pageSlices';
+export { refreshByHand, watchPath } from './refreshThunks';
 export { feedSubject } from './subject';
 export { selectTeam, selectTeamsById } from './teamSelectors';

@@ -1,5 +1,5 @@
-// { ids, entities, heard }: the matches in kickoff order. `heard[id]` is `{request, feedTime, at}` of the
-// answer that last gave that match since launch; it is kept apart so that an unchanged match stays the same object.
+// { ids, entities, listTag, heard }: the matches in kickoff order. `listTag` is the whole list's ETag while
+// they are exactly that list. `heard[id]` is true once the feed has given that match since launch.
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import { byKickoff } from '../../../contract';
 
@@ -7,20 +7,30 @@ const adapter = createEntityAdapter({ sortComparer: byKickoff });
 
 export const matchesSlice = createSlice({
   name: 'matches',
-  initialState: adapter.getInitialState({ heard: {} }),
+  initialState: adapter.getInitialState({ listTag: null, heard: {} }),
   reducers: {
-    /** Each change is `{before, match, silence}`, as `answerReceived` has `silence`. */
-    matchesReceived(state, { payload: { changes, removedIds, heardIds, stamp } }) {
-      if (changes.length > 0)
-        adapter.setMany(
-          state,
-          changes.map(({ match }) => match),
-        );
+    /**
+     * Each change is `{before, match, silence}`, with `silence` as in `answerReceived`. From the stream it
+     * also has the match's `events`, and `match` is `before` itself if only they or its other details changed.
+     */
+    matchesReceived(state, { payload: { changes, removedIds, heardIds, listTag } }) {
+      const changed = changes.filter(({ before, match }) => match !== before).map(({ match }) => match);
+      if (changed.length > 0) adapter.setMany(state, changed);
       if (removedIds.length > 0) adapter.removeMany(state, removedIds);
-      for (const id of heardIds) state.heard[id] = stamp;
+      for (const id of heardIds) state.heard[id] = true;
+      state.listTag = listTag;
     },
   },
 });
+
+export const storedMatches = {
+  slice: matchesSlice,
+  version: 1,
+  fields: ['ids', 'entities', 'listTag'],
+  // They were checked against the contract as they arrived; a launch checks only their outline.
+  read: ({ ids, entities, listTag = null }) =>
+    ids.every((id) => typeof entities[id].kickoffUtc === 'string') ? { ids, entities, listTag } : undefined,
+};
 
 export const { matchesReceived } = matchesSlice.actions;
 

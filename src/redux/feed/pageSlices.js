@@ -1,17 +1,16 @@
 // The last good answer to each path, as { pages: { [path]: { etag, data, size } } }.
 // Each shelf has its own storage key and cap, so that news can never crowd out scores or predictions.
-import { createSlice } from '@reduxjs/toolkit';
-import { paths, TABLE_PATHS } from '../../feed';
-import { shelve, storedShelf } from '../storage';
-import { answerReceived } from './events';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { paths, WAKING_PATHS } from '../../feed';
+import { fitPages, shelve, storedShelf } from '../storage';
+import { answerReceived, pageDropped } from './events';
+import { selectHasMatches, selectMatches } from './matchesSlice';
 
-const CAPS = { tournament: 200_000, details: 250_000, news: 500_000 };
-
-const TOURNAMENT_PATHS = [paths.matches, paths.teams, paths.jackpot, ...TABLE_PATHS];
+const CAPS = { tournament: 400_000, details: 250_000, news: 500_000 };
 
 function shelfOf(path) {
   if (path === paths.articles) return 'news';
-  return TOURNAMENT_PATHS.includes(path) ? 'tournament' : 'details';
+  return WAKING_PATHS.includes(path) ? 'tournament' : 'details';
 }
 
 const pageSlice = (name) =>
@@ -20,12 +19,34 @@ const pageSlice = (name) =>
     initialState: { pages: {} },
     reducers: {},
     extraReducers: (builder) =>
-      builder.addCase(answerReceived, (state, { payload: { path, page } }) => {
-        if (page && shelfOf(path) === name) shelve(state, path, page);
-      }),
+      builder
+        .addCase(answerReceived, (state, { payload: { path, page } }) => {
+          // The whole list is kept once, as the matches themselves.
+          if (page && path !== paths.matches && shelfOf(path) === name) shelve(state, path, page);
+        })
+        .addCase(pageDropped, (state, { payload: path }) => void delete state.pages[path]),
   });
 
-export const storedPages = Object.entries(CAPS).map(([name, cap]) => storedShelf(pageSlice(name), cap));
+const shelf = (name) => storedShelf(pageSlice(name), CAPS[name]);
+const withoutMatchList = ({ pages: { [paths.matches]: list, ...pages } }) => ({ pages });
 
-export const selectPage = (state, path) => state[shelfOf(path)].pages[path];
+export const storedPages = [
+  { ...shelf('tournament'), version: 2, migrations: { 2: withoutMatchList } },
+  shelf('details'),
+  shelf('news'),
+];
+
+/** `{etag, data}`, or undefined if the phone has nothing of this path. */
+export function selectPage(state, path) {
+  if (path !== paths.matches) return state[shelfOf(path)].pages[path];
+  return selectHasMatches(state) ? { etag: state.matches.listTag, data: selectMatches(state) } : undefined;
+}
+
 export const selectAnswer = (state, path) => selectPage(state, path)?.data;
+
+/** The pages that storage holds, by path, which may be fewer than memory does. */
+export const selectStoredPages = createSelector(
+  Object.keys(CAPS).map((name) => (state) => state[name].pages),
+  (...shelves) =>
+    Object.assign({}, ...Object.values(CAPS).map((cap, index) => fitPages(shelves[index], cap))),
+);

@@ -1,67 +1,72 @@
-import * as z from 'zod/mini';
-import { createFeedClient, createPoller, feedOrigin, pathsInPlay } from '../../feed';
-import { kickoffOf, MINUTE } from '../../time';
-import { selectNow, tickClock } from '../clock';
+import { isInPlay } from '../../../contract';
+import {
+  createAnswerOrder,
+  createFeedClient,
+  createPoller,
+  createStream,
+  feedOrigin,
+  paths,
+  pathsInPlay,
+} from '../../feed';
 import { appLeft, appShown, deviceChanged, isInForeground } from '../device';
-import { observe } from '../observe';
-import { shapedBy } from '../storage';
-import { loadPath } from './feedThunks';
-import { freshnessSlice } from './freshnessSlice';
-import { matchesSlice, selectMatches } from './matchesSlice';
-import { storedPages } from './pageSlices';
+import { loadPath } from './answerThunks';
+import { followUps } from './followUps';
+import { storedFreshness } from './freshnessSlice';
+import { keepTime } from './keepTime';
+import { selectMatches, storedMatches } from './matchesSlice';
+import { selectPage, storedPages } from './pageSlices';
+import { checkIsBehind, fallBackToPolling, receiveMessage } from './streamThunks';
 
-const recordOf = (value) => z.record(z.string(), value);
-const matchesSchema = z
-  .object({ ids: z.array(z.string()), entities: recordOf(z.looseObject({ kickoffUtc: z.string() })) })
-  .check(z.refine(({ ids, entities }) => ids.every((id) => entities[id])));
-const freshnessSchema = z.object({ updatedAt: recordOf(z.number()), isReplay: z.boolean() });
+const readClock = (dispatch, getState, { clock }) => clock.now();
 
-/** Ticks at every whole minute and at every kickoff, when it also polls. */
-function keepTime(store, { clock, poller }) {
-  let timer;
-  const stopObserving = observe(store, [selectNow, selectMatches], (lastTick, matches) => {
-    const nextMinute = lastTick - (lastTick % MINUTE) + MINUTE;
-    const nextKickoff = matches.map(kickoffOf).find((kickoff) => kickoff > lastTick) ?? Infinity;
-    clearTimeout(timer);
-    timer = setTimeout(
-      () => {
-        const now = store.dispatch(tickClock());
-        if (now >= nextKickoff && isInForeground()) poller.refresh(pathsInPlay(matches, now));
-      },
-      Math.max(1, Math.min(nextMinute, nextKickoff) - clock.now()),
-    );
+function createServices({ dispatch, getState }) {
+  const now = () => dispatch(readClock);
+  const feed = createFeedClient({ origin: feedOrigin(), now });
+  const answerOrder = createAnswerOrder();
+  const stream = createStream({
+    listen: feed.listen,
+    nextTurn: answerOrder.nextTurn,
+    onMessage: (message) => dispatch(receiveMessage(message)),
+    onUnheard: (heardAt) => dispatch(fallBackToPolling(heardAt)),
   });
-  return () => {
-    stopObserving();
-    clearTimeout(timer);
-  };
+  // The opening will bring it, and a request would tell the server which match the fan watches.
+  const isInAwaitedOpening = (path) =>
+    stream.isAwaited() &&
+    selectMatches(getState()).some((match) => isInPlay(match) && paths.match(match.id) === path);
+  const poller = createPoller({
+    load: (path) => dispatch(loadPath(path)),
+    getPathsInPlay: () => pathsInPlay(selectMatches(getState()), now()),
+    isStreamed: (path) => stream.covers(path) || isInAwaitedOpening(path),
+    isBehind: (path) => dispatch(checkIsBehind(path)),
+    isLacking: (path) => !selectPage(getState(), path),
+  });
+  return { feed, answerOrder, stream, poller };
+}
+
+function wake({ stream, poller }) {
+  stream.wake();
+  poller.wake();
+}
+
+function sleep({ stream, poller }) {
+  stream.sleep();
+  poller.sleep();
+}
+
+function followConnection({ payload: { isOnline } }, { extra }) {
+  if (isOnline === false) extra.stream.drop();
+  if (isOnline && isInForeground()) wake(extra);
 }
 
 export const feedSubject = {
-  stored: [
-    { slice: matchesSlice, version: 1, ...shapedBy(matchesSchema) },
-    { slice: freshnessSlice, version: 1, ...shapedBy(freshnessSchema) },
-    ...storedPages,
-  ],
-  createServices({ dispatch, getState }) {
-    const now = () => dispatch((_, __, { clock }) => clock.now());
-    return {
-      feed: createFeedClient({ origin: feedOrigin(), now }),
-      poller: createPoller({
-        load: (path) => dispatch(loadPath(path)),
-        getPathsInPlay: () => pathsInPlay(selectMatches(getState()), now()),
-      }),
-      requests: { count: 0, takenByPath: new Map(), clockSetBy: null },
-    };
-  },
+  stored: [storedMatches, storedFreshness, ...storedPages],
+  createServices,
   listeners: [
-    { actionCreator: appShown, effect: (action, { extra }) => extra.poller.wake() },
-    { actionCreator: appLeft, effect: (action, { extra }) => extra.poller.sleep() },
-    {
-      actionCreator: deviceChanged,
-      effect: ({ payload }, { extra }) => payload.isOnline && isInForeground() && extra.poller.wake(),
-    },
+    { actionCreator: appShown, effect: (action, { extra }) => wake(extra) },
+    { actionCreator: appLeft, effect: (action, { extra }) => sleep(extra) },
+    { actionCreator: deviceChanged, effect: followConnection },
+    ...followUps,
   ],
   watchers: [keepTime],
-  close: ({ poller }) => poller.sleep(),
+  close: sleep,
 };

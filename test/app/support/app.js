@@ -6,6 +6,7 @@ import { navigationRef } from '../../../src/navigation';
 import { SECOND } from '../../../src/time';
 import { network, networkIdle, setOnline } from './native/network';
 import { setAppState } from './native/system';
+import { NOT_FOUND, withoutStream } from './standIn';
 
 async function advance(span) {
   await act(async () => {
@@ -114,13 +115,16 @@ export async function requestsDuring(action) {
   return network.requests.slice(from).map(({ path }) => path);
 }
 
-/** Changes the JSON of every 200 to a path that `pattern` matches. */
+/** Changes the JSON of every 200 to a path that `pattern` matches. There is then no stream. */
 export function rewriteAnswers(pattern, rewrite) {
+  withoutStream();
   const { transport } = network;
   network.transport = async (path, headers) => {
+    // The whole articles can be changed only on a feed that has no headlines.
+    if (path === '/headlines' && pattern.test('/articles') && !pattern.test(path)) return NOT_FOUND;
     if (!pattern.test(path)) return transport(path, headers);
     const answer = await transport(path, {});
-    const { etag, ...otherHeaders } = answer.headers;
+    const { etag, 'content-length': length, ...otherHeaders } = answer.headers;
     return { ...answer, headers: otherHeaders, body: JSON.stringify(rewrite(JSON.parse(answer.body), path)) };
   };
   return () => (network.transport = transport);

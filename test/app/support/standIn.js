@@ -1,49 +1,31 @@
 // The real feed server, as its own process, on a clock that follows the test's.
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import http from 'node:http';
-import { buffer } from 'node:stream/consumers';
-import { network, networkIdle } from './native/network';
+import { REPLAY_START, startStandInFrom } from '../../../server/test/standInClient';
+import { SECOND } from '../../../src/time';
+import { cutOpenBodies, isListening, network, networkIdle } from './native/network';
 
-/** Scotland 0–1 Brazil (m49) and Morocco 0–1 Haiti (m50) are in their 38th minute. */
-export const TWO_IN_PLAY = '2026-06-24T22:38:30Z';
+export const TWO_IN_PLAY = REPLAY_START;
 export const TOURNAMENT_OVER = '2026-07-20T16:00:00Z';
 
-let url;
+// Each move of the feed's clock costs a round trip, and gives a listening app a message.
+const LISTENER_STEP = 10 * SECOND;
+
+let server;
 let epoch;
-let serverTime;
+let movedAt;
 let isFrozen;
+let streamFault;
+let fault;
 let clockChanges = Promise.resolve();
-
-async function send(method, path, headers, body) {
-  const [response] = await once(
-    http.request(url + path, { method, headers, agent: false }).end(body),
-    'response',
-  );
-  return { status: response.statusCode, headers: response.headers, body: await buffer(response) };
-}
-
-async function control(method, path, json) {
-  const { status, body } = await send(
-    method,
-    `/_control${path}`,
-    json && { 'content-type': 'application/json' },
-    JSON.stringify(json),
-  );
-  if (status >= 400) throw new Error(`${method} ${path}: ${body}`);
-  return body.length > 0 ? JSON.parse(body) : undefined;
-}
 
 /** The true time, whatever the phone's clock says. */
 export const worldTime = () => Math.round(epoch + performance.now());
 
 function catchUp() {
-  const at = worldTime();
-  if (at !== serverTime && !(isFrozen && serverTime)) {
-    serverTime = at;
-    clockChanges = clockChanges.then(() =>
-      control('PUT', '/clock', { at: new Date(at).toISOString(), speed: 0 }),
-    );
+  const at = isFrozen && movedAt ? null : worldTime();
+  if (worldTime() !== movedAt) {
+    movedAt = worldTime();
+    clockChanges = clockChanges.then(() => server.moveTo(at ?? server.now()));
   }
   return clockChanges;
 }
@@ -52,46 +34,78 @@ function catchUp() {
 export function travelTo(instant) {
   const time = new Date(instant).getTime();
   epoch = time - performance.now();
-  serverTime = null;
+  movedAt = null;
   jest.setSystemTime(time);
 }
 
-const caughtUp = (method, path, json) => catchUp().then(() => control(method, path, json));
+async function openStream(path, headers) {
+  const body = await server.open(path, { headers });
+  if (body.statusCode === 200 && streamFault !== 'buffered') await once(body, 'readable').catch(() => {});
+  return { status: body.statusCode, headers: body.headers, body };
+}
+
+async function transport(path, headers) {
+  await catchUp();
+  if (path === '/live') return openStream(path, headers);
+  const { bytes, ...answer } = await server.ask(path, { headers });
+  return { status: answer.status, headers: answer.headers, body: bytes };
+}
+
+const caughtUp =
+  (control) =>
+  (...args) =>
+    catchUp().then(() => server[control](...args));
+
+const applyFaults = () => server.setFault({ ...fault, stream: streamFault });
 
 export const feed = {
-  get: (path) => catchUp().then(async () => JSON.parse((await send('GET', path)).body)),
-  patch: (id, fields) => caughtUp('PATCH', `/matches/${id}`, fields),
+  get: caughtUp('get'),
+  patch: caughtUp('changeMatch'),
   finish: (id, homeScore, awayScore) => feed.patch(id, { status: 'FINISHED', homeScore, awayScore }),
-  addEvent: (id, event) => caughtUp('POST', `/matches/${id}/events`, event),
-  removeEvent: (id, eventId) => caughtUp('DELETE', `/matches/${id}/events/${eventId}`),
-  fault: (fault) => control('PUT', '/fault', fault),
+  addEvent: caughtUp('addEvent'),
+  removeEvent: (matchId, id) => caughtUp('removeEvent')({ matchId, id }),
+  fault(next) {
+    fault = next;
+    return applyFaults();
+  },
+  /** 'absent', 'refused', 'cut' or 'buffered'; with none, the stream works again. */
+  breakStream(how) {
+    streamFault = how;
+    return applyFaults();
+  },
   /** Stops the replay, so that only the test changes the matches. */
   freeze: () => (isFrozen = true),
 };
 
+export const NOT_FOUND = { status: 404, headers: {}, body: '' };
+
+/** For a test of polling, or one that meddles with polled answers, which the stream would contradict. */
+export function withoutStream() {
+  const { transport: usual } = network;
+  network.transport = async (path, headers) => (path === '/live' ? NOT_FOUND : usual(path, headers));
+  cutOpenBodies();
+}
+
 export const brazilGoal = { type: 'GOAL', minute: 38, teamId: 'bra', playerId: 'bra-9' };
 
 /** Starts the server for a test file, and resets it to TWO_IN_PLAY before each test. */
-export function withStandIn() {
-  let server;
+export function withStandIn(...options) {
   beforeAll(async () => {
-    const options = ['--stand-in', '--port', '0', '--at', TWO_IN_PLAY, '--speed', '0'];
-    server = spawn(process.execPath, ['server/bin/feed.js', ...options], {
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    [url] = /http:\/\/\S+/.exec(await once(server.stdout, 'data'));
+    server = await startStandInFrom('server/bin/feed.js', ...options);
   });
   afterAll(async () => {
+    cutOpenBodies();
+    network.keepUp = () => {};
     await networkIdle();
-    server.kill();
-    await once(server, 'close');
+    await server.stop();
   });
 
   beforeEach(async () => {
     await clockChanges;
-    await control('POST', '/reset');
-    isFrozen = false;
+    await server.reset();
+    [isFrozen, streamFault, fault] = [false, undefined, {}];
     travelTo(TWO_IN_PLAY);
-    network.transport = (path, headers) => catchUp().then(() => send('GET', path, headers));
+    network.transport = transport;
+    network.keepUp = () => isListening() && Math.abs(worldTime() - movedAt) >= LISTENER_STEP && catchUp();
   });
 }

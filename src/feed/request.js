@@ -1,0 +1,62 @@
+// The app's only way onto the network: a plain GET.
+import { MINUTE, SECOND } from '../time';
+import { FeedError } from './FeedError';
+
+const TIMEOUT = 10 * SECOND;
+const LONGEST_RETRY_AFTER = 5 * MINUTE;
+
+// Left alone, the system would add the phone's language and version.
+const HEADERS = { 'Accept-Language': '*', 'User-Agent': 'WorldCupLiveScores' };
+
+function refusalOf({ status, headers }) {
+  const asked = headers.get('Retry-After');
+  const wait = asked * SECOND || Date.parse(asked) - Date.parse(headers.get('Date'));
+  const retryAfter = wait > 0 ? Math.min(wait, LONGEST_RETRY_AFTER) : undefined;
+  const kind = status === 429 ? 'busy' : status >= 400 && status < 500 ? 'refused' : 'unreachable';
+  return new FeedError(kind, { status, retryAfter });
+}
+
+/**
+ * Resolves to what `read({status, headers}, eachChunk)` makes of a 200 or a 304, or throws a FeedError.
+ * Only silence times out: a body that keeps arriving may take as long as it needs.
+ */
+export async function request(url, { headers, signal, longestPause = TIMEOUT }, read) {
+  const connection = new AbortController();
+  const abort = () => connection.abort();
+  let timer = setTimeout(abort, TIMEOUT);
+  signal?.addEventListener('abort', abort);
+
+  async function eachChunk({ body }, take) {
+    const reader = body.getReader();
+    for (;;) {
+      clearTimeout(timer);
+      timer = setTimeout(abort, longestPause);
+      const { done, value } = await reader.read();
+      // Android can end an aborted body as if it were whole.
+      if (connection.signal.aborted) throw new FeedError('unreachable');
+      if (done) return;
+      take(value);
+    }
+  }
+
+  try {
+    const response = await fetch(url, {
+      method: 'GET',
+      headers: { ...HEADERS, ...headers },
+      credentials: 'omit',
+      redirect: 'error',
+      // The app keeps its own cache, where "Erase everything" can reach it.
+      cache: 'no-store',
+      signal: connection.signal,
+    });
+    if (response.status !== 200 && response.status !== 304) throw refusalOf(response);
+    return await read(response, (take) => eachChunk(response, take));
+  } catch (error) {
+    // A body that is not wanted would go on costing data.
+    abort();
+    throw error instanceof FeedError ? error : new FeedError('unreachable');
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}
