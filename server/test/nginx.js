@@ -1,6 +1,7 @@
 // The shipped site inside Debian's own nginx.conf, set up as the docs say, with only its paths and ports changed.
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
+import { X509Certificate, createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import net from 'node:net';
@@ -60,7 +61,15 @@ function configure(home, port, feedUrl) {
   });
 }
 
-/** Resolves once the site answers for the feed at `feedUrl`. `ca` is its self-signed certificate. */
+function chromiumFlagFor(certificate) {
+  const key = new X509Certificate(certificate).publicKey.export({ type: 'spki', format: 'der' });
+  return `--ignore-certificate-errors-spki-list=${createHash('sha256').update(key).digest('base64')}`;
+}
+
+/**
+ * Resolves once the site answers for the feed at `feedUrl`. `ca` is its self-signed certificate, and
+ * `chromiumFlag` makes a browser trust that one alone.
+ */
 export async function startNginx(feedUrl) {
   const [home, port] = [folderWith({ 'logs/error.log': '' }), await freePort()];
   configure(home, port, feedUrl);
@@ -81,5 +90,5 @@ export async function startNginx(feedUrl) {
     await stop();
     throw new Error(`nginx did not start:\n${output}`, { cause });
   });
-  return { url, ca, home, pid: nginx.pid, output: () => output, stop };
+  return { url, ca, chromiumFlag: chromiumFlagFor(ca), home, pid: nginx.pid, output: () => output, stop };
 }
