@@ -13,10 +13,10 @@ const newestFirst = (records, name) =>
     .sort((a, b) => b.at - a.at || byId(a.record, b.record))
     .map(({ record }) => record);
 
-const articleRecord = (article) => articleSchema.parse({ ...article, bodyMarkdown: markdownOf(article) });
-
-const headlineOf = (record) =>
-  headlineSchema.parse({ ...record, revision: contentHash(JSON.stringify(record)) });
+function articleRecord(article) {
+  const record = articleSchema.parse({ ...article, bodyMarkdown: markdownOf(article) });
+  return { ...record, revision: contentHash(JSON.stringify(record)) };
+}
 
 // Every goal makes a new edition, which must not sort the archive again.
 const archives = new WeakMap();
@@ -61,7 +61,7 @@ export function editorialOf(content, { moment, isReplay, matches, players }) {
       availability.map(({ until, ...note }) => ({ ...note, playerName: players().get(note.playerId)?.name })),
     transfers: () => newestFirst(transfers, 'date'),
     articles: listed,
-    headlines: () => listed().map(headlineOf),
+    headlines: () => listed().map((record) => headlineSchema.parse(record)),
     article(id) {
       const article = archive.byId.get(id);
       return article && isOut(article) && articleRecord(article);

@@ -103,13 +103,14 @@ test('headlines are the listed articles without bodies, and a correction changes
   const before = await editionWith(files);
   const after = await editionWith({ ...files, 'articles/b.md': articleFile({ body: 'Corregido.' }) });
   assert.deepEqual(
-    before.headlines().map(({ revision, ...headline }) => headline),
+    before.headlines(),
     before.articles().map(({ bodyMarkdown, ...article }) => article),
   );
   assert.deepEqual(
     after.headlines().map(({ revision }, place) => revision === before.headlines()[place].revision),
     [true, false],
   );
+  assert.equal(after.article('b').revision, after.headlines()[1].revision);
 });
 
 test('an article under embargo is on no route until its hour, when the edition ends', async () => {
