@@ -1,15 +1,16 @@
 // The server's own objects as the contract's records. The schemas drop every field that is not public.
 import {
   eventSchema,
-  hasResult,
+  hasScore,
   hasTeam,
   isInPlay,
+  kickSchema,
   matchSchema,
   SIDES,
   teamSchema,
 } from '../../contract/index.js';
 import { crestUrlOf } from '../content/images.js';
-import { cardsOf, hasStarted } from '../tournament/events.js';
+import { cardsOf, hasKickedOff, hasStarted, playersEvents } from '../tournament/events.js';
 import { recordOf } from '../tournament/standings.js';
 
 const STATISTICS = ['possession', 'shots', 'shotsOnTarget', 'corners', 'fouls'];
@@ -22,13 +23,14 @@ export const teamRecord = (team) =>
 
 export function matchRecord(match) {
   // The badge counts players sent off, so a team official's card earns none.
-  const playersEvents = match.events.filter(({ playerId }) => playerId);
-  const redCards = (side) => (hasStarted(match) ? cardsOf(playersEvents, match[`${side}TeamId`]).red : null);
+  const events = playersEvents(match.events);
+  const redCards = (side) => (hasKickedOff(match) ? cardsOf(events, match[`${side}TeamId`]).red : null);
   return withoutNulls(
     matchSchema.parse({
       homeRedCards: redCards('home'),
       awayRedCards: redCards('away'),
       ...match,
+      afterExtraTime: (match.status === 'FINISHED' && match.afterExtraTime) || null,
       ...(!isInPlay(match) && { period: null, minute: null, addedMinute: null }),
     }),
   );
@@ -46,8 +48,11 @@ export const eventRecord = (event, matchId, players) => ({
   playerId: event.playerId ?? null,
 });
 
+const kickRecord = ({ playerId = null, ...kick }, players) =>
+  kickSchema.parse({ ...kick, playerId, playerName: players.get(playerId)?.name ?? null });
+
 function statsRecords(match) {
-  const sides = hasStarted(match) ? SIDES.filter((side) => match[`${side}TeamId`]) : [];
+  const sides = hasKickedOff(match) ? SIDES.filter((side) => match[`${side}TeamId`]) : [];
   return sides.map((side) => ({
     matchId: match.id,
     teamId: match[`${side}TeamId`],
@@ -67,15 +72,17 @@ export const matchDetail = (match, players) => ({
       formation,
       starters: starterIds.flatMap((id) => players.get(id) ?? []),
     })),
+  shootout: match.shootout.map((kick) => kickRecord(kick, players)),
 });
 
 export function teamDetail(team, matches, totals) {
-  const results = matches.filter(hasResult);
-  const { played, goalsFor, goalsAgainst } = recordOf(team.id, results);
-  const events = results.flatMap((match) => match.events);
+  // Counted as its players' rows are: with the match in play, and without the officials' cards.
+  const begun = matches.filter((match) => hasStarted(match) && hasTeam(match, team.id));
+  const { goalsFor, goalsAgainst } = recordOf(team.id, begun.filter(hasScore));
+  const events = playersEvents(begun.flatMap((match) => match.events));
   return {
     team: teamRecord(team),
     squad: team.squad.map(({ id }) => totals.get(id)),
-    stats: { played, goalsFor, goalsAgainst, ...cardsOf(events, team.id) },
+    stats: { played: begun.length, goalsFor, goalsAgainst, ...cardsOf(events, team.id) },
   };
 }

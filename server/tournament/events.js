@@ -25,4 +25,11 @@ export function cardsOf(events, teamId) {
   return { yellow: count('YELLOW'), red: count('RED') };
 }
 
+/** Whether a published match's play counts. An abandoned one's does not. */
 export const hasStarted = (match) => match.status !== 'SCHEDULED' && match.status !== 'POSTPONED';
+
+/** Whether there is play to show, in a file or as published. */
+export const hasKickedOff = (match) => hasStarted(match) || match.interruption === 'ABANDONED';
+
+/** Leaves out the team officials' cards. */
+export const playersEvents = (events) => events.filter(({ playerId }) => playerId);

@@ -1,6 +1,9 @@
 // How a match's minutes lie on the real clock.
 export const MINUTE_MS = 60_000;
 
+/** A period that nobody ended stops counting here. */
+export const MOST_ADDED_MINUTES = 30;
+
 const REGULATION = [
   { name: 'FIRST_HALF', from: 0, to: 45, pauseBefore: 0 },
   { name: 'SECOND_HALF', from: 45, to: 90, pauseBefore: 15 },
@@ -10,44 +13,82 @@ const REGULATION = [
 ];
 const SHOOT_OUT_MINUTES = 10;
 
+export const isPastNormalTime = (periodName) => REGULATION.findIndex(({ name }) => name === periodName) > 1;
+
+export const mostMinutesOf = ({ from, to }) => to - from + MOST_ADDED_MINUTES;
+
 const minutesInto = (period, { minute, addedMinute }) => minute + (addedMinute ?? 0) - period.from;
 
 const periodAt = (periods, { minute }) =>
   periods.find(({ to }) => minute <= to) ?? periods.findLast(({ to }) => to !== undefined);
 
-function periodCount(match, stamps, moments) {
-  if (stamps.PENALTIES || match.homePens !== undefined || match.period === 'PENALTIES') return 5;
-  return stamps.EXTRA_FIRST || stamps.EXTRA_SECOND || moments.some(({ minute }) => minute > 90) ? 4 : 2;
+function periodCount({ stage, stamps, period, homePens, shootout }, moments) {
+  if (stage === 'GROUP') return 2;
+  if (stamps.PENALTIES || period === 'PENALTIES' || homePens !== undefined || shootout.length > 0) return 5;
+  const hasExtraTime = stamps.EXTRA_FIRST || stamps.EXTRA_SECOND || isPastNormalTime(period);
+  return hasExtraTime || moments.some(({ minute }) => minute > 90) ? 4 : 2;
 }
 
-/** The periods played, each with `start`, `end` and `length`. What `stamps` lack follows the usual timetable. */
-export function completePeriods(match, stamps) {
+/** The parts of the suspensions that fall between two instants, in order and with no overlap. */
+function stoppagesBetween(suspensions, from, until = Infinity) {
+  const stoppages = [];
+  for (const suspension of suspensions) {
+    const start = Math.max(suspension.start, stoppages.at(-1)?.end ?? from);
+    const end = Math.min(suspension.end, until);
+    if (start < end) stoppages.push({ start, end });
+  }
+  return stoppages;
+}
+
+/** The instant by which so many minutes of a period have been played. */
+export const instantAfter = ({ start, stoppages }, minutes) =>
+  stoppages.reduce(
+    (instant, stoppage) => (stoppage.start < instant ? instant + stoppage.end - stoppage.start : instant),
+    start + minutes * MINUTE_MS,
+  );
+
+const minutesPlayedIn = ({ start, end, stoppages }) =>
+  stoppages.reduce((played, stoppage) => played - (stoppage.end - stoppage.start), end - start) / MINUTE_MS;
+
+function lengthOf(period, { end, lastMinute }, moments) {
+  if (!period.to) return SHOOT_OUT_MINUTES;
+  const inAddedTime = [...moments, lastMinute].filter((moment) => moment?.minute === period.to);
+  const byStamps = end === undefined || lastMinute ? 0 : Math.ceil(minutesPlayedIn({ ...period, end }));
+  return Math.max(
+    period.to - period.from,
+    Math.min(byStamps, mostMinutesOf(period)),
+    ...inAddedTime.map((moment) => minutesInto(period, moment)),
+  );
+}
+
+/**
+ * The periods played, each with `start`, `end`, `length` and the `stoppages` that have ended.
+ * What the match's stamps lack follows the usual timetable.
+ */
+export function completePeriods(match) {
   const moments = match.minute === undefined ? match.events : [...match.events, match];
+  const suspensions = match.suspensions.filter((suspension) => suspension.end !== undefined);
   let end = Date.parse(match.kickoffUtc);
 
-  return REGULATION.slice(0, periodCount(match, stamps, moments)).map(({ pauseBefore, ...period }) => {
-    const stamp = stamps[period.name] ?? {};
-    const inAddedTime = [...moments, stamp.lastMinute].filter(
-      (moment) => period.to && moment?.minute === period.to,
-    );
-    const length = period.to
-      ? Math.max(period.to - period.from, ...inAddedTime.map((moment) => minutesInto(period, moment)))
-      : SHOOT_OUT_MINUTES;
-    const start = stamp.start ? Date.parse(stamp.start) : end + pauseBefore * MINUTE_MS;
-    end = stamp.end ? Date.parse(stamp.end) : start + length * MINUTE_MS;
-    return { ...period, start, end, length };
+  return REGULATION.slice(0, periodCount(match, moments)).map(({ pauseBefore, ...regulation }) => {
+    const stamp = match.stamps[regulation.name] ?? {};
+    const start = stamp.start ?? end + pauseBefore * MINUTE_MS;
+    const period = { ...regulation, start, stoppages: stoppagesBetween(suspensions, start, stamp.end) };
+    const length = lengthOf(period, stamp, moments);
+    end = stamp.end ?? instantAfter(period, length);
+    return { ...period, end, length };
   });
 }
 
 /** The instant by which a minute of play is over. */
 export function endOfMinute(periods, moment) {
   const period = periodAt(periods, moment);
-  return Math.min(period.end, period.start + minutesInto(period, moment) * MINUTE_MS);
+  return Math.min(period.end, instantAfter(period, minutesInto(period, moment)));
 }
 
 /** A period's nth minute as the scoreboard shows it. */
 export function scoreboardMinute(period, nth) {
-  const minute = period.from + Math.min(nth, period.length);
+  const minute = period.from + nth;
   return {
     minute: Math.min(minute, period.to),
     addedMinute: minute > period.to ? minute - period.to : undefined,
@@ -55,7 +96,11 @@ export function scoreboardMinute(period, nth) {
 }
 
 // A period's last minute is rarely played out, and its stamps say by how much.
-const duration = ({ start, end, length, to }) => (to ? Math.min(length, (end - start) / MINUTE_MS) : 0);
+function duration(period) {
+  if (!period.to) return 0;
+  const stoppages = stoppagesBetween(period.stoppages, period.start, period.end);
+  return Math.max(0, Math.min(period.length, minutesPlayedIn({ ...period, stoppages })));
+}
 
 export const fullLength = (periods) => periods.reduce((sum, period) => sum + duration(period), 0);
 

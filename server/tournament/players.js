@@ -5,7 +5,7 @@ import { fullLength, minutesPlayedBy } from './periods.js';
 
 function minutesSoFar(match) {
   if (match.status === 'FINISHED' || match.period === 'PENALTIES') return fullLength(match.periods);
-  const atLeast = { minute: match.status === 'HALFTIME' ? 45 : 0 };
+  const atLeast = { minute: match.status === 'HALFTIME' && !match.interruption ? 45 : 0 };
   const moments = [atLeast, ...match.events, ...(match.minute == null ? [] : [match])];
   return Math.max(...moments.map((moment) => minutesPlayedBy(match.periods, moment)));
 }

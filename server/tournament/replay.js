@@ -1,7 +1,7 @@
-// A match as it was known at an earlier instant.
+// A match's file as it would have stood at an earlier instant.
 import { hasScore, SIDES } from '../../contract/index.js';
-import { hasStarted, scoreFrom } from './events.js';
-import { MINUTE_MS, endOfMinute, scoreboardMinute } from './periods.js';
+import { hasStarted } from './events.js';
+import { MINUTE_MS, endOfMinute } from './periods.js';
 
 const LINEUPS_AHEAD_MS = 60 * MINUTE_MS;
 const COUNTED_STATS = { shots: 'shotMinutes', corners: 'cornerMinutes', fouls: 'foulMinutes' };
@@ -18,21 +18,16 @@ function fixtureOf(match) {
     periods: match.periods,
     pairing: { home: match.homeTeamId, away: match.awayTeamId },
     events: [],
+    untimedGoals: [],
+    shootout: [],
     lineups: [],
+    stamps: {},
+    suspensions: [],
     stats: {},
   };
 }
 
-function phaseOf(periods, moment) {
-  const period = periods.findLast(({ start }) => moment.hasReached(start));
-  if (period.name === 'PENALTIES') return { status: 'LIVE', period: period.name };
-  if (moment.hasReached(period.end)) {
-    return { status: 'HALFTIME', period: period.name, ...scoreboardMinute(period, period.length) };
-  }
-  let nth = 1;
-  while (moment.hasReached(period.start + nth * MINUTE_MS)) nth += 1;
-  return { status: 'LIVE', period: period.name, ...scoreboardMinute(period, nth) };
-}
+const instantOf = (event, periods) => event.at ?? endOfMinute(periods, event);
 
 function statsSoFar({ stats, periods }, moment) {
   const isOver = (minute) => moment.hasReached(endOfMinute(periods, minute));
@@ -46,10 +41,18 @@ function statsSoFar({ stats, periods }, moment) {
   return Object.fromEntries(SIDES.map((side) => [side, countUp(stats[side])]));
 }
 
-/** Where the content's account of a match stops: at the final whistle, or at the minute it has reached. */
+/** Where the content's account of a match stops: at the final whistle, or as far as it has got. */
 function endOfAccount(match) {
-  if (match.status === 'FINISHED' || match.period === 'PENALTIES') return match.periods.at(-1).end;
-  return endOfMinute(match.periods, match.minute === undefined ? { minute: 120 } : match);
+  const { periods, stamps, suspensions, events, shootout } = match;
+  if (match.status === 'FINISHED' || match.period === 'PENALTIES') return periods.at(-1).end;
+  if (match.minute !== undefined) return endOfMinute(periods, match);
+  const instants = [...Object.values(stamps), ...suspensions].flatMap(({ start, end }) => end ?? start ?? []);
+  if (instants.length === 0) return endOfMinute(periods, { minute: 120 });
+  return Math.max(
+    ...instants,
+    ...events.map((event) => instantOf(event, periods)),
+    ...shootout.flatMap(({ at }) => at ?? []),
+  );
 }
 
 export function replayMatch(match, moment) {
@@ -61,21 +64,25 @@ export function replayMatch(match, moment) {
     return {
       ...fixtureOf(match),
       ...(match.stage === 'GROUP' && teams),
+      ...(!hasStarted(match) && { note: match.note }),
       lineups: hasLineups ? match.lineups : [],
     };
   }
 
-  const events = match.events.filter((event) => moment.hasReached(event.at ?? endOfMinute(periods, event)));
+  const events = match.events.filter((event) => moment.hasReached(instantOf(event, periods)));
   if (moment.hasReached(endOfAccount(match))) return { ...match, events };
 
-  // A result with no timeline does not say when its goals came, so its score stays unknown until the end.
-  const isScoreKnown = hasScore(match) && match.events.length > 0;
   return {
     ...fixtureOf(match),
     ...teams,
-    ...phaseOf(periods, moment),
-    ...(isScoreKnown && scoreFrom(match, events)),
+    status: 'LIVE',
+    // The clock compares these with the moment, and shows none that is still to come.
+    stamps: Object.fromEntries(periods.map(({ name, start, end }) => [name, { start, end }])),
+    suspensions: match.suspensions,
+    // A result with no timeline does not say when its goals came, so its score stays unknown until the end.
+    isScoreUnknown: match.events.length === 0 && (hasScore(match) || Object.keys(match.stamps).length === 0),
     events,
+    shootout: match.shootout.filter(({ at }) => at !== undefined && moment.hasReached(at)),
     lineups: match.lineups,
     stats: statsSoFar(match, moment),
   };

@@ -1,5 +1,6 @@
 // The group tables and the table of thirds, under the 2026 rules.
-import { GROUPS, hasResult, hasTeam } from '../../contract/index.js';
+import { hasResult, hasScore, hasTeam, isInPlay } from '../../contract/index.js';
+import { groupsOf } from './groups.js';
 import { otherSide } from './events.js';
 
 /** A team's record over the given finished matches. */
@@ -44,17 +45,17 @@ export function conductOf(teamId, results) {
   return conduct;
 }
 
-const byRecord = (a, b) => b.points - a.points || b.goalDiff - a.goalDiff || b.goalsFor - a.goalsFor;
+export const byRecord = (a, b) => b.points - a.points || b.goalDiff - a.goalDiff || b.goalsFor - a.goalsFor;
 
 const UNRANKED = Number.MAX_SAFE_INTEGER;
-const byOverall = (a, b) =>
+export const byOverall = (a, b) =>
   byRecord(a.row, b.row) ||
   b.conduct - a.conduct ||
   (a.team.worldRanking ?? UNRANKED) - (b.team.worldRanking ?? UNRANKED) ||
   a.order - b.order;
 
 /** Sorts, and gathers those that `compare` cannot tell apart. */
-function tiers(entries, compare) {
+export function tiers(entries, compare) {
   const gathered = [];
   for (const entry of entries.toSorted(compare)) {
     if (gathered.length > 0 && compare(gathered.at(-1)[0], entry) === 0) gathered.at(-1).push(entry);
@@ -63,29 +64,36 @@ function tiers(entries, compare) {
   return gathered;
 }
 
+export function matchesAmong(entries, matches) {
+  const ids = entries.map(({ team }) => team.id);
+  return matches.filter((match) => ids.includes(match.homeTeamId) && ids.includes(match.awayTeamId));
+}
+
 function breakTie(level, results) {
-  const ids = level.map(({ team }) => team.id);
-  const among = results.filter((match) => ids.includes(match.homeTeamId) && ids.includes(match.awayTeamId));
+  if (level.length === 1) return level;
+  const among = matchesAmong(level, results);
   const parts = tiers(level, (a, b) => byRecord(recordOf(a.team.id, among), recordOf(b.team.id, among)));
   return parts.length === 1 ? level.toSorted(byOverall) : parts.flatMap((part) => breakTie(part, among));
 }
 
-/** StandingRow[], by group and rank. The order of `teams` is the last tiebreak. */
-export function standingsOf(teams, matches) {
-  const entries = teams.map((team, order) => ({ team, order }));
-  const tables = GROUPS.map((group) => {
-    const results = matches.filter(
-      (match) => match.stage === 'GROUP' && match.group === group && hasResult(match),
-    );
-    const members = entries
-      .filter(({ team }) => team.group === group)
-      .map(({ team, order }) => ({
-        team,
-        order,
-        row: { group, teamId: team.id, ...recordOf(team.id, results) },
-        conduct: conductOf(team.id, results),
-      }));
-    return tiers(members, (a, b) => b.row.points - a.row.points).flatMap((level) => breakTie(level, results));
+/** Each of a group's teams with all that ranks it. */
+export const entriesOf = ({ group, members }, results) =>
+  members.map(({ team, order }) => ({
+    team,
+    order,
+    row: { group, teamId: team.id, ...recordOf(team.id, results) },
+    conduct: conductOf(team.id, results),
+  }));
+
+/** Whether a match has a score that stands for now, or for good. */
+export const countsAsItStands = (match) => hasResult(match) || (isInPlay(match) && hasScore(match));
+
+/** StandingRow[] of the matches that count, by group and rank. The order of `teams` is the last tiebreak. */
+export function standingsOf(teams, matches, counts = hasResult) {
+  const tables = groupsOf(teams, matches).map((group) => {
+    const results = group.matches.filter(counts);
+    const levels = tiers(entriesOf(group, results), (a, b) => b.row.points - a.row.points);
+    return levels.flatMap((level) => breakTie(level, results));
   });
 
   const thirds = tables.flatMap((table) => table.slice(2, 3)).sort(byOverall);

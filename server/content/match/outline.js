@@ -1,0 +1,172 @@
+// A match file's text as a tree that knows its lines. Where YAML refuses the whole, it is given the file
+// field by field and entry by entry, so that a slip stays in its own line.
+//
+// A node has `line`, `start`, `end` and `source`, and one of `value` (text), `items` (nodes),
+// `fields` (`{ name, line, start, end, node }`) or `problem` (why it cannot be read).
+import { isAlias, isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+import { ContentError } from '../text.js';
+
+const MOST_BROKEN_PIECES = 200;
+
+const indentOf = ({ text }) => text.search(/\S/);
+const isFiller = ({ text }) => /^\s*(#.*|---\s*)?$/.test(text);
+const hasDash = ({ text }) => /^\s*-/.test(text);
+const opensEntry = ({ text }) => /^\s*[-{]/.test(text);
+const continuesField = ({ text }) => /^\s*[-{}\]]/.test(text);
+
+const count = (text, pattern) => text.match(pattern)?.length ?? 0;
+
+/** What is wrong with text that YAML refuses, in an editor's words. */
+export function adviceFor(source) {
+  const text = source.replace(/(^|\s)#.*/g, '');
+  const [, glued, value] = /(?:^|[\s{,])([a-z_]+):([^\s,}]+)/i.exec(text) ?? [];
+  const [, runOn, next] = /(\w+: +[^\s,:{}]+) +(\w+):/.exec(text) ?? [];
+  if (glued) return `put a space after the colon, as in “${glued}: ${value.slice(0, 30)}”`;
+  if (count(text, /[{[]/g) > count(text, /[}\]]/g)) return 'a { or [ is opened and never closed';
+  if (count(text, /[{[]/g) < count(text, /[}\]]/g)) return 'a } or ] is closed and was never opened';
+  if (runOn && text.includes('{')) return `put a comma between “${runOn}” and “${next}”`;
+  if (count(text, /"/g) % 2 === 1) return 'a quotation mark is opened and never closed';
+  if (/^[\s-]*\{/.test(text)) return 'write it as { name: value, name: value }';
+  if (/^[\s-]*\w+: +\S/.test(text)) return 'put quotes around a value that holds “: ” or starts with a sign';
+  return 'write it as “name: value”';
+}
+
+/** Gathers lines into pieces, each beginning at a line for which `begins` holds. */
+function piecesOf(lines, begins) {
+  const pieces = [];
+  for (const line of lines) {
+    if (pieces.length === 0 || begins(line)) pieces.push([line]);
+    else pieces.at(-1).push(line);
+  }
+  return pieces;
+}
+
+function createReader(text) {
+  const lineCounter = new LineCounter();
+  const allLines = [...text.matchAll(/(?<![^\n])[^\n]*/g)].map(({ 0: line, index: start }) => {
+    lineCounter.addNewLine(start);
+    return { text: line.replace(/^\t+/, (tabs) => ' '.repeat(tabs.length)), start };
+  });
+  const lineAt = (offset) => lineCounter.linePos(offset).line;
+  const span = (start, end) => ({ line: lineAt(start), start, end, source: text.slice(start, end) });
+  const endOf = ({ start, text: line }) => start + line.length;
+  let brokenPieces = 0;
+
+  function nodeOf(parsed, offset, document) {
+    const place = span(offset + parsed.range[0], offset + parsed.range[1]);
+    const child = (inner) => (inner ? nodeOf(inner, offset, document) : { ...place, value: '' });
+    const isFlow = Boolean(parsed.flow);
+    if (isSeq(parsed)) return { ...place, isFlow, items: parsed.items.map(child) };
+    if (isMap(parsed)) {
+      const fields = parsed.items.map(({ key, value }) => {
+        const { line, start, end, value: name } = child(key);
+        const node = value ? child(value) : { ...span(start, end), value: '' };
+        return { name: name ?? '', line, start, end: node.end, node };
+      });
+      return { ...place, isFlow, fields };
+    }
+    const { value, type } = (isAlias(parsed) ? parsed.resolve(document) : parsed) ?? {};
+    if (value === undefined) return { ...place, problem: 'write the value out, in quotes if it starts with *' };
+    // YAML takes the end of “El #10 marca” for a comment.
+    const isCut = type === 'PLAIN' && /^ #(\S| \d)/.test(text.slice(place.end, place.end + 4));
+    return { ...place, value: value ?? '', isCut };
+  }
+
+  function parse(source, offset) {
+    // The failsafe schema leaves every value as text, so that 45+2 and 4-4-2 arrive as they were typed.
+    const options = { schema: 'failsafe', uniqueKeys: false, prettyErrors: false, logLevel: 'error' };
+    const document = parseDocument(source, options);
+    const [error] = [...document.errors, ...document.warnings];
+    if (error) return { errorLine: lineAt(offset + error.pos[0]) };
+    return { node: document.contents && nodeOf(document.contents, offset, document) };
+  }
+
+  /** The lines' node, if YAML takes them as they are. What lies between them is blanked, to keep the offsets. */
+  function parseLines(lines) {
+    const gapBefore = (index) => (index === 0 ? 0 : lines[index].start - endOf(lines[index - 1]));
+    const source = lines.map((line, index) => '\n'.repeat(gapBefore(index)) + line.text).join('');
+    const { node } = parse(source, lines[0].start);
+    if (!node?.fields && (brokenPieces += 1) > MOST_BROKEN_PIECES) {
+      throw ContentError.of('file', 'has too many lines that cannot be read; is it a match file?');
+    }
+    return node;
+  }
+
+  function problemOf(lines) {
+    const place = span(lines[0].start + indentOf(lines[0]), endOf(lines.at(-1)));
+    if (place.end === text.length) {
+      throw ContentError.of(`line ${lineAt(place.end)}`, 'the file stops in the middle of this line');
+    }
+    return { ...place, problem: adviceFor(lines[0].text) };
+  }
+
+  function readField(lines) {
+    const whole = parseLines(lines);
+    if (whole?.fields) return whole.fields;
+
+    const [head, ...rest] = lines;
+    const [field] = (rest.length > 0 && parseLines([head])?.fields) || [];
+    if (field?.node.value === '') {
+      const node = readBlock(rest);
+      return [{ ...field, end: node.end, node }];
+    }
+    // Leaving these out could take every later goal with them.
+    if (hasDash(head) || (field ? hasDash(rest[0]) : rest.some(hasDash))) {
+      const stray = lines.find(hasDash);
+      throw ContentError.of(
+        `line ${lineAt(stray.start)}`,
+        'this entry belongs to no list; it must follow “events:” or the entry before it, with nothing between',
+      );
+    }
+    if (field) return [field, ...readFields(rest)];
+    const node = problemOf(lines);
+    return [{ name: /^\w+/.exec(node.source)?.[0], line: node.line, start: node.start, end: node.end, node }];
+  }
+
+  const readFields = (lines) =>
+    piecesOf(lines, (line) => indentOf(line) <= indentOf(lines[0]) && !continuesField(line)).flatMap(readField);
+
+  function readEntry([first, ...rest]) {
+    const head = { ...first, text: first.text.replace(/^(\s*)-/, '$1 ') };
+    const lines = [head, ...rest].filter((line) => !isFiller(line));
+    if (lines.length === 0) return [];
+    const whole = parseLines(lines);
+    if (whole?.fields) return [whole];
+    if (!opensEntry(lines[0]) && lines.length > 1) return [blockOf(lines, { fields: readFields(lines) })];
+    if (lines.length === 1 || !lines[0].text.includes('}')) return [problemOf(lines)];
+    return [...readEntry([first]), ...readEntry(lines.slice(1))];
+  }
+
+  const blockOf = (lines, parts) => ({
+    ...span(lines[0].start + indentOf(lines[0]), endOf(lines.at(-1))),
+    isFlow: false,
+    ...parts,
+  });
+
+  function readBlock(lines) {
+    const isList = lines.some((line) => opensEntry(line) && indentOf(line) <= indentOf(lines[0]));
+    if (!isList) return blockOf(lines, { fields: readFields(lines) });
+    return blockOf(lines, { items: piecesOf(lines, opensEntry).flatMap(readEntry) });
+  }
+
+  function readPieces() {
+    const lines = allLines.filter((line) => !isFiller(line));
+    return lines.length > 0 && !opensEntry(lines[0]) ? blockOf(lines, { fields: readFields(lines) }) : undefined;
+  }
+
+  return { readWhole: () => parse(text, 0), readPieces };
+}
+
+/** Throws a ContentError if the text is no group of fields, or if its slips cannot be kept to their lines. */
+export function outlineOf(text, ending = '.yaml') {
+  // Text pasted from a web page brings no-break spaces, which YAML does not take for spaces.
+  const { readWhole, readPieces } = createReader(text.replaceAll('\u00A0', ' '));
+  // JSON is YAML too. A program wrote it, so a fault in its syntax says nothing good of the rest.
+  const { node, errorLine } = readWhole();
+  const outline = errorLine && ending.toLowerCase() !== '.json' ? readPieces() : node;
+  if (outline?.fields) return outline;
+  if (errorLine) {
+    throw ContentError.of(`line ${errorLine}`, 'cannot be read from here; check its commas, quotes and brackets');
+  }
+  throw ContentError.of('file', node ? 'must be a group of “name: value” fields' : 'is empty');
+}

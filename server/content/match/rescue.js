@@ -1,0 +1,41 @@
+// A slip in the line of a goal or a kick must not cost the score, so these are made out word by word.
+import { isGoal } from '../../tournament/events.js';
+import { ContentError } from '../text.js';
+import { nameOf } from './readers.js';
+
+/** The fields that the text names once, with a value that can be read. */
+function legibleFields(node, path, shape) {
+  const name = `\\b(?:${Object.keys(shape).join('|')})\\b`;
+  // A value runs to the next comma, bracket or name, so that “GOAL anulado” is not taken for a goal.
+  const pair = new RegExp(`(${name})["']?[ \\t]*[:=]?(.*?)(?=[,}\\n]|$|(?<![\\w-])${name})`, 'gi');
+  const pairs = [...node.source.replace(/(^|\s)#.*/g, '').matchAll(pair)];
+  const valuesOf = (wanted) =>
+    pairs
+      .filter(([, typed]) => typed.toLowerCase() === wanted)
+      .map(([, , value]) => value.replace(/["';]/g, '').trim());
+
+  if (valuesOf('team').length > 1 && valuesOf('type' in shape ? 'type' : 'scored').length > 1) {
+    const cause = `${nameOf(path)}: holds more than one entry; begin each on its own line, with “- ”`;
+    throw new ContentError([[`line ${node.line}`, cause]]);
+  }
+  return Object.fromEntries(
+    Object.entries(shape).map(([wanted, schema]) => {
+      const values = new Set(valuesOf(wanted).filter(Boolean));
+      return [wanted, values.size === 1 ? schema.safeParse([...values][0]).data : undefined];
+    }),
+  );
+}
+
+export const rescueGoal = (shape) => (node, path) => {
+  const event = legibleFields(node, path, shape);
+  if (event.type && !isGoal(event)) return { outcome: 'The line is left out' };
+  if (event.type && event.team) return { kept: event, outcome: 'The goal still counts' };
+  return { outcome: `${event.type ? 'THIS GOAL IS' : 'IF THIS IS A GOAL, IT IS'} MISSING FROM THE SCORE` };
+};
+
+export const rescueKick = (shape) => (node, path) => {
+  const kick = legibleFields(node, path, shape);
+  return kick.team && kick.scored !== undefined
+    ? { kept: kick, outcome: 'The kick still counts' }
+    : { outcome: 'THIS KICK IS MISSING FROM THE SHOOT-OUT' };
+};
