@@ -30,6 +30,20 @@ events:
   - { minute: 117, type: YELLOW, team: par, player: 23, at: 2026-06-29T23:07:01Z }
   - { minute: 120+2, type: SUB, team: par, player: 5, off: 6, at: 2026-06-29T23:11:41Z }
 
+shootout:
+  - { team: ger, player: 7, scored: no, at: 2026-06-29T23:18:22Z }
+  - { team: par, player: 11, scored: yes, at: 2026-06-29T23:19:29Z }
+  - { team: ger, player: 6, scored: yes, at: 2026-06-29T23:20:29Z }
+  - { team: par, player: 15, scored: yes, at: 2026-06-29T23:21:16Z }
+  - { team: ger, player: 10, scored: yes, at: 2026-06-29T23:22:03Z }
+  - { team: par, player: 23, scored: yes, at: 2026-06-29T23:22:53Z }
+  - { team: ger, player: 11, scored: no, at: 2026-06-29T23:23:40Z }
+  - { team: par, player: 9, scored: no, at: 2026-06-29T23:24:39Z }
+  - { team: ger, player: 20, scored: yes, at: 2026-06-29T23:25:41Z }
+  - { team: par, player: 5, scored: no, at: 2026-06-29T23:26:34Z }
+  - { team: ger, player: 4, scored: no, at: 2026-06-29T23:27:27Z }
+  - { team: par, player: 13, scored: yes, at: 2026-06-29T23:28:10Z }
+
 lineups:
   home: { formation: 4-2-3-1, starters: 1 2 4 6 18 5 17 19 23 7 26 }
   away: { formation: 4-4-2, starters: 12 4 6 13 15 10 14 16 23 19 21 }

@@ -22,6 +22,18 @@ events:
   - { minute: 110, type: SUB, team: ned, player: 3, off: 21, at: 2026-06-30T03:27:17Z }
   - { minute: 113, type: SUB, team: ned, player: 7, off: 11, at: 2026-06-30T03:30:03Z }
 
+shootout:
+  - { team: ned, player: 20, scored: yes, at: 2026-06-30T03:44:57Z }
+  - { team: mar, player: 24, scored: no, at: 2026-06-30T03:45:52Z }
+  - { team: ned, player: 7, scored: no, at: 2026-06-30T03:46:34Z }
+  - { team: mar, player: 9, scored: yes, at: 2026-06-30T03:47:24Z }
+  - { team: ned, player: 9, scored: yes, at: 2026-06-30T03:48:31Z }
+  - { team: mar, player: 7, scored: yes, at: 2026-06-30T03:49:17Z }
+  - { team: ned, player: 26, scored: no, at: 2026-06-30T03:50:09Z }
+  - { team: mar, player: 2, scored: no, at: 2026-06-30T03:50:54Z }
+  - { team: ned, player: 24, scored: no, at: 2026-06-30T03:52:07Z }
+  - { team: mar, player: 11, scored: yes, at: 2026-06-30T03:53:04Z }
+
 lineups:
   home: { formation: 3-4-3, starters: 1 4 5 6 15 22 8 21 11 19 24 }
   away: { formation: 4-2-3-1, starters: 1 2 3 14 18 6 8 11 23 24 10 }

@@ -24,6 +24,16 @@ events:
   - { minute: 120, type: YELLOW, team: egy, player: 2, at: 2026-07-03T20:35:09Z }
   - { minute: 120+1, type: SUB, team: egy, player: 21, off: 19, at: 2026-07-03T20:36:10Z }
 
+shootout:
+  - { team: aus, player: 19, scored: no, at: 2026-07-03T20:44:09Z }
+  - { team: egy, player: 21, scored: yes, at: 2026-07-03T20:45:19Z }
+  - { team: aus, player: 22, scored: yes, at: 2026-07-03T20:46:10Z }
+  - { team: egy, player: 5, scored: yes, at: 2026-07-03T20:47:10Z }
+  - { team: aus, player: 11, scored: yes, at: 2026-07-03T20:48:08Z }
+  - { team: egy, player: 10, scored: yes, at: 2026-07-03T20:49:13Z }
+  - { team: aus, player: 25, scored: no, at: 2026-07-03T20:50:14Z }
+  - { team: egy, player: 4, scored: yes, at: 2026-07-03T20:51:40Z }
+
 lineups:
   home: { formation: 3-4-3, starters: 18 3 5 16 19 25 8 13 22 17 20 }
   away: { formation: 4-4-2, starters: 23 2 3 5 15 8 11 14 19 10 22 }

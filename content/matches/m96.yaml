@@ -25,6 +25,18 @@ events:
   - { minute: 105, type: YELLOW, team: sui, player: 2, at: 2026-07-07T22:14:17Z }
   - { minute: 118, type: SUB, team: col, player: 13, off: 3, at: 2026-07-07T22:31:58Z }
 
+shootout:
+  - { team: col, player: 20, scored: yes, at: 2026-07-07T22:41:23Z }
+  - { team: sui, player: 10, scored: yes, at: 2026-07-07T22:42:29Z }
+  - { team: col, player: 23, scored: no, at: 2026-07-07T22:43:45Z }
+  - { team: sui, player: 23, scored: yes, at: 2026-07-07T22:44:47Z }
+  - { team: col, player: 21, scored: yes, at: 2026-07-07T22:45:34Z }
+  - { team: sui, player: 5, scored: no, at: 2026-07-07T22:46:30Z }
+  - { team: col, player: 19, scored: no, at: 2026-07-07T22:47:20Z }
+  - { team: sui, player: 26, scored: yes, at: 2026-07-07T22:48:17Z }
+  - { team: col, player: 7, scored: yes, at: 2026-07-07T22:49:13Z }
+  - { team: sui, player: 17, scored: yes, at: 2026-07-07T22:50:23Z }
+
 lineups:
   home: { formation: 4-1-2-3, starters: 1 4 5 13 6 8 10 14 22 7 11 }
   away: { formation: 4-1-2-3, starters: 12 2 3 14 17 23 10 11 16 7 25 }

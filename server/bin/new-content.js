@@ -1,7 +1,6 @@
 #!/usr/bin/env node
-import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { UsageError, inPackage, runCommand } from '../cli/options.js';
+import { UsageError, pathFrom, readOption, runCommand } from '../cli/options.js';
 import { instant } from '../content/fields.js';
 import { writeNewContent } from '../content/newContent.js';
 
@@ -21,11 +20,9 @@ await runCommand(async () => {
   if (values.help) return console.log(HELP);
   if (positionals.length !== 1) throw new UsageError(HELP);
 
-  const isOwnScript = process.env.npm_package_json === inPackage('package.json');
-  const folder = path.resolve((isOwnScript && process.env.INIT_CWD) || '.', positionals[0]);
-  const { data, error: refusal } = instant.optional().safeParse(values.start);
-  if (refusal) throw new UsageError(`--start: ${refusal.issues[0].message}`);
-  const start = data && Date.parse(data);
+  const folder = pathFrom(positionals[0]);
+  const start =
+    values.start === undefined ? undefined : Date.parse(readOption('start', instant, values.start));
   const { matchCount, opening } = await writeNewContent(folder, { start }).catch((error) => {
     throw error.syscall ? new UsageError(`${folder} cannot be written as a folder (${error.code}).`) : error;
   });

@@ -72,7 +72,7 @@ export const matchDetail = (match, players) => ({
       formation,
       starters: starterIds.flatMap((id) => players.get(id) ?? []),
     })),
-  shootout: match.shootout.map((kick) => kickRecord(kick, players)),
+  ...(match.shootout.length > 0 && { shootout: match.shootout.map((kick) => kickRecord(kick, players)) }),
 });
 
 export function teamDetail(team, matches, totals) {

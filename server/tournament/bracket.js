@@ -23,7 +23,9 @@ export function teamInSlot(slotName, { groups, standings, played }, announced) {
     return groups.find(({ group }) => group === slot.groups[0]).isOver ? teamOf(slot.groups[0]) : undefined;
   }
   if (!groups.every(({ isOver }) => isOver)) return undefined;
-  const through = standings.filter(({ thirdRank }) => thirdRank <= QUALIFYING_THIRDS).map(({ group }) => group);
+  const through = standings
+    .filter(({ thirdRank }) => thirdRank <= QUALIFYING_THIRDS)
+    .map(({ group }) => group);
   return announced ?? teamOf(groupOfThird(`3${slot.groups.toSorted().join('')}`, through));
 }
 

@@ -17,7 +17,9 @@ const LEAST_SCORES = [
 const endingsOf = (open) =>
   open.reduce(
     (endings, { homeTeamId, awayTeamId }) =>
-      endings.flatMap((ending) => LEAST_SCORES.map((score) => [...ending, { homeTeamId, awayTeamId, ...score }])),
+      endings.flatMap((ending) =>
+        LEAST_SCORES.map((score) => [...ending, { homeTeamId, awayTeamId, ...score }]),
+      ),
     [[]],
   );
 
@@ -54,7 +56,9 @@ function certainPairs(level, matches) {
 const pairsOf = (parts, pairsWithin) =>
   parts.flatMap((part, index) => [
     ...pairsWithin(part),
-    ...part.flatMap((above) => parts.slice(index + 1).flatMap((lower) => lower.map((below) => [above, below]))),
+    ...part.flatMap((above) =>
+      parts.slice(index + 1).flatMap((lower) => lower.map((below) => [above, below])),
+    ),
   ]);
 
 /** Each team in each ending, with its highest and lowest rank. None if the group is wide open. */

@@ -20,7 +20,9 @@ export function groupsOf(teams, matches) {
     const members = entries.filter(({ team }) => team.group === group);
     const own = matches.filter(
       (match) =>
-        match.stage === 'GROUP' && match.group === group && members.some(({ team }) => hasTeam(match, team.id)),
+        match.stage === 'GROUP' &&
+        match.group === group &&
+        members.some(({ team }) => hasTeam(match, team.id)),
     );
     const whole = isWhole(members, own);
     return { group, members, matches: own, isWhole: whole, isOver: whole && own.every(hasResult) };

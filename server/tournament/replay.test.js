@@ -48,6 +48,7 @@ function withAnotherFuture(now) {
       return { ...match, events: match.events.filter(({ at }) => at <= now) };
     const hasBegun = match.periods[0].start <= now;
     const lateGoal = { id: 'late', minute: 90, type: 'GOAL', teamId: match.homeTeamId, at: now + 1 };
+    const lateKick = { teamId: match.homeTeamId, scored: true, at: now + 1 };
     const totals = { possession: 1, shots: 77, shotsOnTarget: 77, corners: 77, fouls: 77 };
     const isAnnounced = (slot) => !slot || hasBegun || (groupsAreOver && slot.startsWith('3'));
     return {
@@ -57,6 +58,10 @@ function withAnotherFuture(now) {
       ...(!isAnnounced(match.awaySlot) && { awayTeamId: 'pan' }),
       ...(Date.parse(match.kickoffUtc) > now + 60 * MINUTE && { lineups: [] }),
       events: [...match.events.filter(({ at }) => at <= now), lateGoal],
+      shootout: [...match.shootout.filter(({ at }) => at <= now), lateKick],
+      suspensions: [{ start: now + 1, end: now + 2 }],
+      note: 'To come',
+      afterExtraTime: true,
       stats: { home: { ...match.stats.home, ...totals }, away: { ...match.stats.away, ...totals } },
     };
   }
@@ -125,7 +130,7 @@ test('the default replay opens on two matches in play, with a goal 45 seconds aw
   assert.ok(start.availability().length > 0 && start.transfers().length > 0 && start.jackpot());
 });
 
-test('every pause is HALFTIME, and penalties show only when they are over', () => {
+test('every pause is HALFTIME', () => {
   const phase = (time) =>
     pick(matchAt('m74', `2026-06-29T${time}Z`), 'status period minute addedMinute homePens')
       .join(' ')
@@ -137,9 +142,17 @@ test('every pause is HALFTIME, and penalties show only when they are over', () =
   assert.equal(phase('22:30:00'), 'HALFTIME SECOND_HALF 90 6');
   assert.equal(phase('22:33:14'), 'LIVE EXTRA_FIRST 91');
   assert.equal(phase('23:15:00'), 'HALFTIME EXTRA_SECOND 120 3');
-  assert.equal(phase('23:28:24'), 'LIVE PENALTIES');
+  assert.equal(phase('23:18:00'), 'LIVE PENALTIES');
+  assert.equal(phase('23:28:24'), 'LIVE PENALTIES   3');
   assert.equal(phase('23:28:25'), 'FINISHED    3');
   assert.equal(matchAt('m42', '2026-06-22T23:55Z').status, 'HALFTIME');
+});
+
+test('a shoot-out is replayed kick by kick', () => {
+  const { match, shootout, events } = replayAt('2026-06-29T23:22:30Z').match('m74');
+  assert.deepEqual(pick(match, 'homeScore awayScore homePens awayPens'), [1, 1, 2, 2]);
+  assert.deepEqual(shootout[0], { teamId: 'ger', playerId: 'ger-7', playerName: 'Kai Havertz', scored: false });
+  assert.deepEqual([shootout.length, events.length], [5, 22]);
 });
 
 test('a slot fills when it is decided, and the thirds when every group is over', () => {

@@ -40,7 +40,8 @@ function countedScore(match, teamsById) {
 function pensOf(match, shootout) {
   const isCountable = shootout.length > 0 && match.homeTeamId && match.awayTeamId;
   const [homePens, awayPens] = SIDES.map(
-    (side) => match[`${side}Pens`] ?? (isCountable ? tallyOf(shootout, match[`${side}TeamId`]).scored : undefined),
+    (side) =>
+      match[`${side}Pens`] ?? (isCountable ? tallyOf(shootout, match[`${side}TeamId`]).scored : undefined),
   );
   // One side's figure alone would make it the winner.
   const areKnown = homePens !== undefined && awayPens !== undefined;

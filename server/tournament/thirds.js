@@ -1,6 +1,6 @@
 // Annex C of the tournament's regulations: where the eight best thirds play.
 
-export const THIRDS_SLOTS = ["3ABCDF","3CDFGH","3CEFHI","3EHIJK","3BEFIJ","3AEHIJ","3EFGIJ","3DEIJL"];
+export const THIRDS_SLOTS = ['3ABCDF', '3CDFGH', '3CEFHI', '3EHIJK', '3BEFIJ', '3AEHIJ', '3EFGIJ', '3DEIJL'];
 
 // One word for each set of eight groups. Its letters are the groups whose thirds take the slots above.
 const PAIRINGS = `
@@ -51,7 +51,7 @@ const PAIRINGS = `
   CGEKIHJL CFHKIJGL DFEKJHGI DFEIJHGL DFEKIHGL DFEKJHGL DFEKIJGL DFEKIHJL DGEKIHJL DFHKIJGL FGEKIHJL
 `;
 
-const setOf = (groups) => [...groups].sort().join("");
+const setOf = (groups) => [...groups].sort().join('');
 const pairingsBySet = new Map(PAIRINGS.match(/\w+/g).map((pairing) => [setOf(pairing), pairing]));
 
 /** The group whose third takes a slot, given the eight groups whose thirds go through. */

@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { QUALIFYING_THIRDS } from '../../contract/index.js';
 import { editionOf } from '../feed/edition.js';
 import { loadTournament } from '../test/folders.js';
-import { fillBracket } from './bracket.js';
 
 const { content, faults } = await loadTournament();
 const end = editionOf(content, { now: Date.parse('2026-08-01T00:00Z'), isReplay: true });
@@ -27,14 +26,22 @@ test('the final tables send through exactly the 32 teams that played the Round o
   assert.deepEqual(through.map(({ teamId }) => teamId).sort(), played.sort());
 });
 
-test('the slots alone lead to the pairings that were really played', () => {
-  const isDerived = (slot) => slot && !slot.startsWith('3');
-  const blanked = content.matches.map((match) => ({
-    ...match,
-    ...(isDerived(match.homeSlot) && { homeTeamId: undefined }),
-    ...(isDerived(match.awaySlot) && { awayTeamId: undefined }),
-  }));
-  assert.deepEqual(fillBracket(blanked, end.standings()).map(teamsOf), content.matches.map(teamsOf));
+test('goals, kicks and slots alone lead to the scores and the pairings that were really played', () => {
+  const derivable = ['homeScore', 'awayScore', 'homePens', 'awayPens'];
+  const without = (match, names) => ({ ...match, ...Object.fromEntries(names.map((name) => [name])) });
+  const matches = content.matches.map((match) =>
+    without(match, match.stage === 'GROUP' ? derivable : [...derivable, 'homeTeamId', 'awayTeamId']),
+  );
+  const derived = editionOf({ ...content, matches }, { now: Date.parse('2026-08-01T00:00Z') });
+  for (const { id } of matches) assert.deepEqual(derived.match(id), end.match(id));
+  assert.deepEqual([derived.standings(), derived.scorers()], [end.standings(), end.scorers()]);
+});
+
+test('nine matches went to extra time, and four of them to kicks that add up to the result', () => {
+  const long = end.matches().filter(({ afterExtraTime }) => afterExtraTime);
+  assert.equal(long.map(({ id }) => id).join(' '), 'm74 m75 m82 m88 m86 m96 m99 m100 m104');
+  const kicks = long.map(({ id }) => end.match(id).shootout?.length).filter(Boolean);
+  assert.deepEqual(kicks, [12, 10, 8, 10]);
 });
 
 test('each knockout match points to the one that its winner plays', () => {
@@ -69,4 +76,17 @@ test('a second yellow is a red card, and an official’s red card earns no badge
   const { match, events } = end.match('m95');
   assert.equal(events.find(({ type }) => type === 'RED').playerId, null);
   assert.equal(match.awayRedCards, 0);
+});
+
+test('a team’s figures agree with its players’, during a match too, and leave out officials’ cards', () => {
+  const during = editionOf(content, { now: Date.parse('2026-06-17T02:44Z'), isReplay: true });
+  const { stats, squad } = during.team('arg');
+  const messi = squad.find(({ id }) => id === 'arg-10');
+  assert.deepEqual([stats.played, stats.goalsFor, messi.matchesPlayed, messi.goals], [1, 3, 1, 3]);
+
+  for (const edition of [during, end]) {
+    for (const team of edition.teams().map(({ id }) => edition.team(id))) {
+      assert.deepEqual([team.stats.yellow, team.stats.red], [sum(team.squad, 'yellow'), sum(team.squad, 'red')]);
+    }
+  }
 });

@@ -5,7 +5,7 @@ import { isUnderWay } from '../../tournament/phase.js';
 
 const HOUR_MS = 60 * MINUTE_MS;
 const MOST_HOURS_EARLY = 2;
-const MOST_HOURS_IN_PLAY = 6;
+const MOST_HOURS_IN_PLAY = 4;
 const MOST_HOURS_SUSPENDED = 36;
 
 function* extraTimeInGroup({ minute, period, events, stamps, afterExtraTime }) {
