@@ -29,7 +29,7 @@ const everythingIn = (edition) =>
     LISTS.map((list) => edition[list]()),
     content.matches.map(({ id }) => edition.match(id)),
     content.teams.map(({ id }) => edition.team(id)),
-    content.articles.map(({ id }) => edition.article(id)),
+    content.articles.map(({ id }) => edition.article(id) || null),
   ]);
 
 // From just before a kickoff to just after the last whistle, where a leak would be.
@@ -151,7 +151,12 @@ test('every pause is HALFTIME', () => {
 test('a shoot-out is replayed kick by kick', () => {
   const { match, shootout, events } = replayAt('2026-06-29T23:22:30Z').match('m74');
   assert.deepEqual(pick(match, 'homeScore awayScore homePens awayPens'), [1, 1, 2, 2]);
-  assert.deepEqual(shootout[0], { teamId: 'ger', playerId: 'ger-7', playerName: 'Kai Havertz', scored: false });
+  assert.deepEqual(shootout[0], {
+    teamId: 'ger',
+    playerId: 'ger-7',
+    playerName: 'Kai Havertz',
+    scored: false,
+  });
   assert.deepEqual([shootout.length, events.length], [5, 22]);
 });
 

@@ -86,7 +86,10 @@ test('a team’s figures agree with its players’, during a match too, and leav
 
   for (const edition of [during, end]) {
     for (const team of edition.teams().map(({ id }) => edition.team(id))) {
-      assert.deepEqual([team.stats.yellow, team.stats.red], [sum(team.squad, 'yellow'), sum(team.squad, 'red')]);
+      assert.deepEqual(
+        [team.stats.yellow, team.stats.red],
+        [sum(team.squad, 'yellow'), sum(team.squad, 'red')],
+      );
     }
   }
 });
