@@ -1,35 +1,25 @@
-// The only images in the app. They draw data that the feed client fetched, never an address.
-import { useCallback, useState } from 'react';
-import { Image, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectImage } from '../redux/images';
-import { themedStyles } from '../theme';
+// The only images in the app. They draw files that the feed client fetched, never an address.
+import { useState } from 'react';
+import { Image } from 'react-native';
+import { useKeptImage } from './useKeptImage';
 
-export function FeedImage({ shelf, address, style, label, children: placeholder }) {
-  const styles = useStyles();
-  const uri = useSelector((state) => selectImage(state, shelf, address));
-  const [brokenUri, setBrokenUri] = useState(null);
-  const markBroken = useCallback(() => setBrokenUri(uri), [uri]);
-  if (!uri || uri === brokenUri) {
-    return (
-      <View aria-hidden testID="image-placeholder" style={[styles.placeholder, style]}>
-        {placeholder}
-      </View>
-    );
-  }
+/** Shows its children until the phone has the image. With `isWhole`, it takes the image's own proportions. */
+export function FeedImage({ kind, address, style, label, isWhole, children }) {
+  const { uri, onError } = useKeptImage(kind, address);
+  const [shape, setShape] = useState(null);
+  if (!uri) return children;
+  const takeShape = ({ nativeEvent: { source } }) => setShape({ aspectRatio: source.width / source.height });
   return (
     <Image
       testID="image"
       source={{ uri }}
-      style={style}
+      style={[style, shape]}
+      accessible={Boolean(label)}
       aria-label={label}
       aria-hidden={!label}
       fadeDuration={0}
-      onError={markBroken}
+      onLoad={isWhole ? takeShape : undefined}
+      onError={onError}
     />
   );
 }
-
-const useStyles = themedStyles((roles) => ({
-  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: roles.divider },
-}));

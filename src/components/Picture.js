@@ -1,25 +1,24 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { paths } from '../feed';
-import { selectProblem } from '../redux/feed';
-import { loadPicture } from '../redux/images';
 import { FeedImage } from './FeedImage';
 import { Icon } from './Icon';
+import { ImagePlaceholder } from './ImagePlaceholder';
+import { useImageSupply } from './useImageSupply';
 
-/** An article's picture, or a grey placeholder. It loads only while the fan is looking at its screen. */
-export function Picture({ address, style, label }) {
-  const dispatch = useDispatch();
-  // A picture that failed is tried again once the feed is back.
-  const isFeedReachable = useSelector((state) => !selectProblem(state, paths.articles));
-  useFocusEffect(
-    useCallback(() => {
-      if (isFeedReachable) dispatch(loadPicture(address));
-    }, [dispatch, address, isFeedReachable]),
-  );
+/**
+ * An article's picture, which loads only while the fan is looking at its screen. Until then it shows
+ * the `preview` if the phone has that, or a grey placeholder.
+ */
+export function Picture({ address, preview, ...look }) {
+  const { want } = useImageSupply('pictures');
+  useFocusEffect(useCallback(() => (address ? want(address) : undefined), [want, address]));
   return (
-    <FeedImage shelf="pictures" address={address} style={style} label={label}>
-      <Icon name="image" tone="outline" />
+    <FeedImage kind="pictures" address={address} {...look}>
+      <FeedImage kind="pictures" address={preview} {...look}>
+        <ImagePlaceholder style={look.style}>
+          <Icon name="image" tone="outline" />
+        </ImagePlaceholder>
+      </FeedImage>
     </FeedImage>
   );
 }

@@ -1,2 +1,12 @@
-export * from './files';
-export * from './region';
+export {
+  countTemporaryFiles,
+  removeCachedFiles,
+  removeTemporaryFiles,
+  shareFile,
+  shareText,
+  withPickedFile,
+} from './files';
+export { keptFolder } from './keptFiles';
+export { isWebLink, openWebLink } from './links';
+export { plainName } from './plainName';
+export { readRegion } from './region';

@@ -1,4 +1,5 @@
 import { Icon, MenuRow, Page, Screen, useWording } from '../components';
+import { PublisherRows } from '../components/PublisherRows';
 
 const ICONS = {
   Pool: 'award',
@@ -23,6 +24,7 @@ export function MoreScreen({ navigation }) {
             onPress={() => navigation.navigate(screen)}
           />
         ))}
+        <PublisherRows />
       </Page>
     </Screen>
   );

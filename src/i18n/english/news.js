@@ -5,6 +5,7 @@ export const news = {
     share: 'Share article',
     byline: 'By {{author}}',
   },
+  publisher: { heading: 'Published by', contact: 'Contact: {{contact}}' },
   more: {
     Pool: 'Predict scores and earn points',
     Injuries: 'Who is out or in doubt',

@@ -5,6 +5,7 @@ export const news = {
     share: 'Compartir artículo',
     byline: 'Por {{author}}',
   },
+  publisher: { heading: 'Publicado por', contact: 'Contacto: {{contact}}' },
   more: {
     Pool: 'Pronostica marcadores y suma puntos',
     Injuries: 'Quién es baja o está en duda',

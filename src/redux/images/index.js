@@ -1,3 +1,2 @@
-export { imagesReceived, selectImage, storedImages } from './imageSlices';
-export { loadCrests, loadPicture } from './imageThunks';
+export { getImageSupply } from './imageThunks';
 export { imagesSubject } from './subject';

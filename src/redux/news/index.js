@@ -1,2 +1,4 @@
-export { selectPublisher } from './newsSelectors';
+export { selectAreBodiesStalled } from './bodiesSlice';
+export { findBodies, readBody, retryBodies } from './bodyThunks';
+export { selectBody, selectListedArticle, selectPublisher, selectStoredArticleCount } from './newsSelectors';
 export { newsSubject } from './subject';

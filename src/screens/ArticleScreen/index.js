@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import {
   Awaiting,
   BarAction,
@@ -6,57 +7,60 @@ import {
   Picture,
   Screen,
   Text,
-  useAnswer,
   useCalendar,
   useShare,
   useWording,
 } from '../../components';
 import { shareFile } from '../../device';
-import { paths } from '../../feed';
+import { selectPublisher } from '../../redux/news';
 import { themedStyles } from '../../theme';
-import { ArticleBody } from './ArticleBody';
+import { AwaitingBody } from './AwaitingBody';
+import { useArticle } from './useArticle';
+import { useMarkdown } from './useMarkdown';
 
 /** A file name made of plain letters, whatever the id holds. */
 const fileNameOf = ({ id }) => `${id.replace(/[^a-z0-9]+/gi, '-').slice(0, 60)}.txt`;
 
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+
 export function ArticleScreen({ route }) {
-  const { id } = route.params;
   const styles = useStyles();
   const { t } = useWording();
   const calendar = useCalendar();
   const share = useShare();
-  // The list carries whole articles, so reading one of them asks the feed for nothing.
-  const listed = useAnswer(paths.articles)?.find((article) => article.id === id);
-  const older = useAnswer(paths.article(id));
-  const article = listed ?? older;
-  const path = listed ? paths.articles : paths.article(id);
-  if (!article) {
+  const publisher = useSelector(selectPublisher);
+  const library = useMarkdown();
+  const { article, markdown, isOnPhone, isRefused, path } = useArticle(route.params.id);
+  if (!article || isRefused) {
     return (
-      <Screen path={path}>
-        <Awaiting path={path} />
+      <Screen path={path} canRefresh={false}>
+        {isRefused ? <AwaitingBody isRefused /> : <Awaiting path={path} />}
       </Screen>
     );
   }
 
-  const { title, author, publishedAt, bodyMarkdown } = article;
+  const { title, author, publishedAt, imageUrl, thumbnailUrl } = article;
   const byline = `${t('news.byline', { author })} · ${calendar.date(publishedAt)}`;
-  const file = {
-    name: fileNameOf(article),
-    text: `${title}\n${byline}\n\n${bodyMarkdown}`,
-    mimeType: 'text/plain',
-    title,
-  };
+  const isReadable = library && markdown !== undefined;
+
+  function shareArticle() {
+    const credit = joined([publisher?.name, publisher?.website], ' · ');
+    const text = joined([`${title}\n${byline}`, library.readableText(markdown), credit], '\n\n');
+    share(shareFile({ name: fileNameOf(article), text, mimeType: 'text/plain', title }));
+  }
+
   return (
     <Screen
       path={path}
       canRefresh={false}
-      actions={<BarAction icon="share-2" label={t('news.share')} onPress={() => share(shareFile(file))} />}
+      actions={
+        <BarAction icon="share-2" label={t('news.share')} disabled={!isReadable} onPress={shareArticle} />
+      }
     >
       <FeedPage path={path}>
-        {article.imageUrl ? <Picture address={article.imageUrl} style={styles.hero} /> : null}
         <View style={styles.text}>
           <Text variant="label" tone="primary">
-            {[article.category, article.sample && t('common.sample')].filter(Boolean).join(' · ')}
+            {joined([article.category, article.sample && t('common.sample')], ' · ')}
           </Text>
           <Text role="heading" variant="headline">
             {title}
@@ -64,8 +68,15 @@ export function ArticleScreen({ route }) {
           <Text variant="figure" tone="muted">
             {byline}
           </Text>
-          <ArticleBody markdown={bodyMarkdown} />
         </View>
+        {imageUrl ? <Picture address={imageUrl} preview={thumbnailUrl} isWhole style={styles.hero} /> : null}
+        {isReadable ? (
+          <View style={[styles.text, styles.body]}>
+            <library.ArticleBody markdown={markdown} />
+          </View>
+        ) : (
+          <AwaitingBody isOnPhone={isOnPhone} />
+        )}
       </FeedPage>
     </Screen>
   );
@@ -74,4 +85,5 @@ export function ArticleScreen({ route }) {
 const useStyles = themedStyles((roles) => ({
   hero: { width: '100%', aspectRatio: 16 / 9 },
   text: { padding: 16, gap: 6, backgroundColor: roles.surface },
+  body: { paddingTop: 6 },
 }));

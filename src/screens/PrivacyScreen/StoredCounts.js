@@ -1,14 +1,14 @@
-import { useEffect, useState } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { listReminders } from '../../alerts';
 import { FactRow, useWording } from '../../components';
+import { useImageSupply } from '../../components/useImageSupply';
 import { countTemporaryFiles } from '../../device';
 import { paths } from '../../feed';
-import { selectAnswer, selectMatches } from '../../redux/feed';
+import { selectMatches, selectStoredPages } from '../../redux/feed';
+import { findBodies, selectStoredArticleCount } from '../../redux/news';
 import { selectDrafts, selectPredictionCount } from '../../redux/pool';
 import { selectSettings } from '../../redux/settings';
-
-const countPages = (...shelves) => shelves.flatMap(({ pages }) => Object.keys(pages)).length;
 
 const selectCounts = (state) => ({
   predictions: selectPredictionCount(state),
@@ -16,18 +16,26 @@ const selectCounts = (state) => ({
   favourites: selectSettings(state).favouriteTeamIds.length,
   followed: selectSettings(state).followedMatchIds.length,
   matches: selectMatches(state).length,
-  articles: selectAnswer(state, paths.articles)?.length ?? 0,
-  pages: countPages(state.tournament, state.details),
-  images: countPages(state.crests, state.pictures),
+  articles: selectStoredArticleCount(state),
+  pages: Object.keys(selectStoredPages(state)).filter((path) => !path.startsWith(`${paths.articles}/`))
+    .length,
 });
+
+function useImageCount(kind) {
+  const { shelf } = useImageSupply(kind);
+  return useSyncExternalStore(shelf.subscribeToCount, shelf.count);
+}
 
 export function StoredCounts() {
   const { t } = useWording();
+  const dispatch = useDispatch();
   const stored = useSelector(selectCounts, shallowEqual);
+  const images = useImageCount('crests') + useImageCount('pictures');
   const [files] = useState(countTemporaryFiles);
   const [reminders, setReminders] = useState(null);
+  useEffect(() => void dispatch(findBodies()), [dispatch]);
   useEffect(() => void listReminders().then(({ length }) => setReminders(length)), []);
-  return Object.entries({ ...stored, reminders, files }).map(([kind, count]) => (
+  return Object.entries({ ...stored, images, reminders, files }).map(([kind, count]) => (
     <FactRow key={kind} title={t(`privacy.counts.${kind}`)} value={count} />
   ));
 }

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FeedList, Picture, Row, Screen, Text, useAnswer, useWording } from '../components';
-import { paths } from '../feed';
-import { selectNow } from '../redux/clock';
-import { useTextScale } from '../theme';
+import { Picture, Row, Text, useWording } from '../../components';
+import { selectNow } from '../../redux/clock';
+import { useTextScale } from '../../theme';
 
-const ArticleRow = memo(function ArticleRow({ article }) {
+export const ArticleRow = memo(function ArticleRow({ article }) {
   const navigation = useNavigation();
   const { t, timeAgo } = useWording();
   const { isLargeText } = useTextScale();
@@ -20,7 +19,7 @@ const ArticleRow = memo(function ArticleRow({ article }) {
       onPress={() => navigation.navigate('Article', { id: article.id })}
       style={isLargeText && styles.stacked}
     >
-      <Picture address={article.imageUrl} style={styles.picture} />
+      <Picture address={article.thumbnailUrl ?? article.imageUrl} style={styles.picture} />
       <View style={styles.words}>
         <Text variant="title">{article.title}</Text>
         <Text variant="caption" tone="muted">
@@ -30,24 +29,6 @@ const ArticleRow = memo(function ArticleRow({ article }) {
     </Row>
   );
 });
-
-const renderArticle = ({ item }) => <ArticleRow article={item} />;
-
-export function NewsScreen() {
-  const { t } = useWording();
-  return (
-    <Screen path={paths.articles}>
-      <FeedList
-        path={paths.articles}
-        data={useAnswer(paths.articles)}
-        renderItem={renderArticle}
-        // Each row drawn ahead costs a picture's worth of data.
-        windowSize={3}
-        empty={{ icon: 'file-text', title: t('news.none'), body: t('news.noneHint') }}
-      />
-    </Screen>
-  );
-}
 
 const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },

@@ -1,0 +1,62 @@
+import { createBackfill } from '../createBackfill';
+import { createImageShelf } from './imageShelf';
+
+/**
+ * Keeps a shelf stocked from the feed: with the images that every phone loads, which `selectStandard` lists,
+ * and with those that a screen wants. An address that is not on the feed's origin is never asked for.
+ */
+export function createImageSupply({ selectStandard, priority, ...shelfOptions }, context) {
+  const { ended, getState } = context;
+  const wants = new Set();
+  const brokenOnce = new Set();
+  // Not worth the fan's data again in this run: the phone could not store them, or draw them.
+  const hopeless = new Set();
+  let isOpen = false;
+
+  const needed = () => [...[...wants].map(({ address }) => address), ...selectStandard(getState())];
+  const shelf = createImageShelf({ ...shelfOptions, spared: needed, ended });
+
+  const load =
+    (address, signal) =>
+    async (dispatch, _, { feed }) => {
+      const path = feed.imagePath(address);
+      if (!path) return void hopeless.add(address);
+      const image = await feed.getImageBytes(path, { priority, signal });
+      await shelf.put(address, image).catch(() => hopeless.add(address));
+    };
+
+  const lacking = () =>
+    isOpen ? needed().filter((address) => !shelf.has(address) && !hopeless.has(address)) : [];
+  const backfill = createBackfill({ lacking, load }, context);
+
+  async function onceOpen(step) {
+    await shelf.open();
+    isOpen = true;
+    step();
+  }
+
+  return {
+    shelf,
+    update: () => onceOpen(backfill.update),
+    restart: () => onceOpen(backfill.restart),
+
+    /** Loads an image if it is lacking. Returns the function that gives up on it. */
+    want(address) {
+      const want = { address };
+      wants.add(want);
+      onceOpen(backfill.hurry);
+      return () => {
+        wants.delete(want);
+        onceOpen(backfill.update);
+      };
+    },
+
+    /** The system may have taken the file back, so an image that cannot be drawn is loaded once more. */
+    async discard(address) {
+      // Every view of the image reports it, and that counts once.
+      if (!(await shelf.remove(address))) return;
+      (brokenOnce.has(address) ? hopeless : brokenOnce).add(address);
+      backfill.update();
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { useFonts } from 'expo-font';
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import Markdown from 'react-native-markdown-display';
+import { Picture, Tappable } from '../../../components';
+import { openWebLink } from '../../../device';
+import { useRoles } from '../../../theme';
+import { markdownStyles } from './markdownStyles';
+import { parser } from './parser';
+import { TableCell } from './TableCell';
+
+// Asked to slant Barlow, Android falls back to the system's font.
+const ITALIC = 'BarlowItalic';
+const ITALIC_FILE = {
+  [ITALIC]: require('@expo-google-fonts/barlow/400Regular_Italic/Barlow_400Regular_Italic.ttf'),
+};
+
+const cell = ({ key, index }, children, parents) => (
+  <TableCell key={key} table={parents.find(({ type }) => type === 'table')} column={index}>
+    {children}
+  </TableCell>
+);
+
+const rules = {
+  image: ({ key, attributes }) => (
+    <Picture key={key} address={attributes.src} label={attributes.alt} isWhole style={styles.picture} />
+  ),
+  link: ({ key, attributes }, children) => (
+    <Text key={key} role="link" onPress={() => openWebLink(attributes.href)}>
+      {children}
+    </Text>
+  ),
+  blocklink: ({ key, attributes }, children) => (
+    <Tappable key={key} role="link" label={attributes.href} onPress={() => openWebLink(attributes.href)}>
+      <View>{children}</View>
+    </Tappable>
+  ),
+  table: ({ key }, children, parents, sheet) => (
+    <ScrollView
+      key={key}
+      testID="table"
+      horizontal
+      persistentScrollbar
+      contentContainerStyle={styles.tableRoom}
+    >
+      <View style={sheet._VIEW_SAFE_table}>{children}</View>
+    </ScrollView>
+  ),
+  th: cell,
+  td: cell,
+};
+
+export function ArticleBody({ markdown }) {
+  const roles = useRoles();
+  const [hasItalic] = useFonts(ITALIC_FILE);
+  const style = useMemo(() => markdownStyles(roles, hasItalic ? ITALIC : undefined), [roles, hasItalic]);
+  return (
+    <Markdown markdownit={parser} rules={rules} style={style}>
+      {markdown}
+    </Markdown>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 16 / 9, borderRadius: 6 },
+  tableRoom: { flexGrow: 1, paddingVertical: 10 },
+});
