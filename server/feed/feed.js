@@ -34,7 +34,7 @@ export function createFeed({ clock, amend }) {
       edition = editionOf(content, { now, isReplay: clock.isReplay(), amend });
       earlierAnswers = answers;
       answers = new Map();
-      follower?.(edition, now);
+      follower?.(now);
     }
     return edition;
   }
@@ -78,7 +78,7 @@ export function createFeed({ clock, amend }) {
     if (follower) currentEdition();
   }
 
-  /** `onEdition(edition, now)` hears of each new edition, before any poll is answered from it. */
+  /** `onEdition(now)` hears of each new edition, before any poll is answered from it. */
   function follow(onEdition) {
     follower = onEdition;
   }

@@ -1,4 +1,5 @@
 // What the stream says: the state that a listener starts from, and the difference between two editions.
+import { isDeepStrictEqual } from 'node:util';
 import { KEYED_TABLES, isInPlay, patchBetween } from '../../contract/index.js';
 import { LISTS } from './feed.js';
 
@@ -15,13 +16,22 @@ const tagOf = (snapshot, list) => snapshot.lists[list]?.etag ?? null;
 
 const routesOf = (snapshot, lists) => recordOf(lists.map((list) => [`/${list}`, tagOf(snapshot, list)]));
 
-/** The feed's answers at one instant, as far as the stream tells of them. */
-export function snapshotOf(feed, now) {
+/** The feed's answers at one instant, as far as the stream tells of them. `earlier` only saves work. */
+export function snapshotOf(feed, now, earlier) {
+  const edition = feed.currentEdition(now);
   const lists = Object.fromEntries(LISTS.map((list) => [list, feed.answer(now, list)]));
   const matches = documentOf(lists.matches);
+
+  const hasSamePlayers = isDeepStrictEqual(earlier?.edition.players(), edition.players());
+  const detailOf = (id) =>
+    hasSamePlayers && isDeepStrictEqual(earlier.edition.matchSource(id), edition.matchSource(id))
+      ? earlier.details.get(id)
+      : feed.answer(now, 'match', id);
+
   return {
+    edition,
     lists,
-    details: new Map(matches.map(({ id }) => [id, feed.answer(now, 'match', id)])),
+    details: new Map(matches.map(({ id }) => [id, detailOf(id)])),
     inPlay: new Set(matches.filter(isInPlay).map(({ id }) => id)),
   };
 }

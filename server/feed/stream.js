@@ -12,10 +12,15 @@ const SHORTEST_WAIT_MS = 100;
 export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS, onDefect }) {
   const listeners = new Set();
   let isStopped = false;
-  // The edition that the listeners hold, with its snapshot and, once someone has needed it, its opening.
-  let told;
+  // The snapshot that the listeners hold and, once a newcomer has needed it, the opening that leads to it.
+  let told, opening;
   let heartbeat, nextEdition;
   let messageCount = 0;
+
+  function takeSnapshot(now) {
+    told = snapshotOf(feed, now, told);
+    opening = undefined;
+  }
 
   function broadcast(now, changes) {
     const bytes = messageBytes(now, changes);
@@ -47,10 +52,10 @@ export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS
       }
     };
 
-  const tellOf = orEndAll((edition, now) => {
-    const before = told.snapshot;
-    told = { edition, snapshot: snapshotOf(feed, now) };
-    const changes = changesBetween(before, told.snapshot);
+  const tellOf = orEndAll((now) => {
+    const before = told;
+    takeSnapshot(now);
+    const changes = changesBetween(before, told);
     awaitNextEdition();
     if (changes) broadcast(now, changes);
   });
@@ -72,15 +77,15 @@ export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS
     const now = clock.now();
     // Those already listening hear of a new edition here, before the newcomer is among them.
     const edition = feed.currentEdition(now);
-    if (told?.edition !== edition) told = { edition, snapshot: snapshotOf(feed, now) };
-    told.opening ??= openingOf(told.snapshot, { isReplay: clock.isReplay() });
+    if (told?.edition !== edition) takeSnapshot(now);
+    opening ??= openingOf(told, { isReplay: clock.isReplay() });
     if (listeners.size === 0) {
       feed.follow(tellOf);
       awaitSilence();
       awaitNextEdition();
     }
     listeners.add(listener);
-    listener.write(messageBytes(now, told.opening));
+    listener.write(messageBytes(now, opening));
   }
 
   function leave(listener) {

@@ -11,8 +11,7 @@ export function folderWithLiveMatch() {
   const goals = [];
 
   function save() {
-    const score = [`homeScore: ${goals.length}`, 'awayScore: 0'];
-    const lines = ['status: LIVE', ...score, 'minute: 40', 'matchday: 3', `events: [${goals.join(', ')}]`];
+    const lines = ['status: LIVE', 'minute: 40', 'matchday: 3', `events: [${goals.join(', ')}]`];
     const file = matchFile(lines.join('\n')).replace(/(?<=kickoffUtc: ).*/, kickoff);
     writeFiles(folder, { 'matches/m50.yaml': file });
   }
