@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '../../src/time';
 import {
@@ -11,11 +12,13 @@ import {
   leaveApp,
   open,
   pass,
+  perform,
   pullToRefresh,
   requestsDuring,
   restart,
   returnToApp,
   rewriteAnswers,
+  settle,
   tap,
   tapTab,
 } from './support/app';
@@ -146,6 +149,68 @@ describe('failure', () => {
     expect(screen.queryByText(/turned the request down/)).toBeNull();
     await pullToRefresh();
     expect(screen.getByText('Could not refresh. The feed turned the request down.')).toBeOnTheScreen();
+  });
+
+  test('a body that keeps arriving outlasts the timeout, and one that falls silent does not', async () => {
+    const dripping = [];
+    network.meddle = (path, answer) => {
+      if (path !== '/matches') return answer;
+      dripping.push({ body: new PassThrough(), bytes: answer.body });
+      return { ...answer, body: dripping.at(-1).body };
+    };
+    await launch();
+    await pass(12 * SECOND);
+    const { body, bytes } = dripping[1];
+    for (let from = 0; from < bytes.length; from += 10_000) {
+      body.write(bytes.subarray(from, from + 10_000));
+      await pass(8 * SECOND);
+    }
+    body.end();
+    await settle();
+    expect(timesOf('/matches')).toEqual([0, 12]);
+    expect(button(/^Scotland 0–1 Brazil/)).toBeOnTheScreen();
+  });
+
+  test('scores are asked for before news and images', async () => {
+    const held = [];
+    network.meddle = (path) =>
+      path === '/matches' ? new Promise((deliver) => held.push(deliver)) : undefined;
+    expect(await pollsDuring(launch)).toEqual(['/matches', '/teams', '/standings', '/scorers']);
+    expect(await pollsDuring(() => perform(held[0]))).toContain('/headlines');
+  });
+
+  test('what a first launch lacks after 18 s of 503 is asked for again within 30 s', async () => {
+    travelTo(REST_DAY);
+    await feed.fault({ status: 503 });
+    await launch();
+    await pass(18 * SECOND);
+    await feed.fault({});
+    await pass(12 * SECOND);
+    expect(timesOf('/matches')).toEqual([0, 2, 6, 14, 30]);
+    expect(screen.getByText('No matches today')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{}, 30],
+    [{ 'retry-after': '45' }, 45],
+    [{ 'retry-after': 'Wed, 08 Jul 2026 16:00:07 GMT', date: 'Wed, 08 Jul 2026 16:00:00 GMT' }, 7],
+  ])('the teams, turned down by a 429 with %j, are asked for again after %i s', async (headers, seconds) => {
+    travelTo(REST_DAY);
+    network.meddle = (path) => (path === '/teams' ? { status: 429, headers, body: '' } : undefined);
+    await launch();
+    network.meddle = () => {};
+    await pass(70 * SECOND);
+    expect(timesOf('/teams')).toEqual([0, seconds]);
+  });
+
+  test('reopened next morning on a hanging feed, it gives the scores’ age at once', async () => {
+    await launch();
+    network.meddle = () => new Promise(() => {});
+    await restart(() => travelTo('2026-06-25T12:00:00Z'));
+    expect(screen.getByText('Updating – scores as of 24 Jun 18:38')).toBeOnTheScreen();
+    network.meddle = () => {};
+    await pullToRefresh();
+    expect(screen.queryByText(/^Updating/)).toBeNull();
   });
 
   test('old data shows its date once that is not today', async () => {

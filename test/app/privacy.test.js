@@ -7,6 +7,7 @@ import {
   goOffline,
   inside,
   launch,
+  leaveApp,
   open,
   openFromMore,
   pass,
@@ -16,17 +17,19 @@ import {
   pullToRefresh,
   quit,
   requestsDuring,
+  returnToApp,
   rewriteAnswers,
   tap,
   tapTab,
 } from './support/app';
+import { fixChance } from './support/chance';
 import { files } from './support/native/files';
 import { FEED_URL, network, setOnline } from './support/native/network';
 import { notifications } from './support/native/notifications';
 import { storage } from './support/native/storage';
 import { system } from './support/native/system';
 import { visitEveryScreen } from './support/screens';
-import { travelTo, TWO_IN_PLAY, withStandIn } from './support/standIn';
+import { feed, travelTo, TWO_IN_PLAY, withStandIn } from './support/standIn';
 
 withStandIn();
 
@@ -62,49 +65,78 @@ test('every screen and the pool talk to one origin, by plain GETs with the same 
   expect(images.filter((uri) => uri && !uri.startsWith('data:image/'))).toEqual([]);
 });
 
-test('two different fans make the same unprompted requests', async () => {
-  async function requestsOf({ locale, timeZone, ...choices }) {
-    storage.items.clear();
-    Object.assign(system, { locale: 'en-GB', timeZone });
-    travelTo(TWO_IN_PLAY);
-    const firstLaunch = await requestsDuring(launch);
-    await becomeAFan(choices);
-    await quit();
+test.each([undefined, 'absent'])(
+  'two different fans make the same unprompted requests (stream fault: %s)',
+  async (fault) => {
+    await feed.breakStream(fault);
+    // The spread of their requests is chance, and says nothing about them.
+    fixChance(() => 0.5);
+    async function requestsOf({ locale, timeZone, ...choices }) {
+      storage.items.clear();
+      Object.assign(system, { locale: 'en-GB', timeZone });
+      travelTo(TWO_IN_PLAY);
+      const firstLaunch = await requestsDuring(launch);
+      await becomeAFan(choices);
+      await quit();
 
-    // From before the final whistles, so that goals, results and tables all come into it.
-    system.locale = locale;
-    travelTo('2026-06-24T23:45:00Z');
-    network.requests = [];
-    await launch();
-    await pass(20 * MINUTE);
-    await quit();
-    const [{ at: start }] = network.requests;
-    return {
-      firstLaunch,
-      later: network.requests.map(({ at, path, headers }) => [
-        Math.round((at - start) / SECOND),
-        path,
-        headers,
-      ]),
-    };
+      // From before the final whistles, so that goals, results and tables all come into it.
+      system.locale = locale;
+      travelTo('2026-06-24T23:45:00Z');
+      network.requests = [];
+      await launch();
+      await pass(20 * MINUTE);
+      await quit();
+      const [{ at: start }] = network.requests;
+      return {
+        firstLaunch,
+        later: network.requests.map(({ at, path, headers }) => [
+          Math.round((at - start) / SECOND),
+          path,
+          headers,
+        ]),
+      };
+    }
+    const caracas = await requestsOf({
+      locale: 'es-VE',
+      timeZone: 'America/Caracas',
+      predicted: 'm53',
+      favourite: 'Brazil',
+      followed: 'm50',
+    });
+    const tokyo = await requestsOf({
+      locale: 'en-US',
+      timeZone: 'Asia/Tokyo',
+      predicted: 'm60',
+      favourite: 'Australia',
+      followed: 'm61',
+    });
+    expect(notifications.shown.length).toBeGreaterThan(0);
+    expect(caracas.later.filter(([, path]) => path === '/standings').length > 1).toBe(fault === 'absent');
+    expect(tokyo).toEqual(caracas);
+  },
+);
+
+test('two fans who watch different matches make equal requests', async () => {
+  fixChance(() => 0.5);
+  async function requestsWatching(id) {
+    storage.items.clear();
+    travelTo(TWO_IN_PLAY);
+    const made = await requestsDuring(async () => {
+      await launch();
+      await open('Match', { id });
+      await pass(2 * MINUTE);
+      await pullToRefresh();
+      await leaveApp();
+      await returnToApp();
+      await pass(MINUTE);
+      expect(inside('match-header').getByText('41′')).toBeOnTheScreen();
+      await quit();
+    });
+    return made.sort();
   }
-  const caracas = await requestsOf({
-    locale: 'es-VE',
-    timeZone: 'America/Caracas',
-    predicted: 'm53',
-    favourite: 'Brazil',
-    followed: 'm50',
-  });
-  const tokyo = await requestsOf({
-    locale: 'en-US',
-    timeZone: 'Asia/Tokyo',
-    predicted: 'm60',
-    favourite: 'Australia',
-    followed: 'm61',
-  });
-  expect(notifications.shown.length).toBeGreaterThan(0);
-  expect(caracas.later.filter(([, path]) => path === '/standings').length).toBeGreaterThan(1);
-  expect(tokyo).toEqual(caracas);
+  const watchingBrazil = await requestsWatching('m49');
+  expect(await requestsWatching('m50')).toEqual(watchingBrazil);
+  expect(watchingBrazil.filter((path) => path.startsWith('/matches/'))).toEqual([]);
 });
 
 test('predicting makes no request', async () => {
@@ -158,7 +190,9 @@ test('Privacy shows what is stored, the one address and the requests, which are 
   }
   expect(screen.getByText(FEED_URL)).toBeOnTheScreen();
   expect(screen.getByText(`Requests since launch: ${network.requests.length}`)).toBeOnTheScreen();
-  expect(screen.getAllByTestId('request')[0]).toHaveTextContent(/GET \/matches\/m50$/);
+  expect(screen.getAllByTestId('request')[0]).toHaveTextContent(
+    new RegExp(`GET ${network.requests.at(-1).path}$`),
+  );
   await goOffline();
   await quit();
   const before = network.requests.length;

@@ -8,9 +8,16 @@ const { ROOT, temporaryCopy } = require('./native-project');
 const isGuard = ({ ruleId }) => ruleId.includes('no-restricted-');
 
 // The layer rule sees only imports that resolve, so the copy has a module in every folder.
-const LAYERS = [['navigation'], ['screens'], ['components'], ['redux'], ['feed', 'pool', 'alerts', 'device']];
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['redux'],
+  ['feed', 'pool', 'alerts', 'device'],
+  ['theme', 'i18n'],
+];
 const project = temporaryCopy(['eslint.config.js', 'package.json']);
-for (const folder of [...LAYERS.flat().map((name) => `src/${name}`), 'contract', 'server']) {
+for (const folder of [...LAYERS.flat().map((name) => `src/${name}`), 'contract', 'server', 'desk']) {
   fs.mkdirSync(path.join(project, folder), { recursive: true });
   fs.writeFileSync(path.join(project, folder, 'index.js'), 'export default 1;\n');
 }
@@ -132,6 +139,8 @@ describe('imports point one way', () => {
     }
   });
   guard('require("../screens")', { rejectedIn: ['src/redux/module.js'] });
+  guard('import "./theme"', { rejectedIn: ['src/time.js', 'src/clock.js', 'src/sameJson.js'] });
+  guard('import "../../desk"', { rejectedIn: [...filesOf(LAYERS), 'server/feed/module.js'] });
   guard('import "../../contract"', { allowedIn: [...filesOf(LAYERS), 'server/http/module.js'] });
   guard('import "../../server"', { rejectedIn: filesOf(LAYERS) });
   guard('import "./server"', { rejectedIn: ['App.js', 'index.js'] });

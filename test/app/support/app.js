@@ -21,8 +21,8 @@ export async function settle() {
 }
 
 /** Lets time pass a second at a time, so that each answer arrives before its request would time out. */
-export async function pass(span) {
-  for (let left = span; left > 0; left -= SECOND) await advance(Math.min(left, SECOND));
+export async function pass(span, step = SECOND) {
+  for (let left = span; left > 0; left -= step) await advance(Math.min(left, step));
   await settle();
 }
 

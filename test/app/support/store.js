@@ -5,11 +5,13 @@ import { loadPath } from '../../../src/redux/feed';
 import { draftChanged, saveDrafts } from '../../../src/redux/pool';
 
 export async function openPhone() {
-  const { store, services, close } = await openStore();
+  const { store, services, start, close } = await openStore();
   const { dispatch, getState } = store;
   return {
     dispatch,
     getState,
+    subscribe: store.subscribe,
+    start,
     close,
     clock: services.clock,
     /** Resolves once the matches are in, and their results written. */
