@@ -54,7 +54,7 @@ wireTest('every screen and the pool talk to one origin, by plain GET', async ({ 
 
   // The record is only worth something if it holds each kind of request.
   expect(places).toEqual(expect.arrayContaining(['Tables › Bracket', 'Match › Lineups', 'Pool › History']));
-  for (const kind of ['/service-worker.js', '/matches/m50', '/crests/', '/pictures/', '.ttf']) {
+  for (const kind of ['/service-worker.js', '/live', '/teams/', '/crests/', '/pictures/', '.ttf']) {
     expect(
       requests.some(({ path }) => path.includes(kind)),
       kind,
@@ -65,7 +65,7 @@ wireTest('every screen and the pool talk to one origin, by plain GET', async ({ 
     ).toBe(true);
   }
 
-  const sent = addresses.filter((address) => !address.startsWith('data:'));
+  const sent = addresses.filter((address) => !/^(data|blob):/.test(address));
   expect
     .soft(
       sent.filter((address) => new URL(address).origin !== origin),
@@ -163,34 +163,59 @@ const takeLog = (requests) =>
     .map(({ method, path, headers: { host, ...headers } }) => `${method} ${path} ${JSON.stringify(headers)}`)
     .sort();
 
-wireTest('two different fans make the same unprompted requests', async ({ newWatchedPhone, feed }) => {
+wireTest(
+  'two different fans who poll make the same unprompted requests',
+  async ({ newWatchedPhone, feed }) => {
+    await feed.setFault({ stream: 'absent' });
+    const phones = await Promise.all(FANS.map(({ phone }) => newWatchedPhone(phone)));
+    const pages = phones.map(({ page }) => page);
+    const everyFan = (act) => Promise.all(pages.map((page, index) => act(page, FANS[index])));
+    const launch = (page) => open(page, 'Live').then(() => answered(page));
+    function expectEqualLogs(when) {
+      // Each tries the missing stream again at a time of its own, drawn by chance.
+      const [first, second] = phones.map(({ requests }) =>
+        takeLog(requests).filter((line) => !line.includes('/live')),
+      );
+      expect(first.length, when).toBeGreaterThan(0);
+      expect(second, when).toEqual(first);
+    }
+
+    await everyFan((page) => stopClock(page, feed));
+    await everyFan(launch);
+    expectEqualLogs('at the first launch');
+
+    await everyFan((page) => page.clock.resume());
+    await everyFan(settleIn);
+    await everyFan((page) => page.goto('about:blank'));
+    await everyFan((page) => page.clock.pauseAt(feed.now() + 10 * MINUTE));
+    phones.forEach(({ requests }) => takeLog(requests));
+
+    await everyFan(launch);
+    expectEqualLogs('at a later launch');
+    // Morocco, whom only one of them follows, score in the first minute.
+    for (let minute = 1; minute <= 6; minute += 1) {
+      await pass(MINUTE, feed, ...pages);
+      expectEqualLogs(`in minute ${minute}`);
+    }
+    await expect(row(pages[0], 'Marruecos 1–2 Haití')).toBeVisible();
+    await expect(row(pages[1], 'Morocco 1–2 Haiti')).toBeVisible();
+  },
+);
+
+wireTest('two fans who watch different matches make equal requests', async ({ newWatchedPhone, feed }) => {
   const phones = await Promise.all(FANS.map(({ phone }) => newWatchedPhone(phone)));
   const pages = phones.map(({ page }) => page);
-  const everyFan = (act) => Promise.all(pages.map((page, index) => act(page, FANS[index])));
-  const launch = (page) => open(page, 'Live').then(() => answered(page));
-  function expectEqualLogs(when) {
-    const [first, second] = phones.map(({ requests }) => takeLog(requests));
-    expect(first.length, when).toBeGreaterThan(0);
-    expect(second, when).toEqual(first);
+  for (const [index, watched] of ['Morocco 0–1 Haiti', 'Scotland 0–1 Brazil'].entries()) {
+    await stopClock(pages[index], feed);
+    await open(pages[index], 'Live');
+    await answered(pages[index]);
+    await row(pages[index], watched).tap();
   }
+  await pass(2 * MINUTE, feed, ...pages);
+  await expect(pages[0].getByTestId('match-header')).toContainText('1–1');
 
-  await everyFan((page) => stopClock(page, feed));
-  await everyFan(launch);
-  expectEqualLogs('at the first launch');
-
-  await everyFan((page) => page.clock.resume());
-  await everyFan(settleIn);
-  await everyFan((page) => page.goto('about:blank'));
-  await everyFan((page) => page.clock.pauseAt(feed.now() + 10 * MINUTE));
-  phones.forEach(({ requests }) => takeLog(requests));
-
-  await everyFan(launch);
-  expectEqualLogs('at a later launch');
-  // Morocco, whom only one of them follows, score in the first minute.
-  for (let minute = 1; minute <= 6; minute += 1) {
-    await pass(MINUTE, feed, ...pages);
-    expectEqualLogs(`in minute ${minute}`);
-  }
-  await expect(row(pages[0], 'Marruecos 1–2 Haití')).toBeVisible();
-  await expect(row(pages[1], 'Morocco 1–2 Haiti')).toBeVisible();
+  const [first, second] = phones.map(({ requests }) => takeLog(requests));
+  expect(second).toEqual(first);
+  expect(first.filter((line) => line.includes('/live'))).toHaveLength(1);
+  expect(first.filter((line) => line.includes('/matches/'))).toEqual([]);
 });

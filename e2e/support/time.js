@@ -10,12 +10,12 @@ export async function stopClock(page, feed) {
   await page.clock.pauseAt(feed.now());
 }
 
-/** Lets time pass on the feed and on the phones together, half a minute at a time. */
+/** Lets time pass on the feed and on the phones together, in steps that a listening app does not take for silence. */
 export async function pass(span, feed, ...pages) {
   // A jump would time out a request that is still under way.
   await Promise.all(pages.map(answered));
   for (let left = span; left > 0; left -= POLL_INTERVAL) {
-    const step = Math.min(left, POLL_INTERVAL);
+    const step = Math.min(left, POLL_INTERVAL / 2);
     await feed.moveTo(feed.now() + step);
     await Promise.all(pages.map((page) => page.clock.fastForward(step).then(() => answered(page))));
   }

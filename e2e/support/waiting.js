@@ -3,6 +3,15 @@
 function countRequestsUnderWay() {
   const send = window.fetch;
   window.requestsUnderWay = 0;
+  // An image's file is written between one request and the next.
+  const { transaction } = IDBDatabase.prototype;
+  IDBDatabase.prototype.transaction = function (...args) {
+    const begun = transaction.apply(this, args);
+    window.requestsUnderWay += 1;
+    for (const end of ['complete', 'abort'])
+      begun.addEventListener(end, () => (window.requestsUnderWay -= 1));
+    return begun;
+  };
   window.fetch = async (...request) => {
     window.requestsUnderWay += 1;
     try {

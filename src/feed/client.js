@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { createParser } from 'eventsource-parser';
 import { readAnswer } from './answers';
 import { FeedError } from './FeedError';
@@ -95,9 +94,6 @@ export function createFeedClient({ origin, now }) {
   /** Resolves to `{bytes, type}`, whole or not at all. */
   const getImageBytes = (path, options = {}) => inLane(() => get(path, options, readImage), options);
 
-  const getImage = (path) =>
-    getImageBytes(path).then(({ bytes, type }) => `data:${type};base64,${fromByteArray(bytes)}`);
-
   /** Calls `onMessage` with each whole message of the stream, until it ends. */
   const listen = (onMessage, signal) =>
     get(paths.live, { signal, longestPause: LONGEST_SILENCE }, (response, eachChunk) => {
@@ -118,5 +114,5 @@ export function createFeedClient({ origin, now }) {
     }
   }
 
-  return { origin, log, getAnswer, getImage, getImageBytes, listen, imagePath };
+  return { origin, log, getAnswer, getImageBytes, listen, imagePath };
 }

@@ -23,7 +23,7 @@ import {
   tapTab,
 } from './support/app';
 import { fixChance } from './support/chance';
-import { files } from './support/native/files';
+import { files, filesIn } from './support/native/files';
 import { FEED_URL, network, setOnline } from './support/native/network';
 import { notifications } from './support/native/notifications';
 import { storage } from './support/native/storage';
@@ -62,7 +62,7 @@ test('every screen and the pool talk to one origin, by plain GETs with the same 
     expect(otherHeaders).toEqual({ 'Accept-Language': '*', 'User-Agent': 'WorldCupLiveScores' });
   }
   expect(images.length).toBeGreaterThan(20);
-  expect(images.filter((uri) => uri && !uri.startsWith('data:image/'))).toEqual([]);
+  expect(images.filter((uri) => uri && !uri.startsWith('file:///'))).toEqual([]);
 });
 
 test.each([undefined, 'absent'])(
@@ -88,7 +88,7 @@ test.each([undefined, 'absent'])(
       await quit();
       const [{ at: start }] = network.requests;
       return {
-        firstLaunch,
+        firstLaunch: firstLaunch.sort(),
         later: network.requests.map(({ at, path, headers }) => [
           Math.round((at - start) / SECOND),
           path,
@@ -183,7 +183,7 @@ test('Privacy shows what is stored, the one address and the requests, which are 
     'Favourite teams: 1',
     'Followed matches: 1',
     'Matches: 104',
-    'Images: 48',
+    `Images: ${filesIn('crests').length + filesIn('pictures').length}`,
     `Scheduled reminders: ${notifications.pending.size}`,
   ]) {
     expect(screen.getByLabelText(count)).toBeOnTheScreen();

@@ -7,6 +7,7 @@ export const privacy = {
     counts: {
       predictions: 'Predictions',
       drafts: 'Unsaved predictions',
+      players: 'Other players',
       favourites: 'Favourite teams',
       followed: 'Followed matches',
       reminders: 'Scheduled reminders',
@@ -20,12 +21,15 @@ export const privacy = {
     address: 'The one address the app talks to',
     addressDetail:
       'The app only reads from it. Like any server, it sees your internet address and the page asked for while it answers, and it keeps no record of them.',
+    stream: 'Everyone hears the same live scores',
+    streamDetail:
+      'One stream carries every match in play, so the server cannot tell which you watch. Only when it is unavailable does the app ask for the match that you have open.',
     requests: 'Requests since launch: {{count}}',
     requestsDetail: 'The latest 500 are listed. The list is kept in memory only.',
     erase: 'Erase everything on this phone',
     eraseConfirm: 'Erase',
     eraseBody:
-      'This deletes your predictions, settings and reminders, and all saved pages, images and temporary files. It cannot be undone.',
+      'This deletes your predictions, the other players, your settings and reminders, and all saved pages, images and temporary files. It cannot be undone.',
     erased: 'Everything was erased.',
     eraseFailed: 'Some things could not be erased. Try again.',
   },

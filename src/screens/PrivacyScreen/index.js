@@ -13,6 +13,7 @@ import {
   useCalendar,
   useWording,
 } from '../../components';
+import { PublisherRows } from '../../components/PublisherRows';
 import { usePrivacy } from '../../redux';
 import { StoredCounts } from './StoredCounts';
 
@@ -56,6 +57,7 @@ export function PrivacyScreen() {
   const explanation = (
     <>
       <MessageCard icon="shield" title={t('privacy.promise')} body={t('privacy.detail')} />
+      <PublisherRows />
       <Heading title={t('privacy.stored')} />
       <StoredCounts />
       <Note>{t('privacy.alsoStored')}</Note>
@@ -63,6 +65,9 @@ export function PrivacyScreen() {
       <Heading title={t('privacy.address')} />
       <Row>
         <RowText title={origin} description={t('privacy.addressDetail')} />
+      </Row>
+      <Row>
+        <RowText title={t('privacy.stream')} description={t('privacy.streamDetail')} />
       </Row>
       <Heading title={t('privacy.requests', { count: requests.total })} />
       <Row>

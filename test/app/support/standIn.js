@@ -1,5 +1,6 @@
 // The real feed server, as its own process, on a clock that follows the test's.
 import { once } from 'node:events';
+import { finished } from 'node:stream/promises';
 import { REPLAY_START, startStandInFrom } from '../../../server/test/standInClient';
 import { SECOND } from '../../../src/time';
 import { cutOpenBodies, isListening, network, networkIdle } from './native/network';
@@ -40,6 +41,12 @@ export function travelTo(instant) {
 
 async function openStream(path, headers) {
   const body = await server.open(path, { headers });
+  if (body.statusCode === 200 && streamFault === 'cut') {
+    // Waiting for the cut keeps the test's time from running ahead of it.
+    const half = [];
+    await finished(body.on('data', (chunk) => half.push(chunk))).catch(() => {});
+    return { status: 200, headers: body.headers, body: Buffer.concat(half), cutAfter: Infinity };
+  }
   if (body.statusCode === 200 && streamFault !== 'buffered') await once(body, 'readable').catch(() => {});
   return { status: body.statusCode, headers: body.headers, body };
 }
