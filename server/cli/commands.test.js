@@ -35,7 +35,10 @@ describe('the commands', { concurrency: 3 }, () => {
   }
 
   test('check-content passes a good folder, and names the file, field and cause in a bad one', async () => {
-    assert.equal((await runToEnd('check-content', small)).exitCode, 0);
+    assert.equal(
+      (await runToEnd('check-content', groupFolderWith({ 'matches/m1.yaml': matchFile() }))).exitCode,
+      0,
+    );
     const bad = await runToEnd(
       'check-content',
       groupFolderWith({ 'matches/m1.yaml': matchFile('status: OVER') }),

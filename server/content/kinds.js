@@ -5,7 +5,7 @@ import { playerIdOf } from '../tournament/events.js';
 import { deadLinks, packBody } from './articleBody.js';
 import * as field from './fields.js';
 import { flagFile, renderPicture } from './images.js';
-import { MATCH_ENDINGS, readMatch } from './matchReader.js';
+import { MATCH_ENDINGS, readMatch } from './match/index.js';
 import { ContentError, decode, splitFrontMatter } from './text.js';
 import { readFields } from './yamlFields.js';
 
@@ -18,7 +18,7 @@ const teamFields = field.fields({
   group: field.oneOf(GROUPS),
   flag: field.reference.refine(
     (flag) => /^[a-z_-]+$/.test(flag) && existsSync(flagFile(flag)),
-    'is not a flag of the circle-flags package, such as mx or gb-sct',
+    { error: ({ input }) => `“${input}” is not a flag of the circle-flags package, such as mx or gb-sct` },
   ),
   order: field.whole(99).optional(),
   worldRanking: field.whole(999, 1).optional(),

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { parse } from 'yaml';
 import { inPackage } from '../cli/options.js';
 import { eventually, runToEnd, startCommand } from '../test/feedProcess.js';
 import { articleFile, groupFolderWith, winBy, writeFiles } from '../test/folders.js';
@@ -87,6 +88,22 @@ test('the server and check-content report a fault in the same words', async (t) 
   const { stderr } = await runToEnd('check-content', folder);
   assert.match(stderr, /two ways.*\n.*no time zone/);
   await eventually(() => assert.ok(feed.output().endsWith(stderr)));
+});
+
+test('a slip in one line is reported while the goal after it is published, from JSON too', async (t) => {
+  const { folder, feed, scoreBecomes } = await newsroom(t);
+  const card = 'events:\n  - { minute: 1, type: YELLOW, team: hai, player: 77 }';
+  writeFiles(folder, { [MATCH]: winBy(2).replace('events:', card) });
+  await scoreBecomes(2);
+  await eventually(() => {
+    assert.match(feed.output(), /^matches\/m1\.yaml: events #1 player: .*77/m);
+    assert.match(feed.output(), /^matches\/m1\.yaml: published, with 1 fault$/m);
+  });
+
+  writeFiles(folder, { 'matches/m1.json': JSON.stringify(parse(winBy(3))) });
+  rmSync(path.join(folder, MATCH));
+  await scoreBecomes(3);
+  assert.equal((await feed.get('/health')).contentFaults, 0);
 });
 
 test('saves by rename, new folders, late pictures and deletions all reach the feed', async (t) => {

@@ -142,7 +142,7 @@ describe('a real feed', { concurrency: 2 }, () => {
     t.after(feed.stop);
     assert.deepEqual(await feed.get('/matches'), before);
     assert.equal(before.find(({ id }) => id === 'm75').awayTeamId, 'mar');
-    for (const report of [/^matches\/m50\.yaml: /m, /^teams\/mar\.yaml: flag: /m, /bra-7|bra.* 7\b|\b7\b.*bra/i]) {
+    for (const report of [/^matches\/m50\.yaml: /m, /^teams\/mar\.yaml: flag: “marruecos”/m, /bra-7|bra.* 7\b|\b7\b.*bra/i]) {
       await eventually(() => assert.match(feed.output(), report));
     }
   });

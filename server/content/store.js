@@ -3,7 +3,7 @@ import { withPictures } from './articleBody.js';
 import { layoutOf } from './folder.js';
 import { KINDS } from './kinds.js';
 import { NO_COPIES } from './lastGood.js';
-import { reviewTournament } from './matchReader.js';
+import { reviewTournament } from './match/index.js';
 import { REFERENCE_CHECKS } from './references.js';
 import { createShelf } from './shelf.js';
 

@@ -1,1 +1,0 @@
-export { MATCH_ENDINGS, readMatch, reviewTournament } from './match/index.js';
