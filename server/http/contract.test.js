@@ -30,8 +30,10 @@ const ROUTES = {
   '/availability': some(contract.availabilitySchema),
   '/transfers': some(contract.transferSchema),
   '/articles': some(contract.articleSchema),
+  '/headlines': some(contract.headlineSchema),
   '/articles/inauguracion': contract.articleSchema,
   '/jackpot': contract.jackpotSchema,
+  '/publisher': contract.publisherSchema,
 };
 
 function assertFeedHeaders({ headers }) {
