@@ -44,7 +44,7 @@ describe('the commands', { concurrency: 3 }, () => {
       groupFolderWith({ 'matches/m1.yaml': matchFile('status: OVER') }),
     );
     assert.equal(bad.exitCode, 1);
-    assert.match(bad.stderr, /^matches\/m1\.yaml: status: “OVER” must be one of SCHEDULED, /);
+    assert.match(bad.stderr, /^matches\/m1\.yaml: line 1: status: “OVER” must be one of SCHEDULED, /);
   });
 
   test('start --live serves the content as it stands on the real clock, and keeps an embargo', async (t) => {

@@ -10,8 +10,8 @@ const SETTLE_MS = 50;
 const REMOVAL_RETRY_MS = 150;
 // Polls find what no hint tells: a swapped link, a network share, the folder's return, the clock's faults.
 const POLL_MS = 1000;
-const POLLS_PER_LONG_LISTING = 3;
-const POLLS_PER_CLOCK_CHECK = 10;
+// Listing an archive and checking every match cost more, so few polls do that.
+const POLLS_PER_THOROUGH = 10;
 const PROGRESS_MS = 1000;
 const FIRST_PICTURES_MS = 5000;
 
@@ -87,10 +87,11 @@ export async function followContent(store, { onLoad, onError }) {
   let polls = 0;
   function poll() {
     polls += 1;
-    if (polls % POLLS_PER_CLOCK_CHECK === 0) published.views = [];
+    const isThorough = polls % POLLS_PER_THOROUGH === 0;
+    if (isThorough) published.views = [];
     refreshTop();
     for (const kind of ALL_KINDS) {
-      if (!KINDS[kind].isArchive || polls % POLLS_PER_LONG_LISTING === 0) lanes[kind]();
+      if (isThorough || !KINDS[kind].isArchive) lanes[kind]();
     }
   }
 
