@@ -24,6 +24,7 @@ function createFormat(locale, timeZone, fields) {
   }
 }
 
+const DATE_ONLY = /^\d{4}-\d\d-\d\d$/;
 const DIGITS = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
 
 /**
@@ -35,17 +36,21 @@ export function createCalendar(timeZone, locale, halfDays) {
 
   // Intl is slow on a phone, and the same kickoffs are worded again and again.
   const readMinute = remembering((minutes) => {
-    const at = minutes * MINUTE;
-    const [month, day, year, hour, minute] = digits().format(at).match(/\d+/g);
+    const [month, date, year, hour, minute] = digits()
+      .format(minutes * MINUTE)
+      .match(/\d+/g);
     // Some engines call midnight's hour 24.
-    return { at, day: `${year}-${month}-${day}`, hour: hour % 24, minute };
+    return { day: `${year}-${month}-${date}`, hour: hour % 24, minute };
   });
   const read = (instant) => readMinute(Math.floor(new Date(instant) / MINUTE));
 
+  // A date with no time is that very day in every zone.
+  const day = (instant) => (DATE_ONLY.test(instant) ? instant : read(instant).day);
+
   function dayIn(fields) {
-    const format = once(() => createFormat(locale, timeZone, fields));
-    const word = remembering((at) => format().format(at));
-    return (instant) => word(read(instant).at);
+    const format = once(() => createFormat(locale, 'UTC', fields));
+    const word = remembering((date) => format().format(Date.parse(date)));
+    return (instant) => word(day(instant));
   }
 
   function time(instant) {
@@ -56,7 +61,7 @@ export function createCalendar(timeZone, locale, halfDays) {
 
   return {
     locale,
-    day: (instant) => read(instant).day,
+    day,
     time,
     longDay: dayIn({ weekday: 'long', day: 'numeric', month: 'long' }),
     shortDay: dayIn({ day: 'numeric', month: 'short' }),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { system } from '../test/app/support/native/system';
 import { createCalendar, HOUR, MINUTE } from './time';
 
@@ -24,6 +24,10 @@ test.each([
 ])('in Caracas %s is %s, or %s', (instant, on24Hours, on12Hours) => {
   expect(createCalendar('America/Caracas', 'en-GB').time(instant)).toBe(on24Hours);
   expect(createCalendar('America/Caracas', 'en-GB', ['AM', 'PM']).time(instant)).toBe(on12Hours);
+});
+
+test.each(['America/Caracas', 'Pacific/Kiritimati'])('a date with no time is the same day in %s', (zone) => {
+  expect(createCalendar(zone, 'en-GB').date('2026-06-23')).toBe('23 June 2026');
 });
 
 test('times follow a change to summer time', () => {
