@@ -13,6 +13,7 @@ const SOURCES = [
   'src',
   'contract',
   'assets',
+  'public',
   'app.config.js',
   'babel.config.js',
   'metro.config.js',

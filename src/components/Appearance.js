@@ -14,9 +14,6 @@ import { Icon } from './Icon';
 // The splash stays until the stored theme and scores can be drawn.
 SplashScreen.preventAutoHideAsync();
 
-// A browser would take a swipe between segments for its own "back" gesture.
-globalThis.document?.documentElement.style.setProperty('overscroll-behavior-x', 'none');
-
 const paperSettings = { icon: Icon };
 
 /** Gives its children the theme and the fonts, and paints the system's bars to match. */
