@@ -1,2 +1,2 @@
-export * from './instance';
-export * from './wording';
+export { i18n } from './instance';
+export { createWording, minuteText, penaltiesText, scoreText, showsScore, wentToExtraTime } from './wording';

@@ -12,3 +12,7 @@ i18n.init({
   // React draws every string as text.
   interpolation: { escapeValue: false },
 });
+
+// Hermes has no Intl.PluralRules, and i18next would throw and catch at every count. Both languages count alike.
+const ONE_OR_OTHER = { select: (count) => (count === 1 ? 'one' : 'other') };
+i18n.services.pluralResolver.getRule = () => ONE_OR_OTHER;

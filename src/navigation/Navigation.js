@@ -1,10 +1,16 @@
-import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useContext, useEffect, useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useWording } from '../components';
 import { watchOpenedAlerts } from '../redux/alerts';
+import { selectPublisher } from '../redux/news';
 import { screens } from '../screens';
 import { ThemeContext } from '../theme';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
@@ -24,14 +30,19 @@ const linking = {
 const styles = StyleSheet.create({ card: { flex: 1 } });
 const screenOptions = { headerShown: false, cardStyle: styles.card };
 
+/** Always a fresh screen. It takes the place of one for the same thing, so that a match's alerts do not pile up. */
 function openAlert(target) {
-  if (target?.screen in STACK_ROUTES) navigationRef.navigate(target.screen, { id: target.id });
+  if (!(target?.screen in STACK_ROUTES)) return;
+  const { name, params } = navigationRef.getCurrentRoute();
+  const show = name === target.screen && params?.id === target.id ? StackActions.replace : StackActions.push;
+  navigationRef.dispatch(show(target.screen, { id: target.id }));
 }
 
 export function Navigation() {
   const dispatch = useDispatch();
   const { t } = useWording();
   const { dark, roles } = useContext(ThemeContext);
+  const newspaper = useSelector((state) => selectPublisher(state)?.name);
   const [isReady, setReady] = useState(false);
   const theme = useMemo(
     () => ({
@@ -44,20 +55,21 @@ export function Navigation() {
 
   useEffect(() => (isReady ? dispatch(watchOpenedAlerts(openAlert)) : undefined), [dispatch, isReady]);
 
+  const titleOf = (_, route) =>
+    [t(`screens.${route?.name ?? 'Live'}`), t('common.appName'), newspaper].filter(Boolean).join(' · ');
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      documentTitle={{
-        formatter: (_, route) => `${t(`screens.${route?.name ?? 'Live'}`)} · ${t('common.appName')}`,
-      }}
+      documentTitle={{ formatter: titleOf }}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(STACK_ROUTES).map((name) => (
-          <Stack.Screen key={name} name={name} component={screens[name]} />
+          <Stack.Screen key={name} name={name} getComponent={screens[name]} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,2 +1,2 @@
-export * from './Navigation';
-export * from './routes';
+export { Navigation, navigationRef } from './Navigation';
+export { STACK_ROUTES, TAB_ROUTES } from './routes';

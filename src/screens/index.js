@@ -15,22 +15,22 @@ import { TablesScreen } from './TablesScreen';
 import { TeamScreen } from './TeamScreen';
 import { TransfersScreen } from './TransfersScreen';
 
-/** By route name. */
+/** By route name. Each is behind a function, so that its module runs only when it is first shown. */
 export const screens = {
-  Article: ArticleScreen,
-  Favourites: FavouritesScreen,
-  Fixtures: FixturesScreen,
-  Injuries: InjuriesScreen,
-  Live: LiveScreen,
-  Match: MatchScreen,
-  More: MoreScreen,
-  News: NewsScreen,
-  Player: PlayerScreen,
-  PoolEntry: PoolEntryScreen,
-  Pool: PoolScreen,
-  Privacy: PrivacyScreen,
-  Settings: SettingsScreen,
-  Tables: TablesScreen,
-  Team: TeamScreen,
-  Transfers: TransfersScreen,
+  Article: () => ArticleScreen,
+  Favourites: () => FavouritesScreen,
+  Fixtures: () => FixturesScreen,
+  Injuries: () => InjuriesScreen,
+  Live: () => LiveScreen,
+  Match: () => MatchScreen,
+  More: () => MoreScreen,
+  News: () => NewsScreen,
+  Player: () => PlayerScreen,
+  PoolEntry: () => PoolEntryScreen,
+  Pool: () => PoolScreen,
+  Privacy: () => PrivacyScreen,
+  Settings: () => SettingsScreen,
+  Tables: () => TablesScreen,
+  Team: () => TeamScreen,
+  Transfers: () => TransfersScreen,
 };

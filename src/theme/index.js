@@ -1,3 +1,3 @@
-export * from './hooks';
-export * from './themes';
-export * from './type';
+export { ThemeContext, themedStyles, useRoles, useTextScale } from './hooks';
+export { GUTTER, RADIUS, TARGET, themes } from './themes';
+export { FONT_FILES, REGULAR, STRONG, TEXT_STYLES } from './type';

@@ -1,4 +1,7 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+// Paper's Babel plugin cannot find these two by name, and would then bundle all of Paper.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
+import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme';
 import { rolesFor } from './roles';
 import { REGULAR, STRONG } from './type';
 

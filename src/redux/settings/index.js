@@ -5,7 +5,6 @@ export {
   LANGUAGES,
   selectSettings,
   settingsChanged,
-  settingsSchema,
   settingsSlice,
   THEMES,
 } from './settingsSlice';
