@@ -1,6 +1,6 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Appearance, NoticeBar } from './src/components';
+import { Appearance, FailureScreen, NoticeBar } from './src/components';
 import { Navigation } from './src/navigation';
 import { StoreProvider } from './src/redux';
 
@@ -8,7 +8,7 @@ export default function App() {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <StoreProvider>
+        <StoreProvider Failure={FailureScreen}>
           <Appearance>
             <Navigation />
             <NoticeBar />

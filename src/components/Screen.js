@@ -20,8 +20,8 @@ function RefreshAction({ path }) {
 }
 
 /**
- * A screen's frame: the app bar over its body. With `path` it keeps that path fresh and says when it cannot;
- * `agePath` gives the age of what shows while `path` itself has never loaded.
+ * A screen's frame: the app bar over its body. With `path` it keeps that path, or each of a list, fresh, and says
+ * when it cannot keep the first so; `agePath` gives the age of what shows while `path` itself has never loaded.
  */
 export function Screen({ title, path, agePath, actions, canRefresh = Boolean(path), children }) {
   const styles = useStyles();
@@ -57,7 +57,7 @@ export function Screen({ title, path, agePath, actions, canRefresh = Boolean(pat
         {actions}
         {canRefresh && <RefreshAction path={path} />}
       </Appbar>
-      {path && <AgeBanner path={path} agePath={agePath} />}
+      {path && <AgeBanner path={[path].flat()[0]} agePath={agePath} />}
       <View style={styles.body}>{children}</View>
     </View>
   );

@@ -22,6 +22,7 @@ export const common = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
+    closeDialog: 'Dismiss dialog',
     retry: 'Try again',
     undo: 'Undo',
     today: 'Today',

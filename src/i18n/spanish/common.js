@@ -22,6 +22,7 @@ export const common = {
     back: 'Volver',
     cancel: 'Cancelar',
     close: 'Cerrar',
+    closeDialog: 'Descartar el diálogo',
     retry: 'Reintentar',
     undo: 'Deshacer',
     today: 'Hoy',
