@@ -1,0 +1,189 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { matchFile } from '../../server/test/folders.js';
+import { deskWith, event, goal, kick, KICKOFF, MINUTE, undoOf } from '../test/desk.js';
+
+const knockout = (lines) => matchFile(lines).replace('group: C\n', '').replace('GROUP', 'R32');
+
+async function clockOf(desk) {
+  const { status, interruption, minute, addedMinute } = (await desk.feed()).match;
+  return [interruption ?? status, minute && [minute, addedMinute].filter(Boolean).join('+')]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Takes the step that the clock's button offers, and gives its name. */
+async function tap(desk) {
+  const { next } = await desk.match();
+  await desk.save(next);
+  return [next.do, next.period].filter(Boolean).join(' ');
+}
+
+test('the clock’s one button leads through a group match, and entries take its minute', async (t) => {
+  const desk = await deskWith(t, matchFile());
+  assert.equal((await desk.enter(goal('mar', { minute: '1' }))).reason, 'notNow');
+  assert.equal(await tap(desk), 'start FIRST_HALF');
+  desk.pass(46.5);
+  await desk.save({ ...goal('mar'), at: desk.now() - 10 * MINUTE });
+  await desk.save(goal('hai'));
+  assert.equal(await tap(desk), 'end FIRST_HALF');
+  desk.pass(15);
+  await desk.save(event({ type: 'SUB', team: 'mar', player: 9, off: 20 }));
+  assert.equal(await tap(desk), 'start SECOND_HALF');
+  desk.pass(20.5);
+  assert.equal(await clockOf(desk), 'LIVE 66');
+  assert.equal(await tap(desk), 'finish');
+
+  const { events, next } = await desk.match();
+  assert.deepEqual(
+    events.map(({ value }) => value.minute),
+    ['37', '45+2', '46'],
+  );
+  assert.deepEqual([next, await clockOf(desk), (await desk.feed()).faults], [undefined, 'FINISHED', []]);
+});
+
+test('a level knockout goes to extra time and kicks, and offers full time once those are decided', async (t) => {
+  const desk = await deskWith(t, knockout());
+  const steps = [];
+  while ((await desk.match()).next) steps.push(await tap(desk));
+  assert.deepEqual(steps.slice(3), [
+    'end SECOND_HALF',
+    'start EXTRA_FIRST',
+    'end EXTRA_FIRST',
+    'start EXTRA_SECOND',
+    'end EXTRA_SECOND',
+    'start PENALTIES',
+  ]);
+  for (let round = 0; round < 3; round += 1) {
+    assert.equal((await desk.match()).next, undefined);
+    await desk.save(kick('mar', true));
+    await desk.save(kick('hai', false));
+  }
+  assert.equal(await tap(desk), 'finish');
+  const { match } = await desk.feed();
+  assert.deepEqual([match.status, match.homePens, match.awayPens], ['FINISHED', 3, 0]);
+});
+
+test('the minute stands still in a suspension, whose note goes when play resumes', async (t) => {
+  const desk = await deskWith(t);
+  const suspension = { do: 'suspend', note: 'Tormenta', at: desk.now() };
+  await desk.save(suspension);
+  desk.pass(30);
+  assert.deepEqual([await clockOf(desk), (await desk.feed()).match.note], ['SUSPENDED 11', 'Tormenta']);
+  assert.equal(await tap(desk), 'resume');
+  desk.pass(2);
+  await (await desk.another()).save(suspension);
+  assert.deepEqual([await clockOf(desk), (await desk.feed()).match.note], ['LIVE 13', undefined]);
+});
+
+test('an abandoned match keeps its score, and can be resumed, or replayed from 0–0', async (t) => {
+  const desk = await deskWith(t);
+  await desk.save(goal('mar'));
+  await desk.save({ do: 'abandon' });
+  assert.deepEqual([await clockOf(desk), (await desk.feed()).score], ['ABANDONED', '1–0']);
+
+  const replay = await desk.save({ do: 'replay', kickoff: '2026-06-25T18:00:00-04:00' });
+  const { match, events, faults } = await desk.feed();
+  assert.deepEqual(
+    [match.status, match.kickoffUtc, events, faults],
+    ['SCHEDULED', '2026-06-25T22:00:00Z', [], []],
+  );
+
+  await desk.save(undoOf(replay));
+  desk.pass(60);
+  assert.equal(await tap(desk), 'resume');
+  assert.deepEqual([await clockOf(desk), (await desk.feed()).score], ['LIVE 11', '1–0']);
+});
+
+test('a postponed match is on again once it is moved', async (t) => {
+  const desk = await deskWith(t, matchFile());
+  await desk.save({ do: 'postpone', note: 'Lluvia' });
+  assert.equal(await clockOf(desk), 'POSTPONED');
+  const move = { do: 'move', was: (await desk.match()).kickoffUtc, kickoff: '2026-06-25T22:00:00Z' };
+  await desk.save(move);
+  assert.equal((await desk.enter({ ...move, kickoff: '2026-06-26T22:00:00Z' })).reason, 'changed');
+  assert.deepEqual([await clockOf(desk), (await desk.feed()).match.kickoffUtc], ['SCHEDULED', move.kickoff]);
+});
+
+test('an editor who comes late taps through the periods and sets the minute', async (t) => {
+  const desk = await deskWith(t, matchFile());
+  desk.pass(70);
+  for (let taps = 0; taps < 3; taps += 1) await tap(desk);
+  assert.equal((await desk.enter({ do: 'setMinute', minute: '30' })).reason, 'otherPeriod');
+  await desk.save({ do: 'setMinute', minute: '63' });
+  desk.pass(1);
+  assert.deepEqual([await clockOf(desk), (await desk.feed()).faults], ['LIVE 64', []]);
+});
+
+test('each step of the clock can be retimed, and taken back in order', async (t) => {
+  const desk = await deskWith(t);
+  const marks = async () => (await desk.match()).marks;
+  await desk.save({ do: 'retime', mark: (await marks())[0], to: KICKOFF + 2 * MINUTE });
+  assert.equal(await clockOf(desk), 'LIVE 9');
+  for (const entry of [
+    { do: 'suspend' },
+    { do: 'resume' },
+    { do: 'end', period: 'FIRST_HALF' },
+    { do: 'start', period: 'SECOND_HALF' },
+    { do: 'finish' },
+  ]) {
+    desk.pass(1);
+    await desk.save(entry);
+  }
+  assert.equal(
+    (await desk.enter({ do: 'retime', mark: (await marks())[1], to: KICKOFF })).reason,
+    'outOfOrder',
+  );
+  assert.equal((await desk.enter({ do: 'takeBack', mark: (await marks())[1] })).reason, 'changed');
+
+  const states = [];
+  for (const mark of (await marks()).toReversed()) {
+    await desk.save({ do: 'takeBack', mark });
+    states.push((await desk.match()).state);
+  }
+  assert.deepEqual(states, ['LIVE', 'HALFTIME', 'LIVE', 'SUSPENDED', 'LIVE', 'SCHEDULED']);
+  assert.equal(desk.read(), matchFile());
+});
+
+test('a kickoff is not undone from under its entries, or from under a later step', async (t) => {
+  const desk = await deskWith(t, matchFile());
+  const kickoff = await desk.save({ do: 'start', period: 'FIRST_HALF' });
+  const scored = await desk.save(goal('mar'));
+  assert.equal((await desk.enter(undoOf(kickoff))).reason, 'hasEntries');
+  assert.equal(
+    (await desk.enter({ do: 'takeBack', mark: (await desk.match()).marks[0] })).reason,
+    'hasEntries',
+  );
+  await desk.save(undoOf(scored));
+  await tap(desk);
+  await tap(desk);
+  assert.equal((await desk.enter(undoOf(kickoff))).reason, 'changed');
+});
+
+test('a score and a minute that the file states move with the desk’s goals', async (t) => {
+  const desk = await deskWith(t, matchFile('status: LIVE\nminute: 39\nhomeScore: 1\nawayScore: 0'));
+  await desk.save(event({ type: 'OWN_GOAL', team: 'mar', player: 1, minute: '42' }));
+  assert.deepEqual([(await desk.feed()).score, await clockOf(desk)], ['1–1', 'LIVE 42']);
+
+  const [{ id, value }] = (await desk.match()).events;
+  const corrected = { ...value, type: 'GOAL' };
+  await desk.save({ do: 'correct', list: 'events', id, was: value, value: corrected });
+  assert.equal((await desk.feed()).score, '2–0');
+  const removed = await desk.save({ do: 'remove', list: 'events', id, was: corrected });
+  assert.equal((await desk.feed()).score, '1–0');
+  await desk.save(undoOf(removed));
+  await desk.save({ do: 'countGoals' });
+  await desk.save({ do: 'setMinute', minute: '42' });
+  desk.pass(2);
+  assert.deepEqual([(await desk.feed()).score, await clockOf(desk)], ['1–0', 'LIVE 44']);
+  assert.doesNotMatch(desk.read(), /^(minute|homeScore)/m);
+});
+
+test('a match kept by hand in its second half is finished from the desk', async (t) => {
+  const desk = await deskWith(t, matchFile('status: HALFTIME\nminute: 45\nhomeScore: 0\nawayScore: 0'));
+  assert.equal(await tap(desk), 'start SECOND_HALF');
+  desk.pass(4.5);
+  await desk.save(goal('hai'));
+  assert.deepEqual([(await desk.feed()).score, await clockOf(desk)], ['0–1', 'LIVE 50']);
+  assert.equal(await tap(desk), 'finish');
+});

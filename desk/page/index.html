@@ -1,0 +1,25 @@
+<!doctype html>
+<html lang="es">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Mesa de partidos</title>
+    <link rel="icon" href="desk/page/icon.svg" />
+    <link rel="stylesheet" href="desk/page/theme.css" />
+    <link rel="stylesheet" href="desk/page/desk.css" />
+    <script type="importmap">
+      {
+        "imports": {
+          "preact": "./lib/preact.js",
+          "preact/hooks": "./lib/hooks.js",
+          "htm": "./lib/htm.js",
+          "htm/preact": "./lib/htm-preact.js",
+          "luxon": "./lib/luxon.js"
+        }
+      }
+    </script>
+    <script type="module" src="desk/page/main.js"></script>
+  </head>
+  <body></body>
+</html>

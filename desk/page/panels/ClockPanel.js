@@ -1,0 +1,45 @@
+import { html } from 'htm/preact';
+import { MinuteField } from '../components/MinuteField.js';
+import { Panel } from '../components/Panel.js';
+import { useWords } from '../words/context.js';
+import { useMinute } from './hooks.js';
+import { MarkPanel } from './MarkPanel.js';
+
+export function ClockPanel({ match, send, open, frame }) {
+  const { words, say } = useWords();
+  const minute = useMinute(match.entryMinutes.play);
+  const last = match.marks.at(-1);
+  const isRunning = match.state === 'LIVE' && match.period !== 'PENALTIES';
+  const setMinute = () => (minute.typed ? send({ do: 'setMinute', minute: minute.typed }) : frame.onClose());
+
+  return html`
+    <${Panel} ...${frame} title=${words.clock.title} onSubmit=${setMinute}>
+      ${
+        isRunning &&
+        html`
+          <${MinuteField} ...${minute.field} label=${words.clock.shouldSay} submitsOnEnter />
+          <button class="primary">${words.clock.set}</button>
+        `
+      }
+      <ul class="rows" aria-label=${words.clock.times}>
+        ${match.marks.map(
+          (mark) => html`
+            <li>
+              <button type="button" class="row" onClick=${() => open(MarkPanel, { mark })}>
+                <span>${say.mark(mark)}</span> <strong>${say.time(mark.at)}</strong>
+              </button>
+            </li>
+          `,
+        )}
+      </ul>
+      ${
+        last &&
+        html`
+          <button type="button" class="danger" onClick=${() => send({ do: 'takeBack', mark: last })}>
+            ${match.state === 'FINISHED' ? words.clock.reopen : words.clock.takeBack(say.mark(last))}
+          </button>
+        `
+      }
+    <//>
+  `;
+}

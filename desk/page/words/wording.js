@@ -1,0 +1,95 @@
+// Teams, players, times and entries in the editor's language.
+import { DateTime } from 'luxon';
+import { parseSlot } from '../../../contract/football.js';
+import { across, isGoal, scoreText, sideOf } from '../football.js';
+
+const WEEKDAY_AND_DAY = { weekday: 'short', day: 'numeric', month: 'short' };
+
+export function wordingFor(words, teams) {
+  const format = (instant, parts) =>
+    DateTime.fromJSDate(new Date(instant)).toLocaleString(
+      { ...parts, hourCycle: 'h23' },
+      { locale: words.code },
+    );
+  const kickoff = (instant) => format(instant, { ...WEEKDAY_AND_DAY, ...DateTime.TIME_SIMPLE });
+  const time = (instant) => format(instant, DateTime.TIME_WITH_SECONDS);
+
+  const squadOf = (team) => teams.get(team)?.squad ?? [];
+
+  function slotName(typed) {
+    const slot = parseSlot(typed);
+    if (!slot) return words.slot.unknown;
+    return slot.place
+      ? words.slot[slot.place](slot.groups.join('/'))
+      : words.slot[slot.outcome](slot.matchId);
+  }
+
+  function sideName(match, side) {
+    const { team, slot } = match[side];
+    if (!team) return slotName(slot);
+    return words.teams[team.toUpperCase()] ?? teams.get(team)?.name ?? team.toUpperCase();
+  }
+
+  const playerName = (team, shirt) =>
+    shirt && (squadOf(team).find(({ number }) => number === shirt)?.name ?? `#${shirt}`);
+
+  function peopleIn(value) {
+    const [player, assist, off] = [value.player, value.assist, value.off].map((shirt) =>
+      playerName(value.team, shirt),
+    );
+    if ('scored' in value) return player ?? words.takerToFollow;
+    if (value.type === 'SUB') return words.replaces(player ?? '?', off ?? '?');
+    if (!isGoal(value)) return player ?? words.official;
+    return [player ?? words.scorerToFollow, assist && words.assistBy(assist)].filter(Boolean).join(', ');
+  }
+
+  /** A goal is named for the side that it counts for. */
+  const headOf = (match, value) =>
+    words.forTeam(
+      words.types[value.type] ?? words.kick[value.scored],
+      sideName(match, across(sideOf(match, value.team), value.type)),
+    );
+
+  const listed = (match, value) =>
+    `${value.minute ? `${value.minute}′ ` : ''}${headOf(match, value)}, ${peopleIn(value)}`;
+
+  const mark = ({ kind, period }) => words.marks[kind](period);
+
+  /** What an entry sent to the desk did. An undo's `subject` is the entry that it undid. */
+  function sent(match, entry, subject) {
+    const saved = () => match[entry.list].find(({ id }) => id === `${match.id}-${entry.request}`)?.value;
+    const phrases = {
+      add: () => listed(match, saved() ?? entry.value),
+      correct: () => listed(match, entry.value),
+      remove: () => words.done.removed(listed(match, entry.was)),
+      undo: () => words.done.undone(sent(match, subject)),
+      takeBack: () => words.done.undone(mark(entry.mark)),
+      retime: () => `${mark(entry.mark)}: ${time(entry.to)}`,
+      move: () => words.done.move(kickoff(entry.kickoff)),
+      replay: () => words.done.replay(kickoff(entry.kickoff)),
+      setMinute: () => words.done.setMinute(entry.minute),
+      lineup: () => words.forTeam(words.done.lineup, sideName(match, entry.side)),
+      stats: () => words.stats.title,
+      note: () => words.more.note,
+    };
+    return phrases[entry.do]?.() ?? words.done[entry.do] ?? mark({ kind: entry.do, period: entry.period });
+  }
+
+  return {
+    day: (day) => DateTime.fromISO(day).toLocaleString(WEEKDAY_AND_DAY, { locale: words.code }),
+    kickoff,
+    time,
+    squadOf,
+    sideName,
+    peopleIn,
+    headOf,
+    listed,
+    mark,
+    sent,
+    round: ({ stage, group }) => words.stages[stage] ?? words.group(group),
+    pairing: (match, between = scoreText(match) ?? words.versus) =>
+      `${sideName(match, 'home')} ${between} ${sideName(match, 'away')}`,
+    refusal: ({ reason, detail }) =>
+      [words.refusals[reason] ?? words.refusals.defect, detail && `(${detail})`].filter(Boolean).join(' '),
+  };
+}
