@@ -30,32 +30,42 @@ export const packBody = (markdown) => ({
 });
 
 /**
- * The article with the feed's addresses for its pictures. A picture that the feed does not hold is left
- * out and passed to `report`: the story should not wait for it.
+ * Gives a function from an article to its `record` with the feed's addresses for its pictures. A picture that
+ * the feed does not hold is left out, and is among the `slips`: the story should not wait for it.
  */
-export function withPictures(article, pictures, report) {
-  function pictureOf(name, field) {
-    if (/^([a-z]+:|\/\/)/i.test(name)) {
-      report(field, `“${name}” is on another server and is left out; put the file in pictures/`);
-      return undefined;
+export function illustratorOf({ records, ids }) {
+  const pictures = new Map(records.map((picture) => [picture.id, picture]));
+
+  function illustrate(article) {
+    const { image, body } = article;
+    const slips = body.hasReferenceImage ? [['body', 'write a picture as ![description](name of file)']] : [];
+
+    function pictureOf(name, field) {
+      if (/^([a-z]+:|\/\/)/i.test(name)) {
+        slips.push([field, `“${name}” is on another server and is left out; put the file in pictures/`]);
+        return undefined;
+      }
+      const id = idOfFile(name.replaceAll('%20', ' ').replaceAll('\\', '/'));
+      if (!ids.has(id)) slips.push([field, `pictures/ has no “${name}”, so it is left out`]);
+      return pictures.get(id);
     }
-    const id = idOfFile(name.replaceAll('%20', ' ').replaceAll('\\', '/'));
-    if (!pictures.ids.has(id)) report(field, `pictures/ has no “${name}”, so it is left out`);
-    return pictures.byId.get(id);
+
+    const picture = image && pictureOf(image, 'image');
+    const record = {
+      imageUrl: picture?.full.url,
+      thumbnailUrl: picture?.thumbnail.url,
+      bodyPictureUrls: body.pictureNames.map((name) => pictureOf(name, 'body')?.full.url),
+      ...article,
+    };
+    return { record, slips };
   }
 
-  const { image, body } = article;
-  if (body.hasReferenceImage) report('body', 'write a picture as ![description](name of file)');
-  const picture = image && pictureOf(image, 'image');
-  return {
-    ...article,
-    imageUrl: picture?.full.url,
-    thumbnailUrl: picture?.thumbnail.url,
-    bodyPictureUrls: body.pictureNames.map((name) => pictureOf(name, 'body')?.full.url),
-  };
+  // One saved article must not hold up the scores while 10,000 others are done again.
+  const done = new WeakMap();
+  return (article) => done.get(article) ?? done.set(article, illustrate(article)).get(article);
 }
 
-/** The Markdown of an article that has been through `withPictures`. */
+/** The Markdown of an article that has been illustrated. */
 export function markdownOf({ body, bodyPictureUrls }) {
   return String(inflateRawSync(Buffer.from(body.deflated, 'latin1'))).replace(
     INLINE_IMAGE,

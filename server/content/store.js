@@ -1,5 +1,5 @@
 // The content in service, and its faults: each kind's shelf, and what the files say about one another.
-import { withPictures } from './articleBody.js';
+import { illustratorOf } from './articleBody.js';
 import { layoutOf } from './folder.js';
 import { KINDS } from './kinds.js';
 import { NO_COPIES } from './lastGood.js';
@@ -50,11 +50,13 @@ export function createContentStore(
     ),
   );
 
-  const illustrated = remembered((articles, { records, ids }) => {
-    const pictures = { byId: new Map(records.map((picture) => [picture.id, picture])), ids };
-    const faults = [];
-    const reportOn = (id) => (field, cause) => faults.push(faultIn('articles', id, field, cause));
-    return { faults, records: articles.map((article) => withPictures(article, pictures, reportOn(article.id))) };
+  const illustratorFor = remembered(illustratorOf);
+  const illustrated = remembered((articles, illustrate) => {
+    const results = articles.map(illustrate);
+    return {
+      records: results.map(({ record }) => record),
+      faults: results.flatMap(({ record, slips }) => slips.map((slip) => faultIn('articles', record.id, ...slip))),
+    };
   });
 
   const renditions = remembered((pictures) => pictures.flatMap(({ full, thumbnail }) => [full, thumbnail]));
@@ -63,7 +65,7 @@ export function createContentStore(
   function snapshot({ strays }) {
     recheckAgainst(tournament());
     const views = byKind((kind) => shelves[kind].view());
-    const articles = illustrated(views.articles.records, views.pictures);
+    const articles = illustrated(views.articles.records, illustratorFor(views.pictures));
     return {
       content: {
         ...byKind((kind) => views[kind].records),
