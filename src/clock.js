@@ -1,27 +1,27 @@
 /**
- * The app's one clock: the phone's, corrected by the feed's. Between corrections it never runs backwards.
- * If the phone's clock is set back, it carries on from its last reading by the time that really passes.
+ * The app's one clock: the phone's, corrected by the feed's, and never earlier than its `floor`. That is the
+ * feed's last time plus what has really passed since with the app running, or 0 if the feed never gave one.
+ * So setting the phone's clock back gains nothing, and a jump ahead lasts only until it is put right.
  */
 export function createClock() {
   let offset = 0;
   let floor = 0;
   let floorSetAt = performance.now();
 
-  function set(reading) {
-    ({ offset, now: floor } = reading);
+  function restore(reading) {
+    ({ offset, floor } = reading);
     floorSetAt = performance.now();
   }
 
-  function now() {
-    const carriedOn = floor + (performance.now() - floorSetAt);
-    set({ offset, now: Math.max(Date.now() + offset, carriedOn) });
-    return Math.floor(floor);
+  function read() {
+    const carriedOn = floor && Math.floor(floor + (performance.now() - floorSetAt));
+    return { offset, floor: carriedOn, now: Math.max(Date.now() + offset, carriedOn) };
   }
 
   return {
-    now,
-    read: () => ({ offset, now: now() }),
-    restore: set,
-    correct: (feedTime) => set({ offset: feedTime - Date.now(), now: feedTime }),
+    now: () => read().now,
+    read,
+    restore,
+    correct: (feedTime) => restore({ offset: feedTime - Date.now(), floor: feedTime }),
   };
 }

@@ -1,16 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { isInPlay } from '../../contract';
 import { scoreText } from '../i18n';
-import { isSettled, POINTS, verdictOn } from '../pool';
+import { pickLine } from '../i18n/poolWording';
+import { isSetAside, isSettled, POINTS, verdictOn } from '../pool';
 import { Tag } from './Tag';
 import { Text } from './Text';
 import { useWording } from './useWording';
 
 /** A prediction's score, and its points with their reason: final ones, or those that the present score would give. */
-export function describeOutcome(prediction, t) {
+export function describeOutcome(prediction, wording) {
+  const { t } = wording;
+  if (isSetAside(prediction))
+    return {
+      yours: t('pool.yours', { score: pickLine(prediction, wording) }),
+      points: t('pool.setAsideTag'),
+    };
   const yours = t('pool.yours', { score: scoreText(prediction.home, prediction.away) });
-  const verdict =
-    (isSettled(prediction) || isInPlay(prediction.match)) && verdictOn(prediction, prediction.match);
+  const verdict = verdictOn(prediction, prediction.match);
   if (!verdict) return { yours };
   const points = t('pool.points', { count: POINTS[verdict] });
   return {
@@ -22,11 +27,12 @@ export function describeOutcome(prediction, t) {
 }
 
 export function PredictionOutcome({ prediction }) {
-  const { yours, points } = describeOutcome(prediction, useWording().t);
+  const { yours, points } = describeOutcome(prediction, useWording());
+  const kind = isSetAside(prediction) ? 'warning' : prediction.points > 0 ? 'good' : 'plain';
   return (
     <View style={styles.line}>
       <Text variant="label">{yours}</Text>
-      {points && <Tag title={points} kind={prediction.points > 0 ? 'good' : 'plain'} />}
+      {points && <Tag title={points} kind={kind} />}
     </View>
   );
 }

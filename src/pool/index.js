@@ -1,6 +1,8 @@
-export * from './backup';
-export * from './lock';
-export * from './PoolError';
-export * from './prediction';
-export * from './scoring';
-export * from './storedFormat';
+// The backup and the family pool have doors of their own, since a launch needs neither.
+export { isDraft } from './checks';
+export { isTooLate, isUpcoming, lockReason, withPostponement } from './lock';
+export { byPickKey, facing, hasTeams, isSamePick, isSameScore, pickKey, teamsOf } from './pairing';
+export { PoolError } from './PoolError';
+export { entryOf, isPending, isSetAside, MAX_GOALS, settle, step } from './prediction';
+export { isSettled, POINTS, roundOrder, settledPoints, tally, verdictOn } from './scoring';
+export { decodeStored, encodeStored } from './storedFormat';

@@ -1,19 +1,7 @@
-import * as z from 'zod/mini';
-import { count, id, instant, matchSchema } from '../../contract';
-import { settledPoints } from './scoring';
+import { facing, teamsOf } from './pairing';
+import { isSettled, settledPoints } from './scoring';
 
 export const MAX_GOALS = 20;
-
-const goals = count.check(z.maximum(MAX_GOALS));
-
-/** What the fan entered, and when. */
-export const entrySchema = z.object({
-  matchId: id,
-  home: goals,
-  away: goals,
-  createdAt: instant,
-  updatedAt: instant,
-});
 
 // Enough of the match to lock, score and show a prediction without the feed's cache.
 const KEPT_FIELDS = [
@@ -25,37 +13,38 @@ const KEPT_FIELDS = [
   'awayTeamId',
   'kickoffUtc',
   'status',
+  'interruption',
+  'awaitingNewTime',
   'homeScore',
   'awayScore',
   'homePens',
   'awayPens',
+  'afterExtraTime',
 ];
 
-const keptMatchSchema = z.extend(
-  z.pick(matchSchema, Object.fromEntries(KEPT_FIELDS.map((field) => [field, true]))),
-  { awaitingNewTime: z.optional(z.boolean()) },
-);
-
-export const predictionSchema = z.extend(entrySchema, { points: z.nullable(count), match: keptMatchSchema });
-
-export const entryOf = ({ matchId, home, away, createdAt, updatedAt }) => ({
-  matchId,
-  home,
-  away,
-  createdAt,
-  updatedAt,
+/** What the fan entered, for which teams, and when. */
+export const entryOf = (prediction) => ({
+  matchId: prediction.matchId,
+  ...teamsOf(prediction),
+  home: prediction.home,
+  away: prediction.away,
+  createdAt: prediction.createdAt,
+  updatedAt: prediction.updatedAt,
 });
 
-/** An entry with what is known of its match, and its points worked out afresh. */
+/** An entry turned to face its match, with what is known of that match and its points worked out afresh. */
 export const settle = (entry, match) => ({
-  ...entryOf(entry),
+  ...entryOf(facing(entry, match) ?? entry),
   points: settledPoints(entry, match),
   match: Object.fromEntries(
-    [...KEPT_FIELDS, 'awaitingNewTime']
-      .filter((field) => match[field] != null)
-      .map((field) => [field, match[field]]),
+    KEPT_FIELDS.filter((field) => match[field] != null).map((field) => [field, match[field]]),
   ),
 });
+
+/** Whether another team has taken a place in the prediction's match. */
+export const isSetAside = (prediction) => !facing(prediction, prediction.match);
+
+export const isPending = (prediction) => !isSettled(prediction) && !isSetAside(prediction);
 
 /** One tap on a stepper. The first tap on an untouched pair starts from 0–0. */
 export function step(score, side, change) {
@@ -64,5 +53,3 @@ export function step(score, side, change) {
   next[side] = Math.min(MAX_GOALS, Math.max(0, next[side] + change));
   return next;
 }
-
-export const isSameScore = (a, b) => a?.home === b?.home && a?.away === b?.away;

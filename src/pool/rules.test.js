@@ -6,15 +6,17 @@ import {
   entryOf,
   lockReason,
   MAX_GOALS,
-  planImport,
   PoolError,
-  readBackup,
   settle,
   settledPoints,
   step,
   withPostponement,
-  writeBackup,
+  byPickKey,
+  facing,
+  isSetAside,
 } from '.';
+import { planImport, readBackup, writeBackup } from './backup';
+import { NO_FAMILY } from './family';
 
 const check = (...args) => fc.assert(fc.property(...args), { seed: 2026, numRuns: 300 });
 
@@ -97,25 +99,62 @@ test('storage and backups give back what was put in', () => {
       settle(one, { ...BASE, status: 'FINISHED', homeScore: 1, awayScore: 1 }),
     );
     expect(decodeStored(encodeStored(predictions))).toEqual(predictions);
-    expect(readBackup(writeBackup(predictions))).toEqual(predictions.map(entryOf));
+    expect(readBackup(writeBackup(predictions, NO_FAMILY)).entries).toEqual(predictions.map(entryOf));
   });
 });
 
 test('a backup cut anywhere is refused with a reason', () => {
   check(entries, fc.nat(), (list, cut) => {
-    const text = writeBackup(list);
+    const text = writeBackup(
+      list.map((one) => settle(one, BASE)),
+      NO_FAMILY,
+    );
     expect(() => readBackup(text.slice(0, cut % text.length))).toThrow(PoolError);
   });
 });
 
-test('an import takes only entries edited before kickoff, and replaces only older, open ones', () => {
-  check(entry, fc.option(entry, { nil: undefined }), fc.boolean(), (incoming, existing, isLocked) => {
-    const { added, replaced } = planImport([incoming], () => ({ match: BASE, existing, isLocked }));
-    const isInTime = Date.parse(incoming.updatedAt) < KICKOFF;
+test('an import adds whatever the phone lacks, and replaces only older, open predictions', () => {
+  check(entry, fc.option(entry), fc.boolean(), (incoming, other, isLocked) => {
+    const existing = other && settle({ ...other, matchId: incoming.matchId }, BASE);
+    const moment = { matchOf: () => BASE, lockOf: () => (isLocked ? 'started' : null) };
+    const { added, replaced } = planImport([incoming], byPickKey(existing ? [existing] : []), moment);
     const differs = existing && (existing.home !== incoming.home || existing.away !== incoming.away);
-    expect(added.length === 1).toBe(isInTime && !existing);
+    expect(added.length === 1).toBe(!existing);
     expect(replaced.length === 1).toBe(
-      Boolean(isInTime && differs && !isLocked && incoming.updatedAt > existing.updatedAt),
+      Boolean(differs && !isLocked && incoming.updatedAt > existing.updatedAt),
     );
   });
+});
+
+test('a prediction earns the same whichever side its teams are on, nothing for others, and stands again', () => {
+  check(entry, fewGoals, fewGoals, fc.constantFrom('c', undefined), (one, homeScore, awayScore, other) => {
+    const match = { ...BASE, status: 'FINISHED', homeScore, awayScore };
+    const swapped = {
+      ...match,
+      homeTeamId: 'b',
+      awayTeamId: 'a',
+      homeScore: awayScore,
+      awayScore: homeScore,
+    };
+    const prediction = settle({ ...one, home: one.home % 4, away: one.away % 4 }, match);
+    expect(settle(prediction, swapped)).toMatchObject({ home: prediction.away, points: prediction.points });
+    const setAside = settle(prediction, { ...match, awayTeamId: other });
+    expect([isSetAside(setAside), setAside.points, facing(setAside, setAside.match)]).toEqual([
+      true,
+      null,
+      null,
+    ]);
+    expect(settle(decodeStored(encodeStored([setAside]))[0], match)).toEqual(prediction);
+  });
+});
+
+test.each([
+  [{ status: 'HALFTIME', interruption: 'SUSPENDED' }, 'started'],
+  [{ status: 'POSTPONED', interruption: 'ABANDONED' }, 'abandoned'],
+  [{ status: 'UNKNOWN' }, 'unconfirmed'],
+])('%j is locked and unsettled, also as read from storage', (state, reason) => {
+  const match = withPostponement({ ...BASE, homeScore: 1, awayScore: 0, ...state }, KICKOFF + 1);
+  const made = { matchId: 'm1', home: 1, away: 0, createdAt: BASE.kickoffUtc, updatedAt: BASE.kickoffUtc };
+  const [stored] = decodeStored(encodeStored([settle(made, match)]));
+  expect([lockReason(stored.match, KICKOFF + 1), stored.points]).toEqual([reason, null]);
 });

@@ -1,32 +1,49 @@
-import { hasResult, hasScore, STAGES } from '../../contract';
+import { hasResult, hasScore, isInPlay, STAGES } from '../../contract';
+import { facing } from './pairing';
 
 export const POINTS = { exact: 3, outcome: 1, missed: 0 };
 
-/** How a prediction compares with the match's present score. The score leaves out any shoot-out. */
-export function verdictOn({ home, away }, match) {
-  if (!hasScore(match)) return null;
+/**
+ * How a pick compares with the score of a match that is in play or over, leaving out any shoot-out.
+ * Null if there is no such score, or if the pick is for other teams.
+ */
+export function verdictOn(pick, match) {
+  const score = hasScore(match) && (isInPlay(match) || hasResult(match)) && facing(pick, match);
+  if (!score) return null;
+  const { home, away } = score;
   if (home === match.homeScore && away === match.awayScore) return 'exact';
   return Math.sign(home - away) === Math.sign(match.homeScore - match.awayScore) ? 'outcome' : 'missed';
 }
 
-export const settledPoints = (prediction, match) =>
-  hasResult(match) ? POINTS[verdictOn(prediction, match)] : null;
+export const settledPoints = (pick, match) =>
+  hasResult(match) ? (POINTS[verdictOn(pick, match)] ?? null) : null;
 
 export const isSettled = (prediction) => prediction.points !== null;
 
-const roundOrder = ({ stage, matchday }) => STAGES.indexOf(stage) * 10 + (matchday ?? 0);
+/** A number for each matchday and knockout round, in the order of play. */
+export const roundOrder = ({ stage, matchday }) => STAGES.indexOf(stage) * 10 + (matchday ?? 0);
 
-/** The total, the count of each verdict, and the points of each matchday and knockout round. */
+/**
+ * The total, the count of each verdict, and the points of each matchday and knockout round.
+ * `provisional` is what the matches in play would add.
+ */
 export function tally(predictions) {
   const counts = { exact: 0, outcome: 0, missed: 0 };
   const rounds = new Map();
   let total = 0;
-  for (const prediction of predictions.filter(isSettled)) {
+  let provisional = 0;
+  for (const prediction of predictions) {
+    const verdict = verdictOn(prediction, prediction.match);
+    if (!isSettled(prediction)) {
+      provisional += POINTS[verdict] ?? 0;
+      continue;
+    }
     const { stage, matchday } = prediction.match;
     const order = roundOrder(prediction.match);
-    counts[verdictOn(prediction, prediction.match)] += 1;
+    counts[verdict] += 1;
     total += prediction.points;
     rounds.set(order, { stage, matchday, points: (rounds.get(order)?.points ?? 0) + prediction.points });
   }
-  return { total, counts, rounds: [...rounds.values()].sort((a, b) => roundOrder(a) - roundOrder(b)) };
+  const inOrder = [...rounds.values()].sort((a, b) => roundOrder(a) - roundOrder(b));
+  return { total, provisional, counts, rounds: inOrder };
 }

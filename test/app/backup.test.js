@@ -26,6 +26,9 @@ const stored = () =>
     .predictions.map(({ matchId, home, away, points }) => `${matchId} ${home}-${away} ${points}`)
     .sort();
 
+const temporaryFiles = () =>
+  [...files.byUri.keys()].filter((uri) => /outgoing|DocumentPicker|Inbox/.test(uri)).length;
+
 async function choose(contents) {
   files.toPick = contents;
   await open('Settings');
@@ -39,19 +42,19 @@ test('an export opens on a new phone, and leaves no file behind', async () => {
   await tap(/^Export predictions/);
   const [{ uri, text }] = files.shared;
   expect(uri).toMatch(/\/predictions-2026-06-24\.json$/);
-  expect(files.byUri.size).toBe(Platform.OS === 'ios' ? 0 : 1);
+  expect(temporaryFiles()).toBe(Platform.OS === 'ios' ? 0 : 1);
 
   await restart(() => {
     storage.items.clear();
     travelTo('2026-06-25T12:00:00Z');
   });
-  expect(files.byUri.size).toBe(0);
+  expect(temporaryFiles()).toBe(0);
   await choose(text);
   expect(screen.getByText('To add: 1')).toBeOnTheScreen();
   expect(stored()).toEqual([]);
   await tap('Import');
   expect(stored()).toEqual(['m53 0-3 3']);
-  expect(files.byUri.size).toBe(0);
+  expect(temporaryFiles()).toBe(0);
 });
 
 test.each([
@@ -81,23 +84,24 @@ test('shows what a merge will do, and then does that', async () => {
       entry('m999', earlier),
     ]),
   );
+  await tap('Mine', 'checkbox');
   const lines = screen.getAllByText(/^(To|Skipped).*: \d$/).map((line) => line.props.children);
   expect(lines).toEqual([
-    'To add: 1',
+    'To add: 2',
     'To replace an earlier edit here: 1',
     'Skipped, edited later here: 1',
     'Skipped, locked on this phone: 1',
-    'Skipped, edited after kickoff: 1',
     'Skipped, unknown match: 1',
   ]);
   await tap('Import');
-  expect(stored()).toEqual(['m51 5-5 0', 'm53 5-5 null', 'm54 1-0 null', 'm55 1-0 null']);
+  expect(stored()).toEqual(['m49 5-5 null', 'm51 5-5 0', 'm53 5-5 null', 'm54 1-0 null', 'm55 1-0 null']);
 });
 
 test('a prediction that locks while the preview is open is not replaced', async () => {
   await launch();
   await predict('m53', 1, 0);
   await choose(backupOf([entry('m53', '2026-06-24T23:00:00Z')]));
+  await tap('Mine', 'checkbox');
   travelTo('2026-06-25T01:00:01Z');
   await tap('Import');
   expect(stored()).toEqual(['m53 1-0 null']);
@@ -113,7 +117,17 @@ test.each([
   [
     '21 goals',
     clean.replace('"away": 4', '"away": 21'),
-    /^Prediction 2 in that backup has an invalid “away”/,
+    /^Prediction 2 in that backup needs a score from 0 to 20/,
+  ],
+  [
+    'a bad date',
+    clean.replace('2026-06-11T12:00:00.000Z', 'ayer'),
+    /^Prediction 1 in that backup has a date that cannot be read/,
+  ],
+  [
+    'damaged players',
+    JSON.stringify({ ...backupV1, family: { me: null, players: [{}] } }),
+    /^The other players in that backup are damaged/,
   ],
   ['a repeated match', clean.replace('m53', 'm1'), /^Prediction 2 in that backup repeats/],
   ['a file over 1 MB', clean + ' '.repeat(1_000_000), /^That file is over 1 MB/],
@@ -123,7 +137,7 @@ test.each([
   await choose(contents);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(stored()).toEqual(['m54 1-0 null']);
-  expect(files.byUri.size).toBe(0);
+  expect(temporaryFiles()).toBe(0);
 });
 
 test('asks for a connection first on a phone that has never had the fixtures', async () => {

@@ -41,13 +41,16 @@ async function reopenEntry(meanwhile) {
 
 describe('playing', () => {
   test('shows the jackpot, what is left to predict and the next lock', async () => {
-    const { amount, currency } = await feed.get('/jackpot');
+    const { amount, currency, howToEnter } = await feed.get('/jackpot');
     await launch();
     await openFromMore('Pool');
     expect(screen.getByText(`${amount.toLocaleString('en-GB')} ${currency}`)).toBeOnTheScreen();
     expect(screen.getByText('Predictions stay on this phone and enter no draw.')).toBeOnTheScreen();
-    expect(screen.getByText(/^\d+ matches still to predict$/)).toBeOnTheScreen();
+    expect(screen.getByText(howToEnter)).toBeOnTheScreen();
     expect(screen.getByText('Next lock in 2 h 22 min')).toBeOnTheScreen();
+    await tap('Czech Republic 1–0 Mexico', 'radio');
+    await tap('Save all');
+    expect(screen.getByText(/^\d+ matches still to predict$/)).toBeOnTheScreen();
     await tap('How points work');
     expect(screen.getByText(/^Exact score: 3 points/)).toBeOnTheScreen();
   });
@@ -95,10 +98,12 @@ describe('playing', () => {
     await openFromMore('Pool');
     await tap('One goal more for Mexico');
     await tap('One goal more for South Africa');
-    await tap('Save all 2');
+    await tap('Save all');
     await tap(/^Share your predictions for/);
     expect(system.sharedTexts).toEqual([
-      expect.stringMatching(/24 June:\nCzech Republic 0–1 Mexico\nSouth Africa 1–0 South Korea$/),
+      expect.stringMatching(
+        /24 June:\nCzech Republic 0–1 Mexico\nSouth Africa 1–0 South Korea\n\nWorld Cup Live Scores · \S/,
+      ),
     ]);
   });
 
@@ -263,10 +268,11 @@ describe('points', () => {
     );
     await restart();
     await openFromMore('Pool');
-    expect(screen.getByText('Locked, awaiting the result')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your points: 0, +3 in play')).toBeOnTheScreen();
+    await tapTab('History');
+    expect(screen.getByText('Final · Locked, awaiting the result')).toBeOnTheScreen();
     expect(inside('prediction-m104').getByText('Break')).toBeOnTheScreen();
     expect(outcomeOf('m104')).toMatch(/3 points \(provisional\)$/);
-    expect(screen.getByLabelText('Your points: 0')).toBeOnTheScreen();
     await openHistoryAt('2026-07-20T12:00:00Z');
     expect(outcomeOf('m104')).toMatch(/Missed · 0 points$/);
   });
@@ -285,7 +291,7 @@ describe('points', () => {
     expect(screen.getByLabelText('Your points: 3')).toBeOnTheScreen();
     await feed.patch('m53', correction);
     await pullToRefresh();
-    expect(screen.getByLabelText('Your points: 0')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Your points: 0/)).toBeOnTheScreen();
     expect(JSON.parse(storage.items.get('predictions')).predictions[0].points).toBe(points);
   });
 
@@ -307,7 +313,7 @@ describe('points', () => {
       expect(screen.getByLabelText(fact)).toBeOnTheScreen();
     await tap('Share my score');
     expect(system.sharedTexts).toEqual([
-      'My World Cup pool: 3 points. Exact scores: 1. Right outcomes: 0. Missed: 1.',
+      'My World Cup pool: 3 points. Exact scores: 1. Right outcomes: 0. Missed: 1.\n\nWorld Cup Live Scores',
     ]);
   });
 });

@@ -1,3 +1,5 @@
+import { family } from './family';
+
 export const pool = {
   pool: {
     matches: 'Matches',
@@ -8,7 +10,6 @@ export const pool = {
     yourPoints: 'Your points',
     staysHere: 'Predictions stay on this phone and enter no draw.',
     first: 'Make your first prediction.',
-    firstHint: 'Tap + or − beside a team, then Save.',
     unpredicted_one: '{{count}} match still to predict',
     unpredicted_other: '{{count}} matches still to predict',
     allPredicted: 'Every open match is predicted',
@@ -19,7 +20,7 @@ export const pool = {
     noNewTime: 'Postponed, no new time yet',
     save: 'Save',
     saveLabel: 'Save {{match}}',
-    saveAll: 'Save all {{count}}',
+    saveAll: 'Save all',
     edit: 'Edit',
     editLabel: 'Edit your prediction for {{match}}',
     delete: 'Delete',
@@ -46,7 +47,6 @@ export const pool = {
     provisional: '{{points}} (provisional)',
     verdicts: { exact: 'Exact score', outcome: 'Right outcome', missed: 'Missed' },
     byRound: 'Points by round',
-    settled: 'Settled predictions',
     noHistory: 'Nothing settled yet',
     noHistoryHint: 'Your points appear here when a match you predicted ends.',
     shareDay: 'Share your predictions for {{day}}',
@@ -56,13 +56,53 @@ export const pool = {
       'My World Cup pool: {{points}}. Exact scores: {{exact}}. Right outcomes: {{outcome}}. Missed: {{missed}}.',
     rules: 'How points work',
     rulesBody:
-      'Exact score: 3 points.\nRight outcome (win, draw or loss) with another score: 1 point.\nAnything else: 0 points.\n\nIn a knockout match the score after extra time counts, and a penalty shoot-out does not.\n\nYou can change a prediction until kickoff. A postponed match stays open until its new kickoff.',
+      'Exact score: 3 points.\nRight outcome (win, draw or loss) with another score: 1 point.\nAnything else: 0 points.\n\nIn a knockout match the score after extra time counts, and a penalty shoot-out does not.\n\nYou can change a prediction until kickoff. A postponed match stays open until its new kickoff.\n\nA prediction is for two teams. If another team takes a place, it is set aside and you can predict again.\n\nIn the family pool, a pick counts if it reached your phone before kickoff. Ties are broken by exact scores.',
     problem: 'Your predictions could not be opened',
     startAfresh: 'Start afresh',
     setAside: 'Set aside',
     startAfreshBody:
-      'The damaged data is set aside on this phone, not deleted. You can then predict again or import a backup.',
+      'The damaged data is set aside on this phone, not deleted. You can then carry on, or import a backup.',
+    prompt_one: 'Predict today’s match',
+    prompt_other: '{{count}} matches to predict today',
+    postponed: 'Postponed',
+    unsavedCount: '{{count}} not saved',
+    shortPoints_one: '{{count}} pt',
+    shortPoints_other: '{{count}} pts',
+    inPlay: '+{{count}} in play',
+    setAsideShort: 'Set aside',
+    setAsideTag: 'Set aside: the teams changed',
+    setAsideNote: 'The teams changed, so your {{pick}} is set aside.',
+    setAsideNotice_one: 'The teams changed, so your {{pick}} is set aside and scores nothing.',
+    setAsideNotice_other:
+      'The teams changed, so {{count}} predictions are set aside and score nothing, among them {{pick}}.',
+    draftMissed: 'Not saved before kickoff, so it does not count: {{picks}}',
+    draftOutdated: 'The teams changed before you saved {{picks}}. You can predict again.',
+    startedAfresh: 'Ready to use again',
+    over: 'The World Cup is over',
+    closingScore:
+      'You finish with {{points}}. Exact scores: {{exact}}. Right outcomes: {{outcome}}. Missed: {{missed}}.',
     refusal: {
+      abandoned: 'Locked: this match was abandoned. It opens again if it is given a new kickoff.',
+      unconfirmed: 'Locked until there is news of this match.',
+      teamsChanged: 'Not saved: the teams of this match have just changed.',
+      noName: 'Type a name first.',
+      pasteEmpty:
+        'There are no picks in this text. Copy the whole message, with the long code at its end. It comes from Pool → Family → Send my picks.',
+      pasteTooLarge:
+        'That is over 200 kB of text. Copy fewer messages: the latest from each person is enough.',
+      familyUnreadable:
+        'The phone could not read the other players. They are untouched, and nothing new was saved.',
+      familyDamaged: 'The stored players are damaged. They are untouched, and nothing new was saved.',
+      familyNewer:
+        'A newer version of the app stored the other players. They are untouched; update the app to see them.',
+      fileFamily: 'The other players in that backup are damaged. Nothing changed.',
+      fileEntry: {
+        match: 'Prediction {{position}} in that backup does not say which match it is for. Nothing changed.',
+        score:
+          'Prediction {{position}} in that backup needs a score from 0 to 20 for each team. Nothing changed.',
+        date: 'Prediction {{position}} in that backup has a date that cannot be read. Nothing changed.',
+        repeat: 'Prediction {{position}} in that backup repeats an earlier match. Nothing changed.',
+      },
       started: 'Locked: this match has kicked off.',
       finished: 'Locked: this match is over.',
       undecided: 'Predictions open once both teams are known.',
@@ -75,7 +115,7 @@ export const pool = {
         'A newer version of the app stored your predictions. They are untouched; update the app to use them.',
       nothingToExport: 'There are no predictions to export yet.',
       shareFailed: 'The backup could not be made or shared.',
-      noFixtures: 'Connect once to download the fixtures, then import again.',
+      noFixtures: 'Connect once to download the fixtures, then try again.',
       fileTooLarge: 'That file is over 1 MB, too large to be a backup. Nothing changed.',
       fileUnreadable: 'That file could not be opened. Nothing changed.',
       fileEmpty: 'That file is empty. Nothing changed.',
@@ -83,10 +123,9 @@ export const pool = {
       fileWrong: 'That file is not a predictions backup from this app. Nothing changed.',
       fileDamaged: 'That backup is damaged or cut short. Nothing changed.',
       fileNewer: 'That backup is from a newer version of the app. Update the app first. Nothing changed.',
-      fileEntry: 'Prediction {{position}} in that backup has an invalid “{{field}}”. Nothing changed.',
-      fileRepeat: 'Prediction {{position}} in that backup repeats an earlier match. Nothing changed.',
     },
   },
+  family,
   backup: {
     export: 'Export predictions',
     exportHint: 'A small file to keep, or to take to a new phone',
@@ -96,13 +135,19 @@ export const pool = {
     nothing: 'This backup has nothing to add.',
     imported_one: '{{count}} prediction imported',
     imported_other: '{{count}} predictions imported',
+    whose: 'Whose predictions are these?',
+    whoseNamed: 'This backup has the name {{name}}. Whose predictions are these?',
+    mine: 'Mine',
+    theirs: 'Another player’s',
+    players: 'Other players in its family pool: {{count}}',
+    playersLeftOut: 'The family pool is full. Players left out: {{count}}',
+    withoutFamily: 'The backup has your predictions, but not the other players, who could not be read.',
     fates: {
       added: 'To add: {{count}}',
       replaced: 'To replace an earlier edit here: {{count}}',
       same: 'Already here: {{count}}',
       older: 'Skipped, edited later here: {{count}}',
       locked: 'Skipped, locked on this phone: {{count}}',
-      late: 'Skipped, edited after kickoff: {{count}}',
       unknown: 'Skipped, unknown match: {{count}}',
     },
   },

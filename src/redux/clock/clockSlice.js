@@ -1,23 +1,39 @@
-// { offset, now }: the clock's last reading, in milliseconds. Screens read it; rules ask the clock itself.
+// { offset, floor, now }: the clock's last reading, in milliseconds. Screens read it; rules ask the clock itself.
 import { createSlice } from '@reduxjs/toolkit';
+import { MINUTE, SECOND } from '../../time';
+
+// Each answer spends a different time on its way, which is no reason to redraw or store anything.
+const JITTER = SECOND;
 
 export const clockSlice = createSlice({
   name: 'clock',
-  initialState: { offset: 0, now: 0 },
+  initialState: { offset: 0, floor: 0, now: 0 },
   reducers: { clockTicked: (state, { payload }) => payload },
 });
 
+export const { clockTicked } = clockSlice.actions;
+
 export const selectNow = (state) => state.clock.now;
+
+/** The time that has passed by the feed's word, whatever the phone's clock says. */
+export const selectSureTime = (state) => state.clock.floor;
 
 export const tickClock =
   () =>
   (dispatch, getState, { clock }) =>
-    dispatch(clockSlice.actions.clockTicked(clock.read())).payload.now;
+    dispatch(clockTicked(clock.read())).payload.now;
+
+const minuteOf = (instant) => Math.floor(instant / MINUTE);
+
+const hasMoved = (shown, reading) =>
+  Math.abs(reading.offset - shown.offset) > JITTER ||
+  minuteOf(reading.now) !== minuteOf(shown.now) ||
+  Math.abs(reading.floor - shown.floor) > MINUTE;
 
 /** The feed has just answered. `feedTime` is its time, or null if it gives none. */
 export const hearFeedTime =
   (feedTime) =>
   (dispatch, getState, { clock }) => {
     if (feedTime) clock.correct(feedTime);
-    dispatch(tickClock());
+    if (hasMoved(getState().clock, clock.read())) dispatch(tickClock());
   };

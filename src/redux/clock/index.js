@@ -1,2 +1,2 @@
-export { clockSlice, hearFeedTime, selectNow, tickClock } from './clockSlice';
+export { clockSlice, clockTicked, hearFeedTime, selectNow, selectSureTime, tickClock } from './clockSlice';
 export { clockSubject } from './subject';

@@ -1,8 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import * as z from 'zod/mini';
 import { createClock } from '../../clock';
 import { appLeft, appShown } from '../device';
-import { shapedBy } from '../storage';
 import { clockSlice, tickClock } from './clockSlice';
 
 export const clockSubject = {
@@ -10,8 +8,11 @@ export const clockSubject = {
     {
       slice: clockSlice,
       key: 'clock',
-      version: 1,
-      ...shapedBy(z.object({ offset: z.number(), now: z.number() })),
+      version: 2,
+      // Version 1's reading may have come from a phone whose date was wrong, so it makes no floor.
+      migrations: { 2: (stored) => ({ ...stored, floor: 0 }) },
+      fields: ['offset', 'floor'],
+      read: ({ offset, floor }) => ([offset, floor].every(Number.isFinite) ? { offset, floor } : undefined),
     },
   ],
   createServices: () => ({ clock: createClock() }),

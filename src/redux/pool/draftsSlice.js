@@ -1,5 +1,7 @@
-// { scores: { [matchId]: { home, away } } }: scores entered and not yet saved.
+// { scores: { [matchId]: { home, away, homeTeamId, awayTeamId, isMissed } } }: scores entered and not yet saved.
+// `isMissed` marks one whose match has locked, of which the fan has been told.
 import { createSlice } from '@reduxjs/toolkit';
+import { isDraft } from '../../pool';
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -16,6 +18,14 @@ export const draftsSlice = createSlice({
     },
   },
 });
+
+export const storedDrafts = {
+  slice: draftsSlice,
+  key: 'drafts',
+  version: 1,
+  fields: ['scores'],
+  read: ({ scores }) => (scores && Object.values(scores).every(isDraft) ? { scores } : undefined),
+};
 
 export const { draftChanged, draftDropped, draftsCleared } = draftsSlice.actions;
 

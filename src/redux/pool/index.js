@@ -1,44 +1,33 @@
-export { exportPredictions, importPredictions, previewImport } from './backupThunks';
+// The backup and the family pool have doors of their own, since a launch needs neither.
+export { draftChanged, draftDropped, selectDraft, selectDrafts } from './draftsSlice';
+export { enterScore, stepDraft } from './draftThunks';
 export {
-  draftChanged,
-  draftDropped,
-  draftsCleared,
-  draftsSlice,
-  selectDraft,
-  selectDrafts,
-} from './draftsSlice';
-export {
+  selectClosedPredictions,
+  selectIsPoolOver,
   selectLockReason,
   selectNextLock,
   selectOpenIds,
-  selectPendingIds,
   selectPoolMatch,
+  selectPrediction,
+  selectPredictionsById,
+  selectSetAside,
   selectUnpredictedCount,
+  selectUnpredictedTodayCount,
   selectUnsavedIds,
 } from './poolSelectors';
 export {
-  predictionsSettled,
-  predictionsSlice,
-  predictionsStored,
-  predictionsUnreadable,
-  selectPrediction,
+  selectPredictionByKey,
   selectPredictionCount,
   selectPredictions,
-  selectPredictionsById,
   selectPredictionsProblem,
   selectTally,
 } from './predictionsSlice';
-export { setAsideDamaged, updateStored } from './predictionsStorage';
 export {
   clearPredictions,
-  commit,
   deletePrediction,
-  explainingRefusal,
   loadPredictions,
   restorePrediction,
   saveDrafts,
-  settlePredictions,
   startPredictionsAfresh,
-  stepDraft,
 } from './predictionThunks';
 export { poolSubject } from './subject';

@@ -1,32 +1,55 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isSettled, lockReason } from '../../pool';
+import { facing, isSettled, isTooLate, lockReason } from '../../pool';
 import { kickoffOf } from '../../time';
 import { selectNow } from '../clock';
 import { createStableSelector } from '../createStableSelector';
-import { selectHeardMatch, selectMatch, selectMatches } from '../feed';
+import { selectHeardMatch, selectMatch, selectMatches, selectMatchesById } from '../feed';
+import { selectCalendar, selectToday } from '../settings';
 import { selectDrafts } from './draftsSlice';
-import { selectPrediction, selectPredictions, selectPredictionsById } from './predictionsSlice';
+import { selectPredictions } from './predictionsSlice';
+
+/** The predictions' own copies of their matches, by id. */
+export const keptMatchesOf = (predictions) =>
+  Object.fromEntries(predictions.map(({ matchId, match }) => [matchId, match]));
+
+export const selectKeptMatches = createSelector([selectPredictions], keptMatchesOf);
 
 /** The feed's match, or the prediction's copy of it when the cache is gone. */
 export const selectPoolMatch = (state, matchId) =>
-  selectMatch(state, matchId) ?? selectPrediction(state, matchId)?.match;
+  selectMatch(state, matchId) ?? selectKeptMatches(state)[matchId];
+
+// Against the match that the screens show, which after a restart may be a step from the prediction's copy.
+const selectSorted = createSelector([selectPredictions, selectMatchesById], (predictions, matches) => {
+  const standing = {};
+  const setAside = {};
+  for (const prediction of predictions) {
+    const { matchId, match } = prediction;
+    const faced = facing(prediction, matches[matchId] ?? match);
+    if (faced) standing[matchId] = faced;
+    else if (!(setAside[matchId]?.updatedAt > prediction.updatedAt)) setAside[matchId] = prediction;
+  }
+  return { standing, setAside };
+});
+
+/** By match id, the predictions that are for their match's two teams, with the sides as it has them. */
+export const selectPredictionsById = (state) => selectSorted(state).standing;
+export const selectPrediction = (state, matchId) => selectPredictionsById(state)[matchId];
+
+/** The latest prediction for a match that was for other teams than it now has. */
+export const selectSetAside = (state, matchId) => selectSorted(state).setAside[matchId];
 
 /** Why a match is locked, or null while it is open. */
-export function selectLockReason(
-  state,
-  matchId,
-  now = selectNow(state),
-  prediction = selectPrediction(state, matchId),
-) {
+export function selectLockReason(state, matchId, now = selectNow(state), kept = selectKeptMatches(state)) {
   const heard = selectHeardMatch(state, matchId);
   // Either stored copy may be the newer one, so until the feed speaks, a lock in either holds.
-  const copies = heard ? [heard] : [selectMatch(state, matchId), prediction?.match].filter(Boolean);
+  const copies = heard ? [heard] : [selectMatch(state, matchId), kept[matchId]].filter(Boolean);
   if (copies.length === 0) return 'unknown';
-  return copies.map((match) => lockReason(match, now)).find(Boolean) ?? null;
+  const reasons = copies.map((match) => lockReason(match, now));
+  return reasons.find(isTooLate) ?? reasons.find(Boolean) ?? null;
 }
 
-// The few parts of the state that a lock depends on, so that drafts and other answers cause no recount.
-const selectLockState = createSelector(
+/** The few parts of the state that a lock depends on, so that drafts and other answers cause no recount. */
+export const selectLockState = createSelector(
   [(state) => state.matches, (state) => state.predictions, (state) => state.clock],
   (matches, predictions, clock) => ({ matches, predictions, clock }),
 );
@@ -37,18 +60,26 @@ export const selectOpenIds = createStableSelector([selectLockState], (state) =>
     .filter((id) => !selectLockReason(state, id)),
 );
 
-/** Predictions that wait for their result and are not among the open matches. */
-export const selectPendingIds = createStableSelector(
-  [selectPredictions, selectOpenIds],
-  (predictions, openIds) =>
-    predictions
-      .filter((prediction) => !isSettled(prediction) && !openIds.includes(prediction.matchId))
-      .map(({ matchId }) => matchId),
+const selectUnpredictedIds = createStableSelector(
+  [selectOpenIds, selectPredictionsById],
+  (openIds, predictions) => openIds.filter((id) => !predictions[id]),
 );
 
-export const selectUnpredictedCount = createSelector(
-  [selectOpenIds, selectPredictionsById],
-  (openIds, predictions) => openIds.filter((id) => !predictions[id]).length,
+export const selectUnpredictedCount = (state) => selectUnpredictedIds(state).length;
+
+export const selectUnpredictedTodayCount = createSelector(
+  [selectUnpredictedIds, selectMatchesById, selectCalendar, selectToday],
+  (ids, matches, calendar, today) =>
+    ids
+      .map((id) => matches[id])
+      .filter((match) => !match.awaitingNewTime && calendar.day(match.kickoffUtc) === today).length,
+);
+
+/** The predictions whose match is not open, in kickoff order. */
+export const selectClosedPredictions = createSelector(
+  [selectPredictions, selectOpenIds],
+  (predictions, openIds) =>
+    predictions.filter((prediction) => isSettled(prediction) || !openIds.includes(prediction.matchId)),
 );
 
 export const selectUnsavedIds = createStableSelector([selectOpenIds, selectDrafts], (openIds, drafts) =>
@@ -60,3 +91,7 @@ export function selectNextLock(state) {
   const id = selectOpenIds(state).find((openId) => !selectMatch(state, openId).awaitingNewTime);
   return id && kickoffOf(selectMatch(state, id));
 }
+
+export const selectIsPoolOver = (state) =>
+  selectOpenIds(state).length === 0 &&
+  selectMatches(state).some(({ stage, status }) => stage === 'FINAL' && status === 'FINISHED');

@@ -1,26 +1,29 @@
-// { ids, entities, problem }: the stored predictions by match id, each with its points and a copy of its match.
-// `problem` is null, or why the stored ones could not be read.
+// { ids, entities, problem }: the stored predictions by `pickKey`, in kickoff order, each with its points and a copy
+// of its match. `problem` is null, or why the stored ones could not be read.
 import { createEntityAdapter, createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { byKickoff } from '../../../contract';
-import { tally } from '../../pool';
+import { pickKey, tally } from '../../pool';
 import { sameJson } from '../../sameJson';
 
-const adapter = createEntityAdapter({
-  selectId: (prediction) => prediction.matchId,
-  sortComparer: (a, b) => byKickoff(a.match, b.match),
-});
+/** Those that have not changed stay the same objects, so that their rows are not drawn again. */
+function holding(state, predictions, problem) {
+  const before = original(state).entities;
+  const ids = [];
+  const entities = {};
+  for (const prediction of [...predictions].sort((a, b) => byKickoff(a.match, b.match))) {
+    const key = pickKey(prediction);
+    ids.push(key);
+    entities[key] = before[key] && sameJson(before[key], prediction) ? before[key] : prediction;
+  }
+  return { ids, entities, problem };
+}
 
 export const predictionsSlice = createSlice({
   name: 'predictions',
-  initialState: adapter.getInitialState({ problem: null }),
+  initialState: { ids: [], entities: {}, problem: null },
   reducers: {
-    predictionsStored(state, { payload: predictions }) {
-      const { entities } = original(state);
-      const keepingUnchanged = (next) =>
-        sameJson(entities[next.matchId], next) ? entities[next.matchId] : next;
-      return adapter.setAll(adapter.getInitialState({ problem: null }), predictions.map(keepingUnchanged));
-    },
-    predictionsSettled: adapter.setMany,
+    predictionsStored: (state, { payload }) => holding(state, payload, null),
+    predictionsSettled: (state, { payload }) => holding(state, payload, state.problem),
     predictionsUnreadable(state, { payload: problem }) {
       state.problem = problem;
     },
@@ -29,12 +32,12 @@ export const predictionsSlice = createSlice({
 
 export const { predictionsStored, predictionsSettled, predictionsUnreadable } = predictionsSlice.actions;
 
+/** These take in the predictions that are set aside. */
 export const {
   selectAll: selectPredictions,
-  selectById: selectPrediction,
-  selectEntities: selectPredictionsById,
+  selectById: selectPredictionByKey,
   selectTotal: selectPredictionCount,
-} = adapter.getSelectors((state) => state.predictions);
+} = createEntityAdapter().getSelectors((state) => state.predictions);
 
 export const selectPredictionsProblem = (state) => state.predictions.problem;
 

@@ -1,18 +1,23 @@
-import * as z from 'zod/mini';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { clockTicked } from '../clock';
 import { createQueue } from '../createQueue';
 import { matchesReceived } from '../feed';
-import { shapedBy } from '../storage';
-import { draftsSlice } from './draftsSlice';
+import { storedDrafts } from './draftsSlice';
+import { reviewDrafts } from './draftThunks';
+import { familySlice } from './familySlice';
 import { predictionsSlice } from './predictionsSlice';
 import { loadPredictions, settlePredictions } from './predictionThunks';
 
-const draftsSchema = z.object({ scores: z.record(z.string(), z.object({ home: z.int(), away: z.int() })) });
-
 export const poolSubject = {
-  slices: [predictionsSlice],
-  stored: [{ slice: draftsSlice, key: 'drafts', version: 1, ...shapedBy(draftsSchema) }],
+  slices: [predictionsSlice, familySlice],
+  stored: [storedDrafts],
   createServices: ({ ended }) => ({ predictionWrites: createQueue(ended) }),
   listeners: [
+    {
+      matcher: isAnyOf(matchesReceived, clockTicked),
+      // Once the store is closing, nobody is there to be told.
+      effect: (action, { dispatch, extra }) => extra.ended.aborted || dispatch(reviewDrafts()),
+    },
     { actionCreator: matchesReceived, effect: (action, { dispatch }) => dispatch(settlePredictions()) },
   ],
   open: loadPredictions,

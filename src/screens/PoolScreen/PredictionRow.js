@@ -2,38 +2,37 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  describeOutcome,
-  PredictionOutcome,
-  Row,
-  Scoreline,
-  Text,
-  useCalendar,
-  useWording,
-} from '../../components';
-import { isSettled } from '../../pool';
+import { describeOutcome, PredictionOutcome, Row, Scoreline, Text, useWording } from '../../components';
+import { isPending, isSetAside, isSettled } from '../../pool';
 import { selectHeardMatch } from '../../redux/feed';
-import { selectPrediction } from '../../redux/pool';
+import { selectPredictionByKey } from '../../redux/pool';
+import { selectShownMatch } from '../../redux/tournament';
 
-/** A locked or settled prediction beside its match. */
-export const PredictionRow = memo(function PredictionRow({ id }) {
+/** A locked, settled or set-aside prediction beside its match. */
+export const PredictionRow = memo(function PredictionRow({ predictionKey }) {
   const navigation = useNavigation();
-  const { t, round, matchLine } = useWording();
-  const calendar = useCalendar();
-  const prediction = useSelector((state) => selectPrediction(state, id));
+  const wording = useWording();
+  const prediction = useSelector((state) => selectPredictionByKey(state, predictionKey));
+  const id = prediction?.matchId;
   // The feed's copy adds the minute and the red cards.
-  const heard = useSelector((state) => prediction && !isSettled(prediction) && selectHeardMatch(state, id));
+  const heard = useSelector(
+    (state) => id && !isSettled(prediction) && selectHeardMatch(state, id) && selectShownMatch(state, id),
+  );
   if (!prediction) return null;
 
   const match = heard || prediction.match;
   return (
     <Row
-      testID={`prediction-${id}`}
-      label={[matchLine(match), ...Object.values(describeOutcome(prediction, t))].join(', ')}
+      testID={`${isSetAside(prediction) ? 'set-aside' : 'prediction'}-${id}`}
+      label={[wording.matchLine(match), ...Object.values(describeOutcome(prediction, wording))].join(', ')}
       onPress={() => navigation.navigate('PoolEntry', { id })}
       style={styles.row}
     >
-      <Text variant="caption" tone="muted">{`${calendar.shortDay(match.kickoffUtc)} · ${round(match)}`}</Text>
+      <Text variant="caption" tone="muted">
+        {[wording.round(match), isPending(prediction) && wording.t('pool.pending')]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
       <Scoreline match={match} />
       <PredictionOutcome prediction={prediction} />
     </Row>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { BarAction, PoolRulesAction, Screen, Segments, useWording } from '../../components';
 import { paths } from '../../feed';
+import { Family } from './Family';
 import { History } from './History';
 import { OpenMatches } from './OpenMatches';
 
@@ -10,6 +11,7 @@ export function PoolScreen({ navigation }) {
   const segments = [
     { key: 'matches', title: t('pool.matches'), Page: OpenMatches },
     { key: 'history', title: t('pool.history'), Page: History },
+    { key: 'family', title: t('family.title'), Page: Family },
   ];
   const actions = (
     <>

@@ -1,27 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Dialog, MenuRow, Text, useWording } from '../../components';
-import { IMPORT_FATES } from '../../pool';
-import { clearPredictions, exportPredictions, importPredictions, previewImport } from '../../redux/pool';
-
-function ImportDialog({ preview: { entries, plan }, onClose }) {
-  const dispatch = useDispatch();
-  const { t } = useWording();
-  const hasChanges = plan.added.length + plan.replaced.length > 0;
-  const confirm = { title: t('backup.confirm'), onPress: () => dispatch(importPredictions(entries)) };
-  return (
-    <Dialog
-      title={t('backup.import')}
-      body={!hasChanges && t('backup.nothing')}
-      confirm={hasChanges ? confirm : undefined}
-      onClose={onClose}
-    >
-      {IMPORT_FATES.filter((fate) => plan[fate].length > 0).map((fate) => (
-        <Text key={fate}>{t(`backup.fates.${fate}`, { count: plan[fate].length })}</Text>
-      ))}
-    </Dialog>
-  );
-}
+import { Dialog, MenuRow, useWording } from '../../components';
+import { clearPredictions } from '../../redux/pool';
+import { exportPredictions, previewImport } from '../../redux/pool/backup';
+import { ImportDialog } from './ImportDialog';
 
 export function PredictionRows() {
   const dispatch = useDispatch();

@@ -2,51 +2,40 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  Awaiting,
   Button,
   GoalSteppers,
   MessageCard,
-  Note,
-  Page,
-  PoolRulesAction,
   PredictionOutcome,
-  PredictionsProblem,
   Row,
-  Screen,
-  Tag,
   Text,
   useCalendar,
   useWording,
-} from '../components';
-import { paths } from '../feed';
-import { scoreText, showsScore } from '../i18n';
-import { selectNow } from '../redux/clock';
-import { selectHasMatches } from '../redux/feed';
+} from '../../components';
+import { SaveState } from '../../components/SaveState';
+import { ScoreInputs } from '../../components/ScoreInputs';
+import { showsScore } from '../../i18n';
+import { pickLine } from '../../i18n/poolWording';
 import {
   deletePrediction,
   draftDropped,
   saveDrafts,
   selectDraft,
   selectLockReason,
-  selectPoolMatch,
   selectPrediction,
-} from '../redux/pool';
-import { GUTTER } from '../theme';
-import { kickoffOf } from '../time';
+  selectSetAside,
+} from '../../redux/pool';
+import { GUTTER } from '../../theme';
+import { Deadline } from './Deadline';
 
-function Deadline({ match }) {
-  const { t, timeLeft } = useWording();
-  const span = useSelector((state) => timeLeft(kickoffOf(match) - selectNow(state)));
-  return <Note>{match.awaitingNewTime ? t('pool.noNewTime') : t('pool.locksIn', { span })}</Note>;
-}
-
-function Entry({ match }) {
+export function Entry({ match }) {
   const { id } = match;
   const dispatch = useDispatch();
-  const { t, round, matchLine } = useWording();
+  const wording = useWording();
+  const { t, round, matchLine } = wording;
   const calendar = useCalendar();
   const lockReason = useSelector((state) => selectLockReason(state, id));
   const saved = useSelector((state) => selectPrediction(state, id));
+  const lockedIn = useSelector((state) => lockReason && (saved ?? selectSetAside(state, id)));
   // Once locked, only what was saved counts.
   const draft = useSelector((state) => (lockReason ? undefined : selectDraft(state, id)));
   const [isEditChosen, setEditChosen] = useState(false);
@@ -62,41 +51,39 @@ function Entry({ match }) {
   return (
     <>
       <Row style={styles.entry}>
+        <Text variant="label" tone="muted">
+          {`${round(match)} · ${calendar.shortDay(match.kickoffUtc)} · ${calendar.time(match.kickoffUtc)}`}
+        </Text>
         <View style={styles.top}>
-          <Text variant="figure" tone="muted" style={styles.fill}>
-            {`${round(match)} · ${calendar.shortDay(match.kickoffUtc)} · ${calendar.time(match.kickoffUtc)}`}
-          </Text>
-          {draft && <Tag kind="warning" title={t('pool.unsaved')} />}
-          {saved && !draft && <Tag kind="good" icon="check" title={t('pool.saved')} />}
+          <View style={styles.when}>
+            {!lockReason && !match.awaitingNewTime && <Deadline match={match} />}
+          </View>
+          <View style={styles.state}>
+            <SaveState draft={draft} saved={saved} />
+          </View>
         </View>
-        <GoalSteppers match={match} score={draft ?? saved} disabled={!isEditing} />
-        {match.stage !== 'GROUP' && (
-          <Text variant="figure" tone="muted">
-            {t('pool.knockout')}
-          </Text>
+        {lockReason ? (
+          <GoalSteppers match={match} score={saved} disabled />
+        ) : (
+          <ScoreInputs match={match} score={draft ?? saved} disabled={!isEditing} />
         )}
       </Row>
-      {saved && lockReason && (
+      {lockedIn && (
         <Row>
-          <PredictionOutcome prediction={saved} />
+          <PredictionOutcome prediction={lockedIn} />
         </Row>
       )}
-      {lockReason ? (
+      {lockReason && (
         <MessageCard
           icon="lock"
           title={t(`pool.refusal.${lockReason}`)}
           body={showsScore(match) && matchLine(match)}
         />
-      ) : (
-        <Deadline match={match} />
       )}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !lockReason && styles.spaced]}>
         <Button
           title={t('pool.save')}
-          label={t(
-            'pool.saveLabel',
-            draft ? { match: matchLine(match, scoreText(draft.home, draft.away)) } : named,
-          )}
+          label={t('pool.saveLabel', draft ? { match: pickLine({ ...match, ...draft }, wording) } : named)}
           disabled={!draft}
           onPress={thenStopEditing(saveDrafts([id]))}
         />
@@ -136,31 +123,14 @@ function Entry({ match }) {
   );
 }
 
-export function PoolEntryScreen({ route }) {
-  const { t } = useWording();
-  const match = useSelector((state) => selectPoolMatch(state, route.params.id));
-  const hasMatches = useSelector(selectHasMatches);
-  const missing = hasMatches ? (
-    <MessageCard title={t('pool.refusal.unknown')} />
-  ) : (
-    <Awaiting path={paths.matches} />
-  );
-  return (
-    <Screen path={paths.matches} canRefresh={false} actions={<PoolRulesAction />}>
-      <Page>
-        <PredictionsProblem />
-        {match ? <Entry match={match} /> : missing}
-        <Note>{t('pool.staysHere')}</Note>
-      </Page>
-    </Screen>
-  );
-}
-
 const styles = StyleSheet.create({
-  entry: { flexDirection: 'column', alignItems: 'stretch', gap: 8, paddingVertical: 16 },
+  entry: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   top: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 22 },
-  fill: { flex: 1 },
+  when: { flex: 1 },
+  // As wide with a tag as without, so that the line beside it wraps the same.
+  state: { width: '32%', alignItems: 'flex-end' },
   buttons: { paddingHorizontal: GUTTER, gap: 10 },
+  spaced: { paddingTop: GUTTER },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   grow: { flexGrow: 1 },
 });

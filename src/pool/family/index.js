@@ -1,0 +1,16 @@
+export { writeCode } from './code';
+export { CHANGES, restoreFamily, takeMessages } from './merge';
+export { MAX_PASTE_BYTES, readPaste } from './paste';
+export {
+  cleanName,
+  distinctNames,
+  isCounted,
+  isLate,
+  MAX_NAME_LENGTH,
+  MAX_PLAYERS,
+  nameOf,
+  NO_FAMILY,
+  playerIdFrom,
+} from './player';
+export { rank } from './ranking';
+export { decodeFamily, encodeFamily, packFamily, unpackFamily } from './storedFamily';

@@ -1,0 +1,28 @@
+export { commitFamily } from './commitFamily';
+export {
+  ME,
+  selectFamilyProblem,
+  selectIsFamilyLoaded,
+  selectLatePicks,
+  selectMyName,
+  selectOtherPlayerCount,
+  selectPlayerName,
+  selectRanking,
+  selectRevealedIds,
+  selectRevealedPicks,
+  selectRounds,
+  selectUnacceptedCount,
+} from './familySelectors';
+export {
+  acceptLate,
+  addMessages,
+  chooseName,
+  issueCode,
+  loadFamily,
+  previewMessages,
+  previewPaste,
+  removePlayer,
+  renamePlayer,
+  startFamilyAfresh,
+  withMe,
+} from './familyThunks';

@@ -1,0 +1,17 @@
+import { useSelector } from 'react-redux';
+import { Heading, useWording } from '../../components';
+import { PickRows } from '../../components/PickRows';
+import { useFamily } from '../../components/useFamily';
+import { selectOtherPlayerCount } from '../../redux/pool/family';
+
+export function EveryonesPicks({ id }) {
+  const { t } = useWording();
+  useFamily();
+  if (useSelector(selectOtherPlayerCount) === 0) return null;
+  return (
+    <>
+      <Heading title={t('family.everyonesPicks')} />
+      <PickRows id={id} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useSelector } from 'react-redux';
+import {
+  Awaiting,
+  MessageCard,
+  Note,
+  Page,
+  PoolRulesAction,
+  PredictionsProblem,
+  Screen,
+  useWording,
+} from '../../components';
+import { ResultsSoFar } from '../../components/ResultsSoFar';
+import { paths } from '../../feed';
+import { isTooLate } from '../../pool';
+import { selectHasMatches } from '../../redux/feed';
+import { selectLockReason, selectPoolMatch } from '../../redux/pool';
+import { Entry } from './Entry';
+import { EveryonesPicks } from './EveryonesPicks';
+
+export function PoolEntryScreen({ route: { params } }) {
+  const { t } = useWording();
+  const match = useSelector((state) => selectPoolMatch(state, params.id));
+  const hasStarted = useSelector((state) => isTooLate(selectLockReason(state, params.id)));
+  const hasMatches = useSelector(selectHasMatches);
+  const missing = hasMatches ? (
+    <MessageCard title={t('pool.refusal.unknown')} />
+  ) : (
+    <Awaiting path={paths.matches} />
+  );
+  return (
+    <Screen path={paths.matches} canRefresh={false} actions={<PoolRulesAction />}>
+      <Page>
+        <PredictionsProblem />
+        {match ? <Entry key={match.id} match={match} /> : missing}
+        {hasStarted && <EveryonesPicks id={params.id} />}
+        {match && !hasStarted && <ResultsSoFar match={match} />}
+        <Note>{t('pool.staysHere')}</Note>
+      </Page>
+    </Screen>
+  );
+}

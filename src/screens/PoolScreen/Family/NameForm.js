@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useWording } from '../../../components';
+import { cleanName, MAX_NAME_LENGTH } from '../../../pool/family';
+import { chooseName, ME, renamePlayer, selectPlayerName } from '../../../redux/pool/family';
+import { Form } from './Form';
+
+/** Names the fan, or renames another player on this phone. */
+export function NameForm({ id, action, onSaved, onClose }) {
+  const dispatch = useDispatch();
+  const { t } = useWording();
+  const name = useSelector((state) => selectPlayerName(state, id));
+  const [text, setText] = useState(name);
+  const [isRefused, setRefused] = useState(false);
+
+  async function save() {
+    setRefused(!cleanName(text));
+    if (!cleanName(text) || !(await dispatch(id === ME ? chooseName(text) : renamePlayer(id, text)))) return;
+    onClose();
+    onSaved?.();
+  }
+
+  return (
+    <Form
+      label={id === ME ? t('family.yourName') : t('family.newName', { name })}
+      hint={t(id === ME ? 'family.yourNameHint' : 'family.newNameHint')}
+      error={isRefused && t('pool.refusal.noName')}
+      action={action ?? t('pool.save')}
+      value={text}
+      onChangeText={setText}
+      maxLength={MAX_NAME_LENGTH}
+      autoCapitalize="words"
+      onSubmit={save}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { FeedList, Heading, useWording } from '../../../components';
+import { StorageProblem } from '../../../components/StorageProblem';
+import { useFamily } from '../../../components/useFamily';
+import { paths } from '../../../feed';
+import {
+  loadFamily,
+  ME,
+  selectFamilyProblem,
+  selectOtherPlayerCount,
+  selectRanking,
+  selectRevealedIds,
+  startFamilyAfresh,
+} from '../../../redux/pool/family';
+import { Exchange } from './Exchange';
+import { PlayerDialog } from './PlayerDialog';
+import { RankingHeader } from './RankingHeader';
+import { RankingRow } from './RankingRow';
+import { RevealedMatch } from './RevealedMatch';
+
+const NOTHING = [];
+
+/** The family pool: sending and pasting picks, the ranking, and everyone's picks for the locked matches. */
+export const Family = memo(function Family() {
+  const dispatch = useDispatch();
+  const { t } = useWording();
+  const list = useRef(null);
+  const isLoaded = useFamily();
+  const problem = useSelector(selectFamilyProblem);
+  const hasOthers = useSelector(selectOtherPlayerCount) > 0;
+  const [round, setRound] = useState(null);
+  const [openId, setOpenId] = useState(null);
+  const [renamedId, setRenamedId] = useState(null);
+  const ranking = useSelector((state) => selectRanking(state, round));
+  const matchIds = useSelector((state) => selectRevealedIds(state, round));
+
+  const items = useMemo(
+    () => [
+      ...ranking.map((row) => ({ key: row.id, row })),
+      ...(matchIds.length > 0 ? [{ key: 'locked matches' }] : []),
+      ...matchIds.map((matchId) => ({ key: `match ${matchId}`, matchId })),
+    ],
+    [ranking, matchIds],
+  );
+
+  // The form is at the top, where the keyboard cannot cover it.
+  const rename = useCallback((id) => {
+    setOpenId(null);
+    setRenamedId(id);
+    list.current.scrollToOffset({ offset: 0 });
+  }, []);
+
+  const renderItem = useCallback(
+    ({ item: { row, matchId } }) => {
+      if (row) return <RankingRow {...row} onPress={row.id === ME ? rename : setOpenId} />;
+      return matchId ? <RevealedMatch id={matchId} /> : <Heading title={t('family.everyonesPicks')} />;
+    },
+    [rename, t],
+  );
+
+  const header = useMemo(
+    () => (
+      <>
+        <Exchange renamedId={renamedId} onRename={setRenamedId} />
+        {hasOthers && <RankingHeader round={round} onChooseRound={setRound} />}
+      </>
+    ),
+    [renamedId, hasOthers, round],
+  );
+
+  if (!isLoaded) return null;
+  if (problem) {
+    return (
+      <StorageProblem
+        title={t('family.problem')}
+        problem={problem}
+        onRetry={() => dispatch(loadFamily())}
+        onStartAfresh={() => dispatch(startFamilyAfresh())}
+      />
+    );
+  }
+  return (
+    <>
+      <FeedList
+        ref={list}
+        testID="family"
+        path={paths.matches}
+        data={hasOthers ? items : NOTHING}
+        renderItem={renderItem}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        ListHeaderComponent={header}
+        windowSize={3}
+        empty={{ icon: 'users', title: t('family.empty'), body: t('family.emptyHint') }}
+      />
+      {openId && <PlayerDialog id={openId} onRename={() => rename(openId)} onClose={() => setOpenId(null)} />}
+    </>
+  );
+});

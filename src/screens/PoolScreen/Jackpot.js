@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useCalendar, useWhen, useWording } from '../../components';
+
+export function Jackpot({ jackpot }) {
+  const { t } = useWording();
+  const { locale } = useCalendar();
+  const when = useWhen();
+  const caption = jackpot
+    ? [t('pool.jackpotUpdated', { when: when(jackpot.updatedAt) }), jackpot.sample && t('common.sample')]
+    : [t('pool.noJackpot')];
+  return (
+    <View style={styles.jackpot}>
+      <Text variant="label" tone="muted">
+        {t('pool.jackpot')}
+      </Text>
+      <Text variant="score">
+        {jackpot ? `${jackpot.amount.toLocaleString(locale)} ${jackpot.currency}` : '–'}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {caption.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  jackpot: { flexGrow: 1, flexShrink: 1, minWidth: 150, flexBasis: 0, justifyContent: 'center' },
+});

@@ -1,0 +1,23 @@
+import { useSelector } from 'react-redux';
+import { Awaiting, MessageCard, useWording } from '../../components';
+import { paths } from '../../feed';
+import { selectHasMatches } from '../../redux/feed';
+import { selectIsPoolOver, selectPredictionCount, selectTally } from '../../redux/pool';
+import { ShareScore } from './ShareScore';
+
+/** Stands in for the open matches: before the fixtures arrive, between rounds, and after the final. */
+export function NoneOpen() {
+  const { t } = useWording();
+  const hasMatches = useSelector(selectHasMatches);
+  const isOver = useSelector(selectIsPoolOver);
+  const hasPlayed = useSelector(selectPredictionCount) > 0;
+  const { total, counts } = useSelector(selectTally);
+  if (!hasMatches) return <Awaiting path={paths.matches} />;
+  if (!isOver) return <MessageCard icon="lock" title={t('pool.noneOpen')} body={t('pool.noneOpenHint')} />;
+  const closing = t('pool.closingScore', { ...counts, points: t('pool.points', { count: total }) });
+  return (
+    <MessageCard icon="award" title={t('pool.over')} body={hasPlayed && closing}>
+      {hasPlayed && <ShareScore />}
+    </MessageCard>
+  );
+}
