@@ -11,6 +11,8 @@ const startOtherServer = () =>
 /** The real feed with some answers changed: it would itself refuse to publish them, but another feed might not. */
 const startTamperedFeed = (feed, changesByPath) =>
   startRecorder(async ({ path, headers }) => {
+    // Like a feed with only the specification's routes, so that the changed answers are all that the app has.
+    if (['/live', '/headlines'].includes(path)) return { status: 404 };
     const change = changesByPath[path];
     if (!change) return feed.ask(path, { headers });
     return { status: 200, bytes: JSON.stringify((await feed.get(path)).map(change)) };
@@ -35,6 +37,7 @@ test('images on another server are never asked for', async ({ feed, during, newP
       '/articles': (article) => ({
         ...article,
         imageUrl: `${other.url}/hero.png`,
+        thumbnailUrl: `${other.url}/thumbnail.png`,
         bodyMarkdown: `![a](${other.url}/a.png)\n\n![b](${schemeless}/b.png)\n\n![c][c]\n\n[c]: ${other.url}/c.png`,
       }),
     }),
