@@ -4,6 +4,7 @@ import { isPastNormalTime, MINUTE_MS, MOST_ADDED_MINUTES } from '../../tournamen
 import { isUnderWay } from '../../tournament/phase.js';
 
 const HOUR_MS = 60 * MINUTE_MS;
+const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MOST_HOURS_EARLY = 2;
 const MOST_HOURS_IN_PLAY = 4;
 const MOST_HOURS_SUSPENDED = 36;
@@ -37,7 +38,13 @@ export function* stampFaults(file, match) {
   const hasBegun = stamped.some((name) => stamps[name].start !== undefined);
   if (status === 'SCHEDULED' && hasBegun) yield ['status', 'is SCHEDULED, but a period has started'];
   const isOpen = suspensions.some(({ end }) => end === undefined);
-  if (status === 'SUSPENDED' && hasBegun && !isOpen && match.minute === undefined && match.period !== 'PENALTIES') {
+  if (
+    status === 'SUSPENDED' &&
+    hasBegun &&
+    !isOpen &&
+    match.minute === undefined &&
+    match.period !== 'PENALTIES'
+  ) {
     yield ['suspensions', 'needs an entry with the start of this one, for the minute to stand still'];
   }
 }
@@ -56,9 +63,13 @@ export function* clockFaults(file, match, { now }) {
     yield ['status', `is ${file.status}, but the kickoff is not until ${file.kickoffUtc}`];
   } else if (now - latest > hours * HOUR_MS) {
     yield ['status', `has been ${file.status} for over ${hours} hours; is the match FINISHED?`];
-  } else if (stamps.length > 0 && latest - now > 5 * MINUTE_MS && match.minute === undefined) {
+  } else if (stamps.length > 0 && latest - now > CLOCK_SKEW_MS && file.minute === undefined) {
     yield ['periods', 'has a time that is still to come; check its date and its zone'];
-  } else if (file.minute === undefined && match.status === 'LIVE' && match.addedMinute >= MOST_ADDED_MINUTES) {
+  } else if (
+    file.minute === undefined &&
+    match.status === 'LIVE' &&
+    match.addedMinute >= MOST_ADDED_MINUTES
+  ) {
     yield [`periods ${match.period}`, `has run ${MOST_ADDED_MINUTES} minutes over; give it its end`];
   }
 }

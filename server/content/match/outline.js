@@ -5,51 +5,29 @@
 // `fields` (`{ name, line, start, end, node }`) or `problem` (why it cannot be read).
 import { isAlias, isMap, isSeq, LineCounter, parseDocument } from 'yaml';
 import { ContentError } from '../text.js';
+import { adviceFor } from './advice.js';
+import {
+  continuesField,
+  endOf,
+  holdsValue,
+  isFiller,
+  isList,
+  isOfPlay,
+  linesOf,
+  opensEntry,
+  piecesOf,
+  startOf,
+  withDepths,
+} from './lines.js';
 
 const MOST_BROKEN_PIECES = 200;
 
-const indentOf = ({ text }) => text.search(/\S/);
-const isFiller = ({ text }) => /^\s*(#.*|---\s*)?$/.test(text);
-const hasDash = ({ text }) => /^\s*-/.test(text);
-const opensEntry = ({ text }) => /^\s*[-{]/.test(text);
-const continuesField = ({ text }) => /^\s*[-{}\]]/.test(text);
-
-const count = (text, pattern) => text.match(pattern)?.length ?? 0;
-
-/** What is wrong with text that YAML refuses, in an editor's words. */
-export function adviceFor(source) {
-  const text = source.replace(/(^|\s)#.*/g, '');
-  const [, glued, value] = /(?:^|[\s{,])([a-z_]+):([^\s,}]+)/i.exec(text) ?? [];
-  const [, runOn, next] = /(\w+: +[^\s,:{}]+) +(\w+):/.exec(text) ?? [];
-  if (glued) return `put a space after the colon, as in “${glued}: ${value.slice(0, 30)}”`;
-  if (count(text, /[{[]/g) > count(text, /[}\]]/g)) return 'a { or [ is opened and never closed';
-  if (count(text, /[{[]/g) < count(text, /[}\]]/g)) return 'a } or ] is closed and was never opened';
-  if (runOn && text.includes('{')) return `put a comma between “${runOn}” and “${next}”`;
-  if (count(text, /"/g) % 2 === 1) return 'a quotation mark is opened and never closed';
-  if (/^[\s-]*\{/.test(text)) return 'write it as { name: value, name: value }';
-  if (/^[\s-]*\w+: +\S/.test(text)) return 'put quotes around a value that holds “: ” or starts with a sign';
-  return 'write it as “name: value”';
-}
-
-/** Gathers lines into pieces, each beginning at a line for which `begins` holds. */
-function piecesOf(lines, begins) {
-  const pieces = [];
-  for (const line of lines) {
-    if (pieces.length === 0 || begins(line)) pieces.push([line]);
-    else pieces.at(-1).push(line);
-  }
-  return pieces;
-}
-
 function createReader(text) {
   const lineCounter = new LineCounter();
-  const allLines = [...text.matchAll(/(?<![^\n])[^\n]*/g)].map(({ 0: line, index: start }) => {
-    lineCounter.addNewLine(start);
-    return { text: line.replace(/^\t+/, (tabs) => ' '.repeat(tabs.length)), start };
-  });
+  const allLines = linesOf(text);
+  for (const { start } of allLines) lineCounter.addNewLine(start);
   const lineAt = (offset) => lineCounter.linePos(offset).line;
   const span = (start, end) => ({ line: lineAt(start), start, end, source: text.slice(start, end) });
-  const endOf = ({ start, text: line }) => start + line.length;
   let brokenPieces = 0;
 
   function nodeOf(parsed, offset, document) {
@@ -66,7 +44,8 @@ function createReader(text) {
       return { ...place, isFlow, fields };
     }
     const { value, type } = (isAlias(parsed) ? parsed.resolve(document) : parsed) ?? {};
-    if (value === undefined) return { ...place, problem: 'write the value out, in quotes if it starts with *' };
+    if (value === undefined)
+      return { ...place, problem: 'write the value out, in quotes if it starts with *' };
     // YAML takes the end of “El #10 marca” for a comment.
     const isCut = type === 'PLAIN' && /^ #(\S| \d)/.test(text.slice(place.end, place.end + 4));
     return { ...place, value: value ?? '', isCut };
@@ -77,7 +56,9 @@ function createReader(text) {
     const options = { schema: 'failsafe', uniqueKeys: false, prettyErrors: false, logLevel: 'error' };
     const document = parseDocument(source, options);
     const [error] = [...document.errors, ...document.warnings];
-    if (error) return { errorLine: lineAt(offset + error.pos[0]) };
+    // YAML gives a line that starts with ? or : a meaning which nobody intends here.
+    const position = error?.pos[0] ?? /(?<![^\n]) *[?:](\s|$)/.exec(source)?.index;
+    if (position !== undefined) return { errorLine: lineAt(offset + position) };
     return { node: document.contents && nodeOf(document.contents, offset, document) };
   }
 
@@ -93,7 +74,7 @@ function createReader(text) {
   }
 
   function problemOf(lines) {
-    const place = span(lines[0].start + indentOf(lines[0]), endOf(lines.at(-1)));
+    const place = span(startOf(lines[0]), endOf(lines.at(-1)));
     if (place.end === text.length) {
       throw ContentError.of(`line ${lineAt(place.end)}`, 'the file stops in the middle of this line');
     }
@@ -101,30 +82,34 @@ function createReader(text) {
   }
 
   function readField(lines) {
-    const whole = parseLines(lines);
+    const whole = !isOfPlay(lines[0]) && parseLines(lines);
     if (whole?.fields) return whole.fields;
 
     const [head, ...rest] = lines;
-    const [field] = (rest.length > 0 && parseLines([head])?.fields) || [];
+    const [field] = (rest.length > 0 && !isOfPlay(head) && parseLines([head])?.fields) || [];
     if (field?.node.value === '') {
       const node = readBlock(rest);
       return [{ ...field, end: node.end, node }];
     }
+    const [own, others] = field || holdsValue(head) ? [[head], rest] : [lines, []];
     // Leaving these out could take every later goal with them.
-    if (hasDash(head) || (field ? hasDash(rest[0]) : rest.some(hasDash))) {
-      const stray = lines.find(hasDash);
+    const stray = own.find(isOfPlay);
+    if (stray) {
       throw ContentError.of(
         `line ${lineAt(stray.start)}`,
-        'this entry belongs to no list; it must follow “events:” or the entry before it, with nothing between',
+        'this entry belongs to no list; it must follow “events:” or the entry before it',
       );
     }
-    if (field) return [field, ...readFields(rest)];
+    return [field ?? brokenField(own), ...readFields(others)];
+  }
+
+  function brokenField(lines) {
     const node = problemOf(lines);
-    return [{ name: /^\w+/.exec(node.source)?.[0], line: node.line, start: node.start, end: node.end, node }];
+    return { name: /^\w+/.exec(node.source)?.[0], line: node.line, start: node.start, end: node.end, node };
   }
 
   const readFields = (lines) =>
-    piecesOf(lines, (line) => indentOf(line) <= indentOf(lines[0]) && !continuesField(line)).flatMap(readField);
+    piecesOf(lines, (line) => line.depth <= lines[0].depth && !continuesField(line)).flatMap(readField);
 
   function readEntry([first, ...rest]) {
     const head = { ...first, text: first.text.replace(/^(\s*)-/, '$1 ') };
@@ -138,20 +123,19 @@ function createReader(text) {
   }
 
   const blockOf = (lines, parts) => ({
-    ...span(lines[0].start + indentOf(lines[0]), endOf(lines.at(-1))),
+    ...span(startOf(lines[0]), endOf(lines.at(-1))),
     isFlow: false,
     ...parts,
   });
 
   function readBlock(lines) {
-    const isList = lines.some((line) => opensEntry(line) && indentOf(line) <= indentOf(lines[0]));
-    if (!isList) return blockOf(lines, { fields: readFields(lines) });
+    if (!isList(lines)) return blockOf(lines, { fields: readFields(lines) });
     return blockOf(lines, { items: piecesOf(lines, opensEntry).flatMap(readEntry) });
   }
 
   function readPieces() {
-    const lines = allLines.filter((line) => !isFiller(line));
-    return lines.length > 0 && !opensEntry(lines[0]) ? blockOf(lines, { fields: readFields(lines) }) : undefined;
+    const lines = withDepths(allLines);
+    return lines.length > 0 ? blockOf(lines, { fields: readFields(lines) }) : undefined;
   }
 
   return { readWhole: () => parse(text, 0), readPieces };
@@ -166,7 +150,10 @@ export function outlineOf(text, ending = '.yaml') {
   const outline = errorLine && ending.toLowerCase() !== '.json' ? readPieces() : node;
   if (outline?.fields) return outline;
   if (errorLine) {
-    throw ContentError.of(`line ${errorLine}`, 'cannot be read from here; check its commas, quotes and brackets');
+    throw ContentError.of(
+      `line ${errorLine}`,
+      'cannot be read from here; check its commas, quotes and brackets',
+    );
   }
   throw ContentError.of('file', node ? 'must be a group of “name: value” fields' : 'is empty');
 }

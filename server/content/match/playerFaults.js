@@ -35,7 +35,9 @@ function* strangers(list, entries, match, { teamsById }) {
 /** Why a player cannot be on the pitch. Within a minute the order of events is not known, so any will do. */
 function absenceOf(playerId, starterIds, before, upTo = before) {
   if (pitchAfter([], before).gone.has(playerId)) return `“${playerId}” has already left the pitch`;
-  const hasComeOn = upTo.some((event) => event.type === 'SUB' && [playerId, undefined].includes(event.playerId));
+  const hasComeOn = upTo.some(
+    (event) => event.type === 'SUB' && [playerId, undefined].includes(event.playerId),
+  );
   if (starterIds && !starterIds.includes(playerId) && !hasComeOn) {
     return `“${playerId}” did not start, and has not come on`;
   }
@@ -47,7 +49,13 @@ function causesIn(event, own, starterIds) {
   const earlier = own.slice(0, own.indexOf(event));
   const had = (card) => earlier.some((other) => other.type === card && other.playerId === playerId);
   const absence = (id, before) =>
-    id && absenceOf(id, starterIds, before, own.filter((other) => byMinute(other, event) <= 0));
+    id &&
+    absenceOf(
+      id,
+      starterIds,
+      before,
+      own.filter((other) => byMinute(other, event) <= 0),
+    );
 
   if (playerId && playerId === relatedPlayerId) return { player: `“${playerId}” is named twice in the line` };
   if (isGoal(event)) {

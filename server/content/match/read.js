@@ -16,7 +16,7 @@ const faultOf = ({ line, path, cause }) => [`line ${line}`, [nameOf(path), cause
 
 // A whole list that is unreadable, given twice or misnamed would take the score with it.
 const takesAList = ({ path, stray }) =>
-  (path.length === 1 && SCORE_LISTS.includes(path[0])) || stray?.items?.some((item) => item.fields);
+  (path.length === 1 && SCORE_LISTS.includes(path[0])) || /\b(type|scored)\W*:/i.test(stray?.source);
 
 function refusalsOf(typed, slips) {
   const needed = typed.stage === 'GROUP' ? [...REQUIRED, ...REQUIRED_IN_GROUP] : REQUIRED;
@@ -26,7 +26,10 @@ function refusalsOf(typed, slips) {
   const unexplained = missing.filter((name) => !slips.some(({ path }) => nameOf(path) === name));
   return [
     ...slips.slice(0, MOST_SLIPS).map(faultOf),
-    ...unexplained.map((name) => [name, name === 'stage' ? 'is missing; is the file cut short?' : 'is missing']),
+    ...unexplained.map((name) => [
+      name,
+      name === 'stage' ? 'is missing; is the file cut short?' : 'is missing',
+    ]),
   ];
 }
 

@@ -2,7 +2,7 @@
 // `report(line, path, cause)` for the rest. One of the schemas in fields.js may stand for a reader.
 import { isBlank, simplified } from '../fields.js';
 import { ContentError } from '../text.js';
-import { adviceFor } from './outline.js';
+import { adviceFor } from './advice.js';
 
 export const nameOf = (path) => path.join(' ');
 
@@ -37,7 +37,7 @@ export function group(shape) {
   const names = Object.keys(shape);
   const namesByKey = new Map(names.map((name) => [simplified(name), name]));
   return (node, path, report) => {
-    if (!node.fields) return void report(node.line, path, 'must be a group of “name: value” fields');
+    if (!node.fields) return void report(node.line, path, 'must be a group of “name: value” fields', node);
     const values = {};
     const given = new Set();
     for (const field of node.fields) {

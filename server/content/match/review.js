@@ -18,7 +18,11 @@ const idsOf = (records) => new Set(records.map(({ id }) => id));
 export function reviewTournament(content, { now, ids } = {}) {
   const tournament = deriveTournament(content, { moment: momentAt(now ?? Number.MAX_SAFE_INTEGER) });
   const { matches, standings, bracket } = tournament;
-  const context = { ...tournament, now, ids: ids ?? { teams: idsOf(content.teams), matches: idsOf(matches) } };
+  const context = {
+    ...tournament,
+    now,
+    ids: ids ?? { teams: idsOf(content.teams), matches: idsOf(matches) },
+  };
 
   const faults = content.matches.flatMap((file) =>
     CHECKS.flatMap((check) => [...check(file, bracket.played.get(file.id), context)]).map(

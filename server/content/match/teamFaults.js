@@ -5,37 +5,32 @@ import { hasKickedOff } from '../../tournament/events.js';
 
 const groupsIn = (slot, { groups }) => groups.filter(({ group }) => slot.groups?.includes(group));
 
-/** The teams that can still take a slot, or nothing if that cannot be told. */
-function candidatesFor(slotName, bracket) {
-  const decided = teamInSlot(slotName, bracket);
-  if (decided) return [decided];
-  const slot = parseSlot(slotName);
+/** Whether a team can still take a slot that is not decided. */
+function canTake(teamId, slot, bracket) {
   if (slot.matchId) {
-    const teamIds = SIDES.map((side) => bracket.played.get(slot.matchId)?.[`${side}TeamId`]);
-    return teamIds.every(Boolean) ? teamIds : undefined;
+    const feeder = bracket.played.get(slot.matchId);
+    return !feeder?.homeTeamId || !feeder.awayTeamId || hasTeam(feeder, teamId);
   }
-  const groups = groupsIn(slot, bracket);
-  const canTake = ({ group, rank }) =>
-    groups.some((one) => one.group === group && (!one.isOver || rank === slot.place));
-  if (!groups.every(({ isWhole }) => isWhole)) return undefined;
-  return bracket.standings.filter(canTake).map(({ teamId }) => teamId);
+  const { group, rank } = bracket.standings.find((row) => row.teamId === teamId);
+  return groupsIn(slot, bracket).some((one) => one.group === group && (!one.isOver || rank === slot.place));
 }
 
-function* slotFaults(file, match, side, { bracket, ids }) {
+function* slotFaults(file, match, side, { bracket, teamsById, ids }) {
   const [slotName, named] = [file[`${side}Slot`], file[`${side}TeamId`]];
   const slot = parseSlot(slotName);
   if (slot?.matchId && !ids.matches.has(slot.matchId)) {
     yield [`${side}Slot`, `unknown match: matches/ has no “${slot.matchId}”`];
   }
-  const candidates = slot && ids.teams.has(named) && candidatesFor(slotName, bracket);
-  if (candidates && !candidates.includes(named)) {
-    const instead = candidates.length === 1 ? `, which goes to “${candidates[0]}”` : '';
+  const decided = teamInSlot(slotName, bracket);
+  if (slot && teamsById.has(named) && (decided ? decided !== named : !canTake(named, slot, bracket))) {
+    const instead = decided ? `, which goes to “${decided}”` : '';
     yield [`${side}TeamId`, `“${named}” cannot take the slot ${slotName}${instead}`];
   }
   if (match[`${side}TeamId`]) return;
 
   const isStalled = ({ isWhole, matches }) => !isWhole && matches.length > 0 && matches.every(hasResult);
-  const stalled = slot?.groups && (slot.place === 3 ? bracket.groups : groupsIn(slot, bracket)).find(isStalled);
+  const stalled =
+    slot?.groups && (slot.place === 3 ? bracket.groups : groupsIn(slot, bracket)).find(isStalled);
   if (stalled) {
     yield [`${side}Slot`, `stays empty until group ${stalled.group} has its four teams and six matches`];
   } else if (hasKickedOff(file) || file.events.length > 0) {
@@ -64,7 +59,8 @@ export function* teamFaults(file, match, context) {
       continue;
     }
     const faults = [...slotFaults(file, match, side, context)];
-    const isInRound = (other) => other.stage === file.stage && other.id !== file.id && hasTeam(other, team.id);
+    const isInRound = (other) =>
+      other.stage === file.stage && other.id !== file.id && hasTeam(other, team.id);
     const other = team && faults.length === 0 && [...bracket.played.values()].find(isInRound);
     yield* other ? [[field, `“${team.id}” also plays ${other.id}, in the same round`]] : faults;
   }
