@@ -1,6 +1,17 @@
-// What a match record means, for app and server alike.
+// What a match record means, for app and server alike. The desk's page loads it too, so it imports nothing.
 
 export const SIDES = ['home', 'away'];
+export const GOAL_TYPES = ['GOAL', 'OWN_GOAL', 'PENALTY_GOAL'];
+
+export const otherSide = (side) => (side === 'home' ? 'away' : 'home');
+
+export const isGoal = (event) => GOAL_TYPES.includes(event.type);
+
+/** An event carries its player's own team, so an own goal counts for the other side. */
+export function scoringSide(match, goal) {
+  const side = goal.teamId === match.homeTeamId ? 'home' : 'away';
+  return goal.type === 'OWN_GOAL' ? otherSide(side) : side;
+}
 
 /** Shorter ids first, so that `m9` comes before `m10`. */
 export const byId = (a, b) => a.id.length - b.id.length || Number(a.id > b.id) - Number(a.id < b.id);
