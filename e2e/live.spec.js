@@ -85,6 +85,38 @@ test('a shoot-out reads “1–1 (4–3 p)”', async ({ page, feed }) => {
   await expect(match.getByTestId('match-header')).toContainText('After extra time');
 
   await feed.changeMatch('m74', { homePens: 4, awayPens: 3 });
-  await button(page, 'Refresh').tap();
   await expect(match.getByTestId('match-header')).toContainText('1–1 (4–3 p)');
+});
+
+test('at 320×640, all five scorers of a 3–2 match show without scrolling', async ({ page, feed }) => {
+  await feed.moveTo('2026-06-24T23:45:00Z');
+  const match = await open(page, 'Match', MOROCCO_HAITI);
+  await expect(match.getByTestId('match-header')).toContainText('3–2');
+  const scorers = match.getByTestId('goalscorer');
+  await expect(scorers).toHaveText([
+    /Hakimi 39′/,
+    /Saibari 45\+1′/,
+    /Rahimi 78′/,
+    /Bounou 10′\s\(og\)/,
+    /Isidor 43′/,
+  ]);
+  for (const scorer of await scorers.all()) await expect(scorer).toBeInViewport({ ratio: 1 });
+});
+
+test('“1–1 (10–11 p)” stays whole, on a row and in the header', async ({ page, feed }) => {
+  async function expectWhole(place) {
+    const score = place.getByText('1–1 (10–11 p)', { exact: true });
+    const { height, isCut } = await score.evaluate((text) => ({
+      height: text.clientHeight,
+      isCut: text.scrollWidth > text.clientWidth,
+    }));
+    expect(height).toBeLessThan(40);
+    expect(isCut).toBe(false);
+  }
+  await feed.moveTo('2026-06-30T03:59:00Z');
+  await feed.changeMatch('m75', { status: 'FINISHED', homePens: 10, awayPens: 11 });
+  await open(page, 'Live');
+  await expectWhole(page.getByTestId('match-m75'));
+  await page.getByTestId('match-m75').tap();
+  await expectWhole(page.getByTestId('match-header'));
 });

@@ -112,3 +112,43 @@ test('a swipe on the bracket scrolls it, and leaves the segment alone', async ({
   await expect(selectedSegment(page)).toHaveText('Bracket');
   await expect(bracket).toBeInViewport({ ratio: 1 });
 });
+
+test('scrolled across to the final, the close-up shows the last matches', async ({ page, feed }) => {
+  await feed.moveTo(AFTER_THE_FINAL);
+  await openBracket(page);
+  await expect(page.getByTestId('bracket')).toBeInViewport({ ratio: 1 });
+  for (let swipes = 0; swipes < 4; swipes += 1) await swipe(page, LEFTWARDS);
+  for (const id of ['m104', 'm103'])
+    await expect(page.getByTestId(`bracket-${id}`)).toBeInViewport({ ratio: 0.95 });
+});
+
+test('from the whole bracket, the close-up returns to the team whose path is shown', async ({
+  page,
+  feed,
+}) => {
+  await feed.moveTo(AFTER_THE_FINAL);
+  await openBracket(page);
+  for (const [team, lastMatch] of [
+    ['Brazil', 'm91'],
+    ['Spain', 'm104'],
+  ]) {
+    await page.getByTestId('bracket').evaluate((element) => element.scrollTo(0, 0));
+    await button(page, `Show the path of ${team}`).first().tap();
+    await expect(page.getByTestId('veil')).toHaveCSS('opacity', '0.4');
+    await button(page, 'Whole bracket').tap();
+    await button(page, 'Close up').tap();
+    await expect(page.getByTestId(`bracket-${lastMatch}`)).toBeInViewport({ ratio: 0.95 });
+  }
+});
+
+test('two fingers pinch the bracket whole', async ({ page }) => {
+  await openBracket(page);
+  await expect(page.getByTestId('bracket')).toBeInViewport({ ratio: 1 });
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...xs) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x, id) => ({ x, y: 400, id })) });
+  await touch('touchStart', 40, 280);
+  for (let inwards = 10; inwards <= 100; inwards += 10) await touch('touchMove', 40 + inwards, 280 - inwards);
+  await touch('touchEnd');
+  await expect(button(page, 'Close up')).toBeVisible();
+});

@@ -49,7 +49,9 @@ export function Scoreline({ match }) {
       <View style={isStacked ? styles.stackedMiddle : styles.middle}>
         <Score match={match} />
         {match.status === 'SCHEDULED' ? (
-          <Text variant="title">{calendar.time(match.kickoffUtc)}</Text>
+          <Text variant="title" style={styles.time}>
+            {calendar.time(match.kickoffUtc)}
+          </Text>
         ) : (
           <Status match={match} numberOfLines={1} />
         )}
@@ -62,13 +64,14 @@ export function Scoreline({ match }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   stack: { justifyContent: 'space-between' },
-  middle: { minWidth: 68, paddingHorizontal: 4, alignItems: 'center' },
+  middle: { minWidth: 76, paddingHorizontal: 4, alignItems: 'center' },
   stackedMiddle: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   side: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   half: { flex: 1 },
   mirrored: { flexDirection: 'row-reverse' },
   name: { flex: 1 },
   rightAligned: { textAlign: 'right' },
+  time: { fontSize: 15 },
   winner: { fontFamily: STRONG },
 });
 

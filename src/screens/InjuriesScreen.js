@@ -1,38 +1,9 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import {
-  FeedList,
-  Heading,
-  Row,
-  RowText,
-  Screen,
-  Tag,
-  useAnswer,
-  useCalendar,
-  usePlayerName,
-  useWording,
-} from '../components';
+import { FeedList, Heading, Screen, useWording } from '../components';
+import { AbsenceRow } from '../components/AbsenceRow';
 import { paths } from '../feed';
-import { selectMatch } from '../redux/feed';
-
-function AbsenceRow({ absence }) {
-  const { t, matchLine } = useWording();
-  const calendar = useCalendar();
-  const name = usePlayerName(absence);
-  const match = useSelector((state) => selectMatch(state, absence.expectedReturnMatchId));
-  const comeback = match
-    ? t('injuries.back', {
-        match: `${matchLine(match, t('match.versus'))}, ${calendar.shortDay(match.kickoffUtc)}`,
-      })
-    : t('injuries.noReturn');
-  const lines = [absence.reason, comeback, absence.sample && t('common.sample')];
-  return (
-    <Row testID="absence">
-      <RowText title={name} description={lines.filter(Boolean).join('\n')} />
-      <Tag kind={absence.status === 'OUT' ? 'warning' : 'plain'} title={t(`injuries.${absence.status}`)} />
-    </Row>
-  );
-}
+import { selectAbsences } from '../redux/tournament';
 
 function itemsByTeam(absences, nameOf) {
   const teamIds = [...new Set(absences.map(({ teamId }) => teamId))];
@@ -49,7 +20,7 @@ const renderItem = ({ item }) =>
 
 export function InjuriesScreen() {
   const { t, team } = useWording();
-  const absences = useAnswer(paths.availability);
+  const absences = useSelector(selectAbsences);
   const items = useMemo(() => absences && itemsByTeam(absences, team), [absences, team]);
   return (
     <Screen path={paths.availability}>

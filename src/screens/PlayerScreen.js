@@ -1,46 +1,54 @@
+import { useSelector } from 'react-redux';
 import {
   Awaiting,
-  FactRow,
   FeedPage,
   Heading,
   MessageCard,
+  Note,
   Profile,
   Screen,
   useAnswer,
   useWording,
 } from '../components';
+import { AbsenceRow } from '../components/AbsenceRow';
+import { AbsencesProblem } from '../components/AbsencesProblem';
+import { FigureTiles } from '../components/FigureTiles';
 import { paths } from '../feed';
+import { selectAbsence, selectPlayerFigures } from '../redux/tournament';
 
-const FACTS = ['goals', 'assists', 'minutes', 'matchesPlayed', 'yellow', 'red'];
+const FIGURES = ['goals', 'assists', 'minutes', 'matchesPlayed', 'yellow', 'red'];
 
 export function PlayerScreen({ route, navigation }) {
   const { teamId, id } = route.params;
   const { t, team } = useWording();
-  const path = paths.team(teamId);
-  const page = useAnswer(path);
-  const player = page?.squad.find((member) => member.id === id);
-  // A feed with no statistics in its squads still has some in its scorers' table.
-  const scorer = useAnswer(paths.scorers)?.find(({ playerId }) => playerId === id);
+  const shown = [paths.team(teamId), paths.scorers, paths.availability];
+  const page = useAnswer(paths.team(teamId));
+  const player = useSelector((state) => selectPlayerFigures(state, teamId, id));
+  const absence = useSelector((state) => selectAbsence(state, id));
+  const number = player?.number != null && t('team.number', { number: player.number });
   return (
-    <Screen path={path}>
-      <FeedPage path={path}>
-        {!page && <Awaiting path={path} />}
-        {page && !player && <MessageCard title={t('team.noPlayer')} />}
+    <Screen path={shown} agePath={paths.scorers}>
+      <FeedPage path={shown}>
+        {player && (
+          <Profile
+            teamId={teamId}
+            name={player.name}
+            facts={[[team(teamId), number].filter(Boolean).join(' · ')]}
+            label={`${player.name}, ${team(teamId)}`}
+            onPress={() => navigation.navigate('Team', { id: teamId })}
+          />
+        )}
+        {absence && <AbsenceRow absence={absence} onOwnPage />}
         {player && (
           <>
-            <Profile
-              teamId={teamId}
-              name={player.name}
-              facts={[`${team(teamId)} · ${t('team.number', { number: player.number })}`]}
-              label={`${player.name}, ${team(teamId)}`}
-              onPress={() => navigation.navigate('Team', { id: teamId })}
-            />
             <Heading title={t('team.statistics')} />
-            {FACTS.map((fact) => (
-              <FactRow key={fact} title={t(`stats.${fact}`)} value={player[fact] ?? scorer?.[fact]} />
-            ))}
+            <FigureTiles figures={FIGURES.map((name) => [t(`stats.${name}`), player[name]])} />
+            <Note>{t('tables.addedTime')}</Note>
+            <AbsencesProblem />
           </>
         )}
+        {!player &&
+          (page ? <MessageCard title={t('team.noPlayer')} /> : <Awaiting path={paths.team(teamId)} />)}
       </FeedPage>
     </Screen>
   );

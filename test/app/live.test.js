@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { STRONG } from '../../src/theme';
 import { HOUR, MINUTE, SECOND } from '../../src/time';
 import {
   button,
@@ -7,9 +8,12 @@ import {
   labelOf,
   launch,
   open,
+  back,
+  restart,
+  rewriteAnswers,
+  settle,
   pass,
   perform,
-  press,
   pullToRefresh,
   redrawnBy,
   showWholeList,
@@ -18,16 +22,18 @@ import {
 } from './support/app';
 import { network } from './support/native/network';
 import { setScreen, system } from './support/native/system';
-import { brazilGoal, feed, TOURNAMENT_OVER, travelTo, withStandIn } from './support/standIn';
+import { brazilGoal, feed, TOURNAMENT_OVER, travelTo, withoutStream, withStandIn } from './support/standIn';
 
 withStandIn();
+
+const headings = () => screen.getAllByRole('heading').map((heading) => heading.props.children);
+const rowLabel = (id) => labelOf(screen.getByTestId(`match-${id}`));
 
 describe('Live', () => {
   test('lists matches in play, then the rest of today, then today’s results', async () => {
     await launch();
     expect(idsOf('match')).toEqual(['m49', 'm50', 'm53', 'm54', 'm51', 'm52']);
-    const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
-    expect(headings).toEqual(['Live', 'In play', 'Later today', 'Today’s results']);
+    expect(headings()).toEqual(['Live', 'In play', 'Later today', 'Today’s results']);
     expect(screen.getByText('Replay')).toBeOnTheScreen();
   });
 
@@ -59,15 +65,22 @@ describe('Live', () => {
     await launch();
     expect(screen.getByText('No matches today')).toBeOnTheScreen();
     expect(screen.getByText(/^Next kickoff: Thursday,? 9 July, 16:00$/)).toBeOnTheScreen();
-    expect(idsOf('match')).toEqual(['m97']);
+    expect(idsOf('match')[0]).toBe('m97');
+    await feed.patch('m97', { status: 'POSTPONED' });
+    await settle();
+    expect(screen.getByText(/^Next kickoff: Friday,? 10 July/)).toBeOnTheScreen();
+    expect(idsOf('match')).not.toContain('m97');
   });
 
-  test('gives the final’s result once the tournament is over', async () => {
-    travelTo(TOURNAMENT_OVER);
-    await launch();
-    expect(screen.getByText('World champions: Spain')).toBeOnTheScreen();
-    expect(button(/^Spain 1–0 Argentina/)).toBeOnTheScreen();
-  });
+  test.each(['2026-07-19T23:00:00Z', TOURNAMENT_OVER, '2026-08-01T12:00:00Z'])(
+    'names the champions at %s, with the final’s result',
+    async (instant) => {
+      travelTo(instant);
+      await launch();
+      expect(screen.getByText('World champions: Spain')).toBeOnTheScreen();
+      expect(button(/^Spain 1–0 Argentina, After extra time/)).toBeOnTheScreen();
+    },
+  );
 
   test('keeps a match in play past midnight, through a two-hour stoppage', async () => {
     system.timeZone = 'Europe/London';
@@ -85,6 +98,7 @@ describe('Live', () => {
   });
 
   test('a slow answer saying 0–1 does not undo a newer one saying 0–2', async () => {
+    withoutStream();
     await launch();
     let deliver;
     await feed.patch('m49', { minute: 39 });
@@ -98,43 +112,82 @@ describe('Live', () => {
     expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['00:20', '2026-06-25T04:20:00Z'],
+    ['08:00', '2026-06-25T12:00:00Z'],
+  ])('at %s, last night’s matches are under Yesterday', async (_, instant) => {
+    travelTo(instant);
+    await launch();
+    await showWholeList('live');
+    expect(headings()).toEqual(['Live', 'Later today', 'Yesterday']);
+    expect(idsOf('match').slice(-6)).toEqual(['m51', 'm52', 'm49', 'm50', 'm53', 'm54']);
+  });
+
+  test('a favourite, starred on Team, is starred and first in its section', async () => {
+    await launch();
+    await open('Team', { id: 'hai' });
+    await tap('Add Haiti to favourites');
+    expect(button('Remove Haiti from favourites')).toBeOnTheScreen();
+    await back();
+    expect(idsOf('match')).toEqual(['m50', 'm49', 'm53', 'm54', 'm51', 'm52']);
+    expect(inside('match-m50').getByText('★')).toBeOnTheScreen();
+    expect(inside('match-m49').queryByText('★')).toBeNull();
+  });
+
+  test('says that a match is suspended, with its note, or abandoned, with its score', async () => {
+    await feed.patch('m49', { status: 'HALFTIME', interruption: 'SUSPENDED', note: 'Lightning' });
+    await feed.patch('m50', { status: 'POSTPONED', interruption: 'ABANDONED' });
+    await launch();
+    expect(rowLabel('m49')).toMatch(/^Scotland 0–1 Brazil, Suspended, Lightning, /);
+    expect(inside('match-m49').getByText(/^Lightning · /)).toBeOnTheScreen();
+    expect(rowLabel('m50')).toMatch(/^Morocco 0–1 Haiti, Abandoned, /);
+    expect(headings()).toContain('Also today');
+  });
+
+  test('says when a score is not known, and claims nothing for a status that it does not know', async () => {
+    const noScore = { homeScore: null, awayScore: null };
+    const changes = { m49: noScore, m51: noScore, m53: { status: 'UNDER_REVIEW' } };
+    rewriteAnswers(/^\/matches(\?|$)/, (matches) =>
+      matches.map((match) => ({ ...match, ...changes[match.id] })),
+    );
+    await launch();
+    expect(rowLabel('m49')).toMatch(/^Scotland – Brazil, 38′, The score is not known yet/);
+    expect(rowLabel('m51')).toMatch(/^Switzerland – Canada, Full time, The score is not known yet/);
+    expect(inside('match-m51').queryByText('vs')).toBeNull();
+    expect(rowLabel('m53')).toMatch(/^Czech Republic vs Mexico, Status unknown/);
+    expect(idsOf('match').at(-1)).toBe('m53');
+  });
+
+  test('a match left live for two days awaits confirmation, until it is seen to move again', async () => {
+    await launch();
+    await restart(async () => {
+      travelTo('2026-06-26T15:00:00Z');
+      await feed.patch('m50', { status: 'LIVE', period: 'SECOND_HALF', minute: 88 });
+    });
+    expect(headings()).toContain('Awaiting confirmation');
+    expect(headings()).not.toContain('In play');
+    expect(rowLabel('m50')).toMatch(/Haiti, Unconfirmed, The result awaits confirmation, 24 Jun/);
+    await feed.patch('m50', { minute: 89 });
+    await settle();
+    expect(headings()[1]).toBe('In play');
+    expect(rowLabel('m50')).toMatch(/Haiti, 89′/);
+  });
+
+  test('marks the winner, of a shoot-out too', async () => {
+    travelTo('2026-06-30T00:00:00Z');
+    await launch();
+    const name = (text) => inside('match-m74').getByText(text);
+    expect(name('Paraguay')).toHaveStyle({ fontFamily: STRONG });
+    expect(name('Germany')).not.toHaveStyle({ fontFamily: STRONG });
+    expect(name('After extra time')).toBeOnTheScreen();
+  });
+
   test('stacks each row under large text, with every word still there', async () => {
     setScreen({ fontScale: 2 });
     await launch();
     for (const text of ['Scotland', '0–1', '38′', 'Brazil'])
       expect(inside('match-m49').getByText(text)).toBeOnTheScreen();
     expect(screen.getByTestId('match-m49')).toHaveStyle({ height: 194 });
-  });
-});
-
-describe('Match Detail', () => {
-  test('shows statistics, with a dash for what is not known yet, and lineups', async () => {
-    await launch();
-    await press(screen.getByTestId('match-m49'));
-    expect(screen.getByText(/24 June · 18:00\sMiami Stadium, Miami/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Predict' })).toBeNull();
-    await tapTab('Statistics');
-    expect(screen.getByLabelText('Possession %: Scotland –, Brazil –')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Shots: Scotland \d+, Brazil \d+$/)).toBeOnTheScreen();
-    await tapTab('Lineups');
-    expect(screen.getAllByRole('button', { name: /^\d+, / })).toHaveLength(22);
-  });
-
-  test('shows a shoot-out and extra time', async () => {
-    travelTo(TOURNAMENT_OVER);
-    await launch();
-    await open('Match', { id: 'm74' });
-    expect(inside('match-header').getByText('1–1 (3–4 p)')).toBeOnTheScreen();
-    await open('Match', { id: 'm104' });
-    expect(inside('match-header').getByText('After extra time')).toBeOnTheScreen();
-    await open('Match', { id: 'm103' });
-    expect(screen.queryByText('After extra time')).toBeNull();
-  });
-
-  test('explains a match that the feed does not have', async () => {
-    await launch();
-    await open('Match', { id: 'm999' });
-    expect(screen.getByText('Not available')).toBeOnTheScreen();
   });
 });
 

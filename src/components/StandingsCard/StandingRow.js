@@ -54,7 +54,12 @@ export function StandingRow({ line, wording, showsName, showsGroup, isStacked, o
         )}
         {isPlaying && <LiveDot />}
       </View>
-      <Cells valueOf={valueOf} tone={tone} pointsTone={isPlaying ? 'live' : tone} isStacked={isStacked} />
+      <Cells
+        valueOf={valueOf}
+        tone={tone}
+        pointsTone={line.isProvisional ? 'live' : tone}
+        isStacked={isStacked}
+      />
     </Tappable>
   );
 }

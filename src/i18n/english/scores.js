@@ -103,7 +103,6 @@ export const scores = {
     goalsAgainst: 'Goals against',
     goalDiff: 'Goal difference',
     points: 'Points',
-    minutesWithAdded: 'Minutes, with added time',
   },
   columns: {
     played: 'P',

@@ -103,7 +103,6 @@ export const scores = {
     goalsAgainst: 'Goles en contra',
     goalDiff: 'Diferencia de goles',
     points: 'Puntos',
-    minutesWithAdded: 'Minutos, con el añadido',
   },
   columns: {
     played: 'PJ',
@@ -183,7 +182,7 @@ export const scores = {
     missed: 'Fallado',
     unknownTaker: 'Cobrador por confirmar',
     kicks: '{{team}} en la tanda: {{kicks}}',
-    marks: { OWN_GOAL: 'a. g.', PENALTY_GOAL: 'pen.' },
+    marks: { OWN_GOAL: 'a.g.', PENALTY_GOAL: 'pen.' },
   },
   outcomes: {
     won: 'Ganó',

@@ -3,7 +3,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasScore, isInPlay } from '../../../contract';
 import { paths } from '../../feed';
-import { selectAnswer } from '../feed';
+import { selectAnswer, selectTeamsById } from '../feed';
 import { selectMatchesOf } from './matches';
 
 const selectTeamPage = (state, teamId) => selectAnswer(state, paths.team(teamId));
@@ -44,4 +44,12 @@ export const selectPlayerFigures = createSelector(
     const matchesPlayed = player?.matchesPlayed === 0 ? 1 : player?.matchesPlayed;
     return { name: playerName, ...player, goals, assists, minutes, matchesPlayed };
   },
+);
+
+/** A transfer names no team. Our feed's player ids begin with theirs; on another, a scorer's row may tell. */
+export const selectTeamIdOfPlayer = createSelector(
+  [selectTeamsById, (state) => selectAnswer(state, paths.scorers), (state, playerId) => playerId],
+  (teamsById, scorers, playerId) =>
+    Object.keys(teamsById).find((teamId) => playerId.startsWith(`${teamId}-`)) ??
+    scorers?.find((row) => row.playerId === playerId)?.teamId,
 );

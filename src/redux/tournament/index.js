@@ -1,10 +1,5 @@
 export { selectAbsence, selectAbsences, selectAbsencesFrom } from './absences';
-export {
-  selectKnockoutLinks,
-  selectMatchIdsOf,
-  selectResultsOf,
-  selectShownMatch,
-  isOverdue,
-} from './matches';
+export { selectPlayerFigures, selectTeamFigures, selectTeamIdOfPlayer } from './figures';
+export { selectKnockoutLinks, selectMatchIdsOf, selectResultsOf, selectShownMatch } from './matches';
+export { isOverdue, selectMovedAt, tournamentSubject } from './overdue';
 export { selectTables } from './tables';
-export { selectPlayerFigures, selectTeamFigures } from './figures';

@@ -1,24 +1,17 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { hasResult, hasTeam, isInPlay } from '../../../contract';
-import { HOUR, kickoffOf } from '../../time';
+import { hasResult, hasTeam } from '../../../contract';
 import { selectNow } from '../clock';
 import { createStableSelector } from '../createStableSelector';
 import { selectMatch, selectMatches } from '../feed';
-
-// Longer than extra time, a shoot-out and a storm together.
-const LONGEST_MATCH = 6 * HOUR;
-
-/** Still in play, by the last word that the phone has, when no match could be. */
-export const isOverdue = (match, now) =>
-  isInPlay(match) && !match.interruption && now - kickoffOf(match) > LONGEST_MATCH;
+import { isOverdue, selectMovedAt } from './overdue';
 
 const unconfirmed = weakMapMemoize((match) => ({ ...match, status: 'UNCONFIRMED' }));
 
 /** A match as the screens show it: one that is overdue has the status UNCONFIRMED. */
 export function selectShownMatch(state, id) {
   const match = selectMatch(state, id);
-  return match && isOverdue(match, selectNow(state)) ? unconfirmed(match) : match;
+  return match && isOverdue(match, selectNow(state), selectMovedAt(state)) ? unconfirmed(match) : match;
 }
 
 /** The matches that pass `test`, as the same list until one of them changes. */

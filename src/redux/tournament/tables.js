@@ -11,6 +11,8 @@ const selectPlayingTeamIds = createStableSelector(
   (matches) => matches.flatMap((match) => [match.homeTeamId, match.awayTeamId]),
 );
 
+const countsMatchInPlay = (row) => Boolean(row.live) && row.live.played !== row.played;
+
 function markOf({ fate }, { played, rank, thirdRank }) {
   if (fate) return fate === 'THROUGH' ? 'through' : 'out';
   const isQualifying = rank <= 2 || (thirdRank && thirdRank <= QUALIFYING_THIRDS);
@@ -27,6 +29,7 @@ function lineOf(row, ranking, playingIds) {
     group: row.group,
     rank: figures[ranking],
     figures,
+    isProvisional: countsMatchInPlay(row),
     mark: markOf(row, figures),
     // Before its first result, a team's place is only the order of the draw.
     placesGained: row.played > 0 ? moved : 0,
@@ -36,11 +39,12 @@ function lineOf(row, ranking, playingIds) {
 
 function tableOf(rows, ranking, playingIds, isProvisional) {
   const lines = rows.map((row) => lineOf(row, ranking, playingIds)).sort((a, b) => a.rank - b.rank);
-  const caveat = isProvisional ? 'asItStands' : lines.some((line) => line.isPlaying) && 'notCounted';
-  return { lines, caveat };
+  if (isProvisional) return { lines, caveat: 'asItStands' };
+  if (!lines.some((line) => line.isPlaying)) return { lines };
+  // The feed does not say how it stands, so nobody is known to hold a place.
+  const unheld = (line) => (line.mark === 'held' ? { ...line, mark: null } : line);
+  return { lines: lines.map(unheld), caveat: 'notCounted' };
 }
-
-const countsMatchInPlay = (row) => row.live && row.live.played !== row.played;
 
 /**
  * `{groups, thirds, marks}`, or undefined before the standings arrive. A table is `{group, lines, caveat}`,

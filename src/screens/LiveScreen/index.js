@@ -1,31 +1,24 @@
 import { useSelector } from 'react-redux';
-import { FeedList, Heading, MatchRow, MessageCard, Screen, useCalendar, useWording } from '../../components';
+import { FeedList, Heading, MatchRow, Screen, useWording } from '../../components';
 import { paths } from '../../feed';
+import { Champions } from './Champions';
 import { selectLiveItems } from './liveItems';
-
-function RestDay({ championId, nextKickoff }) {
-  const { t, team } = useWording();
-  const calendar = useCalendar();
-  const body = championId
-    ? t('live.champions', { team: team(championId) })
-    : nextKickoff && t('live.next', { day: calendar.longDay(nextKickoff), time: calendar.time(nextKickoff) });
-  return <MessageCard icon={championId ? 'award' : 'calendar'} title={t('live.none')} body={body} />;
-}
-
-function LiveHeading({ heading }) {
-  return <Heading title={useWording().t(`live.${heading}`)} tone={heading === 'inPlay' ? 'live' : 'muted'} />;
-}
-
-function renderItem({ item }) {
-  if (item.id) return <MatchRow id={item.id} showsDate={item.showsDate} />;
-  if (item.heading) return <LiveHeading heading={item.heading} />;
-  return <RestDay championId={item.championId} nextKickoff={item.nextKickoff} />;
-}
+import { RestDay } from './RestDay';
 
 export function LiveScreen() {
+  const { t } = useWording();
+
+  function renderItem({ item: { id, showsDate, heading, championId, nextKickoff } }) {
+    if (id) return <MatchRow id={id} showsDate={showsDate} />;
+    if (heading)
+      return <Heading title={t(`live.${heading}`)} tone={heading === 'inPlay' ? 'live' : 'muted'} />;
+    return championId ? <Champions teamId={championId} /> : <RestDay nextKickoff={nextKickoff} />;
+  }
+
   return (
     <Screen path={paths.matches}>
       <FeedList
+        testID="live"
         path={paths.matches}
         data={useSelector(selectLiveItems)}
         renderItem={renderItem}

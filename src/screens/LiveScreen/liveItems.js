@@ -1,48 +1,85 @@
-import { isInPlay, winningSide } from '../../../contract';
+import { createSelector } from '@reduxjs/toolkit';
+import { hasTeam, isInPlay, winningSide } from '../../../contract';
 import { isDueToStart } from '../../feed';
-import { isUpcoming } from '../../pool';
 import { createStableSelector } from '../../redux';
 import { selectNow } from '../../redux/clock';
 import { selectMatches } from '../../redux/feed';
-import { selectCalendar } from '../../redux/settings';
-import { HOUR, kickoffOf } from '../../time';
+import { selectCalendar, selectSettings, selectToday } from '../../redux/settings';
+import { isOverdue, selectMovedAt } from '../../redux/tournament';
+import { DAY, HOUR, kickoffOf, MINUTE } from '../../time';
 
-// A match that ends after midnight should not vanish with its final whistle.
-const RESULT_LINGERS = 4 * HOUR;
+const SECTIONS = ['inPlay', 'later', 'results', 'others', 'unconfirmed', 'yesterday'];
 
-const rows = (matches, showsDate) => matches.map(({ id }) => ({ key: id, id, showsDate }));
+const dayBefore = (day) => new Date(Date.parse(day) - DAY).toISOString().slice(0, 10);
 
-const section = (heading, matches) =>
-  matches.length > 0 ? [{ key: heading, heading }, ...rows(matches)] : [];
+// The clock is read at every answer, and nothing here changes within a minute.
+const selectMinute = (state) => selectNow(state) - (selectNow(state) % MINUTE);
 
-function restDay(matches, now) {
-  const next = matches.find((match) => isUpcoming(match, now) && !match.awaitingNewTime);
-  const final = matches.find((match) => match.stage === 'FINAL' && winningSide(match));
-  const championId = final?.[`${winningSide(final)}TeamId`];
-  const shown = final ?? next;
-  return [{ key: 'restDay', championId, nextKickoff: next?.kickoffUtc }, ...rows(shown ? [shown] : [], true)];
+/** `{match, day}` for the few matches that can be listed, where `day` is 'today', 'yesterday' or neither. */
+const selectNearMatches = createSelector(
+  [selectMatches, selectCalendar, selectToday],
+  (matches, calendar, today) => {
+    const days = { [today]: 'today', [dayBefore(today)]: 'yesterday' };
+    const midnight = Date.parse(today);
+    return matches
+      .filter((match) => isInPlay(match) || Math.abs(kickoffOf(match) - midnight) < DAY + 15 * HOUR)
+      .map((match) => ({ match, day: days[calendar.day(match.kickoffUtc)] }));
+  },
+);
+
+function sectionOf({ match, day }, now, movedAt) {
+  if (isInPlay(match)) return isOverdue(match, now, movedAt) ? 'unconfirmed' : 'inPlay';
+  if (match.status === 'SCHEDULED') return day === 'today' || isDueToStart(match, now) ? 'later' : null;
+  if (day === 'today') return match.status === 'FINISHED' ? 'results' : 'others';
+  return day;
 }
 
-/** The Live list: headings, matches and, on a day with no match, one `restDay` item. Undefined before any data. */
+const rowOf = ({ id }, showsDate) => ({ key: id, id, showsDate });
+
+function sectionItems(heading, matches, favouriteIds) {
+  const isFavourite = (match) => favouriteIds.some((teamId) => hasTeam(match, teamId));
+  const ordered = [...matches].sort((a, b) => isFavourite(b) - isFavourite(a));
+  const rows = ordered.map((match) => rowOf(match, heading === 'unconfirmed'));
+  return rows.length > 0 ? [{ key: heading, heading }, ...rows] : [];
+}
+
+function restDayItems(matches, final, now) {
+  const next = matches.find((match) => match.status === 'SCHEDULED' && kickoffOf(match) > now);
+  const shown = final ?? next;
+  return [{ key: 'restDay', nextKickoff: next?.kickoffUtc }, ...(shown ? [rowOf(shown, true)] : [])];
+}
+
+/**
+ * The Live list: `{heading}`, `{id}` for a match, `{championId}` once there are champions and, on a day with no
+ * match, `restDay`. Undefined before any data.
+ */
 export const selectLiveItems = createStableSelector(
-  [selectMatches, selectCalendar, selectNow],
-  (matches, calendar, now) => {
+  [
+    selectMatches,
+    selectNearMatches,
+    selectCalendar,
+    selectMinute,
+    (state) => selectSettings(state).favouriteTeamIds,
+    selectMovedAt,
+  ],
+  (matches, near, calendar, now, favouriteIds, movedAt) => {
     if (matches.length === 0) return undefined;
-    const today = calendar.day(now);
-    const near = matches.filter((match) => Math.abs(kickoffOf(match) - now) < 26 * HOUR && !isInPlay(match));
-    const isToday = (match) => calendar.day(match.kickoffUtc) === today;
-    const isRecent = (match) => now - kickoffOf(match) < RESULT_LINGERS;
-    const items = [
-      ...section('inPlay', matches.filter(isInPlay)),
-      ...section(
-        'later',
-        near.filter((match) => match.status !== 'FINISHED' && (isToday(match) || isDueToStart(match, now))),
-      ),
-      ...section(
-        'results',
-        near.filter((match) => match.status === 'FINISHED' && (isToday(match) || isRecent(match))),
-      ),
+    const sections = Object.fromEntries(SECTIONS.map((heading) => [heading, []]));
+    for (const entry of near) sections[sectionOf(entry, now, movedAt)]?.push(entry.match);
+
+    // Yesterday stays through the morning, and after that until today has a result of its own.
+    const isAfternoon = () => calendar.day(now - 12 * HOUR) === calendar.day(now);
+    if (sections.results.length > 0 && isAfternoon()) sections.yesterday = [];
+
+    const final = matches.find((match) => match.stage === 'FINAL' && winningSide(match));
+    const championId = final?.[`${winningSide(final)}TeamId`];
+    const isRestDay = ['inPlay', 'later', 'results', 'others'].every((name) => sections[name].length === 0);
+    const listed = SECTIONS.flatMap((heading) => sectionItems(heading, sections[heading], favouriteIds));
+    const isListed = ({ key }) => listed.some((item) => item.key === key);
+    return [
+      ...(championId ? [{ key: 'champions', championId }] : []),
+      ...(isRestDay ? restDayItems(matches, final, now).filter((item) => !isListed(item)) : []),
+      ...listed,
     ];
-    return items.length > 0 ? items : restDay(matches, now);
   },
 );

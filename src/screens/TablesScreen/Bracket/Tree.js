@@ -1,38 +1,14 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
-import { hasTeam } from '../../../../contract';
 import { Text, useWording } from '../../../components';
-import { selectMatches } from '../../../redux/feed';
+import { useFirstScreenful } from '../../../components/useFirstScreenful';
 import { themedStyles } from '../../../theme';
 import { BracketMatch } from './BracketMatch';
-import { elbowBetween, frameOf, MARGIN } from './geometry';
-import { COLUMNS } from './layout';
+import { elbowBetween, frameOf, treeHeight } from './geometry';
+import { Veil } from './Veil';
 
-export function RoundTitles({ sizes, isWhole }) {
-  const styles = useStyles();
-  const { t } = useWording();
-  return (
-    <View style={[styles.titles, { columnGap: sizes.columnGap }]}>
-      {COLUMNS.map((stage) => (
-        <Text
-          key={stage}
-          role="heading"
-          aria-label={t(`stages.${stage}`)}
-          variant="label"
-          tone="muted"
-          allowFontScaling={!isWhole}
-          style={[styles.title, { width: sizes.width }]}
-        >
-          {t(isWhole ? `bracket.short.${stage}` : `stages.${stage}`)}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-/** The matches at their places, joined to their feeders. */
-export function Tree({ places, sizes, ...matchProps }) {
+/** The matches at their places, joined to their feeders. `pathTeamId` is undefined until a path has been asked for. */
+export const Tree = memo(function Tree({ places, sizes, viewport, pathIds, ...matchProps }) {
   const styles = useStyles();
   const { t } = useWording();
   const { pathTeamId, isWhole } = matchProps;
@@ -40,15 +16,13 @@ export function Tree({ places, sizes, ...matchProps }) {
     () => Object.fromEntries(places.map((place) => [place.id, frameOf(place, sizes)])),
     [places, sizes],
   );
-  const pathIds = useSelector(
-    (state) =>
-      selectMatches(state)
-        .filter((match) => pathTeamId && hasTeam(match, pathTeamId))
-        .map(({ id }) => id),
-    shallowEqual,
+  const screenfuls = useFirstScreenful(1);
+  const drawn = places.filter(
+    ({ id }) =>
+      frames[id].left < viewport.width * screenfuls && frames[id].top < viewport.height * screenfuls,
   );
 
-  const strokes = places.flatMap(({ id, feederIds }) =>
+  const strokes = drawn.flatMap(({ id, feederIds }) =>
     feederIds.flatMap((feederId) => {
       const isOnPath = pathIds.includes(id) && pathIds.includes(feederId);
       return elbowBetween(frames[feederId], frames[id], isOnPath ? 3 : 1).map((stroke, index) => (
@@ -57,7 +31,7 @@ export function Tree({ places, sizes, ...matchProps }) {
     }),
   );
   const thirdPlace = frames[places.find((place) => place.isThirdPlace)?.id];
-  const height = Math.max(...Object.values(frames).map(({ top }) => top)) + sizes.height + MARGIN;
+  const height = treeHeight(places, sizes);
 
   return (
     <View style={{ height }}>
@@ -69,24 +43,28 @@ export function Tree({ places, sizes, ...matchProps }) {
           allowFontScaling={!isWhole}
           style={[
             styles.title,
-            styles.floating,
             { left: thirdPlace.left, width: sizes.width, bottom: height - thirdPlace.top + 2 },
           ]}
         >
           {t(isWhole ? 'bracket.short.THIRD' : 'stages.THIRD')}
         </Text>
       )}
-      {places.map(({ id }) => (
-        <BracketMatch key={id} id={id} frame={frames[id]} {...matchProps} />
+      {drawn.map(({ id }) => (
+        <BracketMatch
+          key={id}
+          id={id}
+          frame={frames[id]}
+          {...matchProps}
+          pathTeamId={pathIds.includes(id) ? pathTeamId : undefined}
+        />
       ))}
+      {pathTeamId !== undefined && <Veil isDrawn={pathTeamId !== null} />}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((roles) => ({
-  titles: { flexDirection: 'row', paddingHorizontal: MARGIN, paddingTop: 8 },
-  title: { textAlign: 'center' },
-  floating: { position: 'absolute' },
-  stroke: { position: 'absolute', backgroundColor: roles.outline },
-  pathStroke: { zIndex: 1, backgroundColor: roles.accentText },
+  title: { position: 'absolute', textAlign: 'center' },
+  stroke: { position: 'absolute', borderColor: roles.outline },
+  pathStroke: { zIndex: 2, borderColor: roles.accentText },
 }));

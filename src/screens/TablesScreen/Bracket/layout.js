@@ -17,10 +17,10 @@ function feedersOf(match, matches) {
 
 /**
  * Places each knockout match at `{id, column, row, feederIds}`, midway between its feeders.
- * A row is the height of one first-round match.
+ * A row is the height of one match of `firstColumn`. The rounds before that are left out, which closes up the rest.
  */
-export function layOutBracket(allMatches) {
-  const matches = allMatches.filter(({ stage }) => COLUMNS.includes(stage));
+export function layOutBracket(allMatches, firstColumn = 0) {
+  const matches = allMatches.filter(({ stage }) => COLUMNS.indexOf(stage) >= firstColumn);
   const places = new Map();
   let rows = 0;
 
@@ -41,6 +41,6 @@ export function layOutBracket(allMatches) {
   const finalRow = [...places.values()].find((other) => other.column === column)?.row ?? 0;
   const thirdPlace = allMatches
     .filter(({ stage }) => stage === 'THIRD')
-    .map(({ id }) => ({ id, column, row: finalRow + 2, feederIds: [], isThirdPlace: true }));
+    .map(({ id }) => ({ id, column, row: finalRow + 1, feederIds: [], isThirdPlace: true }));
   return [...places.values(), ...thirdPlace];
 }

@@ -1,0 +1,83 @@
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { boardWidth, columnAt, columnStep, frameOf, treeHeight } from './geometry';
+import { COLUMNS, layOutBracket } from './layout';
+import { RoundTitles } from './RoundTitles';
+import { Tree } from './Tree';
+
+/** How far across the bracket opens, so as to show a match. */
+function openingX(match, sizes, viewport) {
+  const column = match?.stage === 'THIRD' ? COLUMNS.length - 1 : COLUMNS.indexOf(match?.stage);
+  return Math.max(0, Math.min(column * columnStep(sizes), boardWidth(sizes) - viewport.width));
+}
+
+/**
+ * The bracket, scrolling both ways and opening on `focusId`. The rounds that have scrolled off to the left stop
+ * spacing out the rest, or the final would lie in the middle of an empty column.
+ */
+export function Canvas({ links, focusId, ...treeProps }) {
+  const { sizes, viewport, isWhole, pathIds } = treeProps;
+  const [startX] = useState(() =>
+    openingX(
+      links.find(({ id }) => id === focusId),
+      sizes,
+      viewport,
+    ),
+  );
+  const [firstColumn, setFirstColumn] = useState(columnAt(startX, sizes));
+  const places = useMemo(() => layOutBracket(links, firstColumn), [links, firstColumn]);
+  const across = useRef(null);
+  const down = useRef(null);
+  // What stays in view when the tree's height changes: a match, or else the same share of the way down.
+  const anchor = useRef({ id: focusId, share: 0 });
+  const range = Math.max(0, treeHeight(places, sizes) - viewport.height);
+
+  function scrollToAnchor() {
+    const place = places.find(({ id }) => id === anchor.current.id);
+    const y = place
+      ? frameOf(place, sizes).top - (viewport.height - sizes.height) / 2
+      : anchor.current.share * range;
+    down.current.scrollTo({ y: Math.max(0, Math.min(y, range)), animated: false });
+  }
+
+  function followAcross({ nativeEvent: { contentOffset } }) {
+    const column = columnAt(contentOffset.x, sizes);
+    if (column === firstColumn) return;
+    anchor.current.id = links.find(({ id, stage }) => stage === COLUMNS[column] && pathIds.includes(id))?.id;
+    setFirstColumn(column);
+  }
+
+  function followDown({ nativeEvent: { contentOffset } }) {
+    if (range > 0) anchor.current.share = Math.min(1, contentOffset.y / range);
+  }
+
+  // Only a phone honours `contentOffset`.
+  useLayoutEffect(() => across.current.scrollTo({ x: startX, animated: false }), [startX]);
+
+  return (
+    <ScrollView
+      ref={across}
+      horizontal
+      testID="bracket"
+      contentOffset={{ x: startX, y: 0 }}
+      onScroll={followAcross}
+      scrollEventThrottle={32}
+    >
+      <View>
+        <RoundTitles sizes={sizes} isWhole={isWhole} />
+        <ScrollView
+          ref={down}
+          nestedScrollEnabled
+          onScroll={followDown}
+          scrollEventThrottle={32}
+          onContentSizeChange={scrollToAnchor}
+          style={styles.fill}
+        >
+          <Tree places={places} {...treeProps} />
+        </ScrollView>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { isInPlay, SIDES, winningSide } from '../../../../contract';
+import { Crest, Icon, Tappable, Text, useCalendar, useWording } from '../../../components';
+import { LiveDot } from '../../../components/LiveDot';
+import { showsScore } from '../../../i18n';
+import { themedStyles } from '../../../theme';
+
+/** A match at full size: its state, which opens it, and its teams, which show their paths. */
+export const CloseUp = memo(function CloseUp({ match, pathTeamId, onTeamPress }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const wording = useWording();
+  const calendar = useCalendar();
+  const isScheduled = match.status === 'SCHEDULED';
+  const state = isScheduled
+    ? `${calendar.shortDay(match.kickoffUtc)} · ${calendar.time(match.kickoffUtc)}`
+    : wording.status(match);
+  const summary =
+    match.homePens != null && showsScore(match)
+      ? `${wording.t('match.penalties')} · ${wording.result(match)}`
+      : state;
+
+  function renderSide(side) {
+    const teamId = match[`${side}TeamId`];
+    const name = wording.side(match, side);
+    const Line = teamId ? Tappable : View;
+    return (
+      <Line
+        key={side}
+        label={teamId && wording.t('bracket.showPath', { team: name })}
+        onPress={() => onTeamPress(teamId)}
+        style={[styles.line, styles.team, teamId && teamId === pathTeamId && styles.followed]}
+      >
+        {teamId && <Crest teamId={teamId} size={22} />}
+        <Text
+          variant={winningSide(match) === side ? 'label' : 'figure'}
+          tone={teamId && (winningSide(match) ?? side) === side ? 'text' : 'muted'}
+          numberOfLines={2}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        {showsScore(match) && (
+          <Text variant="title" tone={isInPlay(match) ? 'live' : 'text'}>
+            {match[`${side}Score`]}
+          </Text>
+        )}
+      </Line>
+    );
+  }
+
+  return (
+    <>
+      <Tappable
+        label={`${wording.round(match)}, ${wording.matchLine(match)}, ${state}`}
+        onPress={() => navigation.navigate('Match', { id: match.id })}
+        style={styles.line}
+      >
+        {isInPlay(match) && <LiveDot />}
+        <Text
+          variant="caption"
+          tone={isInPlay(match) ? 'live' : 'muted'}
+          numberOfLines={2}
+          style={styles.name}
+        >
+          {summary}
+        </Text>
+        <Icon name="chevron-right" size={16} />
+      </Tappable>
+      {SIDES.map(renderSide)}
+    </>
+  );
+});
+
+const useStyles = themedStyles((roles) => ({
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 8 },
+  team: { borderTopWidth: 1, borderColor: roles.divider },
+  followed: { backgroundColor: roles.accentSoft },
+  name: { flex: 1 },
+}));

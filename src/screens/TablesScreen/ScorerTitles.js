@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useWording } from '../../components';
+import { GUTTER, useTextScale } from '../../theme';
+import { TEAM_WIDTH } from './ScorerRow';
+
+export function ScorerTitles() {
+  const { t } = useWording();
+  const { isLargeText } = useTextScale();
+  return (
+    <>
+      <Text variant="caption" tone="muted" style={styles.note}>
+        {t('tables.addedTime')}
+      </Text>
+      <View style={styles.titles}>
+        <Text variant="label" tone="muted" style={styles.words}>
+          {t('tables.player')}
+        </Text>
+        <Text variant="label" tone="muted">
+          {t('stats.goals')}
+        </Text>
+        {!isLargeText && (
+          <Text variant="label" tone="muted" style={styles.team}>
+            {t('screens.Team')}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: GUTTER, paddingTop: 8 },
+  titles: { flexDirection: 'row', gap: 8, paddingVertical: 8, paddingLeft: GUTTER, paddingRight: 4 },
+  words: { flex: 1 },
+  team: { width: TEAM_WIDTH, textAlign: 'center' },
+});

@@ -1,0 +1,27 @@
+import { Fragment } from 'react';
+import { useSelector } from 'react-redux';
+import { POSITIONS } from '../../../contract';
+import { Heading, PlayerRow, useWording } from '../../components';
+import { AbsencesProblem } from '../../components/AbsencesProblem';
+import { selectAbsences } from '../../redux/tournament';
+
+export function Squad({ squad }) {
+  const { t } = useWording();
+  const absences = useSelector(selectAbsences);
+  const absenceOf = (id) => absences?.find(({ playerId }) => playerId === id)?.status;
+  return (
+    <>
+      <AbsencesProblem />
+      {POSITIONS.map((position) => (
+        <Fragment key={position}>
+          <Heading title={t(`positions.${position}`)} />
+          {squad
+            .filter((player) => player.position === position)
+            .map((player) => (
+              <PlayerRow key={player.id} player={player} absence={absenceOf(player.id)} />
+            ))}
+        </Fragment>
+      ))}
+    </>
+  );
+}

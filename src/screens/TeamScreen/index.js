@@ -1,0 +1,52 @@
+import { useSelector } from 'react-redux';
+import {
+  Awaiting,
+  FeedPage,
+  Heading,
+  MatchRow,
+  Profile,
+  Screen,
+  useAnswer,
+  useWording,
+} from '../../components';
+import { FigureTiles } from '../../components/FigureTiles';
+import { useFirstScreenful } from '../../components/useFirstScreenful';
+import { paths } from '../../feed';
+import { selectTeam } from '../../redux/feed';
+import { selectMatchIdsOf, selectTeamFigures } from '../../redux/tournament';
+import { FavouriteStar } from './FavouriteStar';
+import { Squad } from './Squad';
+
+const FIGURES = ['played', 'goalsFor', 'goalsAgainst', 'yellow', 'red'];
+
+export function TeamScreen({ route }) {
+  const { id } = route.params;
+  const wording = useWording();
+  const { t } = wording;
+  const shown = [paths.team(id), paths.availability];
+  const page = useAnswer(paths.team(id));
+  const team = useSelector((state) => selectTeam(state, id) ?? page?.team);
+  const figures = useSelector((state) => selectTeamFigures(state, id));
+  const matchIds = useSelector((state) => selectMatchIdsOf(state, id));
+  const count = useFirstScreenful(3);
+  return (
+    <Screen path={shown} agePath={paths.matches} actions={team && <FavouriteStar teamId={id} />}>
+      <FeedPage path={shown}>
+        {team && (
+          <Profile
+            teamId={id}
+            name={wording.team(id)}
+            facts={[wording.group(team.group), t('team.coach', { name: team.coach })]}
+          />
+        )}
+        {figures && <Heading title={t('team.statistics')} />}
+        {figures && <FigureTiles figures={FIGURES.map((name) => [t(`stats.${name}`), figures[name]])} />}
+        {matchIds.length > 0 && <Heading title={t('team.fixtures')} />}
+        {matchIds.slice(0, count).map((matchId) => (
+          <MatchRow key={matchId} id={matchId} showsDate />
+        ))}
+        {page ? count > matchIds.length && <Squad squad={page.squad} /> : <Awaiting path={paths.team(id)} />}
+      </FeedPage>
+    </Screen>
+  );
+}

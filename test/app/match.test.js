@@ -1,0 +1,180 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE, SECOND } from '../../src/time';
+import {
+  back,
+  button,
+  goOffline,
+  inside,
+  labelOf,
+  launch,
+  open,
+  pass,
+  press,
+  requestsDuring,
+  rewriteAnswers,
+  settle,
+  tap,
+  tapTab,
+} from './support/app';
+import { feed, TOURNAMENT_OVER, travelTo, withoutStream, withStandIn } from './support/standIn';
+
+withStandIn();
+
+const labelsOf = (testId) => screen.queryAllByTestId(testId).map(labelOf);
+const textsIn = (scope, testId) => scope.queryAllByTestId(testId).map(({ props }) => props.children);
+const scorersOf = (side) => textsIn(inside(`scorers-${side}`), 'goalscorer');
+const breaks = () => textsIn(screen, 'break');
+const header = () => screen.getByTestId('match-header');
+
+async function openMatch(id, instant) {
+  if (instant) travelTo(instant);
+  await launch();
+  await open('Match', { id });
+}
+
+test('an own goal is on the side that it counts for, and each goal has the running score', async () => {
+  await openMatch('m50', '2026-06-24T22:40:30Z');
+  expect(labelsOf('event')).toEqual([
+    '39′, Goal, Achraf Hakimi, Morocco, 1–1',
+    '10′, Own goal, Yassine Bounou, Haiti, 0–1',
+  ]);
+  const [hakimi, ownGoal] = screen.getAllByTestId('event');
+  expect(hakimi).toHaveStyle({ flexDirection: 'row' });
+  expect(ownGoal).toHaveStyle({ flexDirection: 'row-reverse' });
+  expect(scorersOf('home')).toEqual(['Achraf Hakimi 39′']);
+  expect(scorersOf('away')).toEqual(['Yassine Bounou 10′\u00a0(og)']);
+});
+
+test('a finished match has its breaks, and no bell', async () => {
+  await openMatch('m50', TOURNAMENT_OVER);
+  expect(breaks()).toEqual(['Full time · 4–2', 'Half-time · 2–2']);
+  expect(screen.queryByRole('button', { name: /alerts for this match/ })).toBeNull();
+});
+
+test('a shoot-out shows kick by kick, and then its winner', async () => {
+  await openMatch('m74', '2026-06-29T23:22:30Z');
+  expect(header()).toHaveTextContent(/1–1 \(2–2 p\)Penalties/);
+  const { shootout } = await feed.get('/matches/m74');
+  expect(labelsOf('kick').map((label) => label.split(', ', 2))).toEqual(
+    shootout.map(({ scored, playerName }) => [scored ? 'Scored' : 'Missed', playerName]).reverse(),
+  );
+  expect(screen.getByLabelText(/^Germany in the shoot-out: .*Scored/)).toBeOnTheScreen();
+  expect(breaks()).toEqual([
+    'Shoot-out · 2–2',
+    'End of extra time · 1–1',
+    'Half-time in extra time · 1–1',
+    'End of 90 minutes · 1–1',
+    'Half-time · 0–1',
+  ]);
+  await pass(7 * MINUTE);
+  expect(header()).toHaveTextContent(/1–1 \(3–4 p\)After extra time.*Paraguay win on penalties/);
+});
+
+test('a knockout won in the 98th minute, with no later event, says extra time on its row and its header', async () => {
+  travelTo('2026-06-29T22:40:30Z');
+  feed.freeze();
+  await feed.addEvent('m74', { type: 'GOAL', minute: 98, teamId: 'ger', playerId: 'ger-7' });
+  await feed.patch('m74', { status: 'FINISHED' });
+  await launch();
+  expect(inside('match-m74').getByText('After extra time')).toBeOnTheScreen();
+  await press(screen.getByTestId('match-m74'));
+  expect(header()).toHaveTextContent(/2–1After extra time/);
+  await open('Match', { id: 'm76' });
+  expect(header()).toHaveTextContent(/Full time/);
+});
+
+test('a suspension shows with its note, and is no break', async () => {
+  await feed.patch('m50', { status: 'HALFTIME', interruption: 'SUSPENDED', note: 'Lightning nearby' });
+  await openMatch('m50');
+  expect(header()).toHaveTextContent(/0–1Suspended/);
+  expect(screen.getByTestId('match-remark')).toHaveTextContent('Lightning nearby');
+  expect(breaks()).toEqual([]);
+});
+
+describe('opened early, followed on Live, and opened again offline', () => {
+  async function followToThreeTwo() {
+    await openMatch('m50', '2026-06-24T22:15:00Z');
+    await back();
+    travelTo('2026-06-24T23:45:00Z');
+    await pass(40 * SECOND);
+    await goOffline();
+    await press(screen.getByTestId('match-m50'));
+    expect(header()).toHaveTextContent(/3–2/);
+  }
+
+  test('with the stream, the timeline agrees with the score', async () => {
+    await followToThreeTwo();
+    expect([...scorersOf('home'), ...scorersOf('away')]).toHaveLength(5);
+    expect(screen.queryByTestId('older-detail')).toBeNull();
+  });
+
+  test('without it, the timeline says that it is older', async () => {
+    withoutStream();
+    await followToThreeTwo();
+    expect(screen.getByTestId('older-detail')).toHaveTextContent(
+      /older than the score \(0–1 · 1\d′ · 18:15\)/,
+    );
+    expect(screen.queryAllByTestId('goalscorer')).toEqual([]);
+  });
+});
+
+test('a score that is ahead of its events says that details are to follow, and has no running score', async () => {
+  await feed.patch('m53', { status: 'LIVE', minute: 5, homeScore: 0, awayScore: 1 });
+  await feed.patch('m50', { homeScore: 0, awayScore: 2 });
+  await openMatch('m53');
+  expect(screen.getByText('Details of the goals are to follow.')).toBeOnTheScreen();
+  expect(screen.queryByText(/^No goals/)).toBeNull();
+  await open('Match', { id: 'm50' });
+  expect(screen.getByText('Details of the goals are to follow.')).toBeOnTheScreen();
+  expect(labelsOf('event')).toEqual(['10′, Own goal, Yassine Bounou, Haiti']);
+});
+
+test('on a feed that gives only players’ ids, the squads name them', async () => {
+  rewriteAnswers(/^\/matches\/m50$/, (detail) => ({
+    ...detail,
+    events: detail.events.map(({ playerName, relatedPlayerName, ...event }) => event),
+  }));
+  await openMatch('m50');
+  await settle();
+  expect(scorersOf('away')).toEqual(['Yassine Bounou 10′\u00a0(og)']);
+});
+
+test('before kickoff, and offline, it has each side’s results and absences, and the group’s table', async () => {
+  await launch();
+  await goOffline();
+  await press(screen.getByTestId('match-m54'));
+  expect(
+    inside('results-of-kor')
+      .getAllByLabelText(/against/)
+      .map(labelOf),
+  ).toEqual(['Lost 0–1 against Mexico', 'Won 2–1 against Czech Republic']);
+  expect(labelsOf('absence')).toEqual([expect.stringMatching(/^Themba Zwane, Out, /)]);
+  await tap('Group A table');
+  expect(inside('table-A').getAllByTestId('standing')).toHaveLength(4);
+});
+
+test('a player who is expected back for a match is not among its absences', async () => {
+  rewriteAnswers(/^\/availability$/, (absences) =>
+    absences.map((absence) => ({ ...absence, expectedReturnMatchId: 'm54' })),
+  );
+  await openMatch('m54');
+  expect(screen.getByText('No absences reported')).toBeOnTheScreen();
+});
+
+test('shows statistics, with a dash for what is not known yet, and lineups, with no request', async () => {
+  await launch();
+  expect(await requestsDuring(() => press(screen.getByTestId('match-m49')))).toEqual([]);
+  expect(screen.getByText(/24 June · 18:00\sMiami Stadium, Miami/)).toBeOnTheScreen();
+  expect(button('Turn on alerts for this match')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Predict' })).toBeNull();
+  await tapTab('Statistics');
+  expect(screen.getByLabelText('Possession %: Scotland –, Brazil –')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Shots: Scotland \d+, Brazil \d+$/)).toBeOnTheScreen();
+  await tapTab('Lineups');
+  expect(screen.getAllByRole('button', { name: /^\d+, / })).toHaveLength(22);
+});
+
+test('explains a match that the feed does not have', async () => {
+  await openMatch('m999');
+  expect(screen.getByText('Not available')).toBeOnTheScreen();
+});
