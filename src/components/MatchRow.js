@@ -3,8 +3,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { hasTeam, SIDES } from '../../contract';
-import { scoreText } from '../i18n';
-import { selectPrediction } from '../redux/pool';
 import { selectSettings } from '../redux/settings';
 import { selectShownMatch } from '../redux/tournament';
 import { useTextScale } from '../theme';
@@ -13,6 +11,7 @@ import { Scoreline, scorelineHeight } from './Scoreline';
 import { Tag } from './Tag';
 import { Text } from './Text';
 import { useCalendar } from './useCalendar';
+import { usePredictionTag } from './usePredictionTag';
 import { useWording } from './useWording';
 
 const captionHeight = ({ fontScale }) => 20 * fontScale;
@@ -35,10 +34,7 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
     (state) =>
       Boolean(match) && selectSettings(state).favouriteTeamIds.some((teamId) => hasTeam(match, teamId)),
   );
-  const predicted = useSelector((state) => {
-    const prediction = selectPrediction(state, id);
-    return prediction && scoreText(prediction.home, prediction.away);
-  });
+  const predicted = usePredictionTag(id);
   if (!match) return null;
 
   const date = showsDate && calendar.shortDay(match.kickoffUtc);
@@ -55,7 +51,7 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
     time,
     ...place,
     isStarred && wording.t('match.favourite'),
-    predicted && wording.t('pool.yours', { score: predicted }),
+    predicted?.label,
   ];
   return (
     <Row
@@ -78,7 +74,7 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
           )}
           {caption.filter(Boolean).join(' · ')}
         </Text>
-        {predicted && <Tag kind="good" icon="edit-2" title={predicted} />}
+        {predicted && <Tag {...predicted} />}
       </View>
       <Scoreline match={match} />
     </Row>

@@ -74,6 +74,3 @@ const styles = StyleSheet.create({
   time: { fontSize: 15 },
   winner: { fontFamily: STRONG },
 });
-
-export { LiveDot } from './LiveDot';
-export { Score, SideCrest, Status };

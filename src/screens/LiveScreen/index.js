@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { FeedList, Heading, MatchRow, Screen, useWording } from '../../components';
+import { PoolPrompt } from '../../components/PoolPrompt';
 import { paths } from '../../feed';
 import { Champions } from './Champions';
 import { selectLiveItems } from './liveItems';
@@ -8,10 +9,11 @@ import { RestDay } from './RestDay';
 export function LiveScreen() {
   const { t } = useWording();
 
-  function renderItem({ item: { id, showsDate, heading, championId, nextKickoff } }) {
+  function renderItem({ item: { key, id, showsDate, heading, championId, nextKickoff } }) {
     if (id) return <MatchRow id={id} showsDate={showsDate} />;
     if (heading)
       return <Heading title={t(`live.${heading}`)} tone={heading === 'inPlay' ? 'live' : 'muted'} />;
+    if (key === 'poolPrompt') return <PoolPrompt />;
     return championId ? <Champions teamId={championId} /> : <RestDay nextKickoff={nextKickoff} />;
   }
 

@@ -40,7 +40,8 @@ function sectionItems(heading, matches, favouriteIds) {
   const isFavourite = (match) => favouriteIds.some((teamId) => hasTeam(match, teamId));
   const ordered = [...matches].sort((a, b) => isFavourite(b) - isFavourite(a));
   const rows = ordered.map((match) => rowOf(match, heading === 'unconfirmed'));
-  return rows.length > 0 ? [{ key: heading, heading }, ...rows] : [];
+  const prompt = heading === 'later' ? [{ key: 'poolPrompt' }] : [];
+  return rows.length > 0 ? [{ key: heading, heading }, ...prompt, ...rows] : [];
 }
 
 function restDayItems(matches, final, now) {
@@ -50,7 +51,7 @@ function restDayItems(matches, final, now) {
 }
 
 /**
- * The Live list: `{heading}`, `{id}` for a match, `{championId}` once there are champions and, on a day with no
+ * The Live list: `{heading}`, `{id}` for a match, `poolPrompt`, `{championId}` once there are champions and, on a day with no
  * match, `restDay`. Undefined before any data.
  */
 export const selectLiveItems = createStableSelector(
