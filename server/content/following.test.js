@@ -142,6 +142,16 @@ test('a goal leaves the archive and the pictures as the same objects, so nothing
   );
 });
 
+test('a file that is missing for the moment of its save does not yield to a stray twin', async () => {
+  const folder = folderAt(1, { 'matches/M1.yaml': winBy(9) });
+  const store = createContentStore(folder);
+  await store.load();
+  rmSync(path.join(folder, MATCH));
+  await store.shelves.matches.refresh({ settle: () => writeFiles(folder, { [MATCH]: winBy(2) }) });
+  assert.equal(store.shelves.matches.view().records[0].events.length, 1);
+  assert.equal((await store.load()).content.matches[0].events.length, 2);
+});
+
 test('files go only once the folder is still, and later after it has been away', () => {
   let [now, isAbsent] = [0, false];
   const { allows } = createRemovals(

@@ -24,6 +24,8 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
   let view;
   let records;
 
+  const statIn = (file) => statOf(path.join(folder, file));
+
   function serve(entry, record) {
     entry.record = record;
     records = view = undefined;
@@ -63,7 +65,7 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
 
   async function reread({ file, id, size, version }) {
     const entry = entries.get(id);
-    const isAsListed = () => versionOf(statOf(path.join(folder, file))) === version;
+    const isAsListed = () => versionOf(statIn(file)) === version;
     let outcome, hash;
     try {
       if (size > maxBytes) throw ContentError.of('size', `${size} bytes is over the limit of ${maxBytes}`);
@@ -134,9 +136,12 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
       return entry && (entry.version !== version || entry.file !== file);
     });
     if (changed.length > 0 || found.length > strays.length) await settle?.();
-    setStrays(found.filter(({ file }) => statOf(path.join(folder, file))));
+    setStrays(found.filter(({ file }) => statIn(file)));
+    // A save by delete and rename must not hand the id to a stray twin for a moment.
+    const isBack = (old, file) =>
+      old !== file && !found.some((stray) => stray.file === old) && statIn(old) && statIn(old).ino !== statIn(file)?.ino;
     await inTurns(changed, async (listed) => {
-      if (!mayRead()) return;
+      if (!mayRead() || isBack(entries.get(listed.id).file, listed.file)) return;
       await reread(listed);
       onRead?.();
     });
