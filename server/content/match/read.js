@@ -1,4 +1,5 @@
 // One match file: what can be published of it, and the slips that were left out.
+import { SIDES } from '../../../contract/index.js';
 import { ContentError, decode } from '../text.js';
 import { outlineOf } from './outline.js';
 import { nameOf } from './readers.js';
@@ -18,9 +19,15 @@ const faultOf = ({ line, path, cause }) => [`line ${line}`, [nameOf(path), cause
 const takesAList = ({ path, stray }) =>
   (path.length === 1 && SCORE_LISTS.includes(path[0])) || /\b(type|scored)\W*:/i.test(stray?.source);
 
+function neededIn(typed, slips) {
+  if (typed.stage === 'GROUP') return [...REQUIRED, ...REQUIRED_IN_GROUP];
+  // A slip that leaves a side without its team would take that team's goals with it.
+  const sides = typed.events?.length > 0 && slips.length > 0 ? SIDES : [];
+  return [...REQUIRED, ...sides.filter((side) => !typed[`${side}TeamId`]).map((side) => `${side}Slot`)];
+}
+
 function refusalsOf(typed, slips) {
-  const needed = typed.stage === 'GROUP' ? [...REQUIRED, ...REQUIRED_IN_GROUP] : REQUIRED;
-  const missing = needed.filter((name) => typed[name] === undefined);
+  const missing = neededIn(typed, slips).filter((name) => typed[name] === undefined);
   if (missing.length === 0 && slips.length <= MOST_SLIPS) return slips.filter(takesAList).map(faultOf);
 
   const unexplained = missing.filter((name) => !slips.some(({ path }) => nameOf(path) === name));

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { parse } from 'yaml';
 import { matchFile } from '../../test/folders.js';
-import { listOf, publish, scoreOf, shippedMatch } from '../../test/matchFiles.js';
+import { knockoutFile, listOf, publish, scoreOf, shippedMatch } from '../../test/matchFiles.js';
 import { ContentError } from '../text.js';
 import { readMatch } from './index.js';
 
@@ -116,6 +116,11 @@ for (const [what, text, fault] of [
   ['lists its events twice', live(EVENTS, EVENTS), /line 5: events: is given twice/],
   ['has two entries on one line', live(EVENTS.replace('}\n', '}')), /line 3: .*more than one entry/],
   ['stops within its last goal', `${live()}${EVENTS.slice(0, -12)}`, /line 11: the file stops in the middle/],
+  [
+    'has goals and a misread slot',
+    knockoutFile('m74', `status: LIVE\n${EVENTS}`).replace('1E', '1Z'),
+    /homeSlot: must look like/,
+  ],
   ['has 201 events', live(listOf('events', ...Array(201).fill(GOAL))), /events: is over the limit of 200/],
   ['is thousands of broken lines', live('{[\nx\n'.repeat(10_000)), /too many lines that cannot be read/],
 ]) {
