@@ -48,7 +48,7 @@ module.exports = {
   android: {
     package: appId,
     versionCode: Number(buildNumber),
-    // Without it, Android 12 and later may deliver a reminder up to an hour late.
+    // Android 12 and 13 grant it, and later ones if the fan allows it. Without it a reminder may be late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
@@ -65,6 +65,8 @@ module.exports = {
     './plugins/no-emoji-download',
     './plugins/no-remote-push',
     './plugins/no-unused-permissions',
+    // iOS 27 ends an app at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: Object.keys(LAUNCHER_NAMES) }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
     [

@@ -6,6 +6,7 @@ const { XML } = require('expo/config-plugins');
 const allowlist = require('./native-allowlist.json');
 const { androidFolder, linkedPackages, mavenCoordinates } = require('./native-libraries');
 // Only Gradle downloads these libraries, so what they add to the manifest is written down by version.
+// An entry that no open source shows is `unverified`; the app removes those too, which costs nothing.
 const mavenManifests = require('./native-maven-manifests.json');
 const { ROOT, filesUnder, generateProject, readText, sortedSet } = require('./native-project');
 
@@ -56,7 +57,9 @@ async function merged(entriesOf, mavenKey) {
       entries.push(...entriesOf(manifest).map((entry) => withFullName(entry, library)));
     }
   }
-  const fromMaven = Object.values(mavenManifests).flatMap((manifest) => manifest[mavenKey] ?? []);
+  const fromMaven = Object.values(mavenManifests).flatMap(({ shown, unverified }) =>
+    [shown, unverified].flatMap((part) => part[mavenKey] ?? []),
+  );
   entries.push(...fromMaven.map((name) => ({ $: { 'android:name': name } })));
   return entries.filter((entry) => !removed.includes(nameOf(entry)));
 }

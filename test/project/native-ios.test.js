@@ -34,12 +34,24 @@ const appDelegate = readText(...filesUnder(ios, /AppDelegate\.swift$/));
 const assertCalledAtLaunch = (name) =>
   assert.match(
     appDelegate,
-    new RegExp(`didFinishLaunchingWithOptions[^}]*^ +${name}\\(\\)$[^}]*startReactNative`, 'm'),
+    new RegExp(`didFinishLaunchingWithOptions[^}]*^ +${name}\\(\\)$[^}]*return super.application`, 'm'),
   );
 
 test('the publisher’s id and team come from the environment', () => {
   assert.equal(buildSetting('Release', 'PRODUCT_BUNDLE_IDENTIFIER'), 'org.example.daily');
   assert.equal(buildSetting('Release', 'DEVELOPMENT_TEAM'), 'ABCDE12345');
+});
+
+test('the app has the scene life cycle, without which iOS 27 ends it at launch', () => {
+  for (const configuration of ['Debug', 'Release']) {
+    const { UISceneConfigurations } = infoPlist(configuration).UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const sceneDelegate = readText(packages.expo, 'ios/AppDelegates/ExpoAppSceneDelegate.swift');
+    assert.ok(sceneDelegate.includes(`@objc(${UISceneDelegateClassName})`));
+  }
+  // The scene starts React Native, after the app's own code has run at launch.
+  assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative|UIWindow\(frame/);
 });
 
 test('the app has no entitlement: no push, no iCloud', () => {
