@@ -55,7 +55,7 @@ test('acceptance 10: a favourite team’s goal gives one alert, which opens its 
   await pass(POLL_INTERVAL, feed, page);
   await expect
     .poll(() => notificationsOf(page))
-    .toEqual([{ title: 'Goal for Morocco!', body: 'Morocco 1–1 Haiti' }]);
+    .toEqual([{ title: 'Goal for Morocco!', body: 'Morocco 1–1 Haiti · Ayoub El Kaabi 38′' }]);
 
   await page.evaluate(() => window.notifications[0].dispatchEvent(new Event('click')));
   await expect(page.getByTestId('match-header')).toContainText(/Morocco.*1–1.*Haiti/);

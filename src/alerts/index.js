@@ -1,9 +1,9 @@
-export * from './happenings';
-export * from './localPushGateway';
+export { articleHappenings, createMatchWatcher, isFollowingLive } from './happenings';
+export { createLocalPushGateway } from './localPushGateway';
 export {
   listScheduled as listReminders,
   openSystemSettings,
   removeAll as removeAllNotifications,
 } from './notifications';
-export * from './reminders';
-export * from './topics';
+export { createReminderKeeper, planReminders } from './reminders';
+export { topicsFor } from './topics';

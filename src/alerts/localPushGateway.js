@@ -1,4 +1,4 @@
-import * as notifications from './notifications';
+import { getPermissionState, onOpened, requestPermission, show } from './notifications';
 
 /**
  * @typedef {object} PushGateway
@@ -11,30 +11,31 @@ import * as notifications from './notifications';
 
 /**
  * The PushGateway that needs no vendor: subscriptions stay in memory, and `announce` plays the part of
- * the push server for whatever the polled feed shows.
+ * the push server for whatever the feed shows.
  */
 export function createLocalPushGateway() {
   const subscribed = new Set();
   const announced = new Set();
 
+  // Wrapped, so that the notifications library is loaded at its first use and not at launch.
   const gateway = {
-    requestPermission: notifications.requestPermission,
-    getPermissionState: notifications.getPermissionState,
+    requestPermission: () => requestPermission(),
+    getPermissionState: () => getPermissionState(),
     async subscribe(topics) {
-      if ((await notifications.getPermissionState()) !== 'granted') return;
+      if (topics.length === 0 || (await getPermissionState()) !== 'granted') return;
       topics.forEach((topic) => subscribed.add(topic));
     },
     async unsubscribe(topics) {
       topics.forEach((topic) => subscribed.delete(topic));
     },
-    onNotificationOpened: notifications.onOpened,
+    onNotificationOpened: (handler) => onOpened(handler),
   };
 
   /** Shows one alert for a happening, however many of its topics are subscribed. */
   async function announce({ topics, target, onceKey }, { title, body }) {
     if (announced.has(onceKey)) return;
     if (onceKey) announced.add(onceKey);
-    if (topics.some((topic) => subscribed.has(topic))) await notifications.show({ title, body, target });
+    if (topics.some((topic) => subscribed.has(topic))) await show({ title, body, target });
   }
 
   return { gateway, announce };

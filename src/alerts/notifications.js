@@ -56,7 +56,12 @@ export async function schedule({ id, at, title, body, target }) {
 /** The pending reminders. An alert on its way to the screen has no time, and is not one. */
 export const listScheduled = async () =>
   (await Notifications.getAllScheduledNotificationsAsync())
-    .map(({ identifier, content }) => ({ id: identifier, at: content.data?.at, body: content.body }))
+    .map(({ identifier, content }) => ({
+      id: identifier,
+      at: content.data?.at,
+      title: content.title,
+      body: content.body,
+    }))
     .filter(({ at }) => at !== undefined);
 
 export const cancel = (id) => Notifications.cancelScheduledNotificationAsync(id);

@@ -31,13 +31,20 @@ export async function cancel(id) {
 }
 
 export async function schedule(reminder) {
-  const { id, at, body } = reminder;
+  const { id, at, title, body } = reminder;
   const fire = () => {
     if (Date.now() < at) return schedule(reminder);
     pending.delete(id);
     return show(reminder);
   };
-  pending.set(id, { id, at, body, timer: setTimeout(fire, Math.min(at - Date.now(), LONGEST_TIMEOUT)) });
+  cancel(id);
+  pending.set(id, {
+    id,
+    at,
+    title,
+    body,
+    timer: setTimeout(fire, Math.min(at - Date.now(), LONGEST_TIMEOUT)),
+  });
 }
 
 export const listScheduled = async () => [...pending.values()];

@@ -179,7 +179,9 @@ describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with
     await tap('Brazil', 'checkbox');
     await feed.addEvent('m49', brazilGoal);
     await pass(30 * SECOND);
-    expect(notifications.shown).toMatchObject([{ title: 'Goal for Brazil!', body: 'Scotland 0–2 Brazil' }]);
+    expect(notifications.shown).toMatchObject([
+      { title: 'Goal for Brazil!', body: expect.stringMatching(/^Scotland 0–2 Brazil/) },
+    ]);
     await perform(() => tapNotification(notifications.shown[0]));
     expect(currentRoute()).toMatchObject({ name: 'Match', params: { id: 'm49' } });
     expect(inside('match-header').getByText('0–2')).toBeOnTheScreen();

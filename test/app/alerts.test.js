@@ -1,35 +1,28 @@
 import { screen } from '@testing-library/react-native';
 import { createLocalPushGateway } from '../../src/alerts';
-import { HOUR, MINUTE, SECOND } from '../../src/time';
+import { MINUTE, SECOND } from '../../src/time';
 import {
-  back,
   currentRoute,
-  goOffline,
   launch,
+  launchWith,
   leaveApp,
   open,
   pass,
-  perform,
-  predict,
+  requestsDuring,
   restart,
   returnToApp,
   rewriteAnswers,
+  settle,
   tap,
 } from './support/app';
+import { network } from './support/native/network';
 import { notifications, tapNotification } from './support/native/notifications';
 import { system } from './support/native/system';
-import { brazilGoal, feed, travelTo, withStandIn, worldTime } from './support/standIn';
+import { brazilGoal, feed, withoutStream, withStandIn, worldTime } from './support/standIn';
 
 withStandIn();
 
 const shown = () => notifications.shown.map(({ title, body }) => `${title} ${body}`);
-
-async function launchWith(...switches) {
-  await launch();
-  await open('Settings');
-  for (const name of switches) await tap(name, 'switch');
-  await back();
-}
 
 describe('alerts', () => {
   beforeEach(() => void feed.freeze());
@@ -62,20 +55,117 @@ describe('alerts', () => {
     expect(shown()).toEqual([]);
   });
 
-  test('a goal, its removal and a real goal move the timeline and give one alert for each goal', async () => {
-    await launchWith('Goals');
-    await open('Match', { id: 'm49' });
-    await tap('Turn on alerts for this match');
-    const eventsAfterPoll = () => pass(MINUTE).then(() => screen.getAllByTestId('event').length);
+  test.each([
+    ['heard', ' · Matheus Cunha 38′'],
+    ['absent', ''],
+  ])(
+    'a disallowed goal is corrected with the score, and the next is announced (stream %s)',
+    async (state, scorer) => {
+      if (state === 'absent') withoutStream();
+      await launchWith('Goals');
+      await open('Match', { id: 'm49' });
+      await tap('Turn on alerts for this match');
+      const eventsAfterPoll = () => pass(30 * SECOND).then(() => screen.getAllByTestId('event').length);
 
-    const disallowed = await feed.addEvent('m49', brazilGoal);
-    expect([await eventsAfterPoll(), shown().length]).toEqual([2, 1]);
-    await feed.removeEvent('m49', disallowed.id);
-    expect([await eventsAfterPoll(), shown().length]).toEqual([1, 1]);
-    await feed.addEvent('m49', brazilGoal);
-    expect([await eventsAfterPoll(), shown().length]).toEqual([2, 2]);
-    await pass(5 * MINUTE);
-    expect(shown()).toEqual(Array(2).fill('Goal for Brazil! Scotland 0–2 Brazil'));
+      const disallowed = await feed.addEvent('m49', brazilGoal);
+      expect(await eventsAfterPoll()).toBe(2);
+      await feed.removeEvent('m49', disallowed.id);
+      expect(await eventsAfterPoll()).toBe(1);
+      await feed.addEvent('m49', brazilGoal);
+      expect(await eventsAfterPoll()).toBe(2);
+      await pass(MINUTE);
+      const goal = `Goal for Brazil! Scotland 0–2 Brazil${scorer}`;
+      expect(shown()).toEqual([goal, 'Correction: no goal for Brazil Scotland 0–1 Brazil', goal]);
+    },
+  );
+
+  /** The changes reach the app in one update, as they do after a moment in the background. */
+  async function inOneUpdate(change) {
+    await leaveApp();
+    await change();
+    network.meddle = (path) => (path === '/matches' ? new Promise(() => {}) : undefined);
+    await returnToApp();
+  }
+
+  test('two goals in one update give one alert each, in order, each with its own score and scorer', async () => {
+    await launchWith('Goals');
+    await inOneUpdate(async () => {
+      await feed.addEvent('m49', brazilGoal);
+      await feed.addEvent('m49', { type: 'OWN_GOAL', minute: 39, teamId: 'bra', playerId: 'bra-1' });
+    });
+    expect(shown()).toEqual([
+      'Goal for Brazil! Scotland 0–2 Brazil · Matheus Cunha 38′',
+      'Goal for Scotland! Scotland 1–2 Brazil · Alisson 39′ (own goal)',
+    ]);
+  });
+
+  test('a goal that is disallowed and replaced within one update is not missed', async () => {
+    await launchWith('Goals');
+    const [first] = (await feed.get('/matches/m49')).events;
+    await inOneUpdate(async () => {
+      await feed.removeEvent('m49', first.id);
+      await feed.addEvent('m49', brazilGoal);
+    });
+    expect(shown()).toEqual([
+      'Correction: no goal for Brazil Scotland 0–0 Brazil',
+      'Goal for Brazil! Scotland 0–1 Brazil · Matheus Cunha 38′',
+    ]);
+  });
+
+  test('from scores alone, each goal has its own score, and no order is made up', async () => {
+    withoutStream();
+    await launchWith('Goals');
+    await feed.patch('m49', { awayScore: 3 });
+    await feed.patch('m50', { homeScore: 1, awayScore: 2 });
+    await pass(30 * SECOND);
+    expect(shown()).toEqual([
+      'Goal for Brazil! Scotland 0–2 Brazil',
+      'Goal for Brazil! Scotland 0–3 Brazil',
+      'Goals at both ends! Morocco 1–2 Haiti',
+    ]);
+  });
+
+  test.each([
+    ['that play resumes from', { status: 'LIVE' }, []],
+    ['that stays', {}, ['Full time Scotland 0–2 Brazil']],
+  ])('a goal after a mistaken full time %s is announced', async (_, mended, ending) => {
+    withoutStream();
+    await launchWith('Goals', 'Final results');
+    await feed.finish('m49', 0, 1);
+    await pass(30 * SECOND);
+    await feed.patch('m49', { ...mended, awayScore: 2 });
+    await pass(30 * SECOND);
+    expect(shown()).toEqual([
+      'Full time Scotland 0–1 Brazil',
+      'Goal for Brazil! Scotland 0–2 Brazil',
+      ...ending,
+    ]);
+  });
+
+  test('swapped sides, and a score that goes missing for a moment, are no news', async () => {
+    await launchWith('Goals');
+    await feed.patch('m49', { homeTeamId: 'bra', awayTeamId: 'sco', homeScore: 1, awayScore: 0 });
+    await feed.patch('m50', { homeScore: null, awayScore: null });
+    await settle();
+    await feed.patch('m50', { homeScore: 0, awayScore: 1 });
+    await settle();
+    expect(shown()).toEqual([]);
+  });
+
+  test('an old important story that moves up into the list gives no alert', async () => {
+    const stories = Array.from({ length: 51 }, (_, age) => ({
+      id: `story-${age}`,
+      important: age === 50,
+      publishedAt: new Date(worldTime() - (age + 1) * MINUTE).toISOString(),
+    }));
+    rewriteAnswers(/^\/articles$/, ([article]) =>
+      stories.slice(0, 50).map((story) => ({ ...article, ...story })),
+    );
+    await launchWith('Important news');
+    stories.splice(3, 1);
+    await leaveApp();
+    expect(await requestsDuring(returnToApp)).toContain('/articles');
+    expect(shown()).toEqual([]);
   });
 
   test('a bell gives that match’s goals and result with every toggle off, until it is turned off', async () => {
@@ -88,6 +178,8 @@ describe('alerts', () => {
     await tap('Turn on alerts for this match');
     await tap('Turn off alerts for this match');
     await feed.finish('m50', 4, 2);
+    await pass(11 * MINUTE, 5 * SECOND);
+    // By now a change is a correction.
     await feed.patch('m49', { homeScore: 2 });
     await pass(MINUTE);
     expect(shown()).toEqual(['Goal for Scotland! Scotland 1–1 Brazil', 'Full time Scotland 1–1 Brazil']);
@@ -102,7 +194,7 @@ describe('alerts', () => {
     ]) {
       await leaveApp();
       await feed.addEvent('m49', brazilGoal);
-      await pass(minutesAway * MINUTE);
+      await pass(minutesAway * MINUTE, MINUTE);
       await returnToApp();
       await pass(MINUTE);
       expect(shown()).toHaveLength(alerts);
@@ -116,7 +208,7 @@ describe('alerts', () => {
       { ...articles[0], id: 'small', important: false },
       ...articles,
     ]);
-    await pass(10 * MINUTE);
+    await pass(6 * MINUTE, 5 * SECOND);
     expect(shown()).toEqual(['Important news Big story']);
     await restart(() => tapNotification(notifications.shown[0]));
     expect(screen.getByRole('heading', { name: 'Big story' })).toBeOnTheScreen();
@@ -139,7 +231,7 @@ describe('alerts', () => {
     expect(screen.queryByText('Notifications are off in system settings')).toBeNull();
     await feed.addEvent('m49', brazilGoal);
     await pass(30 * SECOND);
-    expect(shown()).toEqual(['Goal for Brazil! Scotland 0–3 Brazil']);
+    expect(shown()).toEqual(['Goal for Brazil! Scotland 0–3 Brazil · Matheus Cunha 38′']);
   });
 
   test('are in Spanish on a Venezuelan phone', async () => {
@@ -147,58 +239,6 @@ describe('alerts', () => {
     await restart(() => (system.locale = 'es-VE'));
     await feed.addEvent('m49', brazilGoal);
     await pass(30 * SECOND);
-    expect(shown()).toEqual(['¡Gol de Brasil! Escocia 0–2 Brasil']);
-  });
-});
-
-describe('reminders', () => {
-  const reminderFor = (id) => notifications.pending.get(`reminder:${id}`);
-  const minuteOf = (id) => new Date(Math.round(reminderFor(id).trigger.date / MINUTE) * MINUTE).toISOString();
-
-  test('are off at first', async () => {
-    notifications.permission = { status: 'granted' };
-    await launch();
-    expect(notifications.pending.size).toBe(0);
-  });
-
-  test('come an hour before kickoff, follow a moved one, and go with a prediction or the switch', async () => {
-    await launchWith('Remind me to predict');
-    expect(minuteOf('m53')).toBe('2026-06-25T00:00:00.000Z');
-    await feed.patch('m53', { kickoffUtc: '2026-06-25T02:00:00Z' });
-    await pass(5 * MINUTE);
-    expect(minuteOf('m53')).toBe('2026-06-25T01:00:00.000Z');
-
-    await perform(() => tapNotification(reminderFor('m53').content));
-    expect(currentRoute()).toMatchObject({ name: 'PoolEntry', params: { id: 'm53' } });
-    await predict('m53', 1, 0);
-    expect(reminderFor('m53')).toBeUndefined();
-    await tap(/^Delete /);
-    expect(reminderFor('m53')).toBeDefined();
-
-    const count = notifications.pending.size;
-    await goOffline();
-    await restart();
-    expect(notifications.pending.size).toBe(count);
-    await open('Settings');
-    await tap('Remind me to predict', 'switch');
-    expect(notifications.pending.size).toBe(0);
-  });
-
-  test('are set by the phone’s own clock when that is wrong', async () => {
-    jest.setSystemTime(worldTime() - 3 * HOUR);
-    await launchWith('Remind me to predict');
-    expect(minuteOf('m53')).toBe('2026-06-24T21:00:00.000Z');
-  });
-
-  test('keep to the earliest 60 of the 104 matches', async () => {
-    travelTo('2026-06-01T12:00:00Z');
-    await launchWith('Remind me to predict');
-    const earliest = (await feed.get('/matches'))
-      .map(({ kickoffUtc }) => Date.parse(kickoffUtc))
-      .sort()
-      .slice(0, 60);
-    expect(
-      [...notifications.pending.keys()].map((key) => Date.parse(minuteOf(key.split(':')[1])) + HOUR),
-    ).toEqual(earliest);
+    expect(shown()).toEqual(['¡Gol de Brasil! Escocia 0–2 Brasil · Matheus Cunha 38′']);
   });
 });

@@ -1,11 +1,14 @@
 export const alerts = {
   alerts: {
     goal: '¡Gol de {{team}}!',
+    goals: '¡Goles de los dos equipos!',
+    disallowed: 'Corrección: no hay gol de {{team}}',
     result: 'Final del partido',
     news: 'Noticia importante',
     inApp: '{{title}} · {{body}}',
-    reminderTitle: 'Empieza en una hora',
+    reminderTitle: 'Hora del partido: {{time}}',
     reminderBody: 'No tienes pronóstico para {{match}}.',
+    reminderRound: '{{round}}: no tienes pronóstico para este partido.',
     reminderFailed: 'No se pudieron programar los recordatorios.',
     blocked: 'Las notificaciones están desactivadas en los ajustes del sistema',
     blockedNotice: 'No llegarán alertas hasta que permitas las notificaciones.',
@@ -27,7 +30,7 @@ export const alerts = {
     noFavourites: 'Sin favoritas',
     noTeams: 'Aún no hay selecciones',
     remindPredictions: 'Recordarme pronosticar',
-    remindHint: 'Una hora antes de un partido sin pronóstico',
+    remindHint: 'Cerca de una hora antes de un partido sin pronóstico',
     clear: 'Borrar mis pronósticos',
     clearConfirm: 'Borrar',
     clearBody:

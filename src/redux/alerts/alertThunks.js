@@ -1,12 +1,8 @@
-import { openSystemSettings, planReminders, syncReminders, topicsFor } from '../../alerts';
-import { isUpcoming } from '../../pool';
-import { selectNow } from '../clock';
+import { openSystemSettings, topicsFor } from '../../alerts';
 import { createStableSelector } from '../createStableSelector';
 import { deviceChanged, selectPermission } from '../device';
-import { selectMatches } from '../feed';
 import { noticeRaised } from '../notice';
-import { selectPredictionsById } from '../pool';
-import { selectSettings, selectWording } from '../settings';
+import { selectSettings } from '../settings';
 
 export const selectTopics = createStableSelector([selectSettings], topicsFor);
 
@@ -38,54 +34,6 @@ export const changeAlerts =
 export const openNotificationSettings = () => async (dispatch) => {
   if (!(await openSystemSettings())) dispatch(noticeRaised('alerts.useBrowserSettings'));
 };
-
-function wordHappening({ kind, match, side, article }, wording) {
-  const { t } = wording;
-  if (kind === 'article') return { title: t('alerts.news'), body: article.title };
-  const title = kind === 'goal' ? t('alerts.goal', { team: wording.side(match, side) }) : t('alerts.result');
-  return { title, body: wording.matchLine(match) };
-}
-
-export const announce =
-  (happenings) =>
-  (dispatch, getState, { push }) => {
-    for (const happening of happenings) {
-      const message = wordHappening(happening, selectWording(getState()));
-      // Where the system will not show it, the snackbar does.
-      push
-        .announce(happening, message)
-        .catch(() => dispatch(noticeRaised('alerts.inApp', { values: message })));
-    }
-  };
-
-// Matches whose teams are not known yet count too: the app may stay closed until they are.
-export const selectMatchesToRemind = createStableSelector(
-  [
-    (state) => selectSettings(state).remindPredictions && selectPermission(state) === 'granted',
-    selectMatches,
-    selectPredictionsById,
-    selectNow,
-  ],
-  (isOn, matches, predictions, now) =>
-    isOn ? matches.filter((match) => isUpcoming(match, now) && !predictions[match.id]) : [],
-);
-
-export const updateReminders =
-  () =>
-  (dispatch, getState, { clock, notificationChanges }) =>
-    notificationChanges(() => {
-      const wording = selectWording(getState());
-      const wanted = planReminders(selectMatchesToRemind(getState()), clock.now()).map(
-        ({ match, delay }) => ({
-          id: `reminder:${match.id}`,
-          at: Date.now() + delay,
-          title: wording.t('alerts.reminderTitle'),
-          body: wording.t('alerts.reminderBody', { match: wording.matchLine(match) }),
-          target: { screen: 'PoolEntry', id: match.id },
-        }),
-      );
-      return syncReminders(wanted).catch(() => dispatch(noticeRaised('alerts.reminderFailed')));
-    });
 
 /** Returns the function that stops listening. */
 export const watchOpenedAlerts =

@@ -70,6 +70,14 @@ export async function openFromMore(name) {
 
 export const open = (name, params) => perform(() => navigationRef.navigate(name, params));
 
+/** Launches the app, and turns on these switches in Settings. */
+export async function launchWith(...switches) {
+  await launch();
+  await open('Settings');
+  for (const name of switches) await tap(name, 'switch');
+  await back();
+}
+
 export const currentRoute = () => navigationRef.getCurrentRoute();
 
 export const inside = (testId) => within(screen.getByTestId(testId));
