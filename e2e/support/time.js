@@ -3,6 +3,7 @@ import { answered } from './waiting.js';
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const POLL_INTERVAL = 30 * SECOND;
+const STEP = POLL_INTERVAL / 2;
 
 /** Stops the phone's clock at the feed's time, so that only `pass` moves it. Call it before opening the app. */
 export async function stopClock(page, feed) {
@@ -14,8 +15,8 @@ export async function stopClock(page, feed) {
 export async function pass(span, feed, ...pages) {
   // A jump would time out a request that is still under way.
   await Promise.all(pages.map(answered));
-  for (let left = span; left > 0; left -= POLL_INTERVAL) {
-    const step = Math.min(left, POLL_INTERVAL / 2);
+  for (let left = span; left > 0; left -= STEP) {
+    const step = Math.min(left, STEP);
     await feed.moveTo(feed.now() + step);
     await Promise.all(pages.map((page) => page.clock.fastForward(step).then(() => answered(page))));
   }

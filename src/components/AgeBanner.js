@@ -27,7 +27,7 @@ export function AgeBanner({ path, agePath }) {
     (state) => selectProblem(state, path) ?? (selectIsUpdating(state, path) && 'updating'),
   );
   const updatedAt = useSelector(
-    (state) => problem && (selectUpdatedAt(state, path) ?? selectUpdatedAt(state, agePath)),
+    (state) => problem && Math.max(...[path, agePath].map((each) => selectUpdatedAt(state, each) ?? 0)),
   );
   if (!updatedAt) return null;
   return (

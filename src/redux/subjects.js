@@ -16,6 +16,7 @@ import { newsSubject } from './news';
 import { noticeSubject } from './notice';
 import { poolSubject } from './pool';
 import { settingsSubject } from './settings';
+import { tournamentSubject } from './tournament';
 
 // The device comes last: it announces the foreground once the others are watching.
 export const SUBJECTS = [
@@ -23,6 +24,7 @@ export const SUBJECTS = [
   noticeSubject,
   settingsSubject,
   feedSubject,
+  tournamentSubject,
   imagesSubject,
   newsSubject,
   poolSubject,

@@ -1,2 +1,2 @@
-export { clearCache, persisted, shapedBy } from './persistence';
+export { clearCache, persisted } from './persistence';
 export { fitPages, shelve, storedShelf } from './shelf';

@@ -54,9 +54,3 @@ export function persisted(stored, dispatch) {
   const config = { key, version, timeout: 0, storage, whitelist: fields, transforms, migrate };
   return persistReducer(config, slice.reducer);
 }
-
-/** The `fields` and `read` of a zod object. */
-export const shapedBy = (schema) => ({
-  fields: Object.keys(schema.shape),
-  read: (stored) => schema.safeParse(stored).data,
-});

@@ -19,6 +19,9 @@ require('react-native-reanimated').setUpTests();
 globalThis.requestIdleCallback = (task) => setTimeout(task, 1);
 globalThis.cancelIdleCallback = (timer) => clearTimeout(timer);
 
+// Every waiting request listens to the store's one signal, which only Node takes for a leak.
+require('node:events').setMaxListeners(200);
+
 // Hermes has neither.
 delete Intl.RelativeTimeFormat;
 delete Intl.PluralRules;
