@@ -1,20 +1,18 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Appearance, FailureScreen, NoticeBar } from './src/components';
 import { Navigation } from './src/navigation';
 import { StoreProvider } from './src/redux';
 
+// The stack navigator brings the root view that gestures need.
 export default function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StoreProvider Failure={FailureScreen}>
-          <Appearance>
-            <Navigation />
-            <NoticeBar />
-          </Appearance>
-        </StoreProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StoreProvider Failure={FailureScreen}>
+        <Appearance>
+          <Navigation />
+          <NoticeBar />
+        </Appearance>
+      </StoreProvider>
+    </SafeAreaProvider>
   );
 }
