@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { GOAL_TYPES } from '../../../contract';
+import { isGoal } from '../../../contract';
 import { Icon } from '../../components';
 import { themedStyles } from '../../theme';
 
 export function EventMark({ type }) {
   const styles = useStyles();
   if (type === 'SUB') return <Icon name="repeat" size={18} />;
-  if (GOAL_TYPES.includes(type)) return <Icon name="aperture" size={20} tone="text" />;
+  if (isGoal({ type })) return <Icon name="aperture" size={20} tone="text" />;
   return <View style={[styles.card, styles[type]]} />;
 }
 

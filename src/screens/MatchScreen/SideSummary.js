@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { scoringSide } from '../../../contract';
 import { Text, useWording } from '../../components';
 import { minuteText } from '../../i18n';
 import { KickMark } from './KickMark';
-import { scorersOf, sideOf } from './story';
+import { scorersOf } from './story';
 
 /** Under the score: one side's scorers, and its kicks in a shoot-out. */
 export function SideSummary({ detail, side, isStacked }) {
   const { t, side: nameOf } = useWording();
-  const kicks = detail.shootout?.filter((kick) => sideOf(detail.match, kick) === side) ?? [];
+  const kicks = detail.shootout?.filter((kick) => scoringSide(detail.match, kick) === side) ?? [];
   const alignment = isStacked ? 'centred' : side;
   const timeOf = (goal) =>
     goal.type === 'GOAL'

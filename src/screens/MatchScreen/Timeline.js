@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { isGoal } from '../../../contract';
 import { Note, Text, useWording } from '../../components';
 import { useFirstScreenful } from '../../components/useFirstScreenful';
 import { minuteText } from '../../i18n';
 import { EventMark } from './EventMark';
 import { KickMark } from './KickMark';
-import { isGoal, lacksGoals, timelineOf } from './story';
+import { lacksGoals, timelineOf } from './story';
 import { TimelineRow } from './TimelineRow';
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);

@@ -1,21 +1,15 @@
 // A match's events as a fan reads them: by side, with the running score and the breaks.
-import { GOAL_TYPES, isInPlay, PERIODS, SIDES } from '../../../contract';
+import { isGoal, isInPlay, PERIODS, scoringSide, SIDES } from '../../../contract';
 import { scoreText, wentToExtraTime } from '../../i18n';
 
 const PERIOD_ENDS = [45, 90, 105, 120];
 const BREAKS = ['half', 'regular', 'extraHalf', 'extra'];
 
-export const isGoal = (event) => GOAL_TYPES.includes(event.type);
-
-/** The side that an event or a kick counts for. An own goal carries its player's team. */
-export const sideOf = (match, { teamId, type }) =>
-  (teamId === match.homeTeamId) === (type === 'OWN_GOAL') ? 'away' : 'home';
-
 const inOrder = (events) =>
   [...events].sort((a, b) => a.minute - b.minute || (a.addedMinute ?? 0) - (b.addedMinute ?? 0));
 
 const goalsOf = ({ match, events }, side) =>
-  inOrder(events).filter((event) => isGoal(event) && sideOf(match, event) === side);
+  inOrder(events).filter((event) => isGoal(event) && scoringSide(match, event) === side);
 
 /** Whether the score has goals that the events do not tell of yet. */
 export const lacksGoals = (detail) =>
@@ -53,7 +47,7 @@ function periodsPlayed(match, events) {
 function kickItems({ match, shootout = [] }) {
   const tally = { home: 0, away: 0 };
   const items = shootout.map((kick, index) => {
-    const side = sideOf(match, kick);
+    const side = scoringSide(match, kick);
     tally[side] += Number(kick.scored);
     return { key: `kick ${index}`, kick, side, score: scoreText(tally.home, tally.away) };
   });
@@ -79,7 +73,7 @@ export function timelineOf(detail) {
   const items = [];
   for (let period = 0; period <= lastPeriod; period += 1) {
     for (const event of events.filter(({ minute }) => Math.min(periodAt(minute), lastPeriod) === period)) {
-      const side = sideOf(match, event);
+      const side = scoringSide(match, event);
       if (isGoal(event)) tally[side] += 1;
       items.push({ key: `event ${event.id}`, event, side, score: isGoal(event) ? score() : undefined });
     }
