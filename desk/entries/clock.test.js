@@ -187,3 +187,13 @@ test('a match kept by hand in its second half is finished from the desk', async 
   assert.deepEqual([(await desk.feed()).score, await clockOf(desk)], ['0–1', 'LIVE 50']);
   assert.equal(await tap(desk), 'finish');
 });
+
+test('the details of a goal that a stated score already counts do not count it again', async (t) => {
+  for (const state of ['status: FINISHED', 'status: LIVE\nminute: 60']) {
+    const desk = await deskWith(t, matchFile(`${state}\nhomeScore: 1\nawayScore: 0`));
+    await desk.save(goal('mar', { minute: '20', player: 2 }));
+    assert.equal((await desk.feed()).score, '1–0');
+    await desk.save(goal('mar', { minute: '30' }));
+    assert.equal((await desk.feed()).score, '2–0');
+  }
+});

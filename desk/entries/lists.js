@@ -1,7 +1,8 @@
 // Events and kicks. Each is found by its id, never by its place, which a hand edit can change.
-import { SIDES } from '../../contract/index.js';
+import { isGoal, scoringSide, SIDES } from '../../contract/index.js';
 import { matchMinute } from '../../server/content/fields.js';
-import { byMinute, isGoal, scoringSide } from '../../server/tournament/events.js';
+import { byMinute, scoreFrom } from '../../server/tournament/events.js';
+import { goalsOf } from '../../server/tournament/settle.js';
 import { isSame } from '../files/draft.js';
 import { isCollection } from '../files/render.js';
 import { hasBegun } from '../page/states.js';
@@ -20,7 +21,15 @@ function moveStatedScore({ draft, match }, list, entry, step) {
   if (Number.isInteger(stated)) draft.set([field], Math.max(0, stated + step));
 }
 
-/** Nor may a stated minute stay behind the last event. */
+/** A goal of the past, for a side whose stated score has more goals than are listed, is one of those. */
+function isInStatedScore(match, { type, team, minute }) {
+  if (!isGoal({ type })) return false;
+  const field = `${scoringSide(match, { type, teamId: team })}Score`;
+  const isPast = match.state === 'FINISHED' || (minute && byMinute(matchMinute.parse(minute), match) < 0);
+  return isPast && match[field] > scoreFrom(match, goalsOf(match))[field];
+}
+
+/** A stated minute must not stay behind the last event. */
 function moveStatedMinute({ draft, match }, minute) {
   if (match.status !== 'LIVE' || !draft.get(['minute'])) return;
   if (byMinute(matchMinute.parse(minute), match) <= 0) return;
@@ -62,7 +71,7 @@ export function add(context, { request, list, value }) {
   const minute = list === 'events' ? (value.minute ?? minuteOfTap(context, value)) : undefined;
   // An entry with its minute typed in was made late, so the time of the tap says nothing about it.
   draft.insert(list, { minute, ...value, at: value.minute ? undefined : stampOf(at), id });
-  moveStatedScore(context, list, value, 1);
+  if (!isInStatedScore(match, value)) moveStatedScore(context, list, value, 1);
   if (minute) moveStatedMinute(context, minute);
 }
 

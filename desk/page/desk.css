@@ -135,6 +135,10 @@ main {
   margin-top: 4px;
   font-size: 1rem;
 }
+.clock.hint {
+  color: var(--text);
+  font-size: 1.125rem;
+}
 .fixture,
 .hint,
 .note {

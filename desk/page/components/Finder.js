@@ -22,7 +22,7 @@ export function Finder({ schedule, onPick, onClose }) {
       <${Panel} title=${words.find.open} onClose=${onClose}>
         <label class="field">
           ${words.find.label}
-          <input type="search" autofocus value=${query} onInput=${({ target }) => setQuery(target.value)} />
+          <input type="search" value=${query} onInput=${({ target }) => setQuery(target.value)} />
         </label>
         ${found.length === 0 && html`<p>${words.find.none}</p>`}
         <ul class="rows">

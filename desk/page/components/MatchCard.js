@@ -1,22 +1,24 @@
 import { html } from 'htm/preact';
-import { useRef } from 'preact/hooks';
+import { useLayoutEffect, useRef } from 'preact/hooks';
 import { newRequestId } from '../state/outbox.js';
 import { useWords } from '../words/context.js';
 import { Controls } from './Controls.js';
 import { Faults } from './Faults.js';
 import { Problems } from './Problems.js';
-import { Receipt } from './Receipt.js';
 import { Scoreboard } from './Scoreboard.js';
 import { Timeline } from './Timeline.js';
+import { TypedNotices } from './TypedNotices.js';
 
 /** `panel` is the form that is open: `{ View, props, request, openedAt, refusal }`. */
 export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
   const { words, say } = useWords();
   const card = useRef();
   const panelRef = useRef();
-  panelRef.current = panel;
+  useLayoutEffect(() => {
+    panelRef.current = panel;
+  });
   const parcels = outbox.parcelsOf(match.id);
-  const isBusy = parcels.some(({ status }) => status === 'sending') && !board.state.silence;
+  const isBusy = parcels.some(({ status }) => status === 'sending');
 
   const send = (entry, subject) => outbox.send(match.id, entry, subject);
   const open = (View, props) => onPanel({ View, props, request: newRequestId(), openedAt: board.now() });
@@ -62,19 +64,18 @@ export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
                 frame=${{ onClose: close, isBusy, refusal: panel.refusal }}
               />
             `
-          : html`
-              <${Controls} match=${match} isBusy=${isBusy} send=${send} open=${open}>
-                <${Receipt}
-                  match=${match}
-                  receipt=${outbox.receiptOf(match.id)}
-                  isBusy=${isBusy}
-                  send=${send}
-                />
-              <//>
-            `
+          : html`<${Controls}
+              match=${match}
+              now=${board.now()}
+              receipt=${outbox.receiptOf(match.id)}
+              isBusy=${isBusy}
+              send=${send}
+              open=${open}
+            />`
       }
       <${Problems} match=${match} parcels=${parcels} board=${board} outbox=${outbox} send=${send} />
       ${faults.length > 0 && html`<${Faults} title=${words.faults.title} faults=${faults} />`}
+      ${!panel && html`<${TypedNotices} match=${match} send=${send} />`}
       ${!panel && html`<${Timeline} match=${match} open=${open} />`}
     </section>
   `;

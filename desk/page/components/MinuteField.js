@@ -2,8 +2,8 @@ import { html } from 'htm/preact';
 import { MINUTE_PATTERN } from '../players.js';
 import { useWords } from '../words/context.js';
 
-/** A telephone's keypad has the digits and the plus sign. Enter must not press the form's first button. */
-export function MinuteField({ label, value, onChange, submitsOnEnter = false }) {
+/** A telephone's keypad has the digits and the plus sign. */
+export function MinuteField({ label, value, onChange }) {
   const { words } = useWords();
   return html`
     <label class="field inline">
@@ -17,7 +17,6 @@ export function MinuteField({ label, value, onChange, submitsOnEnter = false }) 
         value=${value}
         onFocus=${({ target }) => target.select()}
         onInput=${({ target }) => onChange(target.value)}
-        onKeyDown=${(event) => event.key === 'Enter' && !submitsOnEnter && event.preventDefault()}
       />
     </label>
   `;

@@ -10,7 +10,7 @@ export function Panel({ title, onClose, onSubmit, isBusy, refusal, children }) {
 
   useLayoutEffect(() => {
     const card = form.current.closest('.card');
-    (form.current.querySelector('[autofocus]') ?? form.current).focus({ preventScroll: true });
+    (form.current.querySelector('[type=search]') ?? form.current).focus({ preventScroll: true });
     card.scrollIntoView({ block: 'nearest' });
   }, []);
   useLayoutEffect(() => void alert.current?.scrollIntoView({ block: 'center' }), [refusal]);
@@ -20,6 +20,13 @@ export function Panel({ title, onClose, onSubmit, isBusy, refusal, children }) {
     onSubmit?.(event.submitter?.value);
   }
 
+  function onKeyDown(event) {
+    if (event.key === 'Escape') onClose();
+    // Enter in a field presses the first submit button, which among players would be the goalkeeper's.
+    const hasSeveral = [...form.current.elements].filter(({ type }) => type === 'submit').length > 1;
+    if (event.key === 'Enter' && event.target.matches('input') && hasSeveral) event.preventDefault();
+  }
+
   return html`
     <form
       ref=${form}
@@ -27,7 +34,7 @@ export function Panel({ title, onClose, onSubmit, isBusy, refusal, children }) {
       aria-label=${title}
       tabindex="-1"
       onSubmit=${submit}
-      onKeyDown=${({ key }) => key === 'Escape' && onClose()}
+      onKeyDown=${onKeyDown}
     >
       <header>
         <h3>${title}</h3>

@@ -1,6 +1,6 @@
 import { html } from 'htm/preact';
 import { useState } from 'preact/hooks';
-import { isGoal } from '../football.js';
+import { isGoal } from '../../../contract/football.js';
 import { CorrectEventPanel } from '../panels/CorrectEventPanel.js';
 import { CorrectKickPanel } from '../panels/CorrectKickPanel.js';
 import { ScorerPanel } from '../panels/ScorerPanel.js';

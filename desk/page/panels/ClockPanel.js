@@ -17,7 +17,7 @@ export function ClockPanel({ match, send, open, frame }) {
       ${
         isRunning &&
         html`
-          <${MinuteField} ...${minute.field} label=${words.clock.shouldSay} submitsOnEnter />
+          <${MinuteField} ...${minute.field} label=${words.clock.shouldSay} />
           <button class="primary">${words.clock.set}</button>
         `
       }

@@ -1,10 +1,10 @@
 import { html } from 'htm/preact';
-import { SIDES } from '../../../contract/football.js';
+import { GOAL_TYPES, isGoal, SIDES } from '../../../contract/football.js';
 import { Choice } from '../components/Choice.js';
 import { MinuteField } from '../components/MinuteField.js';
 import { Panel } from '../components/Panel.js';
 import { PlayerSelect } from '../components/PlayerSelect.js';
-import { across, CARD_TYPES, GOAL_TYPES, isGoal, sideOf } from '../football.js';
+import { across, CARD_TYPES, creditedSide, sideOf } from '../football.js';
 import { rolesAt } from '../players.js';
 import { useWords } from '../words/context.js';
 import { presentValue, useEdits } from './hooks.js';
@@ -16,7 +16,7 @@ export function CorrectEventPanel({ match, entry, send, frame }) {
   const [was, value, edit] = useEdits(presentValue(match.events, entry), frame.refusal);
   const types = [GOAL_TYPES, CARD_TYPES].find((family) => family.includes(was.type));
   const ownSide = sideOf(match, value.team);
-  const countsFor = across(ownSide, value.type);
+  const countsFor = creditedSide(match, value);
   const squad = say.squadOf(value.team);
   const roles = rolesAt(match, ownSide, squad, { minute: value.minute || was.minute, without: entry.id });
   const target = { list: 'events', id: entry.id, was };
@@ -51,7 +51,7 @@ export function CorrectEventPanel({ match, entry, send, frame }) {
       <button type="button" class="danger" onClick=${() => send({ do: 'remove', ...target })}>
         ${isGoal(was) ? words.correct.disallow : words.correct.remove}
       </button>
-      <${MinuteField} value=${value.minute} onChange=${(minute) => edit({ minute })} submitsOnEnter />
+      <${MinuteField} value=${value.minute} onChange=${(minute) => edit({ minute })} />
       <${Choice}
         label=${words.fields.team}
         options=${SIDES.map((side) => [side, say.sideName(match, side)])}

@@ -1,10 +1,11 @@
 import { html } from 'htm/preact';
 import { useState } from 'preact/hooks';
+import { GOAL_TYPES, isGoal } from '../../../contract/football.js';
 import { Choice } from '../components/Choice.js';
 import { MinuteField } from '../components/MinuteField.js';
 import { Panel } from '../components/Panel.js';
 import { PlayerButtons } from '../components/PlayerButtons.js';
-import { across, GOAL_TYPES, isGoal, sideOf } from '../football.js';
+import { across, creditedSide } from '../football.js';
 import { rolesAt } from '../players.js';
 import { useWords } from '../words/context.js';
 import { shirtFrom, useMinute } from './hooks.js';
@@ -21,7 +22,7 @@ export function GoalPanel({ match, side, send, frame }) {
   const twin = match.events.findLast(
     ({ value }) =>
       isGoal(value) &&
-      across(sideOf(match, value.team), value.type) === side &&
+      creditedSide(match, value) === side &&
       Math.abs(parseInt(value.minute) - parseInt(minute.shown)) <= 1,
   );
 

@@ -1,5 +1,4 @@
 import { html } from 'htm/preact';
-import { SIDES } from '../../../contract/football.js';
 import { Panel } from '../components/Panel.js';
 import { SideButtons } from '../components/SideButtons.js';
 import { hasBegun, isUnderWay } from '../states.js';
@@ -16,11 +15,8 @@ export function MorePanel({ match, open, frame }) {
   const option = (label, View, props) =>
     html`<button type="button" onClick=${() => open(View, props)}>${label}</button>`;
   const action = (name, View) => option(words.more[name], View, { action: name });
-  const lateEntries = (isShootOut) => html`
-    <div class="sides">
-      ${SIDES.map((side) => html`<${SideButtons} match=${match} side=${side} open=${open} isShootOut=${isShootOut} />`)}
-    </div>
-  `;
+  const lateEntries = (isShootOut) =>
+    html`<${SideButtons} match=${match} open=${open} isShootOut=${isShootOut} />`;
   const isOver = hasBegun(match) && !isUnderWay(match);
   const hasShootOut = match.period === 'PENALTIES';
 

@@ -1,7 +1,6 @@
 import { html } from 'htm/preact';
-import { SIDES } from '../../../contract/football.js';
+import { otherSide, SIDES } from '../../../contract/football.js';
 import { Panel } from '../components/Panel.js';
-import { opposite } from '../football.js';
 import { useWords } from '../words/context.js';
 import { useEdits } from './hooks.js';
 
@@ -17,7 +16,7 @@ export function StatsPanel({ match, send, frame }) {
   function set(side, name, count) {
     edit[side]({ [name]: count });
     if (name === 'possession')
-      edit[opposite(side)]({ possession: count === undefined ? undefined : 100 - count });
+      edit[otherSide(side)]({ possession: count === undefined ? undefined : 100 - count });
   }
 
   function addOne(side, name) {
@@ -36,7 +35,7 @@ export function StatsPanel({ match, send, frame }) {
           min="0"
           max=${name === 'possession' ? 100 : 99}
           aria-label=${label}
-          value=${value[side][name] ?? ''}
+          value=${String(value[side][name] ?? '')}
           onInput=${({ target }) => set(side, name, target.value === '' ? undefined : Number(target.value))}
         />
         <button

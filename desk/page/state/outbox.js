@@ -35,7 +35,8 @@ export function createOutbox({ board, onChange }) {
   async function post(parcel) {
     const { matchId, entry, subject } = parcel;
     const earlier = parcels.slice(0, parcels.indexOf(parcel));
-    const isHeldUp = earlier.some((other) => other.matchId === matchId && other.status === 'waiting');
+    const isHeldUp =
+      board.state.silence || earlier.some((other) => other.matchId === matchId && other.status === 'waiting');
     board.expectRemoval(idsRemovedBy(entry, board.state.matches.get(matchId)));
     const { answer, refusal } = isHeldUp ? {} : await ask(`matches/${matchId}`, entry);
     if (answer || refusal) await board.refresh({ withSchedule: 'kickoff' in entry || entry.do === 'undo' });

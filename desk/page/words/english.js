@@ -136,6 +136,11 @@ export const english = {
     level: 'This knockout match has no winner yet.',
     confirm: 'Yes, full time',
   },
+  early: {
+    title: 'Start before its time?',
+    effect: (when) => `The kickoff is not until ${when}. Starting now locks the fans’ predictions.`,
+    confirm: 'Yes, it has started',
+  },
   lineups: {
     title: 'Lineups',
     count: (count) => `${count} of 11 starters`,
@@ -173,13 +178,13 @@ export const english = {
     missed: 'Add an entry that was missed',
   },
   effects: {
-    suspend: 'The clock stops until you resume play.',
+    suspend: 'The clock stops, and the note shows, until you resume play.',
     abandon: 'The score stays on show, but counts for nothing. The match can later be resumed or replayed.',
     postpone: 'Predictions stay open. Move the kickoff once the new time is known.',
     replay: 'The goals, cards, lineups and statistics are removed, and predictions open again.',
   },
   typed: {
-    score: 'The file states the score by hand. Each goal entered here is added to it.',
+    score: 'The file states the score by hand. Each new goal entered here is added to it.',
     countGoals: 'Count it from the goals',
     minute: 'The file states the minute by hand, so it stands still.',
     letRun: 'Let it run',

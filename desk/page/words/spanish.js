@@ -137,6 +137,11 @@ export const spanish = {
     level: 'Esta eliminatoria aún no tiene ganador.',
     confirm: 'Sí, terminó',
   },
+  early: {
+    title: '¿Iniciar antes de hora?',
+    effect: (when) => `El partido es el ${when}. Iniciarlo ahora cierra los pronósticos del público.`,
+    confirm: 'Sí, ya empezó',
+  },
   lineups: {
     title: 'Alineaciones',
     count: (count) => `${count} de 11 titulares`,
@@ -174,14 +179,14 @@ export const spanish = {
     missed: 'Añadir una anotación que faltó',
   },
   effects: {
-    suspend: 'El reloj se detiene hasta que reanudes el juego.',
+    suspend: 'El reloj se detiene, y se muestra la nota, hasta que reanudes el juego.',
     abandon: 'El marcador sigue a la vista, pero no cuenta. Después se puede reanudar o repetir el partido.',
     postpone: 'Los pronósticos siguen abiertos. Cambia la hora de inicio cuando se conozca.',
     replay:
       'Se quitan los goles, las tarjetas, las alineaciones y las estadísticas, y se reabren los pronósticos.',
   },
   typed: {
-    score: 'El archivo trae el marcador escrito a mano. Cada gol que anotes aquí se le suma.',
+    score: 'El archivo trae el marcador escrito a mano. Cada gol nuevo que anotes aquí se le suma.',
     countGoals: 'Contarlo por los goles',
     minute: 'El archivo trae el minuto escrito a mano, así que no avanza.',
     letRun: 'Dejarlo correr',

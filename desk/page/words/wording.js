@@ -1,16 +1,14 @@
 // Teams, players, times and entries in the editor's language.
 import { DateTime } from 'luxon';
-import { parseSlot } from '../../../contract/football.js';
-import { across, isGoal, scoreText, sideOf } from '../football.js';
+import { isGoal, parseSlot } from '../../../contract/football.js';
+import { creditedSide, scoreText } from '../football.js';
 
 const WEEKDAY_AND_DAY = { weekday: 'short', day: 'numeric', month: 'short' };
 
 export function wordingFor(words, teams) {
+  const locale = navigator.languages.find((tag) => tag.startsWith(words.code)) ?? words.code;
   const format = (instant, parts) =>
-    DateTime.fromJSDate(new Date(instant)).toLocaleString(
-      { ...parts, hourCycle: 'h23' },
-      { locale: words.code },
-    );
+    DateTime.fromJSDate(new Date(instant)).toLocaleString({ ...parts, hourCycle: 'h23' }, { locale });
   const kickoff = (instant) => format(instant, { ...WEEKDAY_AND_DAY, ...DateTime.TIME_SIMPLE });
   const time = (instant) => format(instant, DateTime.TIME_WITH_SECONDS);
 
@@ -47,7 +45,7 @@ export function wordingFor(words, teams) {
   const headOf = (match, value) =>
     words.forTeam(
       words.types[value.type] ?? words.kick[value.scored],
-      sideName(match, across(sideOf(match, value.team), value.type)),
+      sideName(match, creditedSide(match, value)),
     );
 
   const listed = (match, value) =>
@@ -76,7 +74,7 @@ export function wordingFor(words, teams) {
   }
 
   return {
-    day: (day) => DateTime.fromISO(day).toLocaleString(WEEKDAY_AND_DAY, { locale: words.code }),
+    day: (day) => DateTime.fromISO(day).toLocaleString(WEEKDAY_AND_DAY, { locale }),
     kickoff,
     time,
     squadOf,
