@@ -9,17 +9,18 @@ import {
   stepUp,
   tab,
 } from './support/app.js';
+import { keptFiles } from './support/keptFiles.js';
 import { expect, test } from './support/test.js';
 import { open } from './support/tour.js';
-import { atRest, stored } from './support/waiting.js';
+import { atRest } from './support/waiting.js';
 
 /** What the browser holds for the app, without the times and the order of arrival, which no two launches share. */
 async function holdingsOf(page) {
   await atRest(page);
-  return page.evaluate(async () => {
+  const holdings = await page.evaluate(async () => {
     const parseDeeply = (text) =>
       JSON.parse(text, (_, value) => (/^[[{]/.test(value?.[0]) && value.trim ? parseDeeply(value) : value));
-    const { clock, 'cache.freshness': freshness, ...kept } = { ...localStorage };
+    const { clock, 'cache.freshness': freshness, 'cache.pictureOrder': order, ...kept } = { ...localStorage };
     const cachedFiles = await Promise.all(
       (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
     );
@@ -34,6 +35,7 @@ async function holdingsOf(page) {
       databases: await indexedDB.databases(),
     };
   });
+  return { ...holdings, files: await keptFiles(page) };
 }
 
 async function leaveTraces(page) {
@@ -41,7 +43,9 @@ async function leaveTraces(page) {
   await button(page, 'Turn on alerts for this match').tap();
   await goBack(page);
   await tab(page, 'News').tap();
-  await stored(page, 'cache.pictures', 'data:image');
+  await page.getByTestId('article').first().tap();
+  await atRest(page);
+  await goBack(page);
   await openFromMore(page, 'Pool');
   await predict(page, { 'Czech Republic': 2, Mexico: 1 });
   await stepUp(page, 'South Africa').tap();

@@ -1,2 +1,2 @@
-export { clearCache, persisted } from './persistence';
+export { CACHE_PREFIX, clearCache, persisted } from './persistence';
 export { fitPages, shelve, storedShelf } from './shelf';

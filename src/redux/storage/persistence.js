@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistReducer } from 'redux-persist';
 import { noticeRaised } from '../notice';
 
-const CACHE_PREFIX = 'cache.';
+export const CACHE_PREFIX = 'cache.';
 
 /** Removes what the feed can give again, and nothing that is the fan's. */
 export async function clearCache() {
