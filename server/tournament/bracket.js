@@ -1,6 +1,5 @@
 // Who takes each knockout slot, once it is decided.
-import { parseSlot, QUALIFYING_THIRDS, SIDES, winningSide } from '../../contract/index.js';
-import { otherSide } from './events.js';
+import { otherSide, parseSlot, QUALIFYING_THIRDS, SIDES, winningSide } from '../../contract/index.js';
 import { groupOfThird } from './thirds.js';
 
 const PLACE_NAMES = { 1: 'Winner', 2: 'Runner-up' };

@@ -1,18 +1,10 @@
-import { GOAL_TYPES } from '../../contract/index.js';
+import { isGoal, scoringSide } from '../../contract/index.js';
 
-export const otherSide = (side) => (side === 'home' ? 'away' : 'home');
+export { isGoal, scoringSide };
 
 export const playerIdOf = (teamId, number) => (number === undefined ? undefined : `${teamId}-${number}`);
 
-export const isGoal = (event) => GOAL_TYPES.includes(event.type);
-
 export const byMinute = (a, b) => a.minute - b.minute || (a.addedMinute ?? 0) - (b.addedMinute ?? 0);
-
-/** An event carries its player's own team, so an own goal counts for the other side. */
-export function scoringSide(match, goal) {
-  const side = goal.teamId === match.homeTeamId ? 'home' : 'away';
-  return goal.type === 'OWN_GOAL' ? otherSide(side) : side;
-}
 
 export function scoreFrom(match, events) {
   const score = { homeScore: 0, awayScore: 0 };

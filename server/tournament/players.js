@@ -1,6 +1,6 @@
 // Each player's tournament so far, matches in play included.
-import { rankScorers } from '../../contract/index.js';
-import { hasStarted, isGoal } from './events.js';
+import { isGoal, rankScorers } from '../../contract/index.js';
+import { hasStarted } from './events.js';
 import { fullLength, minutesPlayedBy } from './periods.js';
 
 function minutesSoFar(match) {

@@ -1,6 +1,6 @@
 // From what a match's file says, once its teams are known, to the match as it is published.
-import { hasTeam, SIDES } from '../../contract/index.js';
-import { hasKickedOff, isGoal, playerIdOf, scoreFrom } from './events.js';
+import { hasTeam, isGoal, SIDES } from '../../contract/index.js';
+import { hasKickedOff, playerIdOf, scoreFrom } from './events.js';
 import { isPastNormalTime } from './periods.js';
 import { phaseOf } from './phase.js';
 import { tallyOf } from './shootout.js';

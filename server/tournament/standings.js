@@ -1,7 +1,6 @@
 // The group tables and the table of thirds, under the 2026 rules.
-import { hasResult, hasScore, hasTeam, isInPlay } from '../../contract/index.js';
+import { hasResult, hasScore, hasTeam, isInPlay, otherSide } from '../../contract/index.js';
 import { groupsOf } from './groups.js';
-import { otherSide } from './events.js';
 
 /** A team's record over the given finished matches. */
 export function recordOf(teamId, results) {

@@ -22,7 +22,7 @@ import {
 
 const MOST_BROKEN_PIECES = 200;
 
-function createReader(text) {
+function createReader(text, isJson) {
   const lineCounter = new LineCounter();
   const allLines = linesOf(text);
   for (const { start } of allLines) lineCounter.addNewLine(start);
@@ -48,7 +48,12 @@ function createReader(text) {
       return { ...place, problem: 'write the value out, in quotes if it starts with *' };
     // YAML takes the end of “El #10 marca” for a comment.
     const isCut = type === 'PLAIN' && /^ #(\S| \d)/.test(text.slice(place.end, place.end + 4));
-    return { ...place, value: value ?? '', isCut };
+    // Some programs write every number with a point.
+    return {
+      ...place,
+      value: isJson && type === 'PLAIN' ? value.replace(/\.0+$/, '') : (value ?? ''),
+      isCut,
+    };
   }
 
   function parse(source, offset) {
@@ -143,11 +148,12 @@ function createReader(text) {
 
 /** Throws a ContentError if the text is no group of fields, or if its slips cannot be kept to their lines. */
 export function outlineOf(text, ending = '.yaml') {
+  const isJson = ending.toLowerCase() === '.json';
   // Text pasted from a web page brings no-break spaces, which YAML does not take for spaces.
-  const { readWhole, readPieces } = createReader(text.replaceAll('\u00A0', ' '));
+  const { readWhole, readPieces } = createReader(text.replaceAll('\u00A0', ' '), isJson);
   // JSON is YAML too. A program wrote it, so a fault in its syntax says nothing good of the rest.
   const { node, errorLine } = readWhole();
-  const outline = errorLine && ending.toLowerCase() !== '.json' ? readPieces() : node;
+  const outline = errorLine && !isJson ? readPieces() : node;
   if (outline?.fields) return outline;
   if (errorLine) {
     throw ContentError.of(

@@ -1,6 +1,6 @@
 // Who does what in a match, and whether they can have.
-import { hasTeam } from '../../../contract/index.js';
-import { byMinute, isGoal } from '../../tournament/events.js';
+import { hasTeam, isGoal } from '../../../contract/index.js';
+import { byMinute } from '../../tournament/events.js';
 import { pitchAfter } from '../../tournament/pitch.js';
 import { isUnknownPlayer } from '../../tournament/settle.js';
 

@@ -1,5 +1,5 @@
 // A slip in the line of a goal or a kick must not cost the score, so these are made out word by word.
-import { isGoal } from '../../tournament/events.js';
+import { isGoal } from '../../../contract/index.js';
 import { ContentError } from '../text.js';
 import { nameOf } from './readers.js';
 

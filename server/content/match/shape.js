@@ -24,6 +24,7 @@ const slot = field
   .text()
   .transform((typed) => typed.toUpperCase())
   .refine(parseSlot, 'must look like 1A, 2B, 3ABCDF, W74 or L101');
+const note = field.text(200).transform((typed) => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 const percentage = z.preprocess(
   (typed) => (typeof typed === 'string' ? typed.replace(/\s*%\s*$/, '') : typed),
   field.whole(100),
@@ -76,7 +77,7 @@ export const readMatchFields = group({
   stadium: wording(field.text()),
   city: wording(field.text()),
   status: field.oneOf([...STATUSES, ...INTERRUPTIONS]),
-  note: wording(field.text(200)),
+  note: wording(note),
   period: field.oneOf(PERIODS),
   minute: field.matchMinute,
   addedMinute: tally,

@@ -162,6 +162,14 @@ test('a JSON file gives the same match, and its slips are kept to their entries'
   assert.deepEqual([record.events.length, slips.length], [21, 1]);
 });
 
+test('a program’s 19.0 is the shirt 19, and its note is one line', () => {
+  const text = asJson('m74', 2)
+    .replace('"player": 19', '"player": 19.0')
+    .replace('null', '"Lluvia\\nfuerte\\u0000"');
+  const { record, slips } = read(text, 'm74', '.json');
+  assert.deepEqual([slips, record.events[0].playerId, record.note], [[], 'par-19', 'Lluvia fuerte']);
+});
+
 test('a file that is cut short is refused, wherever the cut', () => {
   const files = [
     ['m50', '.yaml', shippedMatch('m50').trimEnd()],
