@@ -45,7 +45,7 @@ describe('Groups', () => {
     expect(inside('table-A').getByText('As it stands')).toBeOnTheScreen();
     expect(placesIn('A').slice(0, 3)).toEqual([
       '1. Mexico, Through, Playing now',
-      '2. South Africa, In a qualifying place for now, Up 2, Playing now',
+      '2. South Africa, Qualifying for now, Up 2, Playing now',
       expect.stringMatching(/^3\. South Korea, .*Down 1, Playing now$/),
     ]);
     expect(
@@ -77,7 +77,7 @@ describe('Groups', () => {
     const places = placesIn('thirds');
     expect(inside('table-thirds').getByText('As it stands')).toBeOnTheScreen();
     expect(places.map((place) => /Group (.)/.exec(place)[1]).sort()).toEqual([...'ABCDEFGHIJKL']);
-    expect(places.map((place) => /qualifying|Through/.test(place))).toEqual([
+    expect(places.map((place) => /Qualifying|Through/.test(place))).toEqual([
       ...Array(8).fill(true),
       ...Array(4).fill(false),
     ]);
@@ -89,7 +89,7 @@ describe('Groups', () => {
     await openTables(KOREA_LOSING);
     expect(inside('table-A').getByText('Matches in play are not counted yet')).toBeOnTheScreen();
     expect(placesIn('A').slice(0, 2)).toEqual(['1. Mexico, Playing now', '2. South Korea, Playing now']);
-    expect(placesIn('B')[0]).toBe('1. Switzerland, In a qualifying place for now');
+    expect(placesIn('B')[0]).toBe('1. Switzerland, Qualifying for now');
   });
 
   test('keeps the server’s order: level on points, the winner of their match is first despite goal difference', async () => {

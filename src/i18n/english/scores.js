@@ -126,7 +126,7 @@ export const scores = {
     player: 'Player',
     assists_one: '{{count}} assist',
     assists_other: '{{count}} assists',
-    marks: { through: 'Through', held: 'In a qualifying place for now', out: 'Eliminated' },
+    marks: { through: 'Through', held: 'Qualifying for now', out: 'Eliminated' },
     asItStands: 'As it stands',
     notCounted: 'Matches in play are not counted yet',
     up: 'Up {{places}}',
