@@ -1,10 +1,9 @@
 import { button, goBack, openFromMore, predict, row, screen, stepDown, stepUp, tab } from './support/app.js';
-import { expectListed } from './support/pool.js';
+import { enterScore, expectListed, saveAll } from './support/pool.js';
 import { expect, test } from './support/test.js';
-import { MINUTE, pass, stopClock } from './support/time.js';
 import { open } from './support/tour.js';
 import { CZECH_MEXICO } from './support/tournament.js';
-import { installed, stored } from './support/waiting.js';
+import { atRest, installed, stored } from './support/waiting.js';
 
 const editButton = (page) => button(page, 'Edit your prediction for Czech Republic vs Mexico');
 const deleteButton = (page) => button(page, 'Delete your prediction for Czech Republic vs Mexico');
@@ -46,7 +45,6 @@ test('acceptance 5: the Pool follows a save, an edit and a delete, across restar
 });
 
 test('acceptance 6: Edit and Delete are disabled once the feed says LIVE', async ({ page, feed }) => {
-  await stopClock(page, feed);
   await open(page, 'Match', CZECH_MEXICO);
   await button(page, 'Predict').tap();
   await predict(page, { 'Czech Republic': 2, Mexico: 1 });
@@ -54,7 +52,6 @@ test('acceptance 6: Edit and Delete are disabled once the feed says LIVE', async
   await expect(deleteButton(page)).toBeEnabled();
 
   await feed.changeMatch(CZECH_MEXICO.id, { status: 'LIVE', minute: 1, homeScore: 0, awayScore: 0 });
-  await pass(5 * MINUTE, feed, page);
   await expect(page.getByText('Locked: this match has kicked off.')).toBeVisible();
   await expect(editButton(page)).toBeDisabled();
   await expect(deleteButton(page)).toBeDisabled();
@@ -118,3 +115,60 @@ test('two browser tabs do not lose each other’s predictions', async ({ page, c
     await expectListed(each, { 'South Africa': 2, 'South Korea': 0 });
   }
 });
+
+test('the 72 group results take under 150 taps, saved day by day, and earn 216 points', async ({
+  page,
+  feed,
+}) => {
+  test.slow();
+  await feed.moveTo('2026-07-20T12:00:00Z');
+  const results = (await feed.get('/matches')).filter(({ stage }) => stage === 'GROUP');
+  await feed.moveTo('2026-06-10T12:00:00Z');
+  await open(page, 'Pool');
+
+  const dayOf = (match) =>
+    match && new Date(match.kickoffUtc).toLocaleDateString('en', { timeZone: 'America/Caracas' });
+  let taps = 0;
+  for (const [index, match] of results.entries()) {
+    taps += await enterScore(page, match.id, [match.homeScore, match.awayScore]);
+    if (dayOf(results[index + 1]) === dayOf(match)) continue;
+    await saveAll(page);
+    taps += 1;
+  }
+  test.info().annotations.push({ type: 'taps', description: String(taps) });
+  expect(taps).toBeLessThan(150);
+
+  await feed.moveTo('2026-07-20T12:00:00Z');
+  await page.reload();
+  await expect(page.getByLabel('Your points: 216')).toBeVisible();
+});
+
+for (const save of ['Save Czech Republic 1–0 Mexico', 'Save all']) {
+  test(`nothing moves under a second tap on the first “${save}”`, async ({ page }) => {
+    await open(page, 'Pool');
+    const stepper = stepUp(page, 'Czech Republic');
+    await stepper.waitFor();
+    await atRest(page);
+    const place = await stepper.boundingBox();
+    await stepper.tap();
+    const { x, y, width, height } = await button(page, save).boundingBox();
+
+    for (const tap of [1, 2]) {
+      await page.touchscreen.tap(x + width / 2, y + height / 2);
+      await expect(button(page, save), `after tap ${tap}`).toHaveCount(0);
+      await atRest(page);
+    }
+    await expectListed(page, { 'Czech Republic': 1, Mexico: 0 });
+    await expect(page.getByText(/not saved/i)).toHaveCount(0);
+    expect(await stepper.boundingBox()).toEqual(place);
+  });
+}
+
+for (const locale of ['en-GB', 'es-VE']) {
+  test(`a whole match fits on the Pool’s first screen at 320×640, in ${locale}`, async ({ newPhone }) => {
+    const page = await newPhone({ locale });
+    await open(page, 'Pool');
+    await expect(page.getByText(/^Texto de ejemplo/)).toBeVisible();
+    await expect(page.getByTestId('entry-m53')).toBeInViewport({ ratio: 1 });
+  });
+}

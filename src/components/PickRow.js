@@ -25,7 +25,12 @@ export function PickRow({ playerId, pick, match }) {
         <Text>{name}</Text>
         {late && <Tag kind="warning" title={late} />}
       </View>
-      {points && <Tag kind={count > 0 ? 'good' : 'plain'} title={t('pool.shortPoints', { count })} />}
+      {points && (
+        <Tag
+          kind={count > 0 && !isInPlay(match) ? 'good' : 'plain'}
+          title={t('pool.shortPoints', { count })}
+        />
+      )}
       <Text variant={pick ? 'title' : 'figure'} tone={pick ? 'text' : 'muted'}>
         {score}
       </Text>

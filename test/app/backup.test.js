@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { MINUTE } from '../../src/time';
+import matchday from './fixtures/backup-1.0.0-matchday.json';
 import backupV1 from './fixtures/backup-v1.json';
 import { launch, open, pass, predict, restart, tap } from './support/app';
 import { files } from './support/native/files';
 import { setOnline } from './support/native/network';
 import { storage } from './support/native/storage';
+import { chooseBackup, exportBackup, storedPredictions } from './support/pool';
 import { feed, travelTo, withStandIn } from './support/standIn';
 
 withStandIn();
@@ -21,19 +23,10 @@ const entry = (matchId, updatedAt, extra) => ({
   ...extra,
 });
 
-const stored = () =>
-  JSON.parse(storage.items.get('predictions') ?? '{"predictions":[]}')
-    .predictions.map(({ matchId, home, away, points }) => `${matchId} ${home}-${away} ${points}`)
-    .sort();
+const stored = () => storedPredictions().map((line) => line.replace(/ [a-z]{3}(?= )/g, ''));
 
 const temporaryFiles = () =>
   [...files.byUri.keys()].filter((uri) => /outgoing|DocumentPicker|Inbox/.test(uri)).length;
-
-async function choose(contents) {
-  files.toPick = contents;
-  await open('Settings');
-  await tap(/^Import predictions/);
-}
 
 test('an export opens on a new phone, and leaves no file behind', async () => {
   await launch();
@@ -49,7 +42,7 @@ test('an export opens on a new phone, and leaves no file behind', async () => {
     travelTo('2026-06-25T12:00:00Z');
   });
   expect(temporaryFiles()).toBe(0);
-  await choose(text);
+  await chooseBackup(text);
   expect(screen.getByText('To add: 1')).toBeOnTheScreen();
   expect(stored()).toEqual([]);
   await tap('Import');
@@ -63,9 +56,54 @@ test.each([
   ['with old Mac line ends', clean.replaceAll('\n', '\r')],
 ])('imports a backup %s', async (_, text) => {
   await launch();
-  await choose(text);
+  await chooseBackup(text);
   await tap('Import');
   expect(stored()).toEqual(['m1 2-0 3', 'm53 1-4 null']);
+});
+
+test('a backup that release 1.0.0 exported opens whole, with the prediction saved during a postponement', async () => {
+  await launch();
+  await chooseBackup(JSON.stringify(matchday));
+  await tap('Import');
+  expect(stored()).toEqual(['m49 0-2 null', 'm51 2-1 3', 'm52 2-1 1', 'm53 0-2 null']);
+});
+
+test('a prediction saved during a postponement moves to a new phone, though the old kickoff stood', async () => {
+  travelTo('2026-06-25T02:00:00Z');
+  await feed.patch('m53', { status: 'POSTPONED', homeScore: null, awayScore: null });
+  await launch();
+  await predict('m53', 2, 1);
+  await feed.finish('m53', 2, 1);
+  const backup = await exportBackup();
+  await restart(() => storage.items.clear());
+  await chooseBackup(backup);
+  await tap('Import');
+  expect(stored()).toEqual(['m53 2-1 3']);
+});
+
+test('a relative’s backup is offered as another player, whose points are not the fan’s', async () => {
+  await launch();
+  await predict('m54', 1, 0);
+  await chooseBackup(JSON.stringify(matchday));
+  expect(screen.getByRole('checkbox', { name: 'Another player’s' })).toBeChecked();
+  await tap('Add');
+  expect(stored()).toEqual(['m54 1-0 null']);
+  await chooseBackup(JSON.stringify(matchday));
+  expect(screen.getByText('Nothing new')).toBeOnTheScreen();
+  expect(JSON.parse(storage.items.get('family')).players).toMatchObject([
+    { name: 'Another player', picks: { length: 4 } },
+  ]);
+});
+
+test('the fan’s own backup is known again on the phone that made it', async () => {
+  await launch();
+  await predict('m53', 2, 1);
+  const backup = await exportBackup();
+  await tap('Clear my predictions');
+  await tap('Clear');
+  await predict('m54', 1, 0);
+  await chooseBackup(backup);
+  expect(screen.getByRole('checkbox', { name: 'Mine' })).toBeChecked();
 });
 
 test('shows what a merge will do, and then does that', async () => {
@@ -74,7 +112,7 @@ test('shows what a merge will do, and then does that', async () => {
   await feed.patch('m55', { status: 'LIVE' });
   await pass(5 * MINUTE);
   const [earlier, later] = ['2026-06-24T10:00:00Z', '2026-06-24T22:42:00Z'];
-  await choose(
+  await chooseBackup(
     backupOf([
       entry('m53', later),
       entry('m54', earlier),
@@ -100,7 +138,7 @@ test('shows what a merge will do, and then does that', async () => {
 test('a prediction that locks while the preview is open is not replaced', async () => {
   await launch();
   await predict('m53', 1, 0);
-  await choose(backupOf([entry('m53', '2026-06-24T23:00:00Z')]));
+  await chooseBackup(backupOf([entry('m53', '2026-06-24T23:00:00Z')]));
   await tap('Mine', 'checkbox');
   travelTo('2026-06-25T01:00:01Z');
   await tap('Import');
@@ -134,7 +172,7 @@ test.each([
 ])('%s gets a message that names the cause, and changes nothing', async (_, contents, message) => {
   await launch();
   await predict('m54', 1, 0);
-  await choose(contents);
+  await chooseBackup(contents);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(stored()).toEqual(['m54 1-0 null']);
   expect(temporaryFiles()).toBe(0);
@@ -143,6 +181,6 @@ test.each([
 test('asks for a connection first on a phone that has never had the fixtures', async () => {
   setOnline(false);
   await launch();
-  await choose(clean);
+  await chooseBackup(clean);
   expect(screen.getByText(/^Connect once to download the fixtures/)).toBeOnTheScreen();
 });

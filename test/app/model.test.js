@@ -1,7 +1,15 @@
 // Runs random lives of a phone against a plain model of what the fan was promised.
 import * as fc from 'fast-check';
-import { deletePrediction, selectPredictions, selectPredictionsProblem } from '../../src/redux/pool';
+import {
+  deletePrediction,
+  draftChanged,
+  saveDrafts,
+  selectPredictions,
+  selectPredictionsProblem,
+} from '../../src/redux/pool';
+import { exportPredictions, importAsOwn, previewImport } from '../../src/redux/pool/backup';
 import { HOUR } from '../../src/time';
+import { files } from './support/native/files';
 import { network } from './support/native/network';
 import { storage } from './support/native/storage';
 import { openPhone } from './support/store';
@@ -23,18 +31,29 @@ const steps = fc.array(
     step('setPhoneClock', 2, hours(-30, 6)),
     step('poll', 3),
     step('report', 3, id, fc.constantFrom('SCHEDULED', 'LIVE', 'FINISHED', 'POSTPONED'), goals, goals),
-    step('reschedule', 1, id, hours(1, 9)),
+    step('reschedule', 2, id, hours(-6, 9)),
+    step('swapSides', 2, id),
+    step('replaceTeam', 2, id, fc.constantFrom('b', 'c', null)),
+    step('moveToNewPhone', 1),
     step('restart', 2),
     step('breakStorage', 2, fc.constantFrom('nothing', 'nothing', 'read', 'write')),
   ),
   { minLength: 10, maxLength: 30 },
 );
 
-const pointsFor = ([home, away], { status, homeScore, awayScore }) => {
-  if (status !== 'FINISHED') return null;
+const pairingOf = (matchId, { homeTeamId, awayTeamId }) => `${matchId} ${[homeTeamId, awayTeamId].sort()}`;
+const goalsByTeam = ({ homeTeamId, awayTeamId }, home, away) => ({ [homeTeamId]: home, [awayTeamId]: away });
+
+const byPairing = (predictions, read) =>
+  new Map(predictions.map((one) => [pairingOf(one.matchId, one), read(one)]));
+const scoresOf = (predictions) => byPairing(predictions, (one) => goalsByTeam(one, one.home, one.away));
+
+function pointsFor(predicted, { status, homeTeamId, awayTeamId, homeScore, awayScore }) {
+  const [home, away] = [predicted[homeTeamId], predicted[awayTeamId]];
+  if (status !== 'FINISHED' || home === undefined || away === undefined) return null;
   if (home === homeScore && away === awayScore) return 3;
   return home > away === homeScore > awayScore && home < away === homeScore < awayScore ? 1 : 0;
-};
+}
 
 async function live(life, seen) {
   storage.items.clear();
@@ -69,12 +88,13 @@ async function live(life, seen) {
   // The model: what was confirmed, and what the phone was last told.
   const confirmed = new Map();
   let told;
-  let isClockAhead = false;
+  let clockError = 0;
   let isCopyBehind = false;
   let phone = await openPhone();
 
   function isLocked(matchId) {
-    const { status, kickoffUtc } = told.matches[matchId];
+    const { status, kickoffUtc, homeTeamId, awayTeamId } = told.matches[matchId];
+    if (!homeTeamId || !awayTeamId) return true;
     const kickoff = Date.parse(kickoffUtc);
     if (status === 'POSTPONED' && told.at >= kickoff) return false;
     return status === 'LIVE' || status === 'FINISHED' || trueTime >= kickoff;
@@ -85,20 +105,38 @@ async function live(life, seen) {
     const isDone = await change();
     if (wasLocked) expect(isDone).toBe(false);
     // Only a fault may refuse an open match.
-    else if (broken === 'nothing' && !isClockAhead && !isCopyBehind) expect(isDone).toBe(true);
+    else if (broken === 'nothing' && clockError <= 0 && !isCopyBehind) expect(isDone).toBe(true);
     seen[isDone ? 'done' : wasLocked ? 'locked' : 'failed'] += 1;
-    if (isDone && score) confirmed.set(matchId, score);
-    else if (isDone) confirmed.delete(matchId);
+    if (isDone && score) confirm(told.matches[matchId], score);
+    else if (isDone) confirmed.delete(pairingOf(matchId, told.matches[matchId]));
+  }
+
+  const confirm = (match, score) => confirmed.set(pairingOf(match.id, match), goalsByTeam(match, ...score));
+
+  /** Saves a score for the teams that the fan sees. */
+  function save(matchId, home, away) {
+    const { homeTeamId, awayTeamId } = told.matches[matchId];
+    phone.dispatch(draftChanged({ matchId, score: { home, away, homeTeamId, awayTeamId } }));
+    return phone.dispatch(saveDrafts([matchId]));
+  }
+
+  function expectRightPoints() {
+    expect(byPairing(selectPredictions(phone.getState()), ({ points }) => points)).toEqual(
+      new Map(
+        [...confirmed].map(([key, predicted]) => [key, pointsFor(predicted, matches[key.split(' ')[0]])]),
+      ),
+    );
   }
 
   const actions = {
-    save: (matchId, ...score) => attempt(matchId, () => phone.save(matchId, ...score), score),
+    save: (matchId, ...score) => attempt(matchId, () => save(matchId, ...score), score),
     remove: (matchId) => attempt(matchId, () => phone.dispatch(deletePrediction(matchId))),
     async saveWhilePolling(matchId, ...score) {
       const wasLocked = isLocked(matchId);
-      const [isDone] = await Promise.all([phone.save(matchId, ...score), actions.poll()]);
+      const shown = told.matches[matchId];
+      const [isDone] = await Promise.all([save(matchId, ...score), actions.poll()]);
       if (wasLocked && isLocked(matchId)) expect(isDone).toBe(false);
-      if (isDone) confirmed.set(matchId, score);
+      if (isDone) confirm(shown, score);
     },
     wait(span) {
       trueTime += span;
@@ -106,18 +144,46 @@ async function live(life, seen) {
     },
     setPhoneClock(span) {
       jest.setSystemTime(Date.now() + span);
-      if (span > 0) isClockAhead = true;
+      clockError += span;
     },
     async poll() {
       await phone.poll();
       told = { at: trueTime, matches: JSON.parse(JSON.stringify(matches)) };
-      isClockAhead = false;
+      clockError = 0;
       isCopyBehind = broken !== 'nothing';
     },
     report: (matchId, status, homeScore, awayScore) =>
       Object.assign(matches[matchId], { status, homeScore, awayScore }),
     reschedule: (matchId, span) =>
       (matches[matchId].kickoffUtc = new Date(trueTime + span + HOUR / 2).toISOString()),
+    swapSides(matchId) {
+      const { homeTeamId, awayTeamId, homeScore, awayScore } = matches[matchId];
+      Object.assign(matches[matchId], {
+        homeTeamId: awayTeamId,
+        awayTeamId: homeTeamId,
+        homeScore: awayScore,
+        awayScore: homeScore,
+      });
+    },
+    replaceTeam(matchId, teamId) {
+      const match = matches[matchId];
+      match[match.homeTeamId === 'a' ? 'awayTeamId' : 'homeTeamId'] = teamId;
+    },
+    async moveToNewPhone() {
+      actions.breakStorage('nothing');
+      await actions.poll();
+      if (!(await phone.dispatch(exportPredictions()))) return expect(confirmed.size).toBe(0);
+      const before = selectPredictions(phone.getState());
+      await phone.close();
+      storage.items.clear();
+      phone = await openPhone();
+      await actions.poll();
+      files.toPick = files.shared.at(-1).text;
+      await phone.dispatch(importAsOwn((await phone.dispatch(previewImport())).backup));
+      expect(new Set(selectPredictions(phone.getState()))).toEqual(new Set(before));
+      seen.moved += 1;
+      return expectRightPoints();
+    },
     async restart() {
       await phone.close();
       phone = await openPhone();
@@ -128,8 +194,6 @@ async function live(life, seen) {
     },
   };
 
-  const scoresOf = (predictions) =>
-    new Map(predictions.map(({ matchId, home, away }) => [matchId, [home, away]]));
   await actions.poll();
   for (const [name, ...args] of life) {
     await actions[name](...args);
@@ -142,17 +206,15 @@ async function live(life, seen) {
 
   actions.breakStorage('nothing');
   for (const name of ['restart', 'poll', 'restart']) await actions[name]();
-  expect(
-    new Map(selectPredictions(phone.getState()).map(({ matchId, points }) => [matchId, points])),
-  ).toEqual(new Map([...confirmed].map(([matchId, score]) => [matchId, pointsFor(score, matches[matchId])])));
+  expectRightPoints();
   await phone.close();
 }
 
-test('over 1,000 random lives, no confirmed prediction is lost and none changes while locked', async () => {
-  const seen = { done: 0, locked: 0, failed: 0 };
+test('over 1,000 random lives, no confirmed prediction is lost, changes while locked or earns a wrong point', async () => {
+  const seen = { done: 0, locked: 0, failed: 0, moved: 0 };
   await fc.assert(
     fc.asyncProperty(steps, (life) => live(life, seen)),
     { seed: 2026, numRuns: 1000 },
   );
-  for (const count of Object.values(seen)) expect(count).toBeGreaterThan(500);
+  for (const count of Object.values(seen)) expect(count).toBeGreaterThan(200);
 }, 300_000);

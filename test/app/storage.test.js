@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { SECOND } from '../../src/time';
+import { DAY, SECOND } from '../../src/time';
+import matchday from './fixtures/storage-1.0.0-matchday.json';
 import storageV1 from './fixtures/storage-v1.json';
 import {
   back,
   button,
+  inside,
   launch,
   open,
   openFromMore,
@@ -14,6 +16,7 @@ import {
   tap,
 } from './support/app';
 import { storage } from './support/native/storage';
+import { storedPredictions, withoutFeedTime } from './support/pool';
 import { feed, withStandIn } from './support/standIn';
 
 withStandIn();
@@ -32,6 +35,35 @@ test('what version 1 stored opens whole', async () => {
   expect(screen.getByRole('switch', { name: 'Goals' })).toBeChecked();
   await open('Match', { id: 'm53' });
   expect(button('Turn off alerts for this match')).toBeOnTheScreen();
+});
+
+test('a matchday that release 1.0.0 stored opens whole on a full phone, and then follows its teams', async () => {
+  Object.entries(matchday).forEach(([key, text]) => storage.items.set(key, text));
+  failing('write', 'predictions');
+  await feed.patch('m53', { homeTeamId: 'mex', awayTeamId: 'cze' });
+  await launch();
+  await open('Pool');
+  expect(screen.getByLabelText('Your points: 4, +1 in play')).toBeOnTheScreen();
+  expect(inside('entry-m53').getByLabelText('Goals for Mexico: 2')).toBeOnTheScreen();
+  expect(storage.items.get('predictions')).toBe(matchday.predictions);
+
+  working();
+  await tap('Save South Africa 1–0 South Korea');
+  expect(storedPredictions()).toEqual([
+    'm49 sco 0-2 bra null',
+    'm51 sui 2-1 can 3',
+    'm52 bih 2-1 qat 1',
+    'm53 mex 2-0 cze null',
+    'm54 rsa 1-0 kor null',
+  ]);
+});
+
+test('a wrong date that release 1.0.0 stored no longer locks the pool', async () => {
+  storage.items.set('clock', matchday.clock.replace(/"now":"\d+"/, `"now":"${Date.now() + 30 * DAY}"`));
+  withoutFeedTime();
+  await launch();
+  await open('Pool');
+  expect(screen.getByTestId('entry-m53')).toBeOnTheScreen();
 });
 
 test('"Saved" appears only after the write has succeeded', async () => {

@@ -8,7 +8,7 @@ export const pool = {
     jackpotUpdated: 'Actualizado {{when}}',
     noJackpot: 'Aún no disponible',
     yourPoints: 'Tus puntos',
-    staysHere: 'Los pronósticos se quedan en este teléfono y no entran en ningún sorteo.',
+    staysHere: 'Tus pronósticos no se suben ni entran en sorteos.',
     first: 'Haz tu primer pronóstico.',
     unpredicted_one: 'Falta {{count}} partido por pronosticar',
     unpredicted_other: 'Faltan {{count}} partidos por pronosticar',

@@ -36,7 +36,7 @@ export const commit =
       let result;
       try {
         const predictions = await predictionsKey.update((stored) => {
-          const entries = byPickKey(stored);
+          const entries = byPickKey(resettled(getState(), stored));
           const kept = keptMatchesOf(stored);
           const now = dispatch(tickClock());
           result = change(entries, {

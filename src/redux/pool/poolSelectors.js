@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { facing, isSettled, isTooLate, lockReason } from '../../pool';
-import { kickoffOf } from '../../time';
+import { HOUR, kickoffOf } from '../../time';
 import { selectNow } from '../clock';
 import { createStableSelector } from '../createStableSelector';
 import { selectHeardMatch, selectMatch, selectMatches, selectMatchesById } from '../feed';
@@ -68,11 +68,13 @@ const selectUnpredictedIds = createStableSelector(
 export const selectUnpredictedCount = (state) => selectUnpredictedIds(state).length;
 
 export const selectUnpredictedTodayCount = createSelector(
-  [selectUnpredictedIds, selectMatchesById, selectCalendar, selectToday],
-  (ids, matches, calendar, today) =>
+  [selectUnpredictedIds, selectMatchesById, selectCalendar, selectToday, selectNow],
+  (ids, matches, calendar, today, now) =>
     ids
       .map((id) => matches[id])
-      .filter((match) => !match.awaitingNewTime && calendar.day(match.kickoffUtc) === today).length,
+      // Working out a local day is slow, so it is done only for the matches that are near.
+      .filter((match) => !match.awaitingNewTime && kickoffOf(match) - now < 25 * HOUR)
+      .filter((match) => calendar.day(match.kickoffUtc) === today).length,
 );
 
 /** The predictions whose match is not open, in kickoff order. */

@@ -5,19 +5,16 @@ export function Jackpot({ jackpot }) {
   const { t } = useWording();
   const { locale } = useCalendar();
   const when = useWhen();
-  const caption = jackpot
-    ? [t('pool.jackpotUpdated', { when: when(jackpot.updatedAt) }), jackpot.sample && t('common.sample')]
-    : [t('pool.noJackpot')];
   return (
     <View style={styles.jackpot}>
       <Text variant="label" tone="muted">
-        {t('pool.jackpot')}
+        {[t('pool.jackpot'), jackpot?.sample && t('common.sample')].filter(Boolean).join(' · ')}
       </Text>
       <Text variant="score">
         {jackpot ? `${jackpot.amount.toLocaleString(locale)} ${jackpot.currency}` : '–'}
       </Text>
       <Text variant="caption" tone="muted">
-        {caption.filter(Boolean).join(' · ')}
+        {jackpot ? t('pool.jackpotUpdated', { when: when(jackpot.updatedAt) }) : t('pool.noJackpot')}
       </Text>
     </View>
   );

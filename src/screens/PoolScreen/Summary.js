@@ -4,6 +4,7 @@ import { PredictionsProblem, Text, useAnswer, useWording } from '../../component
 import { paths } from '../../feed';
 import { selectTally } from '../../redux/pool';
 import { GUTTER, themedStyles } from '../../theme';
+import { HowToEnter } from './HowToEnter';
 import { Jackpot } from './Jackpot';
 
 export function Summary() {
@@ -36,7 +37,7 @@ export function Summary() {
             )}
           </View>
         </View>
-        {jackpot?.howToEnter ? <Text variant="caption">{jackpot.howToEnter}</Text> : null}
+        {jackpot?.howToEnter ? <HowToEnter text={jackpot.howToEnter} /> : null}
         <Text variant="caption" tone="muted">
           {t('pool.staysHere')}
         </Text>
