@@ -54,6 +54,30 @@ test('a tall picture, a wide table and a long address are whole and legible', as
   }
 });
 
+test('a withdrawn article is not available, whether it was listed or fetched by itself', async ({
+  during,
+  newPhone,
+}) => {
+  const listed = Array.from({ length: 50 }, (_, number) => [`articles/s${number}.md`, articleFile()]);
+  const old = articleFile({ publishedAt: '2019-01-01T12:00Z' });
+  const feed = await during(startNewsroom({ ...Object.fromEntries(listed), 'articles/old.md': old }));
+  const page = await newPhone({ baseURL: feed.url });
+
+  const article = await open(page, 'Article', { id: 'old' });
+  await expect(article).toContainText('Texto.');
+  await stored(page, 'cache.details', '/articles/old');
+  feed.withdraw('articles/old.md');
+  await expect.poll(async () => (await feed.ask('/articles/old')).status).toBe(404);
+  await page.reload();
+  await expect(article).toContainText('Not available');
+
+  await open(page, 'Article', { id: 's0' });
+  await expect(article).toContainText('Texto.');
+  await answered(page);
+  feed.withdraw('articles/s0.md');
+  await expect(article).toContainText('Not available');
+});
+
 test('offline after a restart, articles have their text and pictures, and Privacy counts them', async ({
   page,
   feed,

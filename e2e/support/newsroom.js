@@ -1,6 +1,7 @@
 // A feed with the real tournament, and articles and pictures that a test writes.
 import { createHash } from 'node:crypto';
-import { cpSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
+import path from 'node:path';
 import sharp from 'sharp';
 import { inPackage } from '../../server/cli/options.js';
 import { folderWith, writeFiles } from '../../server/test/folders.js';
@@ -36,5 +37,9 @@ export async function startNewsroom(files) {
     filter: (from) => !/(articles|pictures)$/.test(from),
   });
   const feed = await startStandIn('--content', folder);
-  return { ...feed, publish: (more) => writeFiles(folder, more) };
+  return {
+    ...feed,
+    publish: (more) => writeFiles(folder, more),
+    withdraw: (file) => rmSync(path.join(folder, file)),
+  };
 }

@@ -2,17 +2,20 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { listReminders } from '../../alerts';
 import { FactRow, useWording } from '../../components';
+import { useFamily } from '../../components/useFamily';
 import { useImageSupply } from '../../components/useImageSupply';
 import { countTemporaryFiles } from '../../device';
 import { paths } from '../../feed';
 import { selectMatches, selectStoredPages } from '../../redux/feed';
 import { findBodies, selectStoredArticleCount } from '../../redux/news';
 import { selectDrafts, selectPredictionCount } from '../../redux/pool';
+import { selectOtherPlayerCount } from '../../redux/pool/family';
 import { selectSettings } from '../../redux/settings';
 
 const selectCounts = (state) => ({
   predictions: selectPredictionCount(state),
   drafts: Object.keys(selectDrafts(state)).length,
+  players: selectOtherPlayerCount(state),
   favourites: selectSettings(state).favouriteTeamIds.length,
   followed: selectSettings(state).followedMatchIds.length,
   matches: selectMatches(state).length,
@@ -29,6 +32,7 @@ function useImageCount(kind) {
 export function StoredCounts() {
   const { t } = useWording();
   const dispatch = useDispatch();
+  useFamily();
   const stored = useSelector(selectCounts, shallowEqual);
   const images = useImageCount('crests') + useImageCount('pictures');
   const [files] = useState(countTemporaryFiles);

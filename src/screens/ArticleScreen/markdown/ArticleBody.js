@@ -38,7 +38,7 @@ const rules = {
   table: ({ key }, children, parents, sheet) => (
     <ScrollView
       key={key}
-      testID="table"
+      style={styles.table}
       horizontal
       persistentScrollbar
       contentContainerStyle={styles.tableRoom}
@@ -63,5 +63,7 @@ export function ArticleBody({ markdown }) {
 
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 16 / 9, borderRadius: 6 },
-  tableRoom: { flexGrow: 1, paddingVertical: 10 },
+  // A table that runs to the screen's edge shows that there is more of it.
+  table: { marginRight: -16 },
+  tableRoom: { flexGrow: 1, paddingVertical: 10, paddingRight: 16 },
 });

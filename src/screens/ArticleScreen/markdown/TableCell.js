@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTextScale } from '../../../theme';
 import { columnWidths } from './columnWidths';
 
@@ -9,10 +9,8 @@ export function TableCell({ table, column, children }) {
   const { fontScale } = useTextScale();
   const width = Math.ceil(columnWidths(table)[column] * TABLE_FONT_SIZE * fontScale) + 2 * PADDING;
   return (
-    <View testID="table-cell" style={[styles.cell, { width }]}>
+    <View style={{ width, flexGrow: width, padding: PADDING }}>
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ cell: { flexGrow: 1, padding: PADDING } });

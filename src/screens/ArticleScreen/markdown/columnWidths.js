@@ -1,7 +1,7 @@
 // Rows are laid out one by one, so the columns' widths are worked out from their text.
 // Barlow's capitals average 0.62 of the font's size, and its widest letters 0.9.
 const widthOf = (text) => text.length * 0.62 + (text.match(/[MWmw@%]/g)?.length ?? 0) * 0.28;
-// A longer cell wraps between its words; only an address has a longer word.
+// A cell asks for two lines, or more if it is long. Only an address has a longer word.
 const WIDEST_LINE = 12;
 const WIDEST_WORD = 16;
 
@@ -10,7 +10,7 @@ const textOf = (node) => (node.children.length > 0 ? node.children.map(textOf).j
 function cellWidth(cell) {
   const text = textOf(cell) ?? '';
   const widestWord = Math.max(...text.split(' ').map(widthOf));
-  return Math.max(Math.min(widthOf(text), WIDEST_LINE), Math.min(widestWord, WIDEST_WORD));
+  return Math.max(Math.min(widthOf(text) / 2, WIDEST_LINE), Math.min(widestWord, WIDEST_WORD));
 }
 
 const measured = new WeakMap();

@@ -20,7 +20,7 @@ export function markdownStyles(roles, italicFamily) {
     heading5: heading(17),
     heading6: heading(17),
     link: { color: roles.primary },
-    blockquote: { ...box, borderColor: roles.primary, paddingHorizontal: 10 },
+    blockquote: { ...box, borderColor: roles.primary, paddingHorizontal: 10, marginVertical: 6 },
     code_inline: { ...box, padding: 0 },
     code_block: box,
     fence: box,
