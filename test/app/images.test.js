@@ -31,8 +31,7 @@ withStandIn();
 const HIDDEN_TOO = { includeHiddenElements: true };
 const TEAMS = 48;
 
-const imagesIn = (testId) =>
-  within(screen.getByTestId(testId, HIDDEN_TOO)).queryAllByTestId('image', HIDDEN_TOO);
+const imagesIn = (testId) => inside(testId).queryAllByTestId('image', HIDDEN_TOO);
 const contentOf = (image) => files.byUri.get(image.props.source.uri).toString('latin1', 0, 20);
 const among = (paths, folder) => paths.filter((path) => path.startsWith(`/${folder}/`));
 const answerCrests = (answer) =>
@@ -146,10 +145,12 @@ describe('pictures', () => {
     network.meddle = (path) => (path.includes('full') ? new Promise((go) => (deliver = go)) : undefined);
     await tap(/^Story 7,/);
     expect(imagesIn('screen-Article').map(contentOf)).toEqual([expect.stringMatching(/^small-7/)]);
-    const rowsBefore = imagesIn('screen-News').map(({ props }) => props);
+    const coveredList = within(screen.getByTestId('screen-News', HIDDEN_TOO));
+    const rowProps = () => coveredList.getAllByTestId('image', HIDDEN_TOO).map(({ props }) => props);
+    const before = rowProps();
     await perform(deliver);
     expect(imagesIn('screen-Article').map(contentOf)).toEqual([expect.stringMatching(/^full-7/)]);
-    imagesIn('screen-News').forEach(({ props }, row) => expect(props).toBe(rowsBefore[row]));
+    rowProps().forEach((props, row) => expect(props).toBe(before[row]));
   });
 
   test('offline after a restart the newest have theirs, though News was never opened', async () => {
