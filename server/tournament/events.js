@@ -1,7 +1,5 @@
 import { isGoal, scoringSide } from '../../contract/index.js';
 
-export { isGoal, scoringSide };
-
 export const playerIdOf = (teamId, number) => (number === undefined ? undefined : `${teamId}-${number}`);
 
 export const byMinute = (a, b) => a.minute - b.minute || (a.addedMinute ?? 0) - (b.addedMinute ?? 0);
