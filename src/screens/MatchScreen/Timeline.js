@@ -36,7 +36,7 @@ const describeKick = ({ playerName, scored }, t) => ({
 export function Timeline({ detail }) {
   const { t, side: nameOf } = useWording();
   const items = useMemo(() => timelineOf(detail), [detail]);
-  const count = useFirstScreenful(4);
+  const count = useFirstScreenful(7);
   const { match } = detail;
 
   function renderItem({ key, event, kick, title, side, score }) {

@@ -4,8 +4,7 @@ import { paths } from '../../feed';
 import { selectShownMatch } from '../../redux/tournament';
 import { Bell } from './Bell';
 import { MatchHeader } from './MatchHeader';
-import { Parts } from './Parts';
-import { Prediction } from './Prediction';
+import { UnderHeader } from './UnderHeader';
 import { useDetail } from './useDetail';
 
 export function MatchScreen({ route }) {
@@ -25,8 +24,7 @@ export function MatchScreen({ route }) {
         {match ? (
           <>
             <MatchHeader match={match} detail={detail} />
-            <Prediction id={id} />
-            <Parts match={match} detail={detail} />
+            <UnderHeader match={match} detail={detail} />
           </>
         ) : (
           <Awaiting path={path} />

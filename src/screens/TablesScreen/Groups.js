@@ -21,6 +21,7 @@ export const Groups = memo(function Groups() {
       renderItem={renderCard}
       initialNumToRender={2}
       maxToRenderPerBatch={1}
+      windowSize={3}
       ListHeaderComponent={tables && <GroupsHeader thirds={tables.thirds} marks={tables.marks} />}
       empty={{ title: t('tables.noGroups') }}
     />
