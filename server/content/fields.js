@@ -11,12 +11,14 @@ export const simplified = (word) => word.toLowerCase().replace(/[\s_-]/g, '');
 
 /** A value on one line. `read` gives its meaning, or calls `refuse` with the cause. */
 const scalar = (read) =>
-  z.string(expecting('one value, not a list or a group of fields; put quotes around it')).transform((typed, context) =>
-    read(typed.trim(), (cause) => {
-      context.issues.push({ code: 'custom', input: typed, message: `“${typed.slice(0, 60)}” ${cause}` });
-      return z.NEVER;
-    }),
-  );
+  z
+    .string(expecting('one value, not a list or a group of fields; put quotes around it'))
+    .transform((typed, context) =>
+      read(typed.trim(), (cause) => {
+        context.issues.push({ code: 'custom', input: typed, message: `“${typed.slice(0, 60)}” ${cause}` });
+        return z.NEVER;
+      }),
+    );
 
 export const text = (limit = 120) =>
   scalar((typed, refuse) =>
@@ -50,7 +52,9 @@ export const shaped = (pattern, example) =>
 /** A site's address. The app opens only `https:`, which is taken as meant when no scheme is typed. */
 export const website = scalar((typed, refuse) => {
   const address = /^[a-z]+:/i.test(typed) ? typed : `https://${typed}`;
-  return /^https:\/\/[^\s/@]+\.[^\s/@]+(\/\S*)?$/i.test(address) && address.length <= 200 && URL.canParse(address)
+  return /^https:\/\/[^\s/@]+\.[^\s/@]+(\/\S*)?$/i.test(address) &&
+    address.length <= 200 &&
+    URL.canParse(address)
     ? address.replace(/^https/i, 'https')
     : refuse('must be an https address, such as https://example.com');
 });

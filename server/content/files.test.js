@@ -85,14 +85,26 @@ for (const [file, text, message] of [
   ['articles/a.md', articleFile({ author: '' }), /author: is missing/],
   ['articles/a.md', articleFile({ autor: 'Ana' }), /autor: is not a field here/],
   ['articles/a.md', articleFile({ author: '@ana' }), /line 3: .*put quotes around the value: author: "@ana"/],
-  ['articles/a.md', articleFile({ author: '*Ana' }), /line 3: .*put quotes around the value: author: "\*Ana"/],
+  [
+    'articles/a.md',
+    articleFile({ author: '*Ana' }),
+    /line 3: .*put quotes around the value: author: "\*Ana"/,
+  ],
   ['articles/a.md', articleFile({ category: 'Grupo C: crónica' }), /line 4: .*category: "Grupo C: crónica"/],
   ['articles/a.md', articleFile({ category: 'El #10' }), /line 4: “ #” starts a comment; put quotes/],
   ['articles/a.md', articleFile({ category: '[VIDEO]' }), /category: must be one value.*put quotes/],
-  ['articles/a.md', articleFile({ title: '"Sin cerrar' }), /line 2: a quotation mark is opened and not closed/],
+  [
+    'articles/a.md',
+    articleFile({ title: '"Sin cerrar' }),
+    /line 2: a quotation mark is opened and not closed/,
+  ],
   ['jackpot.yaml', jackpotFile(5).replace(': usd', ':usd'), /line 2: .* a space after the colon/],
   ['jackpot.yaml', jackpotFile(5).replace('currency', '\tcurrency'), /line 2: is indented with a tab/],
-  ['jackpot.yaml', jackpotFile(5).replace('currency', ' currency'), /line 1: this line or the next is indented/],
+  [
+    'jackpot.yaml',
+    jackpotFile(5).replace('currency', ' currency'),
+    /line 1: this line or the next is indented/,
+  ],
   ['jackpot.yaml', `${jackpotFile(5)}amount: 6`, /line 4: “amount” is given twice/],
   ['jackpot.yaml', `${jackpotFile(5)}---\n${jackpotFile(6)}`, /line 4: .*second record/],
   ['publisher.yaml', 'name: Diario\nwebsite: http://example.com', /website: .* must be an https address/],
@@ -130,11 +142,7 @@ test('an amount reads the same in either convention, or is refused as ambiguous'
 });
 
 test('a shipped file that is cut short is refused, wherever the cut', () => {
-  const files = [
-    'teams/bra.yaml',
-    'availability/bel-ngoy.yaml',
-    'jackpot.yaml',
-  ];
+  const files = ['teams/bra.yaml', 'availability/bel-ngoy.yaml', 'jackpot.yaml'];
   fc.assert(
     fc.property(fc.constantFrom(...files), fc.noBias(fc.nat(100_000)), (file, cut) => {
       const [kind, id] = file.split(/[/.]/);
@@ -228,7 +236,10 @@ test('conflict markers hold back a file of any kind, and an underlined heading i
   for (const [file, text] of Object.entries(SAMPLES)) {
     const { faults } = await load({ [file]: `${text}<<<<<<< HEAD\n# uno\n=======\n# dos\n>>>>>>> main\n` });
     const line = text.split('\n').length;
-    assert.match(faults.map(describeFault).join(), new RegExp(`^${file}: line ${line}: two versions were merged`));
+    assert.match(
+      faults.map(describeFault).join(),
+      new RegExp(`^${file}: line ${line}: two versions were merged`),
+    );
   }
   assert.deepEqual((await load({ 'articles/a.md': articleFile({ body: 'Crónica\n=======' }) })).faults, []);
 });

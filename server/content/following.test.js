@@ -6,18 +6,33 @@ import { describe, test } from 'node:test';
 import { inPackage } from '../cli/options.js';
 import { startServer } from '../server.js';
 import { ask, eventually } from '../test/feedProcess.js';
-import { articleFile, folderWith, groupFolderWith, loadFolder, matchFile, winBy, writeFiles } from '../test/folders.js';
+import {
+  articleFile,
+  folderWith,
+  groupFolderWith,
+  loadFolder,
+  matchFile,
+  winBy,
+  writeFiles,
+} from '../test/folders.js';
 import { createRemovals } from './removals.js';
 import { createContentStore } from './store.js';
 import { followContent } from './watch.js';
 
 const MATCH = 'matches/m1.yaml';
-const folderAt = (goals, files) => groupFolderWith({ [MATCH]: winBy(goals), 'articles/a.md': articleFile(), ...files });
+const folderAt = (goals, files) =>
+  groupFolderWith({ [MATCH]: winBy(goals), 'articles/a.md': articleFile(), ...files });
 
 async function feedOn(t, contentFolder) {
   const lines = [];
   const say = (line) => lines.push(line);
-  const { port, stop } = await startServer({ port: 0, host: '127.0.0.1', contentFolder, report: say, confirm: say });
+  const { port, stop } = await startServer({
+    port: 0,
+    host: '127.0.0.1',
+    contentFolder,
+    report: say,
+    confirm: say,
+  });
   t.after(stop);
   const get = async (route) => (await ask(`http://127.0.0.1:${port}${route}`)).json();
   const state = async () => ({
@@ -30,7 +45,11 @@ async function feedOn(t, contentFolder) {
 
 describe('a followed folder', { concurrency: true }, () => {
   for (const [how, takeAway, putBack] of [
-    ['moved away and back', (folder, spare) => renameSync(folder, spare), (folder, spare) => renameSync(spare, folder)],
+    [
+      'moved away and back',
+      (folder, spare) => renameSync(folder, spare),
+      (folder, spare) => renameSync(spare, folder),
+    ],
     [
       'deleted and copied back',
       (folder, spare) => {
@@ -43,7 +62,8 @@ describe('a followed folder', { concurrency: true }, () => {
       'emptied and filled again',
       (folder, spare) => {
         cpSync(folder, spare, { recursive: true });
-        for (const kind of ['articles', 'matches', 'teams']) rmSync(path.join(folder, kind), { recursive: true });
+        for (const kind of ['articles', 'matches', 'teams'])
+          rmSync(path.join(folder, kind), { recursive: true });
       },
       (folder, spare) => cpSync(spare, folder, { recursive: true }),
     ],
@@ -110,7 +130,9 @@ describe('a followed folder', { concurrency: true }, () => {
 
 test('a goal that is saved while an archive is being read is published before it is through', async (t) => {
   const archiveOf = (body) =>
-    Object.fromEntries(Array.from({ length: 40 }, (_, n) => [`articles/a${n}.md`, articleFile({ title: body })]));
+    Object.fromEntries(
+      Array.from({ length: 40 }, (_, n) => [`articles/a${n}.md`, articleFile({ title: body })]),
+    );
   const folder = groupFolderWith({ [MATCH]: winBy(1), ...archiveOf('Antes') });
   let latest;
   const isGoalOut = () => latest.matches[0].events.length === 2;
@@ -162,11 +184,17 @@ test('files go only once the folder is still, and later after it has been away',
     now = time;
     return allows('articles', count);
   };
-  assert.deepEqual([goesAt(0, 1), goesAt(300, 2), goesAt(600, 2), goesAt(700, 2)], [false, false, false, true]);
+  assert.deepEqual(
+    [goesAt(0, 1), goesAt(300, 2), goesAt(600, 2), goesAt(700, 2)],
+    [false, false, false, true],
+  );
   isAbsent = true;
   assert.deepEqual([goesAt(1000, 9), goesAt(60_000, 9)], [false, false]);
   isAbsent = false;
-  assert.deepEqual([goesAt(62_000, 5), goesAt(64_000, 1), goesAt(66_000, 1), goesAt(67_000, 1)], [false, false, false, true]);
+  assert.deepEqual(
+    [goesAt(62_000, 5), goesAt(64_000, 1), goesAt(66_000, 1), goesAt(67_000, 1)],
+    [false, false, false, true],
+  );
 });
 
 test('what lies where it is not read is reported', async () => {

@@ -16,10 +16,9 @@ const teamFields = field.fields({
   name: field.text(),
   coach: field.text(),
   group: field.oneOf(GROUPS),
-  flag: field.reference.refine(
-    (flag) => /^[a-z_-]+$/.test(flag) && existsSync(flagFile(flag)),
-    { error: ({ input }) => `“${input}” is not a flag of the circle-flags package, such as mx or gb-sct` },
-  ),
+  flag: field.reference.refine((flag) => /^[a-z_-]+$/.test(flag) && existsSync(flagFile(flag)), {
+    error: ({ input }) => `“${input}” is not a flag of the circle-flags package, such as mx or gb-sct`,
+  }),
   order: field.whole(99).optional(),
   worldRanking: field.whole(999, 1).optional(),
   squad: field.each(POSITIONS, field.mapping(field.text(), field.text())).optional(),
@@ -93,7 +92,10 @@ function readArticle(bytes, id) {
   const { fields, slips } = readFields(frontMatter, articleFields);
   if (!body) throw ContentError.of('body', 'is empty');
   // Without the copy, the title, being a slice of the file's text, would keep all of that in memory.
-  return structuredClone({ record: { id, ...fields, body: packBody(body) }, slips: [...slips, ...deadLinks(body)] });
+  return structuredClone({
+    record: { id, ...fields, body: packBody(body) },
+    slips: [...slips, ...deadLinks(body)],
+  });
 }
 
 const yamlKind = (schema, toRecord = (fields) => fields) => ({
@@ -105,7 +107,12 @@ const yamlKind = (schema, toRecord = (fields) => fields) => ({
   },
 });
 
-const toNote = ({ team, player, ...note }, id) => ({ id, teamId: team, playerId: playerIdOf(team, player), ...note });
+const toNote = ({ team, player, ...note }, id) => ({
+  id,
+  teamId: team,
+  playerId: playerIdOf(team, player),
+  ...note,
+});
 
 /**
  * Each kind after those that it may refer to. It is a folder, or with `isSingle` one file at the top.
@@ -122,7 +129,13 @@ export const KINDS = {
     isRendered: true,
     read: async (bytes, id) => ({ record: { id, ...(await renderPicture(bytes)) }, slips: [] }),
   },
-  articles: { endings: ['.md', '.markdown'], maxBytes: 32 * KB, maxFiles: 10_000, isArchive: true, read: readArticle },
+  articles: {
+    endings: ['.md', '.markdown'],
+    maxBytes: 32 * KB,
+    maxFiles: 10_000,
+    isArchive: true,
+    read: readArticle,
+  },
   availability: { ...yamlKind(availabilityFields, toNote), maxFiles: 500 },
   transfers: { ...yamlKind(transferFields, (fields, id) => ({ id, ...fields })), maxFiles: 500 },
   jackpot: { ...yamlKind(jackpotFields), maxFiles: 1, isSingle: true },

@@ -36,7 +36,8 @@ test('a broken file of any kind has its last good version, and is still reported
     'teams/mar.yaml': shipped('teams/mar.yaml'),
     'articles/a.md': articleFile({ image: 'a.svg' }),
     'pictures/a.svg': shipped('pictures/balon.svg'),
-    'availability/a.yaml': 'team: bra\nplayer: 7\nstatus: OUT\nreason: Sanción\nupdatedAt: 2020-01-01T00:00Z\n',
+    'availability/a.yaml':
+      'team: bra\nplayer: 7\nstatus: OUT\nreason: Sanción\nupdatedAt: 2020-01-01T00:00Z\n',
     'transfers/a.yaml': shipped('transfers/ejemplo-b.yaml'),
     'jackpot.yaml': jackpotOf(5),
     'publisher.yaml': shipped('publisher.yaml'),
@@ -50,7 +51,8 @@ test('a broken file of any kind has its last good version, and is still reported
 });
 
 test('an absence that names no real player has its last good version', async () => {
-  const note = (player) => `team: bra\nplayer: ${player}\nstatus: OUT\nreason: Sanción\nupdatedAt: 2020-01-01T00:00Z\n`;
+  const note = (player) =>
+    `team: bra\nplayer: ${player}\nstatus: OUT\nreason: Sanción\nupdatedAt: 2020-01-01T00:00Z\n`;
   const restart = restarter(groupFolderWith({ 'availability/a.yaml': note(7) }));
   await restart();
   const { content, faults } = await restart({ 'availability/a.yaml': note(77) });
@@ -58,7 +60,10 @@ test('an absence that names no real player has its last good version', async () 
 });
 
 test('a deleted file does not come back, even when a broken one takes its name', async () => {
-  const [folder, state] = [groupFolderWith({ [MATCH]: winBy(1), 'jackpot.yaml': jackpotOf(5) }), folderWith()];
+  const [folder, state] = [
+    groupFolderWith({ [MATCH]: winBy(1), 'jackpot.yaml': jackpotOf(5) }),
+    folderWith(),
+  ];
   const running = storeOf(folder, state);
   await running.load();
   rmSync(path.join(folder, MATCH));
@@ -92,7 +97,10 @@ test('a spoiled copy is passed over, and made again', async () => {
 });
 
 test('a stray twin is reported, and loses before a restart and after it', async () => {
-  const [folder, state] = [groupFolderWith({ [MATCH]: winBy(1), 'jackpot.yaml': jackpotOf(5) }), folderWith()];
+  const [folder, state] = [
+    groupFolderWith({ [MATCH]: winBy(1), 'jackpot.yaml': jackpotOf(5) }),
+    folderWith(),
+  ];
   const running = storeOf(folder, state);
   await running.load();
   const strays = {
@@ -110,7 +118,10 @@ test('a stray twin is reported, and loses before a restart and after it', async 
 });
 
 test('pictures that were made before are in service before any is read', async () => {
-  const files = { 'pictures/a.svg': shipped('pictures/balon.svg'), 'articles/a.md': articleFile({ image: 'a.svg' }) };
+  const files = {
+    'pictures/a.svg': shipped('pictures/balon.svg'),
+    'articles/a.md': articleFile({ image: 'a.svg' }),
+  };
   const [folder, state] = [folderWith(files), folderWith()];
   const before = await storeOf(folder, state).load();
   const store = storeOf(folder, state);
@@ -142,7 +153,11 @@ describe('a real feed', { concurrency: 2 }, () => {
     t.after(feed.stop);
     assert.deepEqual(await feed.get('/matches'), before);
     assert.equal(before.find(({ id }) => id === 'm75').awayTeamId, 'mar');
-    for (const report of [/^matches\/m50\.yaml: /m, /^teams\/mar\.yaml: flag: “marruecos”/m, /bra-7|bra.* 7\b|\b7\b.*bra/i]) {
+    for (const report of [
+      /^matches\/m50\.yaml: /m,
+      /^teams\/mar\.yaml: flag: “marruecos”/m,
+      /bra-7|bra.* 7\b|\b7\b.*bra/i,
+    ]) {
       await eventually(() => assert.match(feed.output(), report));
     }
   });
@@ -169,7 +184,10 @@ describe('a real feed', { concurrency: 2 }, () => {
   });
 
   test('writes only to the state folder that systemd gives it', async () => {
-    assert.match(readFileSync(inPackage('deploy/world-cup-live-scores.service'), 'utf8'), /^StateDirectory=\S+$/m);
+    assert.match(
+      readFileSync(inPackage('deploy/world-cup-live-scores.service'), 'utf8'),
+      /^StateDirectory=\S+$/m,
+    );
     const [folder, home, state] = [groupFolderWith({ [MATCH]: winBy(1) }), folderWith(), folderWith()];
     const listing = () => readdirSync(folder, { recursive: true });
     const before = listing();

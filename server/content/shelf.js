@@ -139,7 +139,10 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
     setStrays(found.filter(({ file }) => statIn(file)));
     // A save by delete and rename must not hand the id to a stray twin for a moment.
     const isBack = (old, file) =>
-      old !== file && !found.some((stray) => stray.file === old) && statIn(old) && statIn(old).ino !== statIn(file)?.ino;
+      old !== file &&
+      !found.some((stray) => stray.file === old) &&
+      statIn(old) &&
+      statIn(old).ino !== statIn(file)?.ino;
     await inTurns(changed, async (listed) => {
       if (!mayRead() || isBack(entries.get(listed.id).file, listed.file)) return;
       await reread(listed);

@@ -15,7 +15,8 @@ const byKind = (make) => Object.fromEntries(Object.keys(KINDS).map((kind) => [ki
 function remembered(compute) {
   let last;
   return (...args) => {
-    if (!last || args.some((arg, place) => arg !== last.args[place])) last = { args, result: compute(...args) };
+    if (!last || args.some((arg, place) => arg !== last.args[place]))
+      last = { args, result: compute(...args) };
     return last.result;
   };
 }
@@ -42,7 +43,9 @@ export function createContentStore(
   }));
   const tournament = () => tournamentOf(shelves.teams.view(), shelves.matches.view());
 
-  const recheckAgainst = remembered(() => Object.keys(REFERENCE_CHECKS).forEach((kind) => shelves[kind].recheck()));
+  const recheckAgainst = remembered(() =>
+    Object.keys(REFERENCE_CHECKS).forEach((kind) => shelves[kind].recheck()),
+  );
 
   const matchFaults = remembered((known, time) =>
     reviewTournament(known, { now: time, ids: known.ids }).faults.map(({ id, field, cause }) =>
@@ -55,7 +58,9 @@ export function createContentStore(
     const results = articles.map(illustrate);
     return {
       records: results.map(({ record }) => record),
-      faults: results.flatMap(({ record, slips }) => slips.map((slip) => faultIn('articles', record.id, ...slip))),
+      faults: results.flatMap(({ record, slips }) =>
+        slips.map((slip) => faultIn('articles', record.id, ...slip)),
+      ),
     };
   });
 

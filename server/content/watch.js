@@ -54,7 +54,11 @@ export async function followContent(store, { onLoad, onError }) {
 
   async function refresh(kind, hooks) {
     if (isStopped) return;
-    await shelves[kind].refresh({ mayRead: () => !isStopped, mayRemove: (count) => removals.allows(kind, count), ...hooks });
+    await shelves[kind].refresh({
+      mayRead: () => !isStopped,
+      mayRemove: (count) => removals.allows(kind, count),
+      ...hooks,
+    });
     publish();
     if (removals.isWaiting(kind)) setTimeout(lanes[kind], REMOVAL_RETRY_MS).unref();
   }
@@ -65,7 +69,9 @@ export async function followContent(store, { onLoad, onError }) {
   const lanes = Object.fromEntries(
     ALL_KINDS.map((kind) => [
       kind,
-      lane(() => refresh(kind, { settle, onRead: KINDS[kind].isRendered ? showProgress : undefined }).catch(onError)),
+      lane(() =>
+        refresh(kind, { settle, onRead: KINDS[kind].isRendered ? showProgress : undefined }).catch(onError),
+      ),
     ]),
   );
 

@@ -6,7 +6,8 @@ import { ContentError } from './text.js';
 const OPTIONS = { schema: 'failsafe', prettyErrors: false, logLevel: 'error' };
 
 // A field that holds a sentence, whole on its line. Any sign may appear in one.
-const SENTENCE = /^((title|reason|how[ _-]?to[ _-]?enter|fee[ _-]?text|contact) *:[ \t]+)(\S.*?)[ \t]*$(?!\n+[ \t]+[^\s#])/gim;
+const SENTENCE =
+  /^((title|reason|how[ _-]?to[ _-]?enter|fee[ _-]?text|contact) *:[ \t]+)(\S.*?)[ \t]*$(?!\n+[ \t]+[^\s#])/gim;
 const SIGNS = /^[^\p{L}\d]|:(\s|$)|\s#/u;
 const OPEN_QUOTE = /^("[^"]*|'[^']*)$/;
 
@@ -85,6 +86,7 @@ export function readFields(yaml, schema) {
   const slips = [];
   // Text pasted from a web page brings no-break spaces, which YAML does not take for spaces.
   const { data, error } = schema.safeParse(parseYaml(quoteSentences(yaml.replaceAll('\u00A0', ' '), slips)));
-  if (error) throw new ContentError(error.issues.map(({ path, message }) => [fieldName(path) || 'file', message]));
+  if (error)
+    throw new ContentError(error.issues.map(({ path, message }) => [fieldName(path) || 'file', message]));
   return { fields: data, slips };
 }
