@@ -25,6 +25,12 @@ export function Desk({ board, outbox }) {
   const [words, otherWords] = language.startsWith('es') ? [spanish, english] : [english, spanish];
   const matches = inPageOrder(board.state.matches.values(), board.now());
   const otherFaults = faults.filter((fault) => !matches.some((match) => isAbout(match, fault)));
+  // A match whose file cannot be used has no card to show its fault on, and may be in play.
+  const isOfMissingMatch = ({ kind, id }) => kind === 'matches' && !schedule.some((match) => match.id === id);
+  const looseFaults =
+    otherFaults.length > 0 &&
+    html`<${Faults} title=${words.faults.elsewhere(otherFaults.length)} faults=${otherFaults} />`;
+  const areFaultsFirst = otherFaults.some(isOfMissingMatch);
 
   useEffect(() => {
     document.documentElement.lang = words.code;
@@ -57,6 +63,7 @@ export function Desk({ board, outbox }) {
         ${silence && html`<p class="notice" role="alert">${words.silence[silence]}</p>`}
       </div>
       <main>
+        ${areFaultsFirst && looseFaults}
         ${isFinding && html`<${Finder} schedule=${schedule} onPick=${goTo} onClose=${() => setFinding(false)} />`}
         ${matches.length === 0 && html`<p class="empty">${day ? words.noMatches : words.loading}</p>`}
         <div class="matches">
@@ -74,7 +81,7 @@ export function Desk({ board, outbox }) {
             `,
           )}
         </div>
-        ${otherFaults.length > 0 && html`<${Faults} title=${words.faults.elsewhere(otherFaults.length)} faults=${otherFaults} />`}
+        ${!areFaultsFirst && looseFaults}
       </main>
     <//>
   `;
