@@ -17,14 +17,14 @@ const slice = createSlice({
   reducers: { lateMatchMoved: (state, { payload: { id, at } }) => void (state.movedAt[id] = at) },
 });
 
-export const selectMovedAt = (state) => state.latePlay?.movedAt;
+export const selectMovedAt = (state) => state.latePlay.movedAt;
+
+const isLate = (match, now) =>
+  isInPlay(match) && !match.interruption && now - kickoffOf(match) > LONGEST_MATCH;
 
 /** Still in play, by the last word that the phone has, when no match could be, and not resumed either. */
 export const isOverdue = (match, now, movedAt) =>
-  isInPlay(match) &&
-  !match.interruption &&
-  now - kickoffOf(match) > LONGEST_MATCH &&
-  !(now - movedAt?.[match.id] < LONGEST_BREAK);
+  isLate(match, now) && now - (movedAt[match.id] ?? -Infinity) > LONGEST_BREAK;
 
 function noticeLatePlay({ payload: { changes } }, { dispatch, getState }) {
   const at = selectNow(getState());
@@ -32,7 +32,7 @@ function noticeLatePlay({ payload: { changes } }, { dispatch, getState }) {
     const hasMoved = ['status', 'minute', 'addedMinute', 'homePens', 'awayPens'].some(
       (field) => before?.[field] !== match[field],
     );
-    if (hasMoved && silence < LONGEST_POLL && isOverdue(match, at))
+    if (hasMoved && silence < LONGEST_POLL && isLate(match, at))
       dispatch(slice.actions.lateMatchMoved({ id: match.id, at }));
   }
 }

@@ -5,10 +5,13 @@ import { COLUMNS, layOutBracket } from './layout';
 import { RoundTitles } from './RoundTitles';
 import { Tree } from './Tree';
 
+// iOS lets a scroll bounce past the end.
+const withinBoard = (x, sizes, viewport) => Math.max(0, Math.min(x, boardWidth(sizes) - viewport.width));
+
 /** How far across the bracket opens, so as to show a match. */
 function openingX(match, sizes, viewport) {
   const column = match?.stage === 'THIRD' ? COLUMNS.length - 1 : COLUMNS.indexOf(match?.stage);
-  return Math.max(0, Math.min(column * columnStep(sizes), boardWidth(sizes) - viewport.width));
+  return withinBoard(column * columnStep(sizes), sizes, viewport);
 }
 
 /**
@@ -41,7 +44,7 @@ export function Canvas({ links, focusId, ...treeProps }) {
   }
 
   function followAcross({ nativeEvent: { contentOffset } }) {
-    const column = columnAt(contentOffset.x, sizes);
+    const column = columnAt(withinBoard(contentOffset.x, sizes, viewport), sizes);
     if (column === firstColumn) return;
     anchor.current.id = links.find(({ id, stage }) => stage === COLUMNS[column] && pathIds.includes(id))?.id;
     setFirstColumn(column);
