@@ -42,7 +42,7 @@ test('an own goal is on the side that it counts for, and each goal has the runni
   expect(hakimi).toHaveStyle({ flexDirection: 'row' });
   expect(ownGoal).toHaveStyle({ flexDirection: 'row-reverse' });
   expect(scorersOf('home')).toEqual(['Achraf Hakimi 39′']);
-  expect(scorersOf('away')).toEqual(['Yassine Bounou 10′\u00a0(og)']);
+  expect(scorersOf('away')).toEqual(['Yassine Bounou 10′ (og)']);
 });
 
 test('a finished match has its breaks, and no bell', async () => {
@@ -136,7 +136,7 @@ test('on a feed that gives only players’ ids, the squads name them', async () 
   }));
   await openMatch('m50');
   await settle();
-  expect(scorersOf('away')).toEqual(['Yassine Bounou 10′\u00a0(og)']);
+  expect(scorersOf('away')).toEqual(['Yassine Bounou 10′ (og)']);
 });
 
 test('before kickoff, and offline, it has each side’s results and absences, and the group’s table', async () => {

@@ -10,7 +10,7 @@ export function Champions({ teamId }) {
   return (
     <Tappable label={title} onPress={() => navigation.navigate('Team', { id: teamId })} style={styles.card}>
       <Crest teamId={teamId} size={48} />
-      <Text variant="headline" style={styles.title}>
+      <Text variant="headline" maxFontSizeMultiplier={1.4} style={styles.title}>
         {title}
       </Text>
       <Icon name="award" size={28} tone="accentText" />

@@ -8,7 +8,7 @@ import { selectCalendar, selectSettings, selectToday } from '../../redux/setting
 import { isOverdue, selectMovedAt } from '../../redux/tournament';
 import { DAY, HOUR, kickoffOf, MINUTE } from '../../time';
 
-const SECTIONS = ['inPlay', 'later', 'results', 'others', 'unconfirmed', 'yesterday'];
+const SECTIONS = ['inPlay', 'later', 'others', 'results', 'unconfirmed', 'yesterday'];
 
 const dayBefore = (day) => new Date(Date.parse(day) - DAY).toISOString().slice(0, 10);
 

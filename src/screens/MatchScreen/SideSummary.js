@@ -11,9 +11,7 @@ export function SideSummary({ detail, side, isStacked }) {
   const kicks = detail.shootout?.filter((kick) => scoringSide(detail.match, kick) === side) ?? [];
   const alignment = isStacked ? 'centred' : side;
   const timeOf = (goal) =>
-    goal.type === 'GOAL'
-      ? minuteText(goal)
-      : `${minuteText(goal)}\u00a0(${t(`timeline.marks.${goal.type}`)})`;
+    goal.type === 'GOAL' ? minuteText(goal) : `${minuteText(goal)} (${t(`timeline.marks.${goal.type}`)})`;
   const outcomes = kicks.map(({ scored }) => t(scored ? 'timeline.scored' : 'timeline.missed')).join(', ');
   return (
     <View testID={`scorers-${side}`} style={!isStacked && styles.half}>

@@ -23,7 +23,11 @@ export function TimelineRow({ side, teamId, when, mark, title, caption, score, i
           {caption}
         </Text>
       </View>
-      {score && <Text variant={isMajor ? 'score' : 'figure'}>{score}</Text>}
+      {score && (
+        <Text variant={isMajor ? 'score' : 'figure'} maxFontSizeMultiplier={1.2} style={styles.score}>
+          {score}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -33,5 +37,6 @@ const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse' },
   lead: { minWidth: 38, alignItems: 'center' },
   words: { flexShrink: 1 },
+  score: { flexShrink: 0 },
   rightAligned: { textAlign: 'right' },
 });
