@@ -3,6 +3,6 @@ export { isDraft } from './checks';
 export { isTooLate, isUpcoming, lockReason, withPostponement } from './lock';
 export { byPickKey, facing, hasTeams, isSamePick, isSameScore, pickKey, teamsOf } from './pairing';
 export { PoolError } from './PoolError';
-export { entryOf, isPending, isSetAside, MAX_GOALS, settle, step } from './prediction';
+export { entryOf, isPending, isSetAside, isUpToDate, MAX_GOALS, settle, step } from './prediction';
 export { isSettled, POINTS, roundOrder, settledPoints, tally, verdictOn } from './scoring';
 export { decodeStored, encodeStored } from './storedFormat';

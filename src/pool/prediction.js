@@ -41,6 +41,10 @@ export const settle = (entry, match) => ({
   ),
 });
 
+/** Whether settling a prediction by this match would leave it as it is. */
+export const isUpToDate = (prediction, match) =>
+  KEPT_FIELDS.every((field) => prediction.match[field] === (match[field] ?? undefined));
+
 /** Whether another team has taken a place in the prediction's match. */
 export const isSetAside = (prediction) => !facing(prediction, prediction.match);
 

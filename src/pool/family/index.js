@@ -12,5 +12,5 @@ export {
   NO_FAMILY,
   playerIdFrom,
 } from './player';
-export { rank } from './ranking';
+export { rank, scoreOf } from './ranking';
 export { decodeFamily, encodeFamily, packFamily, unpackFamily } from './storedFamily';

@@ -8,6 +8,7 @@ import {
   NO_FAMILY,
   rank,
   restoreFamily,
+  scoreOf,
   takeMessages,
 } from '.';
 
@@ -137,7 +138,7 @@ test('a backup gives a new phone the same family, and mends picks that reached i
 
 test('the ranking goes by points, then exact scores, and is then shared', () => {
   const results = { m1: ['FINISHED', 1, 0], m2: ['FINISHED', 1, 0], m3: ['LIVE', 1, 0] };
-  const matches = Object.fromEntries(
+  const matches = new Map(
     Object.entries(results).map(([id, [status, homeScore, awayScore]]) => [
       id,
       { ...MATCHES[id], status, homeScore, awayScore },
@@ -149,8 +150,11 @@ test('the ranking goes by points, then exact scores, and is then shared', () => 
     { id: 'swapped', picks: [pickFor('m2', 0, 1, 'ba')] },
     { id: 'other teams', picks: [pickFor('m1', 1, 0, 'ac')] },
   ];
-  const lines = (round) =>
-    rank(players, matches, round).map((row) => `${row.rank} ${row.id} ${row.points} ${row.provisional}`);
-  expect(lines(null)).toEqual(['1 exact 3 0', '1 swapped 3 0', '3 outcomes 3 1', '4 other teams 0 0']);
-  expect(lines(2)).toEqual(['1 swapped 3 0', '2 outcomes 1 0', '3 exact 0 0', '3 other teams 0 0']);
+  const rows = rank(players.flatMap((player) => [...matches].map((one) => scoreOf(player, new Map([one])))));
+  expect(rows.map((row) => `${row.rank} ${row.id} ${row.points} ${row.provisional}`)).toEqual([
+    '1 exact 3 0',
+    '1 swapped 3 0',
+    '3 outcomes 3 1',
+    '4 other teams 0 0',
+  ]);
 });

@@ -1,6 +1,6 @@
 // Every change to a prediction goes through `commit`, and the lock is checked inside it.
 import { shallowEqual } from 'react-redux';
-import { byPickKey, decodeStored, encodeStored, PoolError, settle } from '../../pool';
+import { byPickKey, decodeStored, encodeStored, isUpToDate, PoolError, settle } from '../../pool';
 import { tickClock } from '../clock';
 import { selectHeardMatch, selectMatch } from '../feed';
 import { noticeRaised } from '../notice';
@@ -19,8 +19,7 @@ export function resettled(state, entries, kept = keptMatchesOf(entries)) {
   const matchOf = (id) => selectHeardMatch(state, id) ?? kept[id] ?? selectMatch(state, id);
   const settled = entries.map((entry) => {
     const match = matchOf(entry.matchId);
-    // What was settled by this very copy needs nothing, which is every prediction at a launch.
-    return match === entry.match ? entry : settle(entry, match);
+    return entry.match && isUpToDate(entry, match) ? entry : settle(entry, match);
   });
   return [...byPickKey(settled).values()];
 }

@@ -23,11 +23,11 @@ export function guardedKey(key, { subject, decode, encode }) {
      * never written over, and that a second browser tab's changes survive.
      */
     async update(change) {
-      const before = decode(await readText());
+      const storedText = await readText();
+      const before = decode(storedText);
       const after = change(before);
-      if (after === before) return after;
-      const text = encode(after);
-      if (text !== encode(before)) await writeText(key, text);
+      const text = after === before ? storedText : encode(after);
+      if (text !== storedText) await writeText(key, text);
       return after;
     },
 

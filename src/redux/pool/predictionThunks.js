@@ -1,6 +1,8 @@
+import { shallowEqual } from 'react-redux';
+import { isInPlay } from '../../../contract';
 import { pickLine } from '../../i18n/poolWording';
 import { facing, isDraft, isSamePick, isSetAside, pickKey, PoolError, teamsOf } from '../../pool';
-import { sameJson } from '../../sameJson';
+import { SECOND } from '../../time';
 import { noticeRaised } from '../notice';
 import { selectWording } from '../settings';
 import { commit, explainingRefusal, predictionsKey, resettled } from './commit';
@@ -26,7 +28,7 @@ export const settlePredictions = () => async (dispatch, getState) => {
   const state = getState();
   const before = selectPredictions(state);
   const after = resettled(state, before);
-  if (sameJson(before, after)) return;
+  if (shallowEqual(before, after)) return;
   dispatch(predictionsSettled(after));
 
   const stood = (prediction) => !isSetAside(selectPredictionByKey(state, pickKey(prediction)));
@@ -35,6 +37,9 @@ export const settlePredictions = () => async (dispatch, getState) => {
     const values = { count: fallen.length, pick: pickLine(fallen[0], selectWording(state)) };
     dispatch(noticeRaised('pool.setAsideNotice', { values }));
   }
+  // A goal changes no lock and no settled point, so it is drawn before it is written.
+  const isOnlyGoals = after.every((next, index) => next === before[index] || [next, before[index]].every(({ match }) => isInPlay(match)));
+  if (isOnlyGoals && fallen.length === 0) await new Promise((resolve) => setTimeout(resolve, SECOND));
   await dispatch(commit(() => {})).catch(() => {});
 };
 

@@ -1,21 +1,25 @@
 // { ids, entities, problem }: the stored predictions by `pickKey`, in kickoff order, each with its points and a copy
 // of its match. `problem` is null, or why the stored ones could not be read.
 import { createEntityAdapter, createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { byKickoff } from '../../../contract';
 import { pickKey, tally } from '../../pool';
 import { sameJson } from '../../sameJson';
 
 /** Those that have not changed stay the same objects, so that their rows are not drawn again. */
 function holding(state, predictions, problem) {
-  const before = original(state).entities;
+  const before = original(state);
   const ids = [];
   const entities = {};
   for (const prediction of [...predictions].sort((a, b) => byKickoff(a.match, b.match))) {
     const key = pickKey(prediction);
     ids.push(key);
-    entities[key] = before[key] && sameJson(before[key], prediction) ? before[key] : prediction;
+    const held = before.entities[key];
+    entities[key] = held === prediction || (held && sameJson(held, prediction)) ? held : prediction;
   }
-  return { ids, entities, problem };
+  return problem === before.problem && shallowEqual(entities, before.entities)
+    ? before
+    : { ids, entities, problem };
 }
 
 export const predictionsSlice = createSlice({

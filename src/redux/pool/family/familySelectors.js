@@ -1,9 +1,12 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { hasResult, isInPlay } from '../../../../contract';
 import { facing, isTooLate, roundOrder } from '../../../pool';
-import { distinctNames, isLate, rank } from '../../../pool/family';
+import { distinctNames, isLate, rank, scoreOf } from '../../../pool/family';
+import { kickoffOf } from '../../../time';
 import { createStableSelector } from '../../createStableSelector';
 import { selectMatches, selectMatchesById } from '../../feed';
-import { selectKeptMatches, selectLockReason, selectLockState } from '../poolSelectors';
+import { selectKeptMatches, selectLockReason, selectLockState, selectPoolMatch } from '../poolSelectors';
 import { selectPredictions } from '../predictionsSlice';
 
 /** Stands for the fan among the players' ids. */
@@ -15,8 +18,6 @@ export const selectMyName = (state) => state.family.me?.name ?? '';
 export const selectOtherPlayerCount = (state) => state.family.players.length;
 
 const selectOthers = (state) => state.family.players;
-
-export const selectPlayer = (state, id) => selectOthers(state).find((player) => player.id === id);
 
 const selectNames = createSelector([(state) => state.family], distinctNames);
 
@@ -33,10 +34,38 @@ const selectKnownMatches = createSelector([selectKeptMatches, selectMatchesById]
   ...matches,
 }));
 
-/** `round` is a `roundOrder`, or null for all. */
+const selectRound = (state, round) => round;
+
+const isInRound = (match, round) => round === null || roundOrder(match) === round;
+
+/** A selector of the others' scores from the round's matches that pass `test`, worked out only when those change. */
+function selectorOfScores(test) {
+  const selectCounted = createSelector(
+    [selectKnownMatches, selectRound],
+    (matches, round) => Object.values(matches).filter((match) => test(match) && isInRound(match, round)),
+    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );
+  return createSelector([selectOthers, selectCounted], scoresOf);
+}
+
+function scoresOf(players, matches) {
+  const byId = new Map(matches.map((match) => [match.id, match]));
+  return players.map((player) => scoreOf(player, byId));
+}
+
+/** `round` is a `roundOrder`, or null for all. A goal has only the matches in play counted again. */
 export const selectRanking = createStableSelector(
-  [selectPlayers, selectKnownMatches, (state, round) => round],
-  rank,
+  [
+    selectPredictions,
+    selectKnownMatches,
+    selectRound,
+    selectorOfScores(hasResult),
+    selectorOfScores(isInPlay),
+  ],
+  (picks, matches, round, settled, provisional) => {
+    const counted = Object.values(matches).filter((match) => isInRound(match, round));
+    return rank([...scoresOf([{ id: ME, picks }], counted), ...settled, ...provisional]);
+  },
 );
 
 const selectStartedIds = createStableSelector([selectLockState], (state) =>
@@ -52,9 +81,9 @@ const selectPickedIds = createSelector(
 
 /** The locked matches that another player has a pick for, the latest first. */
 export const selectRevealedIds = createStableSelector(
-  [selectStartedIds, selectPickedIds, selectMatchesById, (state, round) => round],
+  [selectStartedIds, selectPickedIds, selectMatchesById, selectRound],
   (ids, picked, matches, round) =>
-    ids.filter((id) => picked.has(id) && (round === null || roundOrder(matches[id]) === round)).reverse(),
+    ids.filter((id) => picked.has(id) && isInRound(matches[id], round)).reverse(),
 );
 
 /** The rounds that have begun, the latest first, as `{order, stage, matchday}`. */
@@ -79,19 +108,25 @@ export const selectRevealedPicks = createStableSelector(
     })),
 );
 
-function latePicksOf(player, matches) {
-  return (player?.picks ?? []).flatMap((pick) => {
-    const match = pick.late && matches[pick.matchId];
+const selectLatePicksById = createSelector(
+  [selectOthers],
+  (others) => new Map(others.map(({ id, picks }) => [id, picks.filter(({ late }) => late)])),
+);
+
+const selectLatePicksOf = (state, id) => selectLatePicksById(state).get(id);
+
+function stillLate(state, picks = []) {
+  return picks.flatMap((pick) => {
+    const match = selectPoolMatch(state, pick.matchId);
     const faced = match && isLate(pick, match) && facing(pick, match);
     return faced ? [{ ...faced, kickoffUtc: match.kickoffUtc }] : [];
   });
 }
 
 /** A player's picks that arrived after kickoff, the latest match first, each with its `kickoffUtc`. */
-export const selectLatePicks = createStableSelector([selectPlayer, selectKnownMatches], (player, matches) =>
-  latePicksOf(player, matches).sort((a, b) => Date.parse(b.kickoffUtc) - Date.parse(a.kickoffUtc)),
+export const selectLatePicks = createStableSelector([selectLockState, selectLatePicksOf], (state, picks) =>
+  stillLate(state, picks).sort((a, b) => kickoffOf(b) - kickoffOf(a)),
 );
 
 export const selectUnacceptedCount = (state, id) =>
-  latePicksOf(selectPlayer(state, id), selectKnownMatches(state)).filter(({ late }) => !late.isAccepted)
-    .length;
+  stillLate(state, selectLatePicksOf(state, id)).filter(({ late }) => !late.isAccepted).length;

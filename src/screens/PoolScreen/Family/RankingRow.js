@@ -1,23 +1,32 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { Row, Tag, Text, useWording } from '../../../components';
 import { usePoolName } from '../../../components/usePoolName';
-import { ME, selectUnacceptedCount } from '../../../redux/pool/family';
+import { ME, selectRanking, selectUnacceptedCount } from '../../../redux/pool/family';
 import { themedStyles } from '../../../theme';
 
-export const RankingRow = memo(function RankingRow({ id, rank, points, provisional, exact, onPress }) {
+// A goal rewords every row with the same few counts, and each look-up is slow on a cheap phone.
+const counted = weakMapMemoize((t, key, count) => t(key, { count }));
+
+export const RankingRow = memo(function RankingRow({ place, round, onPress }) {
   const styles = useStyles();
   const { t } = useWording();
+  const row = useSelector((state) => selectRanking(state, round)[place], shallowEqual);
+  const { id, rank, points, provisional, exact } = row ?? {};
   const name = usePoolName(id);
   const lateCount = useSelector((state) => selectUnacceptedCount(state, id));
-  const exacts = t('family.exacts', { count: exact });
-  const inPlay = provisional > 0 && t('family.inPlay', { count: provisional });
-  const late = lateCount > 0 && t('family.lateCount', { count: lateCount });
+  // The last place may hear that a player is gone before the list does.
+  if (!row) return null;
+
+  const exacts = counted(t, 'family.exacts', exact);
+  const inPlay = provisional > 0 && counted(t, 'family.inPlay', provisional);
+  const late = lateCount > 0 && counted(t, 'family.lateCount', lateCount);
   return (
     <Row
       testID={`rank-${id}`}
-      label={[`${rank}. ${name}`, t('pool.points', { count: points }), exacts, inPlay, late]
+      label={[`${rank}. ${name}`, counted(t, 'pool.points', points), exacts, inPlay, late]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(id)}

@@ -9,7 +9,6 @@ import {
   ME,
   selectFamilyProblem,
   selectOtherPlayerCount,
-  selectRanking,
   selectRevealedIds,
   startFamilyAfresh,
 } from '../../../redux/pool/family';
@@ -28,20 +27,21 @@ export const Family = memo(function Family() {
   const list = useRef(null);
   const isLoaded = useFamily();
   const problem = useSelector(selectFamilyProblem);
-  const hasOthers = useSelector(selectOtherPlayerCount) > 0;
+  const otherCount = useSelector(selectOtherPlayerCount);
+  const hasOthers = otherCount > 0;
   const [round, setRound] = useState(null);
   const [openId, setOpenId] = useState(null);
   const [renamedId, setRenamedId] = useState(null);
-  const ranking = useSelector((state) => selectRanking(state, round));
   const matchIds = useSelector((state) => selectRevealedIds(state, round));
 
   const items = useMemo(
     () => [
-      ...ranking.map((row) => ({ key: row.id, row })),
+      // A row is a place and not a player, so that a goal redraws rows and never the list.
+      ...Array.from({ length: otherCount + 1 }, (_, place) => ({ key: `place ${place}`, place })),
       ...(matchIds.length > 0 ? [{ key: 'locked matches' }] : []),
       ...matchIds.map((matchId) => ({ key: `match ${matchId}`, matchId })),
     ],
-    [ranking, matchIds],
+    [otherCount, matchIds],
   );
 
   // The form is at the top, where the keyboard cannot cover it.
@@ -51,12 +51,14 @@ export const Family = memo(function Family() {
     list.current.scrollToOffset({ offset: 0 });
   }, []);
 
+  const openPlayer = useCallback((id) => (id === ME ? rename(id) : setOpenId(id)), [rename]);
+
   const renderItem = useCallback(
-    ({ item: { row, matchId } }) => {
-      if (row) return <RankingRow {...row} onPress={row.id === ME ? rename : setOpenId} />;
+    ({ item: { place, matchId } }) => {
+      if (place !== undefined) return <RankingRow place={place} round={round} onPress={openPlayer} />;
       return matchId ? <RevealedMatch id={matchId} /> : <Heading title={t('family.everyonesPicks')} />;
     },
-    [rename, t],
+    [openPlayer, round, t],
   );
 
   const header = useMemo(
@@ -91,7 +93,7 @@ export const Family = memo(function Family() {
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         ListHeaderComponent={header}
-        windowSize={3}
+        windowSize={2}
         empty={{ icon: 'users', title: t('family.empty'), body: t('family.emptyHint') }}
       />
       {openId && <PlayerDialog id={openId} onRename={() => rename(openId)} onClose={() => setOpenId(null)} />}
