@@ -1,0 +1,74 @@
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  DayHeading,
+  FeedList,
+  itemsByDay,
+  MatchRow,
+  matchRowHeight,
+  useWording,
+} from '../../components';
+import { paths } from '../../feed';
+import { createStableSelector } from '../../redux';
+import { selectMatches, selectTeamsById } from '../../redux/feed';
+import { selectCalendar, selectToday } from '../../redux/settings';
+import { TARGET, useTextScale } from '../../theme';
+import { fitsFilters } from './filters';
+
+const createItemsSelector = (filters) =>
+  createStableSelector([selectMatches, selectTeamsById, selectCalendar], (matches, teamsById, calendar) =>
+    itemsByDay(
+      matches.filter((match) => fitsFilters(match, filters, teamsById)),
+      calendar,
+    ),
+  );
+
+/** The heading of today, of the next day with a match, or else of the last one. */
+function openingIndex(items, today) {
+  const ahead = items.findIndex((item) => item.instant && item.key >= today);
+  return ahead >= 0 ? ahead : items.map((item) => Boolean(item.instant)).lastIndexOf(true);
+}
+
+const renderItem = ({ item }) =>
+  item.id ? <MatchRow id={item.id} /> : <DayHeading instant={item.instant} lines={1} />;
+
+export function FixtureList({ group, round, timesCleared }) {
+  const { t } = useWording();
+  const scale = useTextScale();
+  const today = useSelector(selectToday);
+  const items = useSelector(useMemo(() => createItemsSelector({ group, round }), [group, round]));
+  const rowHeight = matchRowHeight(scale);
+
+  const layouts = useMemo(() => {
+    const frames = [];
+    for (const [index, item] of items.entries()) {
+      const above = frames.at(-1) ?? { offset: 0, length: 0 };
+      frames.push({ index, offset: above.offset + above.length, length: item.id ? rowHeight : TARGET });
+    }
+    return frames;
+  }, [items, rowHeight]);
+
+  const list = useRef(null);
+  const isFiltered = Boolean(group || round);
+  useLayoutEffect(() => {
+    if (group || round) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [group, round]);
+
+  return (
+    <FeedList
+      // A list can be opened at today, but not scrolled there before it has grown.
+      key={`${today} ${timesCleared}`}
+      ref={list}
+      initialNumToRender={7}
+      windowSize={3}
+      testID="fixtures"
+      path={paths.matches}
+      data={items}
+      renderItem={renderItem}
+      getItemLayout={(_, index) => layouts[index]}
+      initialScrollIndex={isFiltered ? 0 : openingIndex(items, today)}
+      empty={{ icon: 'filter', title: t('fixtures.none'), body: t('fixtures.noneHint') }}
+    />
+  );
+}
+
