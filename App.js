@@ -1,5 +1,5 @@
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Appearance, FailureScreen, NoticeBar } from './src/components';
+import { Appearance, FailureScreen, Locale, NoticeBar } from './src/components';
 import { Navigation } from './src/navigation';
 import { StoreProvider } from './src/redux';
 
@@ -8,10 +8,12 @@ export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StoreProvider Failure={FailureScreen}>
-        <Appearance>
-          <Navigation />
-          <NoticeBar />
-        </Appearance>
+        <Locale>
+          <Appearance>
+            <Navigation />
+            <NoticeBar />
+          </Appearance>
+        </Locale>
       </StoreProvider>
     </SafeAreaProvider>
   );

@@ -4,11 +4,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectLanguage, selectSettings } from '../redux/settings';
-import { FONT_FILES, ThemeContext, themes } from '../theme';
+import { FONT_FILES, FontScaleContext, ThemeContext, themes } from '../theme';
 import { Icon } from './Icon';
 
 // The splash stays until the stored theme and scores can be drawn.
@@ -19,6 +19,7 @@ const paperSettings = { icon: Icon };
 /** Gives its children the theme and the fonts, and paints the system's bars to match. */
 export function Appearance({ children }) {
   const systemScheme = useColorScheme();
+  const { fontScale } = useWindowDimensions();
   const choice = useSelector((state) => selectSettings(state).theme);
   const language = useSelector(selectLanguage);
   const isDark = choice === 'SYSTEM' ? systemScheme === 'dark' : choice === 'DARK';
@@ -34,12 +35,14 @@ export function Appearance({ children }) {
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={theme} settings={paperSettings}>
-        <StatusBar style="light" />
-        {/* The style names the colour of the buttons, not of the bar. */}
-        {Platform.OS === 'android' && <NavigationBar style={isDark ? 'light' : 'dark'} />}
-        {isReady && children}
-      </PaperProvider>
+      <FontScaleContext value={fontScale}>
+        <PaperProvider theme={theme} settings={paperSettings}>
+          <StatusBar style="light" />
+          {/* The style names the colour of the buttons, not of the bar. */}
+          {Platform.OS === 'android' && <NavigationBar style={isDark ? 'light' : 'dark'} />}
+          {isReady && children}
+        </PaperProvider>
+      </FontScaleContext>
     </ThemeContext>
   );
 }

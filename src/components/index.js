@@ -17,6 +17,7 @@ export { Heading } from './Heading';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { LiveDot } from './LiveDot';
+export { Locale } from './Locale';
 export { MatchRow, matchRowHeight } from './MatchRow';
 export { MenuRow } from './MenuRow';
 export { MessageCard } from './MessageCard';

@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
-import { selectCalendar } from '../redux/settings';
+import { useContext } from 'react';
+import { CalendarContext } from './Locale';
 
-export const useCalendar = () => useSelector(selectCalendar);
+export const useCalendar = () => useContext(CalendarContext);

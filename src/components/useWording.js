@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
-import { selectWording } from '../redux/settings';
+import { useContext } from 'react';
+import { WordingContext } from './Locale';
 
-export const useWording = () => useSelector(selectWording);
+export const useWording = () => useContext(WordingContext);

@@ -1,8 +1,9 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { themes } from './themes';
 
 export const ThemeContext = createContext(themes.light);
+export const FontScaleContext = createContext(1);
 
 export const useRoles = () => useContext(ThemeContext).roles;
 
@@ -18,6 +19,6 @@ export function themedStyles(describe) {
 
 /** Past 130%, rows stack what they otherwise put side by side. */
 export function useTextScale() {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useContext(FontScaleContext);
   return { fontScale, isLargeText: fontScale > 1.3 };
 }

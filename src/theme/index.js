@@ -1,3 +1,3 @@
-export { ThemeContext, themedStyles, useRoles, useTextScale } from './hooks';
+export { FontScaleContext, ThemeContext, themedStyles, useRoles, useTextScale } from './hooks';
 export { GUTTER, RADIUS, TARGET, themes } from './themes';
-export { FONT_FILES, REGULAR, STRONG, TEXT_STYLES } from './type';
+export { FONT_FILES, GLYPHS, ICONS, REGULAR, STRONG, TEXT_STYLES } from './type';

@@ -1,13 +1,15 @@
-import Feather from '@expo/vector-icons/Feather';
+// Only Feather's font and its map: the library's component is three deep, and each instance waits for the font.
+export { default as GLYPHS } from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 
 export const FONT_FILES = {
   Barlow: require('@expo-google-fonts/barlow/400Regular/Barlow_400Regular.ttf'),
   BarlowSemiBold: require('@expo-google-fonts/barlow/600SemiBold/Barlow_600SemiBold.ttf'),
-  ...Feather.font,
+  feather: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf'),
 };
 
 export const REGULAR = 'Barlow';
 export const STRONG = 'BarlowSemiBold';
+export const ICONS = 'feather';
 
 const style = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 const figures = (...size) => ({ ...style(...size), fontVariant: ['tabular-nums'] });

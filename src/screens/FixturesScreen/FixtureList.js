@@ -1,13 +1,6 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
-import {
-  DayHeading,
-  FeedList,
-  itemsByDay,
-  MatchRow,
-  matchRowHeight,
-  useWording,
-} from '../../components';
+import { DayHeading, FeedList, itemsByDay, MatchRow, matchRowHeight, useWording } from '../../components';
 import { paths } from '../../feed';
 import { createStableSelector } from '../../redux';
 import { selectMatches, selectTeamsById } from '../../redux/feed';
@@ -71,4 +64,3 @@ export function FixtureList({ group, round, timesCleared }) {
     />
   );
 }
-

@@ -18,7 +18,12 @@ export function FixturesScreen() {
   const hasMatches = useSelector(selectHasMatches);
   return (
     <Screen path={paths.matches}>
-      <FilterChips group={filters.group} round={filters.round} onGroupChange={setGroup} onRoundChange={setRound} />
+      <FilterChips
+        group={filters.group}
+        round={filters.round}
+        onGroupChange={setGroup}
+        onRoundChange={setRound}
+      />
       {hasMatches ? <FixtureList {...filters} /> : <Awaiting path={paths.matches} />}
     </Screen>
   );

@@ -1,0 +1,2 @@
+/** A phone keeps the navigator's own view, which detaches hidden tabs natively. */
+export const TabScenes = ({ children }) => children;
