@@ -2,7 +2,7 @@ export const privacy = {
   privacy: {
     promise: 'The app collects no user data and shares none with third parties.',
     detail:
-      'There is no account, advertising or tracking. Your predictions, favourites and settings stay on this phone and out of its cloud backup.',
+      'There is no account, advertising or tracking. Your predictions, favourites and settings stay on this phone and out of its cloud backup. Your picks leave it only in a message or a backup that you send.',
     stored: 'Stored on this phone',
     counts: {
       predictions: 'Predictions',

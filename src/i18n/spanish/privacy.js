@@ -2,7 +2,7 @@ export const privacy = {
   privacy: {
     promise: 'La app no recoge datos de sus usuarios ni los comparte con terceros.',
     detail:
-      'No hay cuenta, publicidad ni rastreo. Tus pronósticos, favoritas y ajustes se quedan en este teléfono y fuera de su respaldo en la nube.',
+      'No hay cuenta, publicidad ni rastreo. Tus pronósticos, favoritas y ajustes se quedan en este teléfono y fuera de su respaldo en la nube. Tus pronósticos solo salen en un mensaje o un respaldo que tú envíes.',
     stored: 'Guardado en este teléfono',
     counts: {
       predictions: 'Pronósticos',
