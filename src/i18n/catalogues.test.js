@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { english } from './english';
+import { i18n, translatorFor } from './instance';
 import { spanish } from './spanish';
 
 const flatten = (catalogue, prefix = '') =>
@@ -27,4 +28,15 @@ test('every key and refusal that the code names is in the catalogues', () => {
   const keys = flatten(english).map(([key]) => key.replace(/_(one|other)$/, ''));
   expect(named.length).toBeGreaterThan(150);
   expect(named.filter((key) => !keys.includes(key))).toEqual([]);
+});
+
+test.each(['en', 'es'])('every text in %s reads as i18next itself would give it', (language) => {
+  const [ours, theirs] = [translatorFor(language), i18n.getFixedT(language)];
+  for (const [suffixed, marks = []] of [...Object.entries(placeholders(english)), ['no.such.key']]) {
+    const key = suffixed.replace(/_(one|other)$/, '');
+    const named = Object.fromEntries(marks.map((mark) => [mark.slice(2, -2), '<$& “text”>']));
+    for (const count of [0, 1, 2])
+      expect(ours(key, { ...named, count })).toBe(theirs(key, { ...named, count }));
+    expect(ours(key)).toBe(theirs(key));
+  }
 });

@@ -1,2 +1,2 @@
-export { i18n } from './instance';
+export { i18n, translatorFor } from './instance';
 export { createWording, minuteText, penaltiesText, scoreText, showsScore, wentToExtraTime } from './wording';

@@ -13,6 +13,15 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-// Hermes has no Intl.PluralRules, and i18next would throw and catch at every count. Both languages count alike.
-const ONE_OR_OTHER = { select: (count) => (count === 1 ? 'one' : 'other') };
-i18n.services.pluralResolver.getRule = () => ONE_OR_OTHER;
+/**
+ * As i18next's `t`, for keys, placeholders and counts, which is all that the catalogues use. On Hermes its own
+ * is several times slower, and throws and catches at every count for want of Intl.PluralRules.
+ */
+export function translatorFor(language) {
+  const find = (key) => i18n.getResource(language, 'translation', key);
+  return (key, values) => {
+    const plural = values?.count !== undefined && find(`${key}_${values.count === 1 ? 'one' : 'other'}`);
+    const text = plural || (find(key) ?? key);
+    return values ? i18n.services.interpolator.interpolate(text, values, language, {}) : text;
+  };
+}

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { createWording, i18n } from '../../i18n';
+import { createWording, translatorFor } from '../../i18n';
 import { createCalendar } from '../../time';
 import { selectNow } from '../clock';
 import { createStableSelector } from '../createStableSelector';
@@ -20,7 +20,7 @@ function selectDateLocale({ settings: { language }, device: { locale } }) {
 export const selectCalendar = createSelector(
   [({ device }) => device.timeZone, ({ device }) => device.uses24HourClock, selectDateLocale, selectLanguage],
   (timeZone, uses24HourClock, locale, language) => {
-    const t = i18n.getFixedT(language);
+    const t = translatorFor(language);
     return createCalendar(timeZone, locale, uses24HourClock ? null : [t('common.am'), t('common.pm')]);
   },
 );
@@ -30,5 +30,5 @@ export const selectToday = createStableSelector([selectCalendar, selectNow], (ca
 );
 
 export const selectWording = createSelector([selectLanguage, selectTeamsById], (language, teamsById) =>
-  createWording(i18n.getFixedT(language), language, teamsById),
+  createWording(translatorFor(language), language, teamsById),
 );
