@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '../../theme';
 import { Text } from '../Text';
 import { useWording } from '../useWording';
 import { Rank } from './Rank';
@@ -27,9 +26,9 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 10,
+    columnGap: 7,
     rowGap: 4,
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: 8,
     paddingBottom: 10,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },

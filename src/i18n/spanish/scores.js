@@ -126,7 +126,7 @@ export const scores = {
     player: 'Jugador',
     assists_one: '{{count}} asistencia',
     assists_other: '{{count}} asistencias',
-    marks: { through: 'Clasificado', held: 'Clasifica por ahora', out: 'Eliminado' },
+    marks: { through: 'Clasificado', held: 'Va clasificando', out: 'Eliminado' },
     asItStands: 'Así va',
     notCounted: 'Aún no cuenta los partidos en juego',
     up: 'Sube {{places}}',

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'space-evenly', paddingHorizontal: 3 },
   line: { flexDirection: 'row', justifyContent: 'space-between' },
   tiny: { fontSize: 11, lineHeight: 11 },
-  withKicks: { fontSize: 10, letterSpacing: -0.3 },
+  withKicks: { fontSize: 10, letterSpacing: 0.2 },
   dot: { position: 'absolute', left: -6, top: '50%', marginTop: -3.5 },
 });
