@@ -8,7 +8,6 @@ export {
   isLate,
   MAX_NAME_LENGTH,
   MAX_PLAYERS,
-  nameOf,
   NO_FAMILY,
   playerIdFrom,
 } from './player';

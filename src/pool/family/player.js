@@ -30,7 +30,7 @@ export const cleanName = (text) =>
     .replace(/[\ud800-\udbff]+$/, '')
     .trim();
 
-export const nameOf = (player) => player.alias || player.name;
+const nameOf = (player) => player.alias || player.name;
 
 /** Everyone's name by id. Those who share one are numbered in the order that they joined, the fan first. */
 export function distinctNames({ me, players }) {

@@ -38,7 +38,9 @@ export const settlePredictions = () => async (dispatch, getState) => {
     dispatch(noticeRaised('pool.setAsideNotice', { values }));
   }
   // A goal changes no lock and no settled point, so it is drawn before it is written.
-  const isOnlyGoals = after.every((next, index) => next === before[index] || [next, before[index]].every(({ match }) => isInPlay(match)));
+  const isOnlyGoals = after.every(
+    (next, index) => next === before[index] || [next, before[index]].every(({ match }) => isInPlay(match)),
+  );
   if (isOnlyGoals && fallen.length === 0) await new Promise((resolve) => setTimeout(resolve, SECOND));
   await dispatch(commit(() => {})).catch(() => {});
 };

@@ -17,7 +17,7 @@ export const EntryRow = memo(function EntryRow({ id }) {
   const wording = useWording();
   const { t, round, matchLine } = wording;
   const calendar = useCalendar();
-  const { fontScale } = useTextScale();
+  const { fontScale, isLargeText } = useTextScale();
   const match = useSelector((state) => selectMatch(state, id));
   const saved = useSelector((state) => selectPrediction(state, id));
   const draft = useSelector((state) => selectDraft(state, id));
@@ -27,14 +27,15 @@ export const EntryRow = memo(function EntryRow({ id }) {
   const when = [!match.awaitingNewTime && calendar.time(match.kickoffUtc), round(match)]
     .filter(Boolean)
     .join(' · ');
+  const height = Math.max(TARGET, 42 * fontScale);
   // The line and the buttons keep their room in every state, so that a second tap on Save meets nothing else.
   return (
     <Row testID={`entry-${id}`} style={styles.row}>
-      <View style={[styles.top, { height: Math.max(TARGET, 42 * fontScale) }]}>
+      <View style={!isLargeText && styles.sideBySide}>
         <Tappable
           label={t('pool.open', named)}
           onPress={() => navigation.navigate('PoolEntry', { id })}
-          style={styles.link}
+          style={[styles.link, !isLargeText && styles.fill, { height }]}
         >
           <View style={styles.line}>
             <Text variant="label" tone="muted" numberOfLines={1} style={styles.when}>
@@ -44,7 +45,13 @@ export const EntryRow = memo(function EntryRow({ id }) {
           </View>
           <SaveState draft={draft} saved={saved} />
         </Tappable>
-        <View style={[styles.line, styles.buttons, { width: TARGET + 32 + 58 * fontScale }]}>
+        <View
+          style={[
+            styles.line,
+            styles.buttons,
+            isLargeText ? { height } : { width: TARGET + 32 + 58 * fontScale },
+          ]}
+        >
           {draft && (
             <>
               <IconButton
@@ -69,8 +76,9 @@ export const EntryRow = memo(function EntryRow({ id }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingTop: 4, paddingBottom: 2 },
-  top: { flexDirection: 'row' },
-  link: { flex: 1, alignItems: 'flex-start', justifyContent: 'center', gap: 2 },
+  sideBySide: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  link: { alignItems: 'flex-start', justifyContent: 'center', gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   buttons: { justifyContent: 'flex-end' },
   when: { flexShrink: 1 },

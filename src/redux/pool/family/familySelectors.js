@@ -95,7 +95,7 @@ export const selectRounds = createStableSelector([selectStartedIds, selectMatche
 });
 
 /** Each player's `{id, pick}` for a match, with the sides as it has them. Empty until the match is locked. */
-export const selectRevealedPicks = createStableSelector(
+export const selectRevealedPicks = createSelector(
   [
     selectPlayers,
     (state, matchId) => selectKnownMatches(state)[matchId],
