@@ -29,17 +29,19 @@ async function readImage(response, eachChunk) {
   if (type === 'text/html') throw new FeedError('unreachable');
   if (!IMAGE_TYPES.includes(type)) throw new FeedError('refused');
 
-  const room = new Uint8Array(MAX_IMAGE_BYTES);
+  const chunks = [];
   let length = 0;
   await eachChunk((chunk) => {
-    if (length + chunk.length > MAX_IMAGE_BYTES) throw new FeedError('refused');
-    room.set(chunk, length);
+    chunks.push({ chunk, from: length });
     length += chunk.length;
+    if (length > MAX_IMAGE_BYTES) throw new FeedError('refused');
   });
   // Android can end a body that was cut off as if it were whole.
   if (length === 0 || length < Number(response.headers.get('Content-Length')))
     throw new FeedError('unreachable');
-  return { bytes: room.slice(0, length), type };
+  const bytes = new Uint8Array(length);
+  chunks.forEach(({ chunk, from }) => bytes.set(chunk, from));
+  return { bytes, type };
 }
 
 /** What the app can ask of the feed's one origin. `options` are `{priority, signal}`, as the lanes take them. */
