@@ -206,7 +206,7 @@ test('after the final the Pool gives the closing score', async () => {
   await predict('m53', 0, 3);
   await restart(() => travelTo(TOURNAMENT_OVER));
   await open('Pool');
-  expect(screen.getByText(/^You finish with 3 points\. Exact scores: 1\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^You finish with 3 points\.\sExact scores: 1/)).toBeOnTheScreen();
   expect(screen.queryByText(/^A match opens once/)).toBeNull();
 });
 

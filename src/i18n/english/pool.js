@@ -80,7 +80,7 @@ export const pool = {
     startedAfresh: 'Ready to use again',
     over: 'The World Cup is over',
     closingScore:
-      'You finish with {{points}}. Exact scores: {{exact}}. Right outcomes: {{outcome}}. Missed: {{missed}}.',
+      'You finish with {{points}}.\nExact scores: {{exact}}\nRight outcomes: {{outcome}}\nMissed: {{missed}}',
     refusal: {
       abandoned: 'Locked: this match was abandoned. It opens again if it is given a new kickoff.',
       unconfirmed: 'Locked until there is news of this match.',

@@ -80,7 +80,7 @@ export const pool = {
     startedAfresh: 'Listo para usar de nuevo',
     over: 'Terminó el Mundial',
     closingScore:
-      'Terminas con {{points}}. Marcadores exactos: {{exact}}. Resultados acertados: {{outcome}}. Fallados: {{missed}}.',
+      'Terminas con {{points}}.\nMarcadores exactos: {{exact}}\nResultados acertados: {{outcome}}\nFallados: {{missed}}',
     refusal: {
       abandoned: 'Cerrado: este partido no se terminó. Se abre de nuevo si recibe otra fecha.',
       unconfirmed: 'Cerrado hasta que haya noticias de este partido.',
