@@ -163,8 +163,8 @@ test('a colleague’s change is not written over unseen, and one by hand is show
     away: { shots: 1, shotsOnTarget: 1 },
   });
 
-  // As when a text editor saves an old copy.
-  editByHand(desk.folder, FILE, /.*type: GOAL.*\n/, '');
+  // As when a card is typed into an old copy of the file.
+  editByHand(desk.folder, FILE, /\{.*type: GOAL.*/, '{ minute: 1, type: RED, team: mar, player: 4 }');
   await expect(match.getByRole('alert')).toContainText('Removed by another editor, or by hand');
   editByHand(desk.folder, FILE, 'fouls: 2', 'fouls: dos');
   await expect(match.getByRole('region', { name: 'To be mended in the file' })).toContainText('“dos”');
@@ -188,6 +188,7 @@ test('an entry whose answer is lost is one entry, and one made while the desk is
   await desk.stop();
   await tap(match, 'Goal: Morocco', '2 Achraf Hakimi');
   await expect(match.getByRole('alert')).toContainText('Not confirmed yet');
+  await expect(match).not.toContainText('Saved at');
   const restarted = await during(startDeskOn(desk.folder, '--port', new URL(desk.url).port));
   await expect(page.getByText('The desk was restarted')).toBeVisible();
   await page.goto(restarted.url);

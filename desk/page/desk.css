@@ -20,6 +20,7 @@
 }
 .days {
   display: flex;
+  flex-wrap: wrap;
   flex-basis: calc(100% + 8px);
   align-items: center;
   margin-left: -8px;
@@ -121,6 +122,7 @@ main {
   padding: 10px;
   border-radius: var(--corner);
   background: var(--surface);
+  container-type: inline-size;
   scroll-margin-top: 4rem;
 }
 
@@ -356,7 +358,7 @@ button.clock:not(.go) {
 
 .players {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(8.5rem, 100%), 1fr));
   gap: 6px;
 }
 .players legend {
@@ -417,4 +419,29 @@ button.clock:not(.go) {
 }
 .foot > :first-child {
   flex: 1;
+}
+
+/* With large text, rows stack instead of shrinking. */
+@container (max-width: 16rem) {
+  .scoreboard h2,
+  .sides,
+  .field.inline {
+    grid-template-columns: minmax(0, 1fr);
+  }
+  .receipt,
+  .tools,
+  .choice,
+  .counter,
+  .foot,
+  .row,
+  .panel > header {
+    flex-wrap: wrap;
+  }
+  .receipt p,
+  .row span {
+    flex-basis: 100%;
+  }
+  .side {
+    grid-template-columns: repeat(auto-fit, minmax(4rem, 1fr));
+  }
 }

@@ -7,10 +7,10 @@ import { StatsPanel } from '../panels/StatsPanel.js';
 import { hasBegun, isUnderWay } from '../states.js';
 import { useWords } from '../words/context.js';
 import { ClockButton } from './ClockButton.js';
-import { Receipt } from './Receipt.js';
 import { SideButtons } from './SideButtons.js';
 
-export function Controls({ match, now, receipt, isBusy, send, open }) {
+/** `children` say what became of the entries, right under the buttons that made them. */
+export function Controls({ match, now, isBusy, send, open, children }) {
   const { words, say } = useWords();
   const hasTeams = SIDES.every((side) => match[side].team);
   const isShootOut = isUnderWay(match) && match.period === 'PENALTIES';
@@ -23,8 +23,7 @@ export function Controls({ match, now, receipt, isBusy, send, open }) {
       ${!hasTeams && html`<p class="hint">${words.awaitsTeams}</p>`}
       ${hasTeams && isUnderWay(match) && html`<${SideButtons} match=${match} open=${open} isShootOut=${isShootOut} />`}
       ${match.next && html`<${ClockButton} match=${match} now=${now} isBusy=${isBusy} send=${send} open=${open} />`}
-      ${!match.next && isShootOut && html`<p class="clock hint">${kickHint}</p>`}
-      ${(receipt || isUnderWay(match)) && html`<${Receipt} match=${match} receipt=${receipt} isBusy=${isBusy} send=${send} />`}
+      ${!match.next && isShootOut && html`<p class="clock hint">${kickHint}</p>`} ${children}
       <div class="tools">
         ${hasTeams && tool(words.lineups.title, LineupPanel)}
         ${hasBegun(match) && tool(words.stats.title, StatsPanel)} ${tool(words.more.title, MorePanel)}

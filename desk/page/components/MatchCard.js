@@ -1,10 +1,12 @@
 import { html } from 'htm/preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import { newRequestId } from '../state/outbox.js';
+import { isUnderWay } from '../states.js';
 import { useWords } from '../words/context.js';
 import { Controls } from './Controls.js';
 import { Faults } from './Faults.js';
 import { Problems } from './Problems.js';
+import { Receipt } from './Receipt.js';
 import { Scoreboard } from './Scoreboard.js';
 import { Timeline } from './Timeline.js';
 import { TypedNotices } from './TypedNotices.js';
@@ -43,6 +45,17 @@ export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
     return !parcel.refusal;
   }
 
+  const receipt = outbox.receiptOf(match.id);
+  // An earlier entry's confirmation must not pass for that of one which is not saved.
+  const showsReceipt = (receipt || isUnderWay(match)) && parcels.every(({ status }) => status === 'sending');
+  const problems = html`<${Problems}
+    match=${match}
+    parcels=${parcels}
+    board=${board}
+    outbox=${outbox}
+    send=${send}
+  />`;
+
   return html`
     <section
       ref=${card}
@@ -64,16 +77,12 @@ export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
                 frame=${{ onClose: close, isBusy, refusal: panel.refusal }}
               />
             `
-          : html`<${Controls}
-              match=${match}
-              now=${board.now()}
-              receipt=${outbox.receiptOf(match.id)}
-              isBusy=${isBusy}
-              send=${send}
-              open=${open}
-            />`
+          : html`<${Controls} match=${match} now=${board.now()} isBusy=${isBusy} send=${send} open=${open}
+              >${showsReceipt && html`<${Receipt} match=${match} receipt=${receipt} isBusy=${isBusy} send=${send} />`}
+              ${problems}<//
+            >`
       }
-      <${Problems} match=${match} parcels=${parcels} board=${board} outbox=${outbox} send=${send} />
+      ${panel && problems}
       ${faults.length > 0 && html`<${Faults} title=${words.faults.title} faults=${faults} />`}
       ${!panel && html`<${TypedNotices} match=${match} send=${send} />`}
       ${!panel && html`<${Timeline} match=${match} open=${open} />`}

@@ -41,6 +41,7 @@ export function GoalPanel({ match, side, send, frame }) {
     >
       <button class="big primary">${words.goal.publish}</button>
       ${twin && !frame.isBusy && html`<p class="notice">${words.goal.already(say.listed(match, twin.value))}</p>`}
+      ${match.state !== 'LIVE' && html`<p class="notice">${words.goal.clockStopped}</p>`}
       <${MinuteField} ...${minute.field} />
       <${Choice}
         label=${words.fields.type}

@@ -30,10 +30,13 @@ export function createBoard({ onChange, onHeard }) {
     for (const list of ['events', 'shootout']) {
       const isIn = (entries, id) => entries.some((entry) => entry.id === id);
       state.vanished = state.vanished.filter(({ id }) => !isIn(after[list], id));
-      // In a list as long as before, an entry typed by hand has only had its minute, and so its id, mended.
-      if (after[list].length >= before[list].length) continue;
+      const added = after[list].filter(({ id }) => !isIn(before[list], id));
+      // An entry typed by hand gets another id when its minute is mended.
+      const isMended = (value) =>
+        added.some((entry) => ['team', 'type', 'player'].every((name) => entry.value[name] === value[name]));
       for (const { id, value } of before[list].filter((entry) => !isIn(after[list], entry.id)))
-        if (!removedHere.delete(id)) state.vanished.push({ matchId: after.id, list, id, value });
+        if (!removedHere.delete(id) && !isMended(value))
+          state.vanished.push({ matchId: after.id, list, id, value });
     }
   }
 

@@ -84,6 +84,7 @@ export const english = {
   card: 'Card',
   kick: { true: 'Scored', false: 'Missed' },
   forTeam: (what, team) => `${what}: ${team}`,
+  ownGoalFor: (team) => `Own goal for ${team}`,
   replaces: (on, off) => `${on} for ${off}`,
   assistBy: (name) => `assist by ${name}`,
   scorerToFollow: 'scorer to follow',
@@ -125,6 +126,7 @@ export const english = {
 
   goal: {
     publish: 'Publish now, scorer to follow',
+    clockStopped: 'The clock is stopped, so check the minute.',
     orPick: 'Or publish it with its scorer',
     already: (entry) => `Already entered: ${entry}. Go on only if this is another goal.`,
   },

@@ -85,6 +85,7 @@ export const spanish = {
   card: 'Tarjeta',
   kick: { true: 'Convertido', false: 'Fallado' },
   forTeam: (what, team) => `${what}: ${team}`,
+  ownGoalFor: (team) => `Autogol a favor de ${team}`,
   replaces: (on, off) => `${on} por ${off}`,
   assistBy: (name) => `asistencia de ${name}`,
   scorerToFollow: 'goleador por confirmar',
@@ -126,6 +127,7 @@ export const spanish = {
 
   goal: {
     publish: 'Publicar ya, sin goleador',
+    clockStopped: 'El reloj está detenido: revisa el minuto.',
     orPick: 'O publícalo con su goleador',
     already: (entry) => `Ya está anotado: ${entry}. Sigue solo si es otro gol.`,
   },

@@ -42,11 +42,11 @@ export function wordingFor(words, teams) {
   }
 
   /** A goal is named for the side that it counts for. */
-  const headOf = (match, value) =>
-    words.forTeam(
-      words.types[value.type] ?? words.kick[value.scored],
-      sideName(match, creditedSide(match, value)),
-    );
+  function headOf(match, value) {
+    const team = sideName(match, creditedSide(match, value));
+    if (value.type === 'OWN_GOAL') return words.ownGoalFor(team);
+    return words.forTeam(words.types[value.type] ?? words.kick[value.scored], team);
+  }
 
   const listed = (match, value) =>
     `${value.minute ? `${value.minute}′ ` : ''}${headOf(match, value)}, ${peopleIn(value)}`;
