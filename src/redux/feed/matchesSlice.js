@@ -1,6 +1,6 @@
 // { ids, entities, listTag, heard }: the matches in kickoff order. `listTag` is the whole list's ETag while
 // they are exactly that list. `heard[id]` is true once the feed has given that match since launch.
-import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
+import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
 import { byKickoff } from '../../../contract';
 
 const adapter = createEntityAdapter({ sortComparer: byKickoff });
@@ -34,11 +34,13 @@ export const storedMatches = {
 
 export const { matchesReceived } = matchesSlice.actions;
 
-export const {
-  selectAll: selectMatches,
-  selectById: selectMatch,
-  selectEntities: selectMatchesById,
-} = adapter.getSelectors((state) => state.matches);
+// The adapter's own selectors are memoised and draft-safe, which costs too much for one that every row calls.
+export const selectMatchesById = (state) => state.matches.entities;
+export const selectMatch = (state, id) => state.matches.entities[id];
+export const selectMatches = createSelector(
+  [(state) => state.matches.ids, selectMatchesById],
+  (ids, entities) => ids.map((id) => entities[id]),
+);
 
 export const selectHasMatches = (state) => state.matches.ids.length > 0;
 
