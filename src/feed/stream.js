@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from '../time';
 import { paths, withoutQuery } from './paths';
 import { LONGEST_SILENCE } from './schedule';
 
-const OPENING_PATIENCE = 10 * SECOND;
+const OPENING_PATIENCE = 5 * SECOND;
 const FIRST_BACKOFF = 20 * SECOND;
 const LONGEST_BACKOFF = 5 * MINUTE;
 // A stream that is cut soon after each opening costs more data than polling.

@@ -46,12 +46,14 @@ describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with
 
   test('acceptance 2: a goal reaches the score and the timeline within 30 s, with no refresh', async () => {
     await launch();
+    // Just after launch, the timeline waits a moment for the stream.
+    await pass(5 * SECOND);
     await press(screen.getByTestId('match-m49'));
     expect(screen.getAllByTestId('event')).toHaveLength(1);
     await feed.addEvent('m49', brazilGoal);
     await pass(30 * SECOND);
     expect(inside('match-header').getByText('0–2')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^38′, Goal, .*Brazil$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^38′, Goal, .*Brazil, 0–2$/)).toBeOnTheScreen();
     await back();
     expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
   });
