@@ -22,6 +22,16 @@ function openingIndex(items, today) {
   return ahead >= 0 ? ahead : items.map((item) => Boolean(item.instant)).lastIndexOf(true);
 }
 
+/**
+ * A key for each item, by its place among its kind, counted from where the list opens. So a filter refills
+ * the rows that are drawn, which is much quicker than making new ones.
+ */
+function keysByPlace(items, opening) {
+  const matchesAbove = items.slice(0, opening).filter((item) => item.id).length;
+  let [match, day] = [-matchesAbove, matchesAbove - opening];
+  return items.map((item) => (item.id ? `match ${match++}` : `day ${day++}`));
+}
+
 const renderItem = ({ item }) =>
   item.id ? <MatchRow id={item.id} /> : <DayHeading instant={item.instant} lines={1} />;
 
@@ -41,8 +51,10 @@ export function FixtureList({ group, round, timesCleared }) {
     return frames;
   }, [items, rowHeight]);
 
+  const opening = group || round ? 0 : openingIndex(items, today);
+  const keys = useMemo(() => keysByPlace(items, opening), [items, opening]);
+
   const list = useRef(null);
-  const isFiltered = Boolean(group || round);
   useLayoutEffect(() => {
     if (group || round) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [group, round]);
@@ -59,7 +71,8 @@ export function FixtureList({ group, round, timesCleared }) {
       data={items}
       renderItem={renderItem}
       getItemLayout={(_, index) => layouts[index]}
-      initialScrollIndex={isFiltered ? 0 : openingIndex(items, today)}
+      initialScrollIndex={opening}
+      keyExtractor={(_, index) => keys[index]}
       empty={{ icon: 'filter', title: t('fixtures.none'), body: t('fixtures.noneHint') }}
     />
   );
