@@ -14,13 +14,13 @@ export function TabScenes({ state, descriptors, navigation }) {
   if (!visited.includes(chosenKey)) setVisited([...visited, chosenKey]);
 
   return (
-    <View style={styles.whole}>
+    <View style={[styles.whole, isCovered && styles.skipped]}>
       <View style={styles.whole}>
         {state.routes.filter(isDrawn).map(({ key }) => (
           <View
             key={key}
             aria-hidden={key !== chosenKey}
-            style={[styles.scene, key !== chosenKey && [styles.behind, isCovered && styles.skipped]]}
+            style={[styles.scene, key !== chosenKey && styles.behind]}
           >
             {descriptors[key].render()}
           </View>
@@ -32,7 +32,7 @@ export function TabScenes({ state, descriptors, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  whole: { flex: 1 },
+  whole: { flex: 1, contain: 'strict' },
   scene: { position: 'absolute', width: '100%', height: '100%', contain: 'strict' },
   behind: { zIndex: -1 },
   // A screen that opens over the tabs restyles all that is under it.
