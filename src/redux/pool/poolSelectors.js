@@ -60,21 +60,30 @@ export const selectOpenIds = createStableSelector([selectLockState], (state) =>
     .filter((id) => !selectLockReason(state, id)),
 );
 
-const selectUnpredictedIds = createStableSelector(
+export const selectUnpredictedCount = createSelector(
   [selectOpenIds, selectPredictionsById],
-  (openIds, predictions) => openIds.filter((id) => !predictions[id]),
+  (openIds, predictions) => openIds.filter((id) => !predictions[id]).length,
 );
 
-export const selectUnpredictedCount = (state) => selectUnpredictedIds(state).length;
+// Live asks at every tick, so the slow work of days and locks is kept to the few matches that are near.
+const selectTodaysMatches = createSelector(
+  [selectMatches, selectCalendar, selectToday],
+  (matches, calendar, today) => {
+    const noon = Date.parse(`${today}T12:00:00Z`);
+    return matches.filter(
+      (match) =>
+        (match.status === 'SCHEDULED' || match.status === 'POSTPONED') &&
+        !match.awaitingNewTime &&
+        Math.abs(kickoffOf(match) - noon) <= 26 * HOUR &&
+        calendar.day(match.kickoffUtc) === today,
+    );
+  },
+);
 
 export const selectUnpredictedTodayCount = createSelector(
-  [selectUnpredictedIds, selectMatchesById, selectCalendar, selectToday, selectNow],
-  (ids, matches, calendar, today, now) =>
-    ids
-      .map((id) => matches[id])
-      // Working out a local day is slow, so it is done only for the matches that are near.
-      .filter((match) => !match.awaitingNewTime && kickoffOf(match) - now < 25 * HOUR)
-      .filter((match) => calendar.day(match.kickoffUtc) === today).length,
+  [selectTodaysMatches, selectLockState],
+  (matches, state) =>
+    matches.filter(({ id }) => !selectPrediction(state, id) && !selectLockReason(state, id)).length,
 );
 
 /** The predictions whose match is not open, in kickoff order. */

@@ -1,6 +1,6 @@
 // { ids, entities, problem }: the stored predictions by `pickKey`, in kickoff order, each with its points and a copy
 // of its match. `problem` is null, or why the stored ones could not be read.
-import { createEntityAdapter, createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { byKickoff } from '../../../contract';
 import { pickKey, tally } from '../../pool';
@@ -36,12 +36,12 @@ export const predictionsSlice = createSlice({
 
 export const { predictionsStored, predictionsSettled, predictionsUnreadable } = predictionsSlice.actions;
 
-/** These take in the predictions that are set aside. */
-export const {
-  selectAll: selectPredictions,
-  selectById: selectPredictionByKey,
-  selectTotal: selectPredictionCount,
-} = createEntityAdapter().getSelectors((state) => state.predictions);
+// These take in the predictions that are set aside.
+export const selectPredictions = createSelector([(state) => state.predictions], ({ ids, entities }) =>
+  ids.map((key) => entities[key]),
+);
+export const selectPredictionByKey = (state, key) => state.predictions.entities[key];
+export const selectPredictionCount = (state) => state.predictions.ids.length;
 
 export const selectPredictionsProblem = (state) => state.predictions.problem;
 
