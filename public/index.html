@@ -24,7 +24,6 @@
       }
       #loading {
         flex: 1;
-        font: 16px/32px sans-serif;
         text-align: center;
         color: #41567c;
       }
@@ -32,9 +31,20 @@
         height: 56px;
         background: #1f56b5;
       }
-      #loading progress {
-        margin-top: 35vh;
-        accent-color: #1f56b5;
+      /* A browser turns this off its main thread, where a <progress> would be repainted as the app starts. */
+      #loading div {
+        width: 32px;
+        height: 32px;
+        margin: 35vh auto;
+        border: 4px solid #1f56b5;
+        border-top-color: transparent;
+        border-radius: 50%;
+        animation: turn 1s linear infinite;
+      }
+      @keyframes turn {
+        to {
+          transform: rotate(1turn);
+        }
       }
       @media (prefers-color-scheme: dark) {
         body {
@@ -46,9 +56,8 @@
         #loading header {
           background: #1e2839;
         }
-        #loading progress {
-          color-scheme: dark;
-          accent-color: #9fbcef;
+        #loading div {
+          border-color: transparent #9fbcef #9fbcef;
         }
       }
     </style>
@@ -58,7 +67,7 @@
     <div id="root">
       <div id="loading">
         <header></header>
-        <label><progress></progress><br />Cargando… · Loading…</label>
+        <div role="progressbar" aria-label="Cargando… · Loading…"></div>
         <noscript><p>Activa JavaScript para usar la app. Turn on JavaScript to use the app.</p></noscript>
       </div>
     </div>
