@@ -1,5 +1,5 @@
 // From a match file's bytes and one entry to the file's new bytes.
-import { hasTeam } from '../../contract/index.js';
+import { hasTeam, SIDES } from '../../contract/index.js';
 import { KINDS } from '../../server/content/kinds.js';
 import { readMatch, reviewTournament } from '../../server/content/match/index.js';
 import { ContentError } from '../../server/content/text.js';
@@ -40,6 +40,20 @@ function omissionsOf({ record, slips }, match, { teams }) {
   return [...slips, ...faults.filter(({ isLeftOut }) => isLeftOut).map(({ field, cause }) => [field, cause])];
 }
 
+/**
+ * Once the editor has seen a knockout's teams on the pitch, its file names them. Otherwise an earlier match that
+ * is reopened, corrected or broken would take a team, and its goals, out of this one.
+ */
+function nameTeams(draft, match, entry) {
+  const hasSeenThem = hasBegun(match)
+    ? !['undo', 'takeBack'].includes(entry.do)
+    : ['start', 'lineup'].includes(entry.do);
+  if (!hasSeenThem || draft.changes.length === 0) return;
+  // Each new field goes to the top.
+  for (const field of SIDES.toReversed().map((side) => `${side}TeamId`))
+    if (!draft.get([field])) draft.set([field], match[field]);
+}
+
 /** `content` has the teams and the other matches. Gives the new `bytes`, and the `changes` that an undo needs. */
 export function applyEntry(original, entry, { content, now, ...file }) {
   const before = read(original, file, 'unreadable');
@@ -47,6 +61,7 @@ export function applyEntry(original, entry, { content, now, ...file }) {
   const match = matchAt(now);
   const draft = openDraft(original, file.ending);
   ACTIONS[entry.do]({ draft, match, matchAt, at: Math.min(entry.at ?? now, now) }, entry);
+  nameTeams(draft, match, entry);
 
   const bytes = draft.bytes();
   const after = read(bytes, file, 'invalid');
