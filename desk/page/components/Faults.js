@@ -1,11 +1,14 @@
 import { html } from 'htm/preact';
+import { useWords } from '../words/context.js';
 
-/** In the feed's own words, which are English. */
-export const Faults = ({ title, faults }) => html`
-  <section class="notice faults" aria-label=${title}>
-    <strong>${title}</strong>
-    <ul lang="en">
-      ${faults.map(({ file, field, cause }) => html`<li>${file}: ${field}: ${cause}</li>`)}
-    </ul>
-  </section>
-`;
+export function Faults({ title, faults }) {
+  const { translate } = useWords().words.faults;
+  return html`
+    <section class="notice faults" aria-label=${title}>
+      <strong>${title}</strong>
+      <ul>
+        ${faults.map(({ file, field, cause }) => html`<li>${file}: ${translate(`${field}: ${cause}`)}</li>`)}
+      </ul>
+    </section>
+  `;
+}

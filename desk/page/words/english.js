@@ -230,5 +230,9 @@ export const english = {
     unwritable: 'The file could not be written. Check the disk and the folder’s permissions.',
     defect: 'The desk failed. Its terminal says where.',
   },
-  faults: { title: 'To be mended in the file', elsewhere: (count) => `Faults in other files: ${count}` },
+  faults: {
+    title: 'To be mended in the file',
+    elsewhere: (count) => `Faults in other files: ${count}`,
+    translate: (line) => line,
+  },
 };

@@ -1,4 +1,6 @@
 import { spanishTeamNames } from '../../../contract/teamNames.js';
+import { translatorFor } from './phrasebook.js';
+import { spanishFaults } from './spanishFaults.js';
 
 const PERIODS = {
   FIRST_HALF: 'primer tiempo',
@@ -232,5 +234,9 @@ export const spanish = {
     unwritable: 'No se pudo escribir el archivo. Revisa el disco y los permisos de la carpeta.',
     defect: 'La mesa falló. Su terminal dice dónde.',
   },
-  faults: { title: 'Por arreglar en el archivo', elsewhere: (count) => `Fallos en otros archivos: ${count}` },
+  faults: {
+    title: 'Por arreglar en el archivo',
+    elsewhere: (count) => `Fallos en otros archivos: ${count}`,
+    translate: translatorFor(spanishFaults),
+  },
 };
