@@ -40,6 +40,7 @@ export function start(context, { period }) {
   need(nextStep(match)?.do === 'start' && nextStep(match).period === period);
   // A match that is set back to SCHEDULED by hand may still have the times of an earlier try.
   clear(draft, hasBegun(match) ? TYPED_CLOCK : [...TYPED_CLOCK, 'periods', 'suspensions']);
+  if (match.state === 'POSTPONED') draft.set(['note'], undefined);
   draft.set(['periods', period, 'start'], stampNow(context));
   settle(draft, 'LIVE');
 }
@@ -64,6 +65,17 @@ export function finish(context) {
   endSuspension(context);
   endPeriod(context);
   settle(context.draft, 'FINISHED');
+}
+
+/** Takes back a full time. One that was typed by hand may have no time stamp to go with it. */
+export function reopen({ draft, match }) {
+  if (match.state !== 'FINISHED') return;
+  const marks = marksOf(match);
+  const last = marks.findLast(({ period }) => period);
+  const whistle = last?.kind === 'end' ? last : undefined;
+  const resumption = marks.find(({ kind, at }) => kind === 'resume' && at === whistle?.at);
+  for (const mark of [whistle, resumption].filter(Boolean)) draft.set(mark.path, undefined);
+  settle(draft, resumption ? 'SUSPENDED' : 'LIVE');
 }
 
 function interrupt(context, status, note) {
@@ -145,13 +157,14 @@ export function retime({ draft, match, at }, { mark, to }) {
   draft.set(marks[index].path, stampOf(to));
 }
 
-/** Removes the clock's last mark, and with it a full time or an abandonment. */
+/** Removes the clock's last mark, and with it an abandonment. */
 export function takeBack({ draft, match }, { mark }) {
   const marks = marksOf(match);
   if (!marks.some((other) => isSameMark(other, mark))) return;
   const [last, before] = marks.toReversed();
-  if (!isSameMark(last, mark)) throw new Refusal('changed');
+  if (!isSameMark(last, mark) || match.state === 'FINISHED') throw new Refusal('changed');
 
+  if (last.kind === 'suspend') draft.set(['note'], undefined);
   // With its start goes the whole period or suspension.
   draft.set(last.path.at(-1) === 'start' ? last.path.slice(0, -1) : last.path, undefined);
   const status = { suspend: 'SUSPENDED', end: 'HALFTIME' }[before?.kind] ?? 'LIVE';

@@ -136,13 +136,50 @@ test('each step of the clock can be retimed, and taken back in order', async (t)
   );
   assert.equal((await desk.enter({ do: 'takeBack', mark: (await marks())[1] })).reason, 'changed');
 
-  const states = [];
+  await desk.save({ do: 'reopen' });
+  const states = [(await desk.match()).state];
   for (const mark of (await marks()).toReversed()) {
     await desk.save({ do: 'takeBack', mark });
     states.push((await desk.match()).state);
   }
   assert.deepEqual(states, ['LIVE', 'HALFTIME', 'LIVE', 'SUSPENDED', 'LIVE', 'SCHEDULED']);
   assert.equal(desk.read(), matchFile());
+});
+
+test('a full time that was typed by hand is taken back, and the half goes on', async (t) => {
+  const desk = await deskWith(t);
+  desk.editByHand('LIVE', 'FINISHED');
+  await desk.save({ do: 'reopen' });
+  assert.equal(await clockOf(desk), 'LIVE 11');
+});
+
+test('a full time that is taken back leaves a suspended match suspended', async (t) => {
+  const desk = await deskWith(t);
+  await desk.save({ do: 'suspend' });
+  desk.pass(20);
+  await desk.save({ do: 'finish' });
+  await desk.save({ do: 'reopen' });
+  assert.equal(await clockOf(desk), 'SUSPENDED 11');
+});
+
+test('the reason for a stoppage does not stay on a match that is in play', async (t) => {
+  const desk = await deskWith(t, matchFile());
+  await desk.save({ do: 'postpone', note: 'Aplazado por lluvia' });
+  await tap(desk);
+  assert.equal((await desk.feed()).match.note, undefined);
+  await desk.save({ do: 'suspend', note: 'Tormenta' });
+  await desk.save({ do: 'takeBack', mark: (await desk.match()).marks.at(-1) });
+  assert.equal((await desk.feed()).match.note, undefined);
+});
+
+test('minute 93 in a knockout’s second half is reported until extra time starts', async (t) => {
+  const desk = await deskWith(t, knockout());
+  for (let taps = 0; taps < 3; taps += 1) await tap(desk);
+  await desk.save(event({ type: 'YELLOW', team: 'mar', player: 2, minute: '93' }));
+  assert.match((await desk.feed()).faults[0].cause, /no period of extra time has started; write 90\+3/);
+  await tap(desk);
+  await tap(desk);
+  assert.deepEqual((await desk.feed()).faults, []);
 });
 
 test('a kickoff is not undone from under its entries, or from under a later step', async (t) => {

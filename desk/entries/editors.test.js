@@ -30,6 +30,7 @@ test('every kind of entry, sent twice at once and again after a restart, is one 
     { do: 'end', period: 'FIRST_HALF' },
     { do: 'start', period: 'SECOND_HALF' },
     { do: 'finish' },
+    { do: 'reopen' },
   ];
   for (const [index, fields] of entries.entries()) {
     const entry = { ...fields, request: `request${index}`, at: desk.now() };

@@ -2,7 +2,8 @@
 import * as z from 'zod';
 import { EVENT_TYPES, PERIODS, SIDES } from '../../contract/index.js';
 import { matchMinute } from '../../server/content/fields.js';
-import { bySide, STATISTICS } from '../view/details.js';
+import { STATISTICS } from '../../server/feed/records.js';
+import { bySide } from '../view/details.js';
 
 const instant = z.int().min(0).max(Date.UTC(9999));
 const kickoff = z.iso.datetime({ offset: true });
@@ -61,6 +62,7 @@ export const entrySchema = z.discriminatedUnion('do', [
   entry('start', { period }),
   entry('end', { period }),
   entry('finish'),
+  entry('reopen'),
   entry('suspend', { note }),
   entry('abandon', { note }),
   entry('resume'),

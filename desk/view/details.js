@@ -1,7 +1,6 @@
 // A match's lineups and statistics, in the file's own terms.
 import { SIDES } from '../../contract/index.js';
-
-export const STATISTICS = ['possession', 'shots', 'shotsOnTarget', 'corners', 'fouls'];
+import { STATISTICS } from '../../server/feed/records.js';
 
 export const shirtOf = (playerId) => (playerId ? Number(playerId.split('-')[1]) : undefined);
 

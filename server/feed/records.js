@@ -13,7 +13,7 @@ import { crestUrlOf } from '../content/images.js';
 import { cardsOf, hasKickedOff, hasStarted, playersEvents } from '../tournament/events.js';
 import { recordOf } from '../tournament/standings.js';
 
-const STATISTICS = ['possession', 'shots', 'shotsOnTarget', 'corners', 'fouls'];
+export const STATISTICS = ['possession', 'shots', 'shotsOnTarget', 'corners', 'fouls'];
 
 const withoutNulls = (record) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value != null));

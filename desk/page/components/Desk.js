@@ -25,12 +25,13 @@ export function Desk({ board, outbox }) {
   const [words, otherWords] = language.startsWith('es') ? [spanish, english] : [english, spanish];
   const matches = inPageOrder(board.state.matches.values(), board.now());
   const otherFaults = faults.filter((fault) => !matches.some((match) => isAbout(match, fault)));
-  // A match whose file cannot be used has no card to show its fault on, and may be in play.
-  const isOfMissingMatch = ({ kind, id }) => kind === 'matches' && !schedule.some((match) => match.id === id);
+  // A match that cannot be read has no card, and may be in play. Without it, or a team, slots stay empty too.
+  const isOfMissingFile = ({ kind, id }) =>
+    kind === 'teams' ? !teams.has(id) : kind === 'matches' && !schedule.some((match) => match.id === id);
   const looseFaults =
     otherFaults.length > 0 &&
     html`<${Faults} title=${words.faults.elsewhere(otherFaults.length)} faults=${otherFaults} />`;
-  const areFaultsFirst = otherFaults.some(isOfMissingMatch);
+  const areFaultsFirst = otherFaults.some(isOfMissingFile);
 
   useEffect(() => {
     document.documentElement.lang = words.code;

@@ -11,6 +11,8 @@ export function ClockPanel({ match, send, open, frame }) {
   const last = match.marks.at(-1);
   const isRunning = match.state === 'LIVE' && match.period !== 'PENALTIES';
   const setMinute = () => (minute.typed ? send({ do: 'setMinute', minute: minute.typed }) : frame.onClose());
+  const undoing = (label, entry) =>
+    html`<button type="button" class="danger" onClick=${() => send(entry)}>${label}</button>`;
 
   return html`
     <${Panel} ...${frame} title=${words.clock.title} onSubmit=${setMinute}>
@@ -33,12 +35,9 @@ export function ClockPanel({ match, send, open, frame }) {
         )}
       </ul>
       ${
-        last &&
-        html`
-          <button type="button" class="danger" onClick=${() => send({ do: 'takeBack', mark: last })}>
-            ${match.state === 'FINISHED' ? words.clock.reopen : words.clock.takeBack(say.mark(last))}
-          </button>
-        `
+        match.state === 'FINISHED'
+          ? undoing(words.clock.reopen, { do: 'reopen' })
+          : last && undoing(words.clock.takeBack(say.mark(last)), { do: 'takeBack', mark: last })
       }
     <//>
   `;

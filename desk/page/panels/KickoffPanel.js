@@ -5,14 +5,19 @@ import { Panel } from '../components/Panel.js';
 import { useWords } from '../words/context.js';
 import { useEdits } from './hooks.js';
 
+const localOf = (time) => time.toFormat("yyyy-MM-dd'T'HH:mm");
+
 /** `action` is 'move' or 'replay'. */
 export function KickoffPanel({ match, action, send, frame }) {
   const { words } = useWords();
   const kickoff = DateTime.fromISO(match.kickoffUtc);
   const [was, { local, note }, edit] = useEdits(
-    { kickoffUtc: match.kickoffUtc, local: kickoff.toFormat("yyyy-MM-dd'T'HH:mm"), note: match.note },
+    { kickoffUtc: match.kickoffUtc, local: localOf(kickoff), note: match.note },
     frame.refusal,
   );
+
+  // The fans' predictions reopen only with a new kickoff.
+  const earliest = action === 'replay' ? localOf(kickoff.plus({ minutes: 1 })) : undefined;
 
   function save() {
     const entry = { do: action, kickoff: DateTime.fromISO(local).toUTC().toISO() };
@@ -31,6 +36,7 @@ export function KickoffPanel({ match, action, send, frame }) {
         <input
           type="datetime-local"
           required
+          min=${earliest}
           max="9999-12-31T00:00"
           defaultValue=${was.local}
           onInput=${({ target }) => edit({ local: target.value })}

@@ -18,12 +18,13 @@ export function MorePanel({ match, open, frame }) {
   const lateEntries = (isShootOut) =>
     html`<${SideButtons} match=${match} open=${open} isShootOut=${isShootOut} />`;
   const isOver = hasBegun(match) && !isUnderWay(match);
+  const hasClock = ['LIVE', 'FINISHED'].includes(state) || (hasBegun(match) && match.marks.length > 0);
   const hasShootOut = match.period === 'PENALTIES';
 
   return html`
     <${Panel} ...${frame} title=${words.more.title}>
       ${isUnderWay(match) && state !== 'SUSPENDED' && action('suspend', StoppagePanel)}
-      ${(state === 'LIVE' || match.marks.length > 0) && hasBegun(match) && option(words.clock.title, ClockPanel)}
+      ${hasClock && option(words.clock.title, ClockPanel)}
       ${state === 'SCHEDULED' && action('postpone', StoppagePanel)}
       ${state === 'ABANDONED' && action('replay', KickoffPanel)} ${action('move', KickoffPanel)}
       ${action('note', NotePanel)} ${isUnderWay(match) && action('abandon', StoppagePanel)}

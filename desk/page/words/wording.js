@@ -62,6 +62,7 @@ export function wordingFor(words, teams) {
       remove: () => words.done.removed(listed(match, entry.was)),
       undo: () => words.done.undone(sent(match, subject)),
       takeBack: () => words.done.undone(mark(entry.mark)),
+      reopen: () => words.done.undone(words.done.finish),
       retime: () => `${mark(entry.mark)}: ${time(entry.to)}`,
       move: () => words.done.move(kickoff(entry.kickoff)),
       replay: () => words.done.replay(kickoff(entry.kickoff)),
@@ -88,6 +89,8 @@ export function wordingFor(words, teams) {
     pairing: (match, between = scoreText(match) ?? words.versus) =>
       `${sideName(match, 'home')} ${between} ${sideName(match, 'away')}`,
     refusal: ({ reason, detail }) =>
-      [words.refusals[reason] ?? words.refusals.defect, detail && `(${detail})`].filter(Boolean).join(' '),
+      [words.refusals[reason] ?? words.refusals.defect, detail && `(${words.faults.translate(detail)})`]
+        .filter(Boolean)
+        .join(' '),
   };
 }

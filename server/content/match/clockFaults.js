@@ -9,20 +9,31 @@ const MOST_HOURS_EARLY = 2;
 const MOST_HOURS_IN_PLAY = 4;
 const MOST_HOURS_SUSPENDED = 36;
 
-function* extraTimeInGroup({ minute, period, events, stamps, afterExtraTime }) {
+function* eventsPastNinety({ events }, cause) {
+  for (const event of events.filter((one) => one.minute > 90)) {
+    yield [`events #${event.entry + 1} minute`, `${cause}; write 90+${event.minute - 90}`];
+  }
+}
+
+/** Whether the file keeps the clock, and nothing but an event's minute speaks of extra time. */
+const isInNormalTime = ({ minute, period, stamps, afterExtraTime }) =>
+  stamps.SECOND_HALF &&
+  !(afterExtraTime || minute > 90 || [period, ...Object.keys(stamps)].some(isPastNormalTime));
+
+function* extraTimeInGroup(file) {
+  const { minute, period, stamps, afterExtraTime } = file;
   const cause = 'a group match has no extra time';
   if (minute > 90) yield ['minute', `${cause}; write 90+${minute - 90}`];
   if (isPastNormalTime(period)) yield ['period', cause];
   if (afterExtraTime) yield ['afterExtraTime', cause];
-  for (const event of events.filter((one) => one.minute > 90)) {
-    yield [`events #${event.entry + 1} minute`, `${cause}; write 90+${event.minute - 90}`];
-  }
+  yield* eventsPastNinety(file, cause);
   for (const name of Object.keys(stamps).filter(isPastNormalTime)) yield [`periods ${name}`, cause, true];
 }
 
 export function* stampFaults(file, match) {
   const { status, stamps, suspensions } = file;
   if (file.stage === 'GROUP') yield* extraTimeInGroup(file);
+  else if (isInNormalTime(file)) yield* eventsPastNinety(file, 'no period of extra time has started');
 
   const stamped = PERIODS.filter((name) => stamps[name]);
   for (const [index, name] of stamped.entries()) {
