@@ -14,7 +14,10 @@ const COMMENT = '# Lo anota Deportes';
 // A save is five steps: before and amid its bytes, and after its flush, its rename and its folder's flush.
 const STEPS_IN_A_SAVE = 5;
 
-const goalNumber = (number) => ({ ...goal('mar', { minute: '5' }), request: `goal${1000 + number}` });
+const goalNumber = (number) => ({
+  ...goal('mar', { minute: `${number + 1}` }),
+  request: `goal${1000 + number}`,
+});
 const idsUpTo = (count) => Array.from({ length: count }, (_, number) => `m50-${goalNumber(number).request}`);
 const idsIn = ({ events }) => events.map(({ id }) => id);
 

@@ -36,7 +36,7 @@ export function matchRecord(match) {
   );
 }
 
-export const eventRecord = (event, matchId, players) => ({
+const eventRecord = (event, matchId, players) => ({
   ...withoutNulls(
     eventSchema.parse({
       ...event,

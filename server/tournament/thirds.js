@@ -1,6 +1,6 @@
 // Annex C of the tournament's regulations: where the eight best thirds play.
 
-export const THIRDS_SLOTS = ['3ABCDF', '3CDFGH', '3CEFHI', '3EHIJK', '3BEFIJ', '3AEHIJ', '3EFGIJ', '3DEIJL'];
+const THIRDS_SLOTS = ['3ABCDF', '3CDFGH', '3CEFHI', '3EHIJK', '3BEFIJ', '3AEHIJ', '3EFGIJ', '3DEIJL'];
 
 // One word for each set of eight groups. Its letters are the groups whose thirds take the slots above.
 const PAIRINGS = `

@@ -129,6 +129,8 @@ export const spanishFaults = {
   'make it': 'dan',
   'correct it, or delete % and %': 'corrígelo, o borra % y %',
   'is missing; give both sides or neither': 'falta; pon los dos lados o ninguno',
+  'repeats a goal of the same minute, and both count; is it the same one?':
+    'repite un gol del mismo minuto, y cuentan los dos; ¿es el mismo?',
   'is %, but a goal is listed': 'es %, pero hay un gol anotado',
   'is FINISHED with no score; list the goals, or give homeScore and awayScore':
     'es FINISHED sin marcador; anota los goles, o pon homeScore y awayScore',

@@ -10,7 +10,7 @@ export function adviceFor(source) {
   if (count(text, /[{[]/g) < count(text, /[}\]]/g)) return 'a } or ] is closed and was never opened';
   if (runOn && text.includes('{')) return `put a comma between “${runOn}” and “${next}”`;
   if (count(text, /"/g) % 2 === 1) return 'a quotation mark is opened and never closed';
-  if (/^[\s-]*\{/.test(text)) return 'write it as { name: value, name: value }';
+  if (/^[\s-]*\{|\bteam:/.test(text)) return 'write it as { name: value, name: value }';
   if (/^[\s-]*\w+: +\S/.test(text)) return 'put quotes around a value that holds “: ” or starts with a sign';
   return 'write it as “name: value”';
 }

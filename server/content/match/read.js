@@ -15,6 +15,10 @@ const MOST_SLIPS = 50;
 
 const faultOf = ({ line, path, cause }) => [`line ${line}`, [nameOf(path), cause].filter(Boolean).join(': ')];
 
+// What becomes of a line is said only if its file is published.
+const withOutcome = (slip) =>
+  faultOf(slip.outcome ? { ...slip, cause: `${slip.cause}. ${slip.outcome}` } : slip);
+
 // A whole list that is unreadable, given twice or misnamed would take the score with it.
 const takesAList = ({ path, stray }) =>
   (path.length === 1 && SCORE_LISTS.includes(path[0])) || /\b(type|scored)\W*:/i.test(stray?.source);
@@ -54,10 +58,13 @@ export function readMatch(bytes, id, ending = '.yaml') {
     throw ContentError.of('name of file', 'must be the match’s number, such as m12.yaml');
 
   const slips = [];
-  const report = (line, path, cause, stray) => slips.push({ line, path, cause, stray });
+  const report = (line, path, cause, more) => slips.push({ line, path, cause, ...more });
   const typed = readMatchFields(outlineOf(decode(bytes), ending), [], report);
   const refusals = refusalsOf(typed, slips);
   if (refusals.length > 0) throw new ContentError(refusals);
   if (typed.id && typed.id !== id) throw ContentError.of('id', `differs from the file’s name, ${id}`);
-  return { record: toRecord(typed, id), slips: [...slips.map(faultOf), ...misplacedPlayers(typed.events)] };
+  return {
+    record: toRecord(typed, id),
+    slips: [...slips.map(withOutcome), ...misplacedPlayers(typed.events)],
+  };
 }

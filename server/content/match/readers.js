@@ -6,7 +6,7 @@ import { adviceFor } from './advice.js';
 
 export const nameOf = (path) => path.join(' ');
 
-export const isEmpty = (node) => node.value !== undefined && isBlank(node.value);
+const isEmpty = (node) => node.value !== undefined && isBlank(node.value);
 
 const plainOf = (node) => node.value ?? node.items?.map(plainOf) ?? {};
 
@@ -37,14 +37,15 @@ export function group(shape) {
   const names = Object.keys(shape);
   const namesByKey = new Map(names.map((name) => [simplified(name), name]));
   return (node, path, report) => {
-    if (!node.fields) return void report(node.line, path, 'must be a group of “name: value” fields', node);
+    if (!node.fields)
+      return void report(node.line, path, 'must be a group of “name: value” fields', { stray: node });
     const values = {};
     const given = new Set();
     for (const field of node.fields) {
       const name = namesByKey.get(simplified(field.name ?? ''));
       if (!name) {
         const typed = field.name && !field.name.includes(':') ? [field.name.slice(0, 40)] : [];
-        report(field.line, [...path, ...typed], strayCause(field, names), field.node);
+        report(field.line, [...path, ...typed], strayCause(field, names), { stray: field.node });
       } else if (given.has(name) && !isEmpty(field.node)) {
         report(field.line, [...path, name], 'is given twice');
         delete values[name];
@@ -76,7 +77,7 @@ export function entry(shape, required, rescue) {
 
     const { kept, outcome } = rescue?.(node, path) ?? {};
     const [line, where, cause] = slips[0];
-    report(line, where, outcome ? `${cause}. ${outcome}` : cause);
+    report(line, where, cause, { outcome });
     return kept;
   };
 }

@@ -54,6 +54,11 @@ for (const [texts, score, fault] of [
   [inGroup('status: LIVE\nminute: 112'), '0–0', /minute: a group match has no extra time/],
   [inGroup('status: LIVE', listOf('events', GOAL.replace('39', '93'))), '1–0', /#1 minute: .*write 90\+3/],
   [inGroup('status: LIVE\nhomeScore: 2\nawayScore: 0', listOf('events', GOAL)), '2–0', /events make it 1–0/],
+  [
+    inGroup('status: LIVE', listOf('events', GOAL, GOAL.replace(', player: 2', ''))),
+    '2–0',
+    /#2: repeats a goal/,
+  ],
   [inGroup('status: LIVE\nhomeScore: 1'), '1–?', /awayScore: is missing/],
   [inGroup('status: SCHEDULED', listOf('events', GOAL)), '?–?', /status: is SCHEDULED, but a goal/],
   [inGroup('status: SCHEDULED', halves('22:00', '22:47', '23:03')), '?–?', /a period has started/],

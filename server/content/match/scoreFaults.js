@@ -1,6 +1,6 @@
 // Figures that cannot be so in football.
-import { hasResult, hasScore, hasTeam, SIDES, winningSide } from '../../../contract/index.js';
-import { hasKickedOff, scoreFrom } from '../../tournament/events.js';
+import { hasResult, hasScore, hasTeam, isGoal, SIDES, winningSide } from '../../../contract/index.js';
+import { byMinute, hasKickedOff, scoreFrom } from '../../tournament/events.js';
 import { goalsOf } from '../../tournament/settle.js';
 import { isShootoutDecided, tallyOf } from '../../tournament/shootout.js';
 
@@ -37,6 +37,23 @@ function* shootoutFaults(file, match) {
   }
 }
 
+// Two editors enter the same goal, or a line is pasted twice. One of the two may still lack its scorer.
+function* twinGoals({ events }) {
+  const goals = events.filter(isGoal);
+  for (const [index, goal] of goals.entries()) {
+    const isTwin = (other) =>
+      other.teamId === goal.teamId &&
+      byMinute(other, goal) === 0 &&
+      (!other.playerId || !goal.playerId || other.playerId === goal.playerId);
+    if (goals.slice(0, index).some(isTwin)) {
+      yield [
+        `events #${goal.entry + 1}`,
+        'repeats a goal of the same minute, and both count; is it the same one?',
+      ];
+    }
+  }
+}
+
 export function* scoreFaults(file, match) {
   const goals = goalsOf(file).filter(({ teamId }) => hasTeam(match, teamId));
   const hasTeams = match.homeTeamId && match.awayTeamId;
@@ -56,6 +73,7 @@ export function* scoreFaults(file, match) {
     const score = `${match.homeScore}–${match.awayScore}`;
     yield ['status', `is FINISHED at ${score} with no winner; a knockout match needs a goal or a shoot-out`];
   }
+  yield* twinGoals(match);
   yield* shootoutFaults(file, match);
 }
 

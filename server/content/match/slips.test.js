@@ -35,6 +35,7 @@ for (const [line, fault] of [
   ['{ minute: 16, type: YELLOW, team: mar, playr: 2 }', /line 3: events #1 playr: is not a field here/],
   ['{ minute: 16, type: YELLOW, team: bra }', /events #1 team: “bra” is not playing/],
   ['\nminute: 50', /line 4: events #1 type: is missing/],
+  ['minute: 16, type: YELLOW, team: mar', /line 3: events #1: write it as \{ name: value, /],
   ['{ type: YELLOW, team: mar }', /line 3: events #1 minute: is missing/],
   ['minute: 16\n    type: RED\n    team: mar player: 2', /line 5: events #1 team: /],
   ['{ minute: 16, type: GOL, team: mar }', /line 3: events #1 type: .*IF THIS IS A GOAL, IT IS MISSING FROM/],
@@ -129,6 +130,11 @@ for (const [what, text, fault] of [
     assert.throws(() => read(text), fault);
   });
 }
+
+test('a file that is refused does not say that one of its goals counts', () => {
+  const text = live(listOf('events', GOAL.replace(': 39', ':39'))).replace('LIVE', 'EN VIVO');
+  assert.throws(() => read(text), /“EN VIVO” must be .*as in “minute: 39”$/);
+});
 
 test('a stray copy of a match is refused by its name', () => {
   assert.throws(() => read(matchFile(), 'm1-copy'), /name of file: must be the match’s number/);
