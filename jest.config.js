@@ -14,6 +14,8 @@ const ESM = [
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker keeps memory from each file that it has run, and a swollen one is slow, even to exit.
+  workerIdleMemoryLimit: '700MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

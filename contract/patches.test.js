@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { patchBetween, patched } from './patches.js';
 
 const value = fc.option(fc.oneof(fc.nat(3), fc.constantFrom('', 'a'), fc.boolean()));

@@ -1,5 +1,5 @@
 import { SECOND } from '../time';
-import { isInForeground, selectIsOnline } from './device';
+import { isInForeground } from './device';
 
 const AT_ONCE = 3;
 const PAUSES = [2, 4, 8, 20].map((seconds) => seconds * SECOND);
@@ -9,7 +9,7 @@ const PAUSES = [2, 4, 8, 20].map((seconds) => seconds * SECOND);
  * order, and the thunk `load(key, signal)` fetches one or throws a FeedError. What is refused is left alone;
  * any other failure pauses them all, and goes to the back so that it cannot hold up the rest.
  */
-export function createBackfill({ lacking, load }, { ended, dispatch, getState }) {
+export function createBackfill({ lacking, load }, { ended, dispatch }) {
   const underWay = new Map();
   const refused = new Set();
   const failed = new Set();
@@ -50,7 +50,7 @@ export function createBackfill({ lacking, load }, { ended, dispatch, getState })
   function update() {
     const keys = new Set(ended.aborted ? [] : lacking());
     underWay.forEach((attempt, key) => keys.has(key) || attempt.abort());
-    if (pause || !isInForeground() || !selectIsOnline(getState())) return;
+    if (pause || !isInForeground()) return;
     const untried = [...keys].filter((key) => !failed.has(key) && !refused.has(key) && !underWay.has(key));
     const next = [...untried, ...[...failed].filter((key) => keys.has(key))];
     next.slice(0, AT_ONCE - underWay.size).forEach(start);

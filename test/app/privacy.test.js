@@ -36,6 +36,11 @@ withStandIn();
 const drawnImages = () =>
   screen.UNSAFE_root.findAll(({ type }) => type === 'Image').map(({ props }) => props.source.uri);
 
+function takeNewPhone() {
+  storage.items.clear();
+  files.byUri.clear();
+}
+
 async function becomeAFan({ predicted, favourite, followed }) {
   await predict(predicted, 2, 1);
   await open('Favourites');
@@ -72,7 +77,7 @@ test.each([undefined, 'absent'])(
     // The spread of their requests is chance, and says nothing about them.
     fixChance(() => 0.5);
     async function requestsOf({ locale, timeZone, ...choices }) {
-      storage.items.clear();
+      takeNewPhone();
       Object.assign(system, { locale: 'en-GB', timeZone });
       travelTo(TWO_IN_PLAY);
       const firstLaunch = await requestsDuring(launch);
@@ -119,7 +124,7 @@ test.each([undefined, 'absent'])(
 test('two fans who watch different matches make equal requests', async () => {
   fixChance(() => 0.5);
   async function requestsWatching(id) {
-    storage.items.clear();
+    takeNewPhone();
     travelTo(TWO_IN_PLAY);
     const made = await requestsDuring(async () => {
       await launch();
@@ -161,7 +166,9 @@ test('images on other hosts are never asked for, and only HTTPS links open, on a
   rewriteAnswers(/^\/teams$/, (teams) =>
     teams.map((team, index) => ({ ...team, crestUrl: elsewhere[index % 4] })),
   );
-  rewriteAnswers(/^\/articles$/, ([article]) => [{ ...article, imageUrl: elsewhere[0], bodyMarkdown }]);
+  rewriteAnswers(/^\/articles$/, ([article]) => [
+    { ...article, imageUrl: elsewhere[0], thumbnailUrl: elsewhere[1], bodyMarkdown },
+  ]);
   await launch();
   expect(inside('match-m49').getByText('BRA', { includeHiddenElements: true })).toBeOnTheScreen();
   await tapTab('News');

@@ -1,5 +1,5 @@
 // Stream messages, polls and reconnections in any order, against the real store and the real feed.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isInPlay } from '../../contract';
 import { paths } from '../../src/feed';
 import { checkPermission } from '../../src/redux/alerts';

@@ -5,7 +5,7 @@ export const feed = {
     loading: 'Cargando',
     offline: 'Sin conexión – actualizado {{when}}',
     stale: 'No se pudo actualizar – datos de {{when}}',
-    updating: 'Actualizando – marcadores de {{when}}',
+    updating: 'Actualizando – datos: {{when}}',
     recovered: 'Los marcadores y las noticias guardados estaban dañados y se descargan de nuevo.',
     crashed: { title: 'Algo salió mal', body: 'Tus pronósticos y ajustes están a salvo.' },
     unreachable: {
