@@ -1,6 +1,6 @@
 // The backup and the family pool have doors of their own, since a launch needs neither.
 export { isDraft } from './checks';
-export { isTooLate, isUpcoming, lockReason, withPostponement } from './lock';
+export { isTooLate, lockReason, withPostponement } from './lock';
 export { byPickKey, facing, hasTeams, isSamePick, isSameScore, pickKey, teamsOf } from './pairing';
 export { PoolError } from './PoolError';
 export { entryOf, isPending, isSetAside, isUpToDate, MAX_GOALS, settle, step } from './prediction';

@@ -10,7 +10,7 @@ export const withPostponement = (match, feedTime) =>
     ? { ...match, awaitingNewTime: true }
     : match;
 
-export const isUpcoming = (match, now) =>
+const isUpcoming = (match, now) =>
   (match.status === 'SCHEDULED' || match.status === 'POSTPONED') &&
   (Boolean(match.awaitingNewTime) || now < kickoffOf(match));
 
