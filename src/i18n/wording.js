@@ -18,6 +18,16 @@ export const showsScore = (match) => hasScore(match) && (hasBegun(match) || matc
 export const wentToExtraTime = (match) =>
   match.status === 'FINISHED' && (match.afterExtraTime ?? match.homePens != null);
 
+const AFTER_A_DRAW = { SECOND_HALF: 'match.extraTimeNext', EXTRA_SECOND: 'match.penaltiesNext' };
+
+/** In a break, a level knockout match says what comes next. */
+function breakKey({ group, period, minute, homeScore, awayScore }) {
+  const isPastHalfTime = minute >= 90 || (period && period !== 'FIRST_HALF');
+  if (!isPastHalfTime) return 'statuses.HALFTIME';
+  const goesOn = !group && minute >= 90 && homeScore != null && homeScore === awayScore;
+  return (goesOn && AFTER_A_DRAW[period]) || 'match.pause';
+}
+
 /** The words for teams, matches and spans of time in one language. */
 export function createWording(translate, language, teamsById) {
   // Rows ask for the same few strings over and over, and a look-up is slow on a cheap phone.
@@ -60,8 +70,7 @@ export function createWording(translate, language, teamsById) {
   function status(match) {
     if (match.interruption) return t(`statuses.${match.interruption}`);
     if (wentToExtraTime(match)) return t('match.afterExtraTime');
-    const isPastHalfTime = match.minute >= 90 || (match.period && match.period !== 'FIRST_HALF');
-    if (match.status === 'HALFTIME' && isPastHalfTime) return t('match.pause');
+    if (match.status === 'HALFTIME') return t(breakKey(match));
     if (match.status !== 'LIVE') return t(`statuses.${match.status}`);
     if (match.period === 'PENALTIES') return t('match.penalties');
     if (match.minute == null) return t('statuses.LIVE');

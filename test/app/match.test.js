@@ -83,6 +83,17 @@ test('a knockout won in the 98th minute, with no later event, says extra time on
   expect(header()).toHaveTextContent(/Full time/);
 });
 
+test.each([
+  ['22:29', 'To extra time'],
+  ['23:13', 'To penalties'],
+])('at the break of %s, a level knockout match says what comes next', async (time, next) => {
+  await openMatch('m74', `2026-06-29T${time}:00Z`);
+  expect(header()).toHaveTextContent(new RegExp(`1–1${next}`));
+  await feed.patch('m74', { homeScore: 2, awayScore: 1 });
+  await settle();
+  expect(header()).toHaveTextContent(/2–1Break/);
+});
+
 test('a suspension shows with its note, and is no break', async () => {
   await feed.patch('m50', { status: 'HALFTIME', interruption: 'SUSPENDED', note: 'Lightning nearby' });
   await openMatch('m50');
@@ -127,6 +138,13 @@ test('a score that is ahead of its events says that details are to follow, and h
   await open('Match', { id: 'm50' });
   expect(screen.getByText('Details of the goals are to follow.')).toBeOnTheScreen();
   expect(labelsOf('event')).toEqual(['10′, Own goal, Yassine Bounou, Haiti']);
+});
+
+test('with no score, an empty timeline does not say that there are no goals', async () => {
+  await feed.patch('m53', { status: 'LIVE', homeScore: null, awayScore: null });
+  await openMatch('m53');
+  expect(screen.getByText('Details of the match are to follow.')).toBeOnTheScreen();
+  expect(screen.queryByText(/^No goals/)).toBeNull();
 });
 
 test('on a feed that gives only players’ ids, the squads name them', async () => {

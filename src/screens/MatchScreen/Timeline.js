@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { isGoal } from '../../../contract';
+import { hasScore, isGoal } from '../../../contract';
 import { Note, Text, useWording } from '../../components';
 import { useFirstScreenful } from '../../components/useFirstScreenful';
 import { minuteText } from '../../i18n';
@@ -32,6 +32,12 @@ const describeKick = ({ playerName, scored }, t) => ({
   caption: t(scored ? 'timeline.scored' : 'timeline.missed'),
 });
 
+/** With no score, an empty timeline does not show that nothing has happened. */
+function emptyKeyOf(match) {
+  if (!hasScore(match)) return 'match.detailsToFollow';
+  return match.status === 'FINISHED' ? 'match.noEventsReported' : 'match.noEvents';
+}
+
 /** The latest comes first, where a fan who has just opened the match looks. */
 export function Timeline({ detail }) {
   const { t, side: nameOf } = useWording();
@@ -60,8 +66,7 @@ export function Timeline({ detail }) {
     );
   }
 
-  const emptyKey = match.status === 'FINISHED' ? 'match.noEventsReported' : 'match.noEvents';
-  const noteKey = lacksGoals(detail) ? 'match.goalsToFollow' : items.length === 0 && emptyKey;
+  const noteKey = lacksGoals(detail) ? 'match.goalsToFollow' : items.length === 0 && emptyKeyOf(match);
   return (
     <>
       {noteKey && <Note>{t(noteKey)}</Note>}
