@@ -41,18 +41,18 @@ export function StandingRow({ line, wording, showsName, showsGroup, isStacked, o
           style={styles.name}
         >
           {showsName ? team(teamId) : code(teamId)}
-          {showsGroup && (
-            <Text
-              variant="label"
-              tone="primary"
-              maxFontSizeMultiplier={isStacked ? 0 : 1.1}
-            >{` ${line.group}`}</Text>
-          )}
         </Text>
-        {placesGained !== 0 && (
-          <Icon name={`arrow-${direction}`} size={13} tone={placesGained > 0 ? 'accentText' : 'danger'} />
+        {showsGroup && (
+          <Text variant="label" tone="primary" maxFontSizeMultiplier={isStacked ? 0 : 1.1}>
+            {line.group}
+          </Text>
         )}
-        {isPlaying && <LiveDot />}
+        <View style={[styles.signs, showsName && showsGroup && styles.piled]}>
+          {placesGained !== 0 && (
+            <Icon name={`arrow-${direction}`} size={13} tone={placesGained > 0 ? 'accentText' : 'danger'} />
+          )}
+          {isPlaying && <LiveDot />}
+        </View>
       </View>
       <Cells
         valueOf={valueOf}

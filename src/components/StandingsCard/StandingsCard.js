@@ -11,7 +11,7 @@ import { StandingRow } from './StandingRow';
 import { useStyles } from './styles';
 
 // Below this width a name does not fit beside eight columns, and the team's code stands in.
-const WIDTH_FOR_NAMES = 380;
+const WIDTH_FOR_NAMES = 360;
 
 /** One of `selectTables`' tables: a group's, or with no `group` that of the thirds. */
 export const StandingsCard = memo(function StandingsCard({ table: { group, lines, caveat } }) {

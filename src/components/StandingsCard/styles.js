@@ -9,5 +9,8 @@ export const useStyles = themedStyles((roles) => ({
   row: { minHeight: TARGET, borderTopWidth: StyleSheet.hairlineWidth, borderColor: roles.divider },
   stacked: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: 6 },
   team: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  signs: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  // Beside a long name and a group's letter there is room for one sign only.
+  piled: { flexDirection: 'column' },
   name: { flexShrink: 1, lineHeight: 16 },
 }));
