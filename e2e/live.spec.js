@@ -120,3 +120,19 @@ test('“1–1 (10–11 p)” stays whole, on a row and in the header', async ({
   await page.getByTestId('match-m75').tap();
   await expectWhole(page.getByTestId('match-header'));
 });
+
+test('“10:00 p. m.” fits between the flags, which stay in line with those of a score', async ({
+  newPhone,
+  feed,
+}) => {
+  await feed.moveTo('2026-06-25T21:00:00Z');
+  const live = await open(await newPhone({ locale: 'es-VE' }), 'Live');
+  const late = live.getByTestId('match-m59');
+  await expect(late).toContainText(/10:00\sp\.\sm\./);
+  async function flagsOf(match) {
+    const flags = match.getByTestId('image');
+    await expect(flags).toHaveCount(2);
+    return flags.evaluateAll((all) => all.map((flag) => flag.getBoundingClientRect().x));
+  }
+  expect(await flagsOf(late)).toEqual(await flagsOf(live.getByTestId('match-m55')));
+});

@@ -2,24 +2,28 @@ import { StyleSheet, View } from 'react-native';
 import { winningSide } from '../../contract';
 import { wentToExtraTime } from '../i18n';
 import { STRONG, useTextScale } from '../theme';
+import { KickoffTime } from './KickoffTime';
 import { Score } from './Score';
 import { SideCrest } from './SideCrest';
 import { Status } from './Status';
 import { Text } from './Text';
-import { useCalendar } from './useCalendar';
 import { useWording } from './useWording';
 
 /** The height that a Scoreline needs, known ahead so that a list can open at any row. */
 export const scorelineHeight = ({ fontScale, isLargeText }) =>
   isLargeText ? 2 * Math.max(28, 19 * fontScale) + 30 * fontScale : 46 * Math.max(fontScale, 1);
 
+const isPastNormalTime = (match) =>
+  match.period?.startsWith('EXTRA') ||
+  (match.status === 'HALFTIME' && match.minute === 90) ||
+  wentToExtraTime(match);
+
 const hasWideMiddle = (match) =>
-  match.homePens != null || match.interruption || wentToExtraTime(match) || match.status.startsWith('UN');
+  match.homePens != null || match.interruption || isPastNormalTime(match) || match.status.startsWith('UN');
 
 /** Both teams, with the score and status between them. The winner's name is the heavier. */
 export function Scoreline({ match }) {
   const wording = useWording();
-  const calendar = useCalendar();
   const scale = useTextScale();
   const isStacked = scale.isLargeText;
   const isTight = !isStacked && hasWideMiddle(match);
@@ -49,9 +53,7 @@ export function Scoreline({ match }) {
       <View style={isStacked ? styles.stackedMiddle : styles.middle}>
         <Score match={match} />
         {match.status === 'SCHEDULED' ? (
-          <Text variant="title" style={styles.time}>
-            {calendar.time(match.kickoffUtc)}
-          </Text>
+          <KickoffTime instant={match.kickoffUtc} />
         ) : (
           <Status match={match} numberOfLines={1} />
         )}
@@ -71,6 +73,5 @@ const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse' },
   name: { flex: 1 },
   rightAligned: { textAlign: 'right' },
-  time: { fontSize: 15 },
   winner: { fontFamily: STRONG },
 });

@@ -7,9 +7,16 @@ import { useWording } from './useWording';
 /** The minute of a match in play, or else its state. */
 export function Status({ match, numberOfLines }) {
   const status = useWording().status(match);
+  // An abandoned match has a score, which must not pass for a result.
+  const isCalledOff = match.status === 'POSTPONED';
   if (!isInPlay(match))
     return (
-      <Text variant="caption" tone="muted" numberOfLines={numberOfLines} style={styles.words}>
+      <Text
+        variant={isCalledOff ? 'label' : 'caption'}
+        tone={isCalledOff ? 'warningText' : 'muted'}
+        numberOfLines={numberOfLines}
+        style={styles.words}
+      >
         {status}
       </Text>
     );

@@ -5,6 +5,9 @@ import { Tappable, Text, useWording } from '../../components';
 import { SideCrest } from '../../components/SideCrest';
 import { REGULAR } from '../../theme';
 
+// “Winner Group E” must not leave its letter alone on a line.
+const LAST_LETTER = / ([A-L])$/;
+
 export function HeaderTeam({ match, side, isStacked }) {
   const navigation = useNavigation();
   const name = useWording().side(match, side);
@@ -23,7 +26,7 @@ export function HeaderTeam({ match, side, isStacked }) {
         tone={id && !hasLost ? 'text' : 'muted'}
         style={[styles.name, hasLost && styles.loser]}
       >
-        {name}
+        {id ? name : name.replace(LAST_LETTER, '\u00a0$1')}
       </Text>
     </Container>
   );
