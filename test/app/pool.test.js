@@ -271,7 +271,7 @@ describe('points', () => {
     expect(screen.getByLabelText('Your points: 0, +3 in play')).toBeOnTheScreen();
     await tapTab('History');
     expect(screen.getByText('Final · Locked, awaiting the result')).toBeOnTheScreen();
-    expect(inside('prediction-m104').getByText('Break')).toBeOnTheScreen();
+    expect(inside('prediction-m104').getByText('To extra time')).toBeOnTheScreen();
     expect(outcomeOf('m104')).toMatch(/3 points \(provisional\)$/);
     await openHistoryAt('2026-07-20T12:00:00Z');
     expect(outcomeOf('m104')).toMatch(/Missed · 0 points$/);
