@@ -125,7 +125,7 @@ test('“10:00 p. m.” fits between the flags, which stay in line with those of
   newPhone,
   feed,
 }) => {
-  await feed.moveTo('2026-06-25T21:00:00Z');
+  await feed.moveTo('2026-06-25T20:30:00Z');
   const live = await open(await newPhone({ locale: 'es-VE' }), 'Live');
   const late = live.getByTestId('match-m59');
   await expect(late).toContainText(/10:00\sp\.\sm\./);
