@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectMatch } from '../redux/feed';
+import { selectMatch } from '../redux';
 import { Crest } from './Crest';
 import { Row } from './Row';
 import { RowText } from './RowText';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { paths } from '../feed';
-import { selectAreScoresOld, selectProblem, selectUpdatedAt } from '../redux/feed';
+import { selectAreScoresOld, selectProblem, selectUpdatedAt } from '../redux';
 import { GUTTER, themedStyles } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { selectLanguage, selectSettings } from '../redux/settings';
+import { selectLanguage, selectSettings } from '../redux';
 import { FONT_FILES, FontScaleContext, ThemeContext, themes } from '../theme';
 import { Icon } from './Icon';
 

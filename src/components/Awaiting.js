@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectProblem } from '../redux/feed';
+import { selectProblem } from '../redux';
 import { useRoles } from '../theme';
 import { Button } from './Button';
 import { MessageCard } from './MessageCard';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectToday } from '../redux/settings';
+import { selectToday } from '../redux';
 import { Heading } from './Heading';
 import { useCalendar } from './useCalendar';
 import { useWording } from './useWording';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SIDES } from '../../contract';
 import { MAX_GOALS } from '../pool';
-import { stepDraft } from '../redux/pool';
+import { stepDraft } from '../redux';
 import { TARGET, themedStyles, useTextScale } from '../theme';
 import { Crest } from './Crest';
 import { Icon } from './Icon';

@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectPoolMatch } from '../redux/pool';
-import { selectRevealedPicks } from '../redux/pool/family';
+import { selectPoolMatch, selectRevealedPicks } from '../redux';
 import { PickRow } from './PickRow';
 
 /** Everyone's picks for a match, once it is locked. */

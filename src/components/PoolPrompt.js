@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectUnpredictedTodayCount } from '../redux/pool';
+import { selectUnpredictedTodayCount } from '../redux';
 import { themedStyles } from '../theme';
 import { Icon } from './Icon';
 import { Row } from './Row';

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { loadPredictions, selectPredictionsProblem, startPredictionsAfresh } from '../redux/pool';
+import { loadPredictions, selectPredictionsProblem, startPredictionsAfresh } from '../redux';
 import { StorageProblem } from './StorageProblem';
 import { useWording } from './useWording';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { pickLine } from '../i18n/poolWording';
-import { selectSetAside } from '../redux/pool';
+import { selectSetAside } from '../redux';
 import { GoalSteppers } from './GoalSteppers';
 import { Text } from './Text';
 import { UsualScores } from './UsualScores';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { selectIsReplay } from '../redux/feed';
+import { selectIsReplay } from '../redux';
 import { GUTTER, themedStyles } from '../theme';
 import { AgeBanner } from './AgeBanner';
 import { BarAction } from './BarAction';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { penaltiesText, scoreText } from '../i18n';
-import { selectResultsOf } from '../redux/tournament';
+import { selectResultsOf } from '../redux';
 import { themedStyles } from '../theme';
 import { Crest } from './Crest';
 import { Text } from './Text';

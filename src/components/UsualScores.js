@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { scoreText } from '../i18n';
-import { enterScore } from '../redux/pool';
+import { enterScore } from '../redux';
 import { TARGET, themedStyles } from '../theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { loadFamily, selectIsFamilyLoaded } from '../redux/pool/family';
+import { loadFamily, selectIsFamilyLoaded } from '../redux';
 
 /** Reads the stored family pool the first time that a screen needs it. Gives whether that is done. */
 export function useFamily() {

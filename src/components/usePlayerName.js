@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { paths } from '../feed';
-import { selectAnswer } from '../redux/feed';
+import { selectAnswer } from '../redux';
 import { useWatched } from './useWatched';
 
 /** A player's name. A feed may give only the id, and then the team's squad has the name. */

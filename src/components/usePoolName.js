@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { ME, selectPlayerName } from '../redux/pool/family';
+import { ME, selectPlayerName } from '../redux';
 import { useWording } from './useWording';
 
 /** What to call a player of the family pool, the fan included. */

@@ -1,7 +1,7 @@
 import { shallowEqual, useSelector } from 'react-redux';
 import { scoreText } from '../i18n';
 import { isSettled } from '../pool';
-import { selectPrediction, selectSetAside } from '../redux/pool';
+import { selectPrediction, selectSetAside } from '../redux';
 import { useWording } from './useWording';
 
 function tagFor(prediction, t) {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { watchPath } from '../redux/feed';
+import { watchPath } from '../redux';
 
 /** Keeps a path, a list of paths or none fresh while this screen is in front. */
 export function useWatched(path = []) {

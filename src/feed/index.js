@@ -12,7 +12,6 @@ export {
   LONGEST_SILENCE,
   pathsInPlay,
   priorityOf,
-  REGULAR_PATHS,
   TABLE_PATHS,
   WAKING_PATHS,
 } from './schedule';

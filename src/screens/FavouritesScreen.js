@@ -2,8 +2,7 @@ import { memo, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Crest, FeedList, Icon, Row, RowText, Screen, useAnswer, useWording } from '../components';
 import { paths } from '../feed';
-import { changeAlerts } from '../redux/alerts';
-import { favouriteToggled, selectSettings } from '../redux/settings';
+import { changeAlerts, favouriteToggled, selectSettings } from '../redux';
 
 const TeamRow = memo(function TeamRow({ id, name }) {
   const dispatch = useDispatch();

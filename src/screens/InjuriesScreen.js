@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { FeedList, Heading, Screen, useWording } from '../components';
-import { AbsenceRow } from '../components/AbsenceRow';
+import { AbsenceRow, FeedList, Heading, Screen, useWording } from '../components';
 import { paths } from '../feed';
-import { selectAbsences } from '../redux/tournament';
+import { selectAbsences } from '../redux';
 
 function itemsByTeam(absences, nameOf) {
   const teamIds = [...new Set(absences.map(({ teamId }) => teamId))];

@@ -1,5 +1,4 @@
-import { Icon, MenuRow, Page, Screen, useWording } from '../components';
-import { PublisherRows } from '../components/PublisherRows';
+import { Icon, MenuRow, Page, PublisherRows, Screen, useWording } from '../components';
 
 const ICONS = {
   Pool: 'award',

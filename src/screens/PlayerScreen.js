@@ -1,7 +1,10 @@
 import { useSelector } from 'react-redux';
 import {
+  AbsenceRow,
+  AbsencesProblem,
   Awaiting,
   FeedPage,
+  FigureTiles,
   Heading,
   MessageCard,
   Note,
@@ -10,11 +13,8 @@ import {
   useAnswer,
   useWording,
 } from '../components';
-import { AbsenceRow } from '../components/AbsenceRow';
-import { AbsencesProblem } from '../components/AbsencesProblem';
-import { FigureTiles } from '../components/FigureTiles';
 import { paths } from '../feed';
-import { selectAbsence, selectPlayerFigures } from '../redux/tournament';
+import { selectAbsence, selectPlayerFigures } from '../redux';
 
 const FIGURES = ['goals', 'assists', 'minutes', 'matchesPlayed', 'yellow', 'red'];
 

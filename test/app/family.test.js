@@ -101,7 +101,7 @@ test('the ranking moves with the score, shows picks once locked, goes by round a
   expect(screen.queryByText('Everyone’s picks')).toBeNull();
 
   await score('m53', 'LIVE', 0, 0);
-  expect(ranking()[0]).toBe('1. You, 3 points, 1 exact score, 3 in play');
+  expect(ranking()[0]).toBe('1. You, 3 points, 1 exact score, 3 pts in play');
   await score('m53', 'FINISHED', 0, 1);
   expect(ranking()).toEqual(['1. Rosa, 3 points, 1 exact score', '2. You, 0 points, 0 exact scores']);
   await tap('Everyone’s picks for Czech Republic 0–1 Mexico');

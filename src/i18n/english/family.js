@@ -54,7 +54,7 @@ export const family = {
   allRounds: 'All rounds',
   exacts_one: '{{count}} exact score',
   exacts_other: '{{count}} exact scores',
-  inPlay: '{{count}} in play',
+  inPlay: '{{count}} pts in play',
   shareRanking: 'Share the ranking',
   sharedRanking: 'Our World Cup pool · {{round}}',
   sharedRow: '{{rank}}. {{name}}: {{points}} (exact: {{exact}})',

@@ -57,7 +57,7 @@ export const family = {
   allRounds: 'General',
   exacts_one: '{{count}} exacto',
   exacts_other: '{{count}} exactos',
-  inPlay: '{{count}} en juego',
+  inPlay: '{{count}} pts en juego',
   shareRanking: 'Compartir la tabla',
   sharedRanking: 'Nuestra quiniela del Mundial · {{round}}',
   sharedRow: '{{rank}}. {{name}}: {{points}} (exactos: {{exact}})',

@@ -3,7 +3,6 @@ export {
   checkPermission,
   openNotificationSettings,
   selectAreNotificationsBlocked,
-  selectTopics,
   watchOpenedAlerts,
 } from './alertThunks';
 export { alertsSubject } from './subject';

@@ -1,2 +1,2 @@
-export { clockSlice, clockTicked, hearFeedTime, selectNow, selectSureTime, tickClock } from './clockSlice';
+export { clockTicked, hearFeedTime, selectNow, selectSureTime, tickClock } from './clockSlice';
 export { clockSubject } from './subject';

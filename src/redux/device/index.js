@@ -1,9 +1,2 @@
-export {
-  appLeft,
-  appShown,
-  deviceChanged,
-  deviceSlice,
-  selectIsOnline,
-  selectPermission,
-} from './deviceSlice';
+export { appLeft, appShown, deviceChanged, selectPermission } from './deviceSlice';
 export { deviceSubject, isInForeground } from './subject';

@@ -1,5 +1,5 @@
 export { loadPath } from './answerThunks';
-export { answerReceived, pageDropped, requestFailed, streamHeard } from './events';
+export { answerReceived, pageDropped, streamHeard } from './events';
 export { selectAreScoresOld, selectIsReplay, selectProblem, selectUpdatedAt } from './freshnessSlice';
 export {
   matchesReceived,

@@ -1,2 +1,2 @@
-export { noticeDismissed, noticeRaised, noticeSlice, selectNotice } from './noticeSlice';
+export { noticeDismissed, noticeRaised, selectNotice } from './noticeSlice';
 export { noticeSubject } from './subject';

@@ -5,7 +5,6 @@ export {
   LANGUAGES,
   selectSettings,
   settingsChanged,
-  settingsSlice,
   THEMES,
 } from './settingsSlice';
 export { settingsSubject } from './subject';

@@ -2,8 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, MessageCard, useWording } from '../../components';
 import { paths } from '../../feed';
-import { selectProblem } from '../../redux/feed';
-import { retryBodies, selectAreBodiesStalled } from '../../redux/news';
+import { retryBodies, selectAreBodiesStalled, selectProblem } from '../../redux';
 import { useRoles } from '../../theme';
 
 /** Stands in for a body that is waiting its turn, or that the phone cannot fetch at present. */

@@ -12,7 +12,7 @@ import {
   useWording,
 } from '../../components';
 import { shareFile } from '../../device';
-import { selectPublisher } from '../../redux/news';
+import { selectPublisher } from '../../redux';
 import { themedStyles } from '../../theme';
 import { AwaitingBody } from './AwaitingBody';
 import { useArticle } from './useArticle';

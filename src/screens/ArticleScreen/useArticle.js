@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAnswer } from '../../components';
 import { paths } from '../../feed';
-import { findBodies, readBody, selectBody, selectListedArticle } from '../../redux/news';
+import { findBodies, readBody, selectBody, selectListedArticle } from '../../redux';
 
 /**
  * An article, its `markdown` once the phone has that, and the `path` that keeps it fresh. Reading a listed

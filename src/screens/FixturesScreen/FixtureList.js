@@ -2,9 +2,13 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { DayHeading, FeedList, itemsByDay, MatchRow, matchRowHeight, useWording } from '../../components';
 import { paths } from '../../feed';
-import { createStableSelector } from '../../redux';
-import { selectMatches, selectTeamsById } from '../../redux/feed';
-import { selectCalendar, selectToday } from '../../redux/settings';
+import {
+  createStableSelector,
+  selectCalendar,
+  selectMatches,
+  selectTeamsById,
+  selectToday,
+} from '../../redux';
 import { TARGET, useTextScale } from '../../theme';
 import { fitsFilters } from './filters';
 

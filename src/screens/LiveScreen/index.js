@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
-import { FeedList, Heading, MatchRow, Screen, useWording } from '../../components';
-import { PoolPrompt } from '../../components/PoolPrompt';
+import { FeedList, Heading, MatchRow, PoolPrompt, Screen, useWording } from '../../components';
 import { paths } from '../../feed';
 import { Champions } from './Champions';
 import { selectLiveItems } from './liveItems';

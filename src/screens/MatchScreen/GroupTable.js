@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Awaiting, Note, useWatched, useWording } from '../../components';
-import { Legend, StandingsCard } from '../../components/StandingsCard';
+import { Awaiting, Legend, Note, StandingsCard, useWatched, useWording } from '../../components';
 import { paths } from '../../feed';
-import { selectTables } from '../../redux/tournament';
+import { selectTables } from '../../redux';
 
 /** The table of a match's group, without leaving the match. */
 export function GroupTable({ group }) {

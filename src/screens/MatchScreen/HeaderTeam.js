@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { winningSide } from '../../../contract';
-import { Tappable, Text, useWording } from '../../components';
-import { SideCrest } from '../../components/SideCrest';
+import { SideCrest, Tappable, Text, useWording } from '../../components';
 import { REGULAR } from '../../theme';
 
 // “Winner Group E” must not leave its letter alone on a line.

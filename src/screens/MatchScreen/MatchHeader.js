@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIDES, winningSide } from '../../../contract';
-import { Row, Text, useCalendar, useWording } from '../../components';
-import { Caveat } from '../../components/Caveat';
-import { Disclosure } from '../../components/Disclosure';
-import { Score } from '../../components/Score';
-import { Status } from '../../components/Status';
+import { Caveat, Disclosure, Row, Score, Status, Text, useCalendar, useWording } from '../../components';
 import { TARGET, useTextScale } from '../../theme';
 import { GroupTable } from './GroupTable';
 import { HeaderTeam } from './HeaderTeam';

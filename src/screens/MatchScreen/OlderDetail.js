@@ -1,9 +1,8 @@
 import { useSelector } from 'react-redux';
-import { useWhen, useWording } from '../../components';
-import { Caveat } from '../../components/Caveat';
+import { Caveat, useWhen, useWording } from '../../components';
 import { paths } from '../../feed';
 import { showsScore } from '../../i18n';
-import { selectUpdatedAt } from '../../redux/feed';
+import { selectUpdatedAt } from '../../redux';
 
 /** Says how far behind the score a detail is. `match` is the match as that detail had it. */
 export function OlderDetail({ match }) {

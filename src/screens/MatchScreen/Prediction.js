@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, describeOutcome, Icon, PredictionOutcome, Row, useWording } from '../../components';
 import { isTooLate } from '../../pool';
-import { selectLockReason, selectPrediction, selectSetAside } from '../../redux/pool';
+import { selectLockReason, selectPrediction, selectSetAside } from '../../redux';
 import { GUTTER } from '../../theme';
 
 export function Prediction({ id }) {

@@ -1,9 +1,6 @@
 import { useSelector } from 'react-redux';
-import { Heading, Note, useWording } from '../../components';
-import { AbsenceRow } from '../../components/AbsenceRow';
-import { AbsencesProblem } from '../../components/AbsencesProblem';
-import { ResultsSoFar } from '../../components/ResultsSoFar';
-import { selectAbsencesFrom } from '../../redux/tournament';
+import { AbsenceRow, AbsencesProblem, Heading, Note, ResultsSoFar, useWording } from '../../components';
+import { selectAbsencesFrom } from '../../redux';
 
 /** Before kickoff: each side's results and absences, from what the phone already has. */
 export function Preview({ match }) {

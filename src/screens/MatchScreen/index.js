@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { Awaiting, FeedPage, Screen, useWording } from '../../components';
 import { paths } from '../../feed';
-import { selectShownMatch } from '../../redux/tournament';
+import { selectShownMatch } from '../../redux';
 import { Bell } from './Bell';
 import { MatchHeader } from './MatchHeader';
 import { UnderHeader } from './UnderHeader';

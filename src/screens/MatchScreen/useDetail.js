@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useAnswer, useWatched } from '../../components';
 import { paths } from '../../feed';
-import { selectAnswer, selectMatch } from '../../redux/feed';
+import { selectAnswer, selectMatch } from '../../redux';
 
 const TELLTALES = [
   'status',

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Picture, Row, Text, useWording } from '../../components';
-import { selectNow } from '../../redux/clock';
+import { selectNow } from '../../redux';
 import { useTextScale } from '../../theme';
 
 export const ArticleRow = memo(function ArticleRow({ article }) {

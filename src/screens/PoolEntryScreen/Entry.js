@@ -7,12 +7,12 @@ import {
   MessageCard,
   PredictionOutcome,
   Row,
+  SaveState,
+  ScoreInputs,
   Text,
   useCalendar,
   useWording,
 } from '../../components';
-import { SaveState } from '../../components/SaveState';
-import { ScoreInputs } from '../../components/ScoreInputs';
 import { showsScore } from '../../i18n';
 import { pickLine } from '../../i18n/poolWording';
 import {
@@ -23,7 +23,7 @@ import {
   selectLockReason,
   selectPrediction,
   selectSetAside,
-} from '../../redux/pool';
+} from '../../redux';
 import { GUTTER } from '../../theme';
 import { Deadline } from './Deadline';
 

@@ -1,8 +1,6 @@
 import { useSelector } from 'react-redux';
-import { Heading, useWording } from '../../components';
-import { PickRows } from '../../components/PickRows';
-import { useFamily } from '../../components/useFamily';
-import { selectOtherPlayerCount } from '../../redux/pool/family';
+import { Heading, PickRows, useFamily, useWording } from '../../components';
+import { selectOtherPlayerCount } from '../../redux';
 
 export function EveryonesPicks({ id }) {
   const { t } = useWording();

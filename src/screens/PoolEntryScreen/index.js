@@ -6,14 +6,13 @@ import {
   Page,
   PoolRulesAction,
   PredictionsProblem,
+  ResultsSoFar,
   Screen,
   useWording,
 } from '../../components';
-import { ResultsSoFar } from '../../components/ResultsSoFar';
 import { paths } from '../../feed';
 import { isTooLate } from '../../pool';
-import { selectHasMatches } from '../../redux/feed';
-import { selectLockReason, selectPoolMatch } from '../../redux/pool';
+import { selectHasMatches, selectLockReason, selectPoolMatch } from '../../redux';
 import { Entry } from './Entry';
 import { EveryonesPicks } from './EveryonesPicks';
 

@@ -2,12 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Icon, IconButton, Row, Tappable, Text, useCalendar, useWording } from '../../components';
-import { SaveState } from '../../components/SaveState';
-import { ScoreInputs } from '../../components/ScoreInputs';
+import {
+  Button,
+  Icon,
+  IconButton,
+  Row,
+  SaveState,
+  ScoreInputs,
+  Tappable,
+  Text,
+  useCalendar,
+  useWording,
+} from '../../components';
 import { pickLine } from '../../i18n/poolWording';
-import { selectMatch } from '../../redux/feed';
-import { draftDropped, saveDrafts, selectDraft, selectPrediction } from '../../redux/pool';
+import { draftDropped, saveDrafts, selectDraft, selectMatch, selectPrediction } from '../../redux';
 import { TARGET, useTextScale } from '../../theme';
 
 /** An open match with its inputs. It subscribes to its own draft, so a tap redraws this row alone. */

@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
 import { Awaiting, MessageCard, useWording } from '../../components';
 import { paths } from '../../feed';
-import { selectHasMatches } from '../../redux/feed';
-import { selectIsPoolOver, selectPredictionCount, selectTally } from '../../redux/pool';
+import { selectHasMatches, selectIsPoolOver, selectPredictionCount, selectTally } from '../../redux';
 import { ShareScore } from './ShareScore';
 
 /** Stands in for the open matches: before the fixtures arrive, between rounds, and after the final. */

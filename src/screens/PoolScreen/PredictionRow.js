@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { describeOutcome, PredictionOutcome, Row, Scoreline, Text, useWording } from '../../components';
 import { isPending, isSetAside, isSettled } from '../../pool';
-import { selectHeardMatch } from '../../redux/feed';
-import { selectPredictionByKey } from '../../redux/pool';
-import { selectShownMatch } from '../../redux/tournament';
+import { selectHeardMatch, selectPredictionByKey, selectShownMatch } from '../../redux';
 
 /** A locked, settled or set-aside prediction beside its match. */
 export const PredictionRow = memo(function PredictionRow({ predictionKey }) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PredictionsProblem, Text, useAnswer, useWording } from '../../components';
 import { paths } from '../../feed';
-import { selectTally } from '../../redux/pool';
+import { selectTally } from '../../redux';
 import { GUTTER, themedStyles } from '../../theme';
 import { HowToEnter } from './HowToEnter';
 import { Jackpot } from './Jackpot';

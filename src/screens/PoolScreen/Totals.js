@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FactRow, Heading, useWording } from '../../components';
 import { roundTitle } from '../../i18n/poolWording';
-import { selectTally } from '../../redux/pool';
+import { selectTally } from '../../redux';
 import { GUTTER } from '../../theme';
 import { ShareScore } from './ShareScore';
 

@@ -1,7 +1,6 @@
 import { pickLine } from '../../i18n/poolWording';
 import { isSetAside, isSettled } from '../../pool';
-import { selectPredictions } from '../../redux/pool';
-import { selectCalendar, selectWording } from '../../redux/settings';
+import { selectCalendar, selectPredictions, selectWording } from '../../redux';
 import { DAY, kickoffOf } from '../../time';
 
 /** The fan's predictions for the local day that `instant`, as ISO text, falls on. */

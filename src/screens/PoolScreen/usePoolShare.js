@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
 import { useShare, useWording } from '../../components';
 import { shareText } from '../../device';
-import { selectPublisher } from '../../redux/news';
+import { selectPublisher } from '../../redux';
 
 /** Gives `share(lines, ...after)`, which signs the lines with the app's name and the newspaper's. */
 export function usePoolShare() {

@@ -1,16 +1,19 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { listReminders } from '../../alerts';
-import { FactRow, useWording } from '../../components';
-import { useFamily } from '../../components/useFamily';
-import { useImageSupply } from '../../components/useImageSupply';
+import { FactRow, useFamily, useImageSupply, useWording } from '../../components';
 import { countTemporaryFiles } from '../../device';
 import { paths } from '../../feed';
-import { selectMatches, selectStoredPages } from '../../redux/feed';
-import { findBodies, selectStoredArticleCount } from '../../redux/news';
-import { selectDrafts, selectPredictionCount } from '../../redux/pool';
-import { selectOtherPlayerCount } from '../../redux/pool/family';
-import { selectSettings } from '../../redux/settings';
+import {
+  findBodies,
+  selectDrafts,
+  selectMatches,
+  selectOtherPlayerCount,
+  selectPredictionCount,
+  selectSettings,
+  selectStoredArticleCount,
+  selectStoredPages,
+} from '../../redux';
 
 const selectCounts = (state) => ({
   predictions: selectPredictionCount(state),

@@ -6,6 +6,7 @@ import {
   MenuRow,
   MessageCard,
   Note,
+  PublisherRows,
   Row,
   RowText,
   Screen,
@@ -13,7 +14,6 @@ import {
   useCalendar,
   useWording,
 } from '../../components';
-import { PublisherRows } from '../../components/PublisherRows';
 import { usePrivacy } from '../../redux';
 import { StoredCounts } from './StoredCounts';
 

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Chip, Dialog, Text, useWording } from '../../components';
-import { ChangeCounts } from '../../components/ChangeCounts';
+import { ChangeCounts, Chip, Dialog, Text, useWording } from '../../components';
 import { IMPORT_FATES } from '../../pool/backup';
-import { importAsOther, importAsOwn } from '../../redux/pool/backup';
+import { importAsOther, importAsOwn } from '../../redux';
 
 /** Asks whose a backup is, and shows what importing it as theirs will do. */
 export function ImportDialog({ preview: { backup, own, other, seemsOwn }, onClose }) {

@@ -10,8 +10,13 @@ import {
   Screen,
   useWording,
 } from '../../components';
-import { openNotificationSettings, selectAreNotificationsBlocked } from '../../redux/alerts';
-import { LANGUAGES, selectSettings, THEMES } from '../../redux/settings';
+import {
+  LANGUAGES,
+  openNotificationSettings,
+  selectAreNotificationsBlocked,
+  selectSettings,
+  THEMES,
+} from '../../redux';
 import { PredictionRows } from './PredictionRows';
 import { AlertRow, ChoiceRow } from './rows';
 

@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { FeedList, useWording } from '../../components';
-import { StandingsCard } from '../../components/StandingsCard';
+import { FeedList, StandingsCard, useWording } from '../../components';
 import { paths } from '../../feed';
-import { selectTables } from '../../redux/tournament';
+import { selectTables } from '../../redux';
 import { GroupsHeader } from './GroupsHeader';
 
 const renderCard = ({ item }) => <StandingsCard table={item} />;

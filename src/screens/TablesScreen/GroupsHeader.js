@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Note, useWording } from '../../components';
-import { Disclosure } from '../../components/Disclosure';
-import { Legend, StandingsCard } from '../../components/StandingsCard';
+import { Disclosure, Legend, Note, StandingsCard, useWording } from '../../components';
 import { GUTTER } from '../../theme';
 
 /** Above the groups: what the marks mean, and the thirds at one tap. */

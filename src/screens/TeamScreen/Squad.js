@@ -1,9 +1,8 @@
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { POSITIONS } from '../../../contract';
-import { Heading, PlayerRow, useWording } from '../../components';
-import { AbsencesProblem } from '../../components/AbsencesProblem';
-import { selectAbsences } from '../../redux/tournament';
+import { AbsencesProblem, Heading, PlayerRow, useWording } from '../../components';
+import { selectAbsences } from '../../redux';
 
 export function Squad({ squad }) {
   const { t } = useWording();

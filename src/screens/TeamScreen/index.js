@@ -2,18 +2,17 @@ import { useSelector } from 'react-redux';
 import {
   Awaiting,
   FeedPage,
+  FigureTiles,
   Heading,
   MatchRow,
   Profile,
   Screen,
   useAnswer,
+  useFirstScreenful,
   useWording,
 } from '../../components';
-import { FigureTiles } from '../../components/FigureTiles';
-import { useFirstScreenful } from '../../components/useFirstScreenful';
 import { paths } from '../../feed';
-import { selectTeam } from '../../redux/feed';
-import { selectMatchIdsOf, selectTeamFigures } from '../../redux/tournament';
+import { selectMatchIdsOf, selectTeam, selectTeamFigures } from '../../redux';
 import { FavouriteStar } from './FavouriteStar';
 import { Squad } from './Squad';
 

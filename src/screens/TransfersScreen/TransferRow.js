@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Crest, Row, RowText, Tag, useCalendar, useWording } from '../../components';
-import { selectTeamIdOfPlayer } from '../../redux/tournament';
+import { selectTeamIdOfPlayer } from '../../redux';
 
 /** A move. It opens the player, if they are in a squad. */
 export function TransferRow({ transfer }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, useWording } from '../../../components';
-import { ME, selectMyName, selectOtherPlayerCount } from '../../../redux/pool/family';
+import { ME, selectMyName, selectOtherPlayerCount } from '../../../redux';
 import { GUTTER } from '../../../theme';
 import { NameForm } from './NameForm';
 import { PasteForm } from './PasteForm';

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { Dialog, Text, useWording } from '../../../components';
-import { ChangeCounts } from '../../../components/ChangeCounts';
+import { ChangeCounts, Dialog, Text, useWording } from '../../../components';
 import { distinctNames, MAX_PLAYERS } from '../../../pool/family';
 
 // A paste can hold thousands of scraps, and nobody reads that far.

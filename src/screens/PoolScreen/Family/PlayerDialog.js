@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Dialog, Text, useWording } from '../../../components';
-import { usePoolName } from '../../../components/usePoolName';
+import { Button, Dialog, Text, usePoolName, useWording } from '../../../components';
 import { pickKey } from '../../../pool';
-import { acceptLate, removePlayer, selectLatePicks } from '../../../redux/pool/family';
+import { acceptLate, removePlayer, selectLatePicks } from '../../../redux';
 import { LatePick } from './LatePick';
 
 /** Another player: renaming them, removing them, and deciding on their late picks. */

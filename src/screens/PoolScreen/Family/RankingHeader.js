@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { Chip, Heading, IconButton, useWording } from '../../../components';
 import { roundTitle } from '../../../i18n/poolWording';
-import { selectPlayerName, selectRanking, selectRounds } from '../../../redux/pool/family';
+import { selectPlayerName, selectRanking, selectRounds } from '../../../redux';
 import { GUTTER } from '../../../theme';
 import { usePoolShare } from '../usePoolShare';
 

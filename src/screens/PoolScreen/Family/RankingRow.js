@@ -2,9 +2,8 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Row, Tag, Text, useWording } from '../../../components';
-import { usePoolName } from '../../../components/usePoolName';
-import { ME, selectRanking, selectUnacceptedCount } from '../../../redux/pool/family';
+import { Row, Tag, Text, usePoolName, useWording } from '../../../components';
+import { ME, selectRanking, selectUnacceptedCount } from '../../../redux';
 import { themedStyles } from '../../../theme';
 
 // A goal rewords every row with the same few counts, and each look-up is slow on a cheap phone.

@@ -1,9 +1,8 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon, Row, Scoreline, useWording } from '../../../components';
-import { PickRows } from '../../../components/PickRows';
-import { selectShownMatch } from '../../../redux/tournament';
+import { Icon, PickRows, Row, Scoreline, useWording } from '../../../components';
+import { selectShownMatch } from '../../../redux';
 
 /** A locked match, which a tap opens to show everyone's picks. */
 export const RevealedMatch = memo(function RevealedMatch({ id }) {

@@ -1,8 +1,6 @@
 import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { FeedList, Heading, useWording } from '../../../components';
-import { StorageProblem } from '../../../components/StorageProblem';
-import { useFamily } from '../../../components/useFamily';
+import { FeedList, Heading, StorageProblem, useFamily, useWording } from '../../../components';
 import { paths } from '../../../feed';
 import {
   loadFamily,
@@ -11,7 +9,7 @@ import {
   selectOtherPlayerCount,
   selectRevealedIds,
   startFamilyAfresh,
-} from '../../../redux/pool/family';
+} from '../../../redux';
 import { Exchange } from './Exchange';
 import { PlayerDialog } from './PlayerDialog';
 import { RankingHeader } from './RankingHeader';

@@ -1,8 +1,7 @@
 import { useDispatch, useStore } from 'react-redux';
 import { useCalendar, useWording } from '../../../components';
 import { isSetAside } from '../../../pool';
-import { selectOpenIds, selectPredictions } from '../../../redux/pool';
-import { issueCode, selectMyName } from '../../../redux/pool/family';
+import { issueCode, selectMyName, selectOpenIds, selectPredictions } from '../../../redux';
 import { dayLines } from '../dayLines';
 import { usePoolShare } from '../usePoolShare';
 

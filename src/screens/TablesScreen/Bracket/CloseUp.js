@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { isInPlay, SIDES, winningSide } from '../../../../contract';
-import { Crest, Icon, Tappable, Text, useCalendar, useWording } from '../../../components';
-import { LiveDot } from '../../../components/LiveDot';
+import { Crest, Icon, LiveDot, Tappable, Text, useCalendar, useWording } from '../../../components';
 import { showsScore } from '../../../i18n';
 import { themedStyles } from '../../../theme';
 

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isInPlay, SIDES, winningSide } from '../../../../contract';
-import { Tappable, Text, useWording } from '../../../components';
-import { LiveDot } from '../../../components/LiveDot';
+import { LiveDot, Tappable, Text, useWording } from '../../../components';
 import { showsScore } from '../../../i18n';
 
 const shortSlot = (slot) => slot?.match(/^[12][A-L]|^3/)?.[0] ?? '–';

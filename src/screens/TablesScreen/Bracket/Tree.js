@@ -1,7 +1,6 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { Text, useWording } from '../../../components';
-import { useFirstScreenful } from '../../../components/useFirstScreenful';
+import { Text, useFirstScreenful, useWording } from '../../../components';
 import { themedStyles } from '../../../theme';
 import { BracketMatch } from './BracketMatch';
 import { elbowBetween, frameOf, treeHeight } from './geometry';

@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Awaiting, MessageCard, useWording } from '../../../components';
 import { paths } from '../../../feed';
-import { selectHasMatches } from '../../../redux/feed';
-import { selectKnockoutLinks } from '../../../redux/tournament';
+import { selectHasMatches, selectKnockoutLinks } from '../../../redux';
 import { Board } from './Board';
 
 export const Bracket = memo(function Bracket() {
