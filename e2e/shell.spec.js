@@ -53,3 +53,13 @@ test('a filter starts at its first match, and turning it off goes back to today'
   await matchday.tap();
   await expect(control(page, 'heading', /^Today · /)).toBeInViewport({ ratio: 1 });
 });
+
+test('a tab, a chip and a row can each be pressed from the keyboard, once', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Fixtures' }).press('Enter');
+  const chip = page.getByRole('checkbox', { name: 'Group C' });
+  await chip.press('Space');
+  await expect(chip).toBeChecked();
+  await page.getByTestId('match-m7').press('Enter');
+  await expect(page.getByTestId('match-header')).toContainText('Brazil');
+});

@@ -22,6 +22,9 @@
       #root {
         display: flex;
       }
+      [data-tappable]:active {
+        opacity: 0.6;
+      }
       #loading {
         flex: 1;
         text-align: center;
