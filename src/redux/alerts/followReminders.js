@@ -56,10 +56,6 @@ export function followReminders(store, { clock, notificationChanges }) {
     selectCalendar,
     selectClockErrorMinutes,
   ];
-  // Wording and scheduling every reminder would hold up the first scores, so it waits for an idle spell.
-  const firstScreenDrawn = new Promise((resolve) => (globalThis.requestIdleCallback ?? setTimeout)(resolve));
   // Until the permission is known, pending reminders stay as they are.
-  return observe(store, selectors, (permission) => {
-    if (permission) firstScreenDrawn.then(() => notificationChanges(update));
-  });
+  return observe(store, selectors, (permission) => permission && notificationChanges(update));
 }

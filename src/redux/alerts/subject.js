@@ -8,13 +8,22 @@ import { followReminders } from './followReminders';
 
 function followAlertSettings(store, { push: { gateway }, notificationChanges }) {
   let subscribed = [];
-  return observe(store, [selectTopics, selectPermission], (topics) =>
-    notificationChanges(async () => {
-      await gateway.unsubscribe(subscribed.filter((topic) => !topics.includes(topic)));
-      await gateway.subscribe(topics);
-      subscribed = topics;
-    }),
+  return observe(
+    store,
+    [selectTopics, selectPermission],
+    (topics, permission) =>
+      permission &&
+      notificationChanges(async () => {
+        await gateway.unsubscribe(subscribed.filter((topic) => !topics.includes(topic)));
+        await gateway.subscribe(topics);
+        subscribed = topics;
+      }),
   );
+}
+
+// It loads the notifications library and sets off the reminders, and neither may hold up the first scores.
+function checkPermissionWhenIdle(action, { dispatch }) {
+  (globalThis.requestIdleCallback ?? setTimeout)(() => dispatch(checkPermission()));
 }
 
 export const alertsSubject = {
@@ -23,10 +32,7 @@ export const alertsSubject = {
     watchMatch: createMatchWatcher(),
     notificationChanges: createQueue(ended),
   }),
-  listeners: [
-    { actionCreator: appShown, effect: (action, { dispatch }) => dispatch(checkPermission()) },
-    ...announcements,
-  ],
+  listeners: [{ actionCreator: appShown, effect: checkPermissionWhenIdle }, ...announcements],
   watchers: [followAlertSettings, followReminders],
   close: ({ notificationChanges }) => notificationChanges(),
   erase: () => removeAllNotifications(),
