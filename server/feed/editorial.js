@@ -1,8 +1,9 @@
 // The newspaper's own part of an edition: articles, absences, transfers, the jackpot and its name.
-import { articleSchema, byId, headlineSchema } from '../../contract/index.js';
+import { articleSchema, byId, hasTeam, headlineSchema } from '../../contract/index.js';
 import { markdownOf } from '../content/articleBody.js';
 import { contentHash } from '../hash.js';
 import { hasStarted } from '../tournament/events.js';
+import { playersOf } from '../tournament/players.js';
 import { indexed, lazy } from './lookups.js';
 
 const LISTED_ARTICLES = 50;
@@ -40,7 +41,12 @@ function latestNotes(notes) {
 export function editorialOf(content, { moment, isReplay, matches, players }) {
   const hasCome = (date) => moment.hasReached(Date.parse(date));
   const isKnown = (date) => !isReplay || hasCome(date);
-  const hasBegun = (matchId) => matches.some((match) => match.id === matchId && hasStarted(match));
+  const showsReturn = (match, { playerId, teamId, updatedAt, expectedReturnMatchId }) =>
+    match.id === expectedReturnMatchId ||
+    (hasTeam(match, teamId) &&
+      Date.parse(match.kickoffUtc) > Date.parse(updatedAt) &&
+      playersOf(match).has(playerId));
+  const isBack = (note) => matches.some((match) => hasStarted(match) && showsReturn(match, note));
 
   // An article waits for its hour on the real clock too, so that an embargo holds.
   const isOut = (article) => hasCome(article.publishedAt);
@@ -51,7 +57,7 @@ export function editorialOf(content, { moment, isReplay, matches, players }) {
   );
 
   const availability = latestNotes(content.availability.filter(({ updatedAt }) => isKnown(updatedAt))).filter(
-    ({ until, expectedReturnMatchId }) => !(until && hasCome(until)) && !hasBegun(expectedReturnMatchId),
+    (note) => !(note.until && hasCome(note.until)) && !isBack(note),
   );
   const transfers = content.transfers.filter(({ date }) => isKnown(date));
   const jackpot = content.jackpot.find(({ updatedAt }) => isKnown(updatedAt));

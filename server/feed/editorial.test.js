@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { describeFault } from '../content/store.js';
-import { articleFile, groupFolderWith, loadFolder, matchFile } from '../test/folders.js';
+import { articleFile, groupFolderWith, loadFolder, matchFile, winBy } from '../test/folders.js';
 import { editionOf } from './edition.js';
 
 const load = (files) => loadFolder(groupFolderWith(files));
@@ -143,6 +143,15 @@ for (const [status, count] of Object.entries({
     assert.equal(edition.availability().length, count);
   });
 }
+
+test('an absence goes once its player plays again, but not for the match in which he was hurt', async () => {
+  const absencesWith = async (updatedAt) => {
+    const note = noteFile(1, 'status: OUT').replace('2020-01-01T00:00Z', updatedAt);
+    return (await editionWith({ 'matches/m1.yaml': winBy(1), 'availability/a.yaml': note })).availability();
+  };
+  assert.equal((await absencesWith('2026-06-24T12:00Z')).length, 0);
+  assert.equal((await absencesWith('2026-06-24T23:00Z')).length, 1);
+});
 
 test('of two notes for one player the newer is served, and the older does not return after it', async () => {
   const loaded = await load({

@@ -26,6 +26,15 @@ function minutesByPlayer(match) {
   return new Map([...spells].map(([id, { on, off }]) => [id, Math.max(1, off - on)]));
 }
 
+/** The ids of those who played. With no lineup, a goal or a change still shows it; a card may have gone to the bench. */
+export const playersOf = ({ lineups, events }) =>
+  new Set([
+    ...lineups.flatMap(({ starterIds }) => starterIds),
+    ...events
+      .filter((event) => isGoal(event) || event.type === 'SUB')
+      .flatMap(({ playerId, relatedPlayerId }) => [playerId, relatedPlayerId]),
+  ]);
+
 /** Every player by id, with goals, assists, minutes, cards and matches played. */
 export function playerTotals(teams, matches) {
   const none = { goals: 0, assists: 0, minutes: 0, yellow: 0, red: 0, matchesPlayed: 0 };
@@ -38,15 +47,12 @@ export function playerTotals(teams, matches) {
 
   for (const match of matches.filter(hasStarted)) {
     const minutes = minutesByPlayer(match);
-    const tookPart = new Set(minutes.keys());
     for (const { type, playerId, relatedPlayerId } of match.events) {
       if (type === 'GOAL' || type === 'PENALTY_GOAL') add(playerId, 'goals');
       if (type === 'GOAL') add(relatedPlayerId, 'assists');
       if (type === 'YELLOW' || type === 'RED') add(playerId, type.toLowerCase());
-      // With no lineup, a goal or a change still shows who played; a card may have gone to the bench.
-      if (isGoal({ type }) || type === 'SUB') tookPart.add(playerId).add(relatedPlayerId);
     }
-    for (const playerId of tookPart) {
+    for (const playerId of playersOf(match)) {
       add(playerId, 'matchesPlayed');
       add(playerId, 'minutes', minutes.get(playerId) ?? 0);
     }
