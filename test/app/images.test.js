@@ -185,6 +185,8 @@ describe('pictures', () => {
     openNewsroom(stories(20), { pictureBytes: 100_000 });
     await launch();
     await tapTab('News');
+    // The launch’s own answers are stored a moment after they are drawn.
+    await pass(SECOND);
     const written = new Set();
     storage.beforeWrite = (key) => written.add(key);
     await showWholeList('articles');

@@ -4,6 +4,8 @@ import { persistReducer } from 'redux-persist';
 import { noticeRaised } from '../notice';
 
 export const CACHE_PREFIX = 'cache.';
+// In ms: a goal is drawn before the matches are written out again.
+const CACHE_WRITE_DELAY = 200;
 
 /** Removes what the feed can give again, and nothing that is the fan's. */
 export async function clearCache() {
@@ -51,6 +53,7 @@ export function persisted(stored, dispatch) {
     return state;
   }
 
-  const config = { key, version, timeout: 0, storage, whitelist: fields, transforms, migrate };
+  const throttle = key.startsWith(CACHE_PREFIX) ? CACHE_WRITE_DELAY : 0;
+  const config = { key, version, timeout: 0, throttle, storage, whitelist: fields, transforms, migrate };
   return persistReducer(config, slice.reducer);
 }
