@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { choose } from './support/app.js';
 import { expect, test } from './support/test.js';
 import { open, tour } from './support/tour.js';
-import { atRest, stored } from './support/waiting.js';
+import { stored } from './support/waiting.js';
 
 // Text, icons and filled buttons are light on a dark screen.
 const MOSTLY = 0.8;
@@ -26,8 +26,6 @@ test('acceptance 11: with the Dark theme, every screen is painted dark after a r
 
 test('the theme follows the system until the fan overrides it', async ({ page }) => {
   await open(page, 'Settings');
-  // react-native-web listens for the scheme only after its first drawing.
-  await atRest(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect.poll(() => darkShareOf(page)).toBeGreaterThan(MOSTLY);
   await choose(page, 'Theme', 'Light');

@@ -89,6 +89,13 @@ wireTest('every screen and the pool talk to one origin, by plain GET', async ({ 
   expect.soft(violations, 'Content-Security-Policy violations').toEqual([]);
 });
 
+wireTest('a font that no service worker has fetched gives no referrer', async ({ newWatchedPhone }) => {
+  const { page, requests } = await newWatchedPhone({ serviceWorkers: 'block' });
+  await open(page, 'Article');
+  await expect.poll(() => requests.filter(({ path }) => path.endsWith('.ttf'))).toHaveLength(4);
+  expect(requests.filter(hasReferrer)).toEqual([]);
+});
+
 wireTest('a cookie that another page of the site set never goes to the feed', async ({ newWatchedPhone }) => {
   const { page, origin, requests } = await newWatchedPhone();
   await page.context().addCookies([{ name: 'reader', value: '42', url: origin }]);

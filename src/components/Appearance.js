@@ -1,12 +1,12 @@
-import { useFonts } from 'expo-font';
 import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
-import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { useFonts, useSystemScheme } from '../device';
 import { selectLanguage, selectSettings } from '../redux';
 import { FONT_FILES, FontScaleContext, ThemeContext, themes } from '../theme';
 import { Icon } from './Icon';
@@ -18,7 +18,7 @@ const paperSettings = { icon: Icon };
 
 /** Gives its children the theme and the fonts, and paints the system's bars to match. */
 export function Appearance({ children }) {
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemScheme();
   const { fontScale } = useWindowDimensions();
   const choice = useSelector((state) => selectSettings(state).theme);
   const language = useSelector(selectLanguage);

@@ -1,4 +1,5 @@
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
+import { useSystemScheme } from '../device';
 import { i18n } from '../i18n';
 import { ThemeContext, themedStyles, themes } from '../theme';
 import { Button } from './Button';
@@ -19,7 +20,7 @@ function Apology({ onRetry }) {
 
 /** Shown in place of the whole app, and so drawn with no store. */
 export const FailureScreen = (props) => (
-  <ThemeContext value={themes[useColorScheme() === 'dark' ? 'dark' : 'light']}>
+  <ThemeContext value={themes[useSystemScheme()]}>
     <Apology {...props} />
   </ThemeContext>
 );

@@ -1,9 +1,8 @@
-import { useFonts } from 'expo-font';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 import { Picture, Tappable } from '../../../components';
-import { openWebLink } from '../../../device';
+import { openWebLink, useFonts } from '../../../device';
 import { useRoles } from '../../../theme';
 import { markdownStyles } from './markdownStyles';
 import { parser } from './parser';
