@@ -1,4 +1,4 @@
-import { button, labelsOf, tab } from './support/app.js';
+import { button, labelsOf, scrollTo, tab } from './support/app.js';
 import { catchShares, enterScore, saveAll, sharedText } from './support/pool.js';
 import { expect, test } from './support/test.js';
 import { open } from './support/tour.js';
@@ -84,6 +84,13 @@ test('three phones play a matchday by pasting each other’s messages, offline, 
     await expect.poll(shown).toEqual(expected);
     await answered(page);
   }
+
+  const list = phones[0].page.getByTestId('family');
+  const longestName = await scrollTo(list, phones[0].page.getByText('Bosnia & Herzegovina').first());
+  expect(
+    (await list.locator(longestName).boundingBox()).x,
+    'the longest name keeps its margin',
+  ).toBeGreaterThan(10);
 
   // All that was asked for is what every phone asks for.
   const EVERYONES =

@@ -66,9 +66,9 @@ export function Scoreline({ match }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   stack: { justifyContent: 'space-between' },
-  middle: { minWidth: 76, paddingHorizontal: 4, alignItems: 'center' },
+  middle: { minWidth: 70, paddingHorizontal: 4, alignItems: 'center' },
   stackedMiddle: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  side: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  side: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   half: { flex: 1 },
   mirrored: { flexDirection: 'row-reverse' },
   name: { flex: 1 },

@@ -1,12 +1,13 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon, PickRows, Row, Scoreline, useWording } from '../../../components';
+import { Icon, PickRows, Row, Scoreline, Text, useCalendar, useWording } from '../../../components';
 import { selectShownMatch } from '../../../redux';
 
 /** A locked match, which a tap opens to show everyone's picks. */
 export const RevealedMatch = memo(function RevealedMatch({ id }) {
-  const { t, matchLine } = useWording();
+  const { t, matchLine, round } = useWording();
+  const calendar = useCalendar();
   const match = useSelector((state) => selectShownMatch(state, id));
   const [isOpen, setOpen] = useState(false);
   if (!match) return null;
@@ -18,10 +19,13 @@ export const RevealedMatch = memo(function RevealedMatch({ id }) {
         onPress={() => setOpen(!isOpen)}
         style={styles.row}
       >
-        <View style={styles.match}>
-          <Scoreline match={match} />
+        <View style={styles.caption}>
+          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.when}>
+            {`${calendar.shortDay(match.kickoffUtc)} · ${round(match)}`}
+          </Text>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
         </View>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
+        <Scoreline match={match} />
       </Row>
       {isOpen && <PickRows id={id} />}
     </>
@@ -29,6 +33,7 @@ export const RevealedMatch = memo(function RevealedMatch({ id }) {
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingRight: 6, paddingVertical: 6 },
-  match: { flex: 1 },
+  row: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingVertical: 8 },
+  caption: { flexDirection: 'row', alignItems: 'center' },
+  when: { flex: 1 },
 });
