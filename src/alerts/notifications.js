@@ -1,5 +1,5 @@
 // The one module that talks to the phone's notifications. All of them are local.
-import * as Linking from 'expo-linking';
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '../i18n';
 
@@ -34,7 +34,7 @@ export async function requestPermission() {
 }
 
 /** Resolves to whether the settings could be opened. */
-export const openSystemSettings = () => Linking.openSettings().then(() => true);
+export const openSystemSettings = () => openSettings().then(() => true);
 
 export async function show({ title, body, target }) {
   await createChannel();

@@ -10,12 +10,13 @@ export function FeedList({ path, data, empty, ref, ...props }) {
   const list = useRef(null);
   useImperativeHandle(ref, () => list.current);
   useScrollToTop(list);
+  const renderEmpty = () => (data ? <MessageCard {...empty} /> : <Awaiting path={[path].flat()[0]} />);
   return (
     <FlatList
       ref={list}
       data={data}
       refreshControl={usePullToRefresh(path)}
-      ListEmptyComponent={data ? <MessageCard {...empty} /> : <Awaiting path={[path].flat()[0]} />}
+      ListEmptyComponent={data?.length ? null : renderEmpty()}
       style={styles.list}
       contentContainerStyle={styles.content}
       initialNumToRender={8}

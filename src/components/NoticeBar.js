@@ -1,38 +1,9 @@
-import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { useDispatch, useSelector } from 'react-redux';
-import { noticeDismissed, restorePrediction, selectNotice } from '../redux';
-import { SECOND } from '../time';
-import { useWording } from './useWording';
+import { useSelector } from 'react-redux';
+import { selectNotice } from '../redux';
+import { Notice } from './Notice';
 
-/** The app's one snackbar. */
+/** The app's one snackbar. Paper's modules for it run only once there is something to say. */
 export function NoticeBar() {
-  const dispatch = useDispatch();
-  const { t } = useWording();
   const notice = useSelector(selectNotice);
-  const dismiss = useCallback(() => dispatch(noticeDismissed(notice.id)), [dispatch, notice]);
-  if (!notice) return null;
-
-  const message = t(notice.key, notice.values);
-  const undo = notice.undo && {
-    label: t('common.undo'),
-    onPress: () => dispatch(restorePrediction(notice.undo)),
-  };
-  // A long message needs time to be read, and an undo time to be found.
-  const duration = undo || message.length > 40 ? 9 * SECOND : 2.5 * SECOND;
-  return (
-    <Snackbar
-      key={notice.id}
-      visible
-      duration={duration}
-      action={undo}
-      onDismiss={dismiss}
-      wrapperStyle={[styles.aboveTabs, !undo && styles.passive]}
-    >
-      {message}
-    </Snackbar>
-  );
+  return notice ? <Notice key={notice.id} notice={notice} /> : null;
 }
-
-const styles = StyleSheet.create({ aboveTabs: { bottom: 60 }, passive: { pointerEvents: 'none' } });

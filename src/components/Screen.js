@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Appbar } from 'react-native-paper';
+// By name, the bar comes with its actions and headers, which the app does not use.
+import { Appbar } from 'react-native-paper/lib/module/components/Appbar/Appbar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectIsReplay } from '../redux';

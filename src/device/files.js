@@ -1,6 +1,6 @@
-import * as DocumentPicker from 'expo-document-picker';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import * as Sharing from 'expo-sharing';
+import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 const OUTGOING = 'outgoing';
@@ -32,7 +32,7 @@ export async function shareFile({ name, text, mimeType, title }) {
   file.create({ intermediates: true });
   file.write(text);
   try {
-    await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: title });
+    await shareAsync(file.uri, { mimeType, dialogTitle: title });
   } finally {
     // On Android the receiving app may read the file after the sheet closes, so it goes at the next share or launch.
     if (Platform.OS !== 'android') removeTemporaryFiles();
@@ -47,7 +47,7 @@ export async function withPickedFile(read) {
   // iOS makes a copy of its own outside the cache folder, so that one is read and removed.
   const isOwnCopy = Platform.OS === 'ios';
   // Chat apps change a file's name and type, so any file may be chosen.
-  const picked = await DocumentPicker.getDocumentAsync({ type: '*/*', copyToCacheDirectory: !isOwnCopy });
+  const picked = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: !isOwnCopy });
   if (picked.canceled) return null;
   const copy = new File(picked.assets[0].uri);
   try {

@@ -1,5 +1,5 @@
 // The browser's twin of files.js. It downloads instead of sharing, so it leaves no temporary file.
-import * as DocumentPicker from 'expo-document-picker';
+import { getDocumentAsync } from 'expo-document-picker';
 
 export const countTemporaryFiles = () => 0;
 
@@ -22,7 +22,7 @@ export async function shareText(text) {
 }
 
 export async function withPickedFile(read) {
-  const { canceled, assets } = await DocumentPicker.getDocumentAsync({ type: '*/*', base64: false });
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', base64: false });
   if (canceled) return null;
   URL.revokeObjectURL(assets[0].uri);
   return read(assets[0].file);

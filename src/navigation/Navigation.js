@@ -5,7 +5,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useContext, useEffect, useMemo, useState } from 'react';
+import { useContext, useEffect, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useWording } from '../components';
@@ -42,7 +42,6 @@ export function Navigation() {
   const { t } = useWording();
   const { dark, roles } = useContext(ThemeContext);
   const newspaper = useSelector((state) => selectPublisher(state)?.name);
-  const [isReady, setReady] = useState(false);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -52,7 +51,8 @@ export function Navigation() {
     [dark, roles],
   );
 
-  useEffect(() => (isReady ? dispatch(watchOpenedAlerts(openAlert)) : undefined), [dispatch, isReady]);
+  // The navigators' own effects have run by now, so the tap that launched the app can be followed.
+  useEffect(() => dispatch(watchOpenedAlerts(openAlert)), [dispatch]);
 
   const titleOf = (_, route) =>
     [t(`screens.${route?.name ?? 'Live'}`), t('common.appName'), newspaper].filter(Boolean).join(' · ');
@@ -63,7 +63,6 @@ export function Navigation() {
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: titleOf }}
-      onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
