@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { DayHeading, FeedList, itemsByDay, MatchRow, matchRowHeight, useWording } from '../../components';
 import { paths } from '../../feed';
@@ -11,6 +11,8 @@ import {
 } from '../../redux';
 import { TARGET, useTextScale } from '../../theme';
 import { fitsFilters } from './filters';
+
+const FIRST_SCREENFUL = 6;
 
 const createItemsSelector = (filters) =>
   createStableSelector([selectMatches, selectTeamsById, selectCalendar], (matches, teamsById, calendar) =>
@@ -58,6 +60,10 @@ export function FixtureList({ group, round, timesCleared }) {
   const opening = group || round ? 0 : openingIndex(items, today);
   const keys = useMemo(() => keysByPlace(items, opening), [items, opening]);
 
+  // The tap is answered with what fits on the screen, and the rest follows.
+  const filter = `${group} ${round}`;
+  const isJustFiltered = useDeferredValue(filter) !== filter && opening === 0;
+
   const list = useRef(null);
   useLayoutEffect(() => {
     if (group || round) list.current.scrollToOffset({ offset: 0, animated: false });
@@ -68,11 +74,11 @@ export function FixtureList({ group, round, timesCleared }) {
       // A list can be opened at today, but not scrolled there before it has grown.
       key={`${today} ${timesCleared}`}
       ref={list}
-      initialNumToRender={7}
+      initialNumToRender={FIRST_SCREENFUL}
       windowSize={3}
       testID="fixtures"
       path={paths.matches}
-      data={items}
+      data={isJustFiltered ? items.slice(0, FIRST_SCREENFUL) : items}
       renderItem={renderItem}
       getItemLayout={(_, index) => layouts[index]}
       initialScrollIndex={opening}
