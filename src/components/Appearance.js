@@ -1,18 +1,19 @@
 import { NavigationBar } from 'expo-navigation-bar';
-import * as SplashScreen from 'expo-splash-screen';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { useFonts, useSystemScheme } from '../device';
+import { useSystemScheme } from '../device';
 import { selectLanguage, selectSettings } from '../redux';
-import { FONT_FILES, FontScaleContext, ThemeContext, themes } from '../theme';
+import { FontScaleContext, ThemeContext, themes } from '../theme';
 import { Icon } from './Icon';
+import { useSplashUntilFonts } from './useSplashUntilFonts';
 
 // The splash stays until the stored theme and scores can be drawn.
-SplashScreen.preventAutoHideAsync();
+preventAutoHideAsync();
 
 const paperSettings = { icon: Icon };
 
@@ -24,13 +25,9 @@ export function Appearance({ children }) {
   const language = useSelector(selectLanguage);
   const isDark = choice === 'SYSTEM' ? systemScheme === 'dark' : choice === 'DARK';
   const theme = isDark ? themes.dark : themes.light;
-
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
-  // A browser downloads the fonts, and cached scores never wait for the network.
-  const isReady = hasFonts || Boolean(fontError) || Platform.OS === 'web';
+  const isReady = useSplashUntilFonts();
 
   useEffect(() => void SystemUI.setBackgroundColorAsync(theme.roles.background), [theme]);
-  useEffect(() => void (isReady && SplashScreen.hideAsync()), [isReady]);
   useEffect(() => globalThis.document?.documentElement.setAttribute('lang', language), [language]);
 
   return (

@@ -4,9 +4,11 @@ import { i18n } from '../i18n';
 import { ThemeContext, themedStyles, themes } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useSplashUntilFonts } from './useSplashUntilFonts';
 
 function Apology({ onRetry }) {
   const styles = useStyles();
+  if (!useSplashUntilFonts()) return null;
   return (
     <View role="alert" style={styles.page}>
       <Text role="heading" variant="headline">

@@ -6,7 +6,8 @@ export const i18n = createInstance();
 
 i18n.init({
   resources: { en: { translation: english }, es: { translation: spanish } },
-  lng: 'en',
+  // Most readers' language, which shows only if the store cannot open to give the fan's.
+  lng: 'es',
   fallbackLng: 'en',
   initAsync: false,
   // React draws every string as text.

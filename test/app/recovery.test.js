@@ -6,6 +6,7 @@ import { persisted } from '../../src/redux/storage';
 import { button, launch, open, predict, restart, settle, tap } from './support/app';
 import { setOnline } from './support/native/network';
 import { storage } from './support/native/storage';
+import { system } from './support/native/system';
 import { withStandIn } from './support/standIn';
 
 withStandIn();
@@ -106,6 +107,7 @@ test('a failure that clearing the cache does not mend is said, and can be tried 
   const before = fansOwn();
   const badTeams = encoded({ pages: { '/teams': { data: 7, size: 1 } } }, 2);
   const { get } = Map.prototype;
+  system.isSplashUp = true;
   await expectingCrash(async () => {
     await restart(
       () =>
@@ -114,6 +116,7 @@ test('a failure that clearing the cache does not mend is said, and can be tried 
     await settle();
   });
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(system.isSplashUp).toBe(false);
   delete storage.items.get;
   await tap('Try again');
   expect(button(/^Scotland 0–1 Brazil/)).toBeOnTheScreen();

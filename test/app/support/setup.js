@@ -7,6 +7,7 @@ jest.mock('expo-file-system', () => require('./native/files').fileSystemModule);
 jest.mock('expo-sharing', () => require('./native/files').sharingModule);
 jest.mock('expo-document-picker', () => require('./native/files').pickerModule);
 jest.mock('expo-localization', () => require('./native/system').localizationModule);
+jest.mock('expo-splash-screen', () => require('./native/system').splashModule);
 jest.mock('expo-linking', () => require('./native/system').linkingModule);
 jest.mock(
   'react-native-safe-area-context',

@@ -1,4 +1,4 @@
-// The phone's region, screen, app state and links.
+// The phone's region, screen, splash, app state and links.
 import { AppState, Dimensions, Share } from 'react-native';
 
 export const system = {};
@@ -31,6 +31,7 @@ export function reset() {
     locale: 'en-GB',
     timeZone: 'America/Caracas',
     uses24hourClock: true,
+    isSplashUp: true,
     opened: [],
     sharedTexts: [],
   });
@@ -47,6 +48,12 @@ export function reset() {
 export const localizationModule = {
   getLocales: () => [{ languageTag: system.locale }],
   getCalendars: () => [{ timeZone: system.timeZone, uses24hourClock: system.uses24hourClock }],
+};
+
+// Once the app has asked to keep the splash, it stays over whatever is drawn until it is hidden.
+export const splashModule = {
+  preventAutoHideAsync: async () => true,
+  hideAsync: async () => void (system.isSplashUp = false),
 };
 
 export const linkingModule = {
