@@ -1,25 +1,25 @@
 // expo-font names its files in an inline style sheet, for which Chromium ignores the page's referrer policy.
 import { useEffect, useState } from 'react';
 
-const loads = new Map();
+const faces = new Map();
 
 function loadOnce([family, address]) {
-  if (!loads.has(family)) {
+  if (!faces.has(family)) {
     const face = new FontFace(family, `url(${JSON.stringify(address)})`, { display: 'swap' });
     document.fonts.add(face);
-    loads.set(family, face.load());
+    faces.set(family, face);
   }
-  return loads.get(family);
+  return faces.get(family).load();
 }
+
+const areLoaded = (files) => Object.keys(files).every((family) => faces.get(family)?.status === 'loaded');
 
 /** `[isLoaded, error]` for files by family. */
 export function useFonts(files) {
-  const [outcome, setOutcome] = useState([false, null]);
+  const [isLoaded, setLoaded] = useState(() => areLoaded(files));
+  const [error, setError] = useState(null);
   useEffect(() => {
-    Promise.all(Object.entries(files).map(loadOnce)).then(
-      () => setOutcome([true, null]),
-      (error) => setOutcome([false, error]),
-    );
+    Promise.all(Object.entries(files).map(loadOnce)).then(() => setLoaded(true), setError);
   }, [files]);
-  return outcome;
+  return [isLoaded, error];
 }
