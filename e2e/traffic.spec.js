@@ -15,8 +15,8 @@ const hasReferrer = ({ path, headers: { referer, host } }) =>
 
 /** A fresh phone that reaches the feed through a proxy of its own, with the requests that the proxy saw. */
 const watchedPhoneMaker = ({ feed, during, newPhone }, provide) =>
-  provide(async (options) => {
-    const { url, requests } = await during(startProxy(feed));
+  provide(async (options, link) => {
+    const { url, requests } = await during(startProxy(feed, link));
     return { page: await newPhone({ baseURL: url, ...options }), origin: url, requests };
   });
 
@@ -210,7 +210,11 @@ wireTest(
 );
 
 wireTest('two fans who watch different matches make equal requests', async ({ newWatchedPhone, feed }) => {
-  const phones = await Promise.all(FANS.map(({ phone }) => newWatchedPhone(phone)));
+  const phones = await Promise.all([
+    newWatchedPhone(FANS[0].phone),
+    // A stream that is only late must not give the match away.
+    newWatchedPhone(FANS[1].phone, { streamLag: 300 }),
+  ]);
   const pages = phones.map(({ page }) => page);
   for (const [index, watched] of ['Morocco 0–1 Haiti', 'Scotland 0–1 Brazil'].entries()) {
     await stopClock(pages[index], feed);

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { pipeline } from 'node:stream/promises';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Serves `answer(request)`, which gives `{status, headers}` with `bytes` or a `stream`, and lists the requests. */
 export async function startRecorder(answer) {
@@ -39,5 +40,13 @@ export async function passOn(feed, { path, method, headers, body }, options) {
   return { status: stream.statusCode, headers: stream.headers, stream };
 }
 
-/** Passes requests on to the feed. Unlike the browser's own events, it sees what really went on the wire. */
-export const startProxy = (feed) => startRecorder((request) => passOn(feed, request));
+/**
+ * Passes requests on to the feed. Unlike the browser's own events, it sees what really went on the wire.
+ * Each piece of /live is held back for `streamLag` ms.
+ */
+export const startProxy = (feed, { streamLag } = {}) =>
+  startRecorder(async (request) => {
+    const answer = await passOn(feed, request);
+    if (!streamLag || request.path !== '/live') return answer;
+    return { ...answer, stream: answer.stream.map((piece) => sleep(streamLag, piece)) };
+  });

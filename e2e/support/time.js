@@ -1,4 +1,4 @@
-import { answered } from './waiting.js';
+import { answered, heard } from './waiting.js';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -18,6 +18,8 @@ export async function pass(span, feed, ...pages) {
   for (let left = span; left > 0; left -= STEP) {
     const step = Math.min(left, STEP);
     await feed.moveTo(feed.now() + step);
+    // A jump ahead of the stream's message would look like silence.
+    await Promise.all(pages.map((page) => heard(page, feed.now()).then(() => answered(page))));
     await Promise.all(pages.map((page) => page.clock.fastForward(step).then(() => answered(page))));
   }
 }

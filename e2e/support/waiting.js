@@ -12,13 +12,32 @@ function countRequestsUnderWay() {
       begun.addEventListener(end, () => (window.requestsUnderWay -= 1));
     return begun;
   };
+
+  // The feed's time in the last whole message of each open stream.
+  window.streamTimes = new Map();
+  async function follow(stream, onOpened) {
+    let unfinished = '';
+    for await (const text of stream.pipeThrough(new TextDecoderStream())) {
+      const messages = (unfinished + text).split('\n\n');
+      unfinished = messages.pop();
+      if (messages.length === 0) continue;
+      window.streamTimes.set(stream, JSON.parse(messages.at(-1).replace('data:', '')).at);
+      onOpened();
+    }
+  }
+  // The stream never ends, so it counts as answered once its opening has come, or it is lost.
+  const opened = (stream) =>
+    new Promise((resolve) => {
+      const forget = () => resolve(window.streamTimes.delete(stream));
+      follow(stream, resolve).then(forget, forget);
+    });
+
   window.fetch = async (...request) => {
     window.requestsUnderWay += 1;
     try {
       const response = await send(...request);
       const copy = response.clone();
-      // The stream never ends, so it counts as answered once it is open.
-      if (response.headers.get('Content-Type') === 'text/event-stream') copy.body.cancel().catch(() => {});
+      if (response.headers.get('Content-Type') === 'text/event-stream') await opened(copy.body);
       else await copy.arrayBuffer();
       return response;
     } finally {
@@ -27,7 +46,7 @@ function countRequestsUnderWay() {
   };
 }
 
-/** Lets `answered` work in this context's pages. */
+/** Lets `answered` and `heard` work in this context's pages. */
 export const watchRequests = (context) => context.addInitScript(countRequestsUnderWay);
 
 /** Waits until every request has its answer and none has led to another. It works with the clock stopped. */
@@ -38,6 +57,13 @@ export const answered = (page) =>
       quietTurns = window.requestsUnderWay > 0 ? 0 : quietTurns + 1;
     }
   });
+
+/** Waits until the stream, if one is open, has given this as the feed's time. It works with the clock stopped. */
+export const heard = (page, feedTime) =>
+  page.evaluate(async (wanted) => {
+    while ([...window.streamTimes.values()].some((time) => time !== wanted))
+      await scheduler.postTask(() => {}, { priority: 'background', delay: 4 });
+  }, feedTime);
 
 /** Waits until the app has stopped loading, drawing and moving. */
 export const atRest = (page) =>
