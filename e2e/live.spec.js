@@ -62,7 +62,7 @@ test('on the running replay, two matches are in play and a goal arrives without 
   await page.goto(url);
   await expect(row(page, 'Morocco 0–1 Haiti')).toContainText(/\d+′/);
   await expect(row(page, 'Scotland 0–1 Brazil')).toContainText(/\d+′/);
-  await expect(page.getByText('Replay', { exact: true })).toBeVisible();
+  await expect(screen(page, 'Live').getByText('Replay', { exact: true })).toBeVisible();
   await expect(row(page, 'Morocco 1–1 Haiti')).toBeVisible({ timeout: 2.5 * MINUTE });
 });
 
@@ -115,9 +115,9 @@ test('“1–1 (10–11 p)” stays whole, on a row and in the header', async ({
   }
   await feed.moveTo('2026-06-30T03:59:00Z');
   await feed.changeMatch('m75', { status: 'FINISHED', homePens: 10, awayPens: 11 });
-  await open(page, 'Live');
-  await expectWhole(page.getByTestId('match-m75'));
-  await page.getByTestId('match-m75').tap();
+  const live = await open(page, 'Live');
+  await expectWhole(live.getByTestId('match-m75'));
+  await live.getByTestId('match-m75').tap();
   await expectWhole(page.getByTestId('match-header'));
 });
 

@@ -67,8 +67,8 @@ test('cached scores show while the feed hangs', async ({ page, feed }) => {
 test('a first launch with a failing feed says so, and offers a retry', async ({ page, feed }) => {
   await feed.setFault({ status: 500 });
   await stopClock(page, feed);
-  await open(page, 'Live');
-  await expect(page.getByText('No connection')).toBeVisible();
+  const live = await open(page, 'Live');
+  await expect(live.getByText('No connection')).toBeVisible();
 
   await feed.setFault({});
   await button(page, 'Try again').tap();

@@ -60,6 +60,6 @@ test('a tab, a chip and a row can each be pressed from the keyboard, once', asyn
   const chip = page.getByRole('checkbox', { name: 'Group C' });
   await chip.press('Space');
   await expect(chip).toBeChecked();
-  await page.getByTestId('match-m7').press('Enter');
+  await screen(page, 'Fixtures').getByTestId('match-m7').press('Enter');
   await expect(page.getByTestId('match-header')).toContainText('Brazil');
 });

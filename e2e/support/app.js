@@ -1,6 +1,7 @@
 // The app as a fan finds it: by roles and English labels.
 import { atRest } from './waiting.js';
 
+/** Hidden tabs are drawn at any idle moment, and only roles skip them: look here for what tabs share. */
 export const screen = (page, name) => page.getByTestId(`screen-${name}`);
 
 /** A string must be the whole label. */
