@@ -107,7 +107,6 @@ test('a failure that clearing the cache does not mend is said, and can be tried 
   const before = fansOwn();
   const badTeams = encoded({ pages: { '/teams': { data: 7, size: 1 } } }, 2);
   const { get } = Map.prototype;
-  system.isSplashUp = true;
   await expectingCrash(async () => {
     await restart(
       () =>

@@ -5,7 +5,7 @@ import App from '../../../App';
 import { navigationRef } from '../../../src/navigation';
 import { SECOND } from '../../../src/time';
 import { network, networkIdle, setOnline } from './native/network';
-import { setAppState } from './native/system';
+import { setAppState, system } from './native/system';
 import { NOT_FOUND, withoutStream } from './standIn';
 
 async function advance(span) {
@@ -27,6 +27,7 @@ export async function pass(span, step = SECOND) {
 }
 
 export async function launch() {
+  system.isSplashUp = true;
   render(<App />);
   await settle();
 }

@@ -31,7 +31,6 @@ export function reset() {
     locale: 'en-GB',
     timeZone: 'America/Caracas',
     uses24hourClock: true,
-    isSplashUp: true,
     opened: [],
     sharedTexts: [],
   });
@@ -50,7 +49,7 @@ export const localizationModule = {
   getCalendars: () => [{ timeZone: system.timeZone, uses24hourClock: system.uses24hourClock }],
 };
 
-// Once the app has asked to keep the splash, it stays over whatever is drawn until it is hidden.
+// Each launch shows the splash, which the app asks to keep over whatever is drawn until it is hidden.
 export const splashModule = {
   preventAutoHideAsync: async () => true,
   hideAsync: async () => void (system.isSplashUp = false),
