@@ -1,7 +1,8 @@
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Appearance, FailureScreen, Locale, NoticeBar } from './src/components';
+import { Locale } from './src/components/common';
+import { Appearance, FailureScreen, NoticeBar } from './src/components/shell';
 import { Navigation } from './src/navigation';
-import { StoreProvider } from './src/redux';
+import { StoreProvider } from './src/redux/StoreProvider';
 
 // The stack navigator brings the root view that gestures need.
 export default function App() {

@@ -129,7 +129,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/components/FeedImage.js'],
+    files: ['src/components/feed/FeedImage.js'],
     rules: {
       'no-restricted-syntax': ['error', ...identifyingCalls, ...networkCalls],
       'no-restricted-imports': 'off',

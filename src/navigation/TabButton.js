@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon, Tappable, Text, useWording } from '../components';
+import { Icon, Tappable, Text, useWording } from '../components/common';
 import { themedStyles } from '../theme';
 
 const ICONS = { Live: 'radio', Fixtures: 'calendar', Tables: 'bar-chart-2', News: 'file-text', More: 'menu' };

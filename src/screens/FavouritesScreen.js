@@ -1,8 +1,11 @@
 import { memo, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Crest, FeedList, Icon, Row, RowText, Screen, useAnswer, useWording } from '../components';
+import { Icon, Row, RowText, useWording } from '../components/common';
+import { FeedList, Screen, useAnswer } from '../components/feed';
+import { Crest } from '../components/football';
 import { paths } from '../feed';
-import { changeAlerts, favouriteToggled, selectSettings } from '../redux';
+import { changeAlerts } from '../redux/alerts';
+import { favouriteToggled, selectSettings } from '../redux/settings';
 
 const TeamRow = memo(function TeamRow({ id, name }) {
   const dispatch = useDispatch();

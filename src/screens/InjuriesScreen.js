@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { AbsenceRow, FeedList, Heading, Screen, useWording } from '../components';
+import { Heading, useWording } from '../components/common';
+import { FeedList, Screen } from '../components/feed';
+import { AbsenceRow } from '../components/football';
 import { paths } from '../feed';
-import { selectAbsences } from '../redux';
+import { selectAbsences } from '../redux/tournament';
 
 function itemsByTeam(absences, nameOf) {
   const teamIds = [...new Set(absences.map(({ teamId }) => teamId))];

@@ -1,4 +1,5 @@
-import { Icon, MenuRow, Page, PublisherRows, Screen, useWording } from '../components';
+import { Icon, MenuRow, Page, useWording } from '../components/common';
+import { PublisherRows, Screen } from '../components/feed';
 
 const ICONS = {
   Pool: 'award',

@@ -1,20 +1,9 @@
 import { useSelector } from 'react-redux';
-import {
-  AbsenceRow,
-  AbsencesProblem,
-  Awaiting,
-  FeedPage,
-  FigureTiles,
-  Heading,
-  MessageCard,
-  Note,
-  Profile,
-  Screen,
-  useAnswer,
-  useWording,
-} from '../components';
+import { Heading, MessageCard, Note, useWording } from '../components/common';
+import { Awaiting, FeedPage, Screen, useAnswer } from '../components/feed';
+import { AbsenceRow, AbsencesProblem, FigureTiles, Profile } from '../components/football';
 import { paths } from '../feed';
-import { selectAbsence, selectPlayerFigures } from '../redux';
+import { selectAbsence, selectPlayerFigures } from '../redux/tournament';
 
 const FIGURES = ['goals', 'assists', 'minutes', 'matchesPlayed', 'yellow', 'red'];
 

@@ -41,7 +41,7 @@ function guard(code, { rejectedIn = [], allowedIn = [] }) {
 }
 
 const FEED = 'src/feed/client.js';
-const FEED_IMAGE = 'src/components/FeedImage.js';
+const FEED_IMAGE = 'src/components/feed/FeedImage.js';
 const ELSEWHERE = [
   'App.js',
   'index.js',

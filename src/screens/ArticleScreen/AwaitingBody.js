@@ -1,8 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, MessageCard, useWording } from '../../components';
+import { Button, MessageCard, useWording } from '../../components/common';
 import { paths } from '../../feed';
-import { retryBodies, selectAreBodiesStalled, selectProblem } from '../../redux';
+import { selectProblem } from '../../redux/feed';
+import { retryBodies, selectAreBodiesStalled } from '../../redux/news';
 import { useRoles } from '../../theme';
 
 /** Stands in for a body that is waiting its turn, or that the phone cannot fetch at present. */

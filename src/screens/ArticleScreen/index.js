@@ -1,18 +1,9 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  Awaiting,
-  BarAction,
-  FeedPage,
-  Picture,
-  Screen,
-  Text,
-  useCalendar,
-  useShare,
-  useWording,
-} from '../../components';
+import { BarAction, Text, useCalendar, useShare, useWording } from '../../components/common';
+import { Awaiting, FeedPage, Picture, Screen } from '../../components/feed';
 import { shareFile } from '../../device';
-import { selectPublisher } from '../../redux';
+import { selectPublisher } from '../../redux/news';
 import { themedStyles } from '../../theme';
 import { AwaitingBody } from './AwaitingBody';
 import { useArticle } from './useArticle';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { useAnswer } from '../../components';
+import { useAnswer } from '../../components/feed';
 import { paths } from '../../feed';
-import { findBodies, readBody, selectBody, selectListedArticle } from '../../redux';
+import { findBodies, readBody, selectBody, selectListedArticle } from '../../redux/news';
 
 /**
  * An article, its `markdown` once the phone has that, and the `path` that keeps it fresh. Reading a listed

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Text } from '../../components';
+import { Text } from '../../components/common';
 
 // With no connection and no service worker the library cannot be had, and the article is still readable.
 const AS_TYPED = {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GROUPS } from '../../../contract';
-import { Chip, useWording } from '../../components';
+import { Chip, useWording } from '../../components/common';
 import { GUTTER, themedStyles } from '../../theme';
 import { ROUNDS } from './filters';
 

@@ -1,14 +1,12 @@
 import { useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
-import { DayHeading, FeedList, itemsByDay, MatchRow, matchRowHeight, useWording } from '../../components';
+import { useWording } from '../../components/common';
+import { FeedList } from '../../components/feed';
+import { DayHeading, itemsByDay, MatchRow, matchRowHeight } from '../../components/football';
 import { paths } from '../../feed';
-import {
-  createStableSelector,
-  selectCalendar,
-  selectMatches,
-  selectTeamsById,
-  selectToday,
-} from '../../redux';
+import { createStableSelector } from '../../redux/createStableSelector';
+import { selectMatches, selectTeamsById } from '../../redux/feed';
+import { selectCalendar, selectToday } from '../../redux/settings';
 import { TARGET, useTextScale } from '../../theme';
 import { fitsFilters } from './filters';
 

@@ -1,8 +1,8 @@
 import { useCallback, useReducer } from 'react';
 import { useSelector } from 'react-redux';
-import { Awaiting, Screen } from '../../components';
+import { Awaiting, Screen } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectHasMatches } from '../../redux';
+import { selectHasMatches } from '../../redux/feed';
 import { FilterChips } from './FilterChips';
 import { FixtureList } from './FixtureList';
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Crest, Icon, Tappable, Text, useWording } from '../../components';
+import { Icon, Tappable, Text, useWording } from '../../components/common';
+import { Crest } from '../../components/football';
 import { GUTTER, RADIUS, themedStyles } from '../../theme';
 
 export function Champions({ teamId }) {

@@ -1,4 +1,4 @@
-import { MessageCard, useCalendar, useWording } from '../../components';
+import { MessageCard, useCalendar, useWording } from '../../components/common';
 
 export function RestDay({ nextKickoff }) {
   const { t } = useWording();

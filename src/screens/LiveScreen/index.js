@@ -1,5 +1,8 @@
 import { useSelector } from 'react-redux';
-import { FeedList, Heading, MatchRow, PoolPrompt, Screen, useWording } from '../../components';
+import { Heading, useWording } from '../../components/common';
+import { FeedList, Screen } from '../../components/feed';
+import { MatchRow } from '../../components/football';
+import { PoolPrompt } from '../../components/pool';
 import { paths } from '../../feed';
 import { Champions } from './Champions';
 import { selectLiveItems } from './liveItems';

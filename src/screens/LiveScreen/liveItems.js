@@ -1,16 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasTeam, isInPlay, winningSide } from '../../../contract';
 import { isDueToStart } from '../../feed';
-import {
-  createStableSelector,
-  isOverdue,
-  selectCalendar,
-  selectMatches,
-  selectMovedAt,
-  selectNow,
-  selectSettings,
-  selectToday,
-} from '../../redux';
+import { selectNow } from '../../redux/clock';
+import { createStableSelector } from '../../redux/createStableSelector';
+import { selectMatches } from '../../redux/feed';
+import { selectCalendar, selectSettings, selectToday } from '../../redux/settings';
+import { isOverdue, selectMovedAt } from '../../redux/tournament';
 import { DAY, HOUR, kickoffOf, MINUTE } from '../../time';
 
 const SECTIONS = ['inPlay', 'later', 'others', 'results', 'unconfirmed', 'yesterday'];

@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { BarAction, useWording } from '../../components';
-import { changeAlerts, followToggled, selectSettings } from '../../redux';
+import { BarAction, useWording } from '../../components/common';
+import { changeAlerts } from '../../redux/alerts';
+import { followToggled, selectSettings } from '../../redux/settings';
 
 export function Bell({ id }) {
   const dispatch = useDispatch();

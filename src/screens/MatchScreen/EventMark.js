@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { isGoal } from '../../../contract';
-import { Icon } from '../../components';
+import { Icon } from '../../components/common';
 import { themedStyles } from '../../theme';
 
 export function EventMark({ type }) {

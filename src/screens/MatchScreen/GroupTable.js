@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Awaiting, Legend, Note, StandingsCard, useWatched, useWording } from '../../components';
+import { Note, useWording } from '../../components/common';
+import { Awaiting, useWatched } from '../../components/feed';
+import { Legend, StandingsCard } from '../../components/football';
 import { paths } from '../../feed';
-import { selectTables } from '../../redux';
+import { selectTables } from '../../redux/tournament';
 
 /** The table of a match's group, without leaving the match. */
 export function GroupTable({ group }) {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { winningSide } from '../../../contract';
-import { SideCrest, Tappable, Text, useWording } from '../../components';
+import { Tappable, Text, useWording } from '../../components/common';
+import { SideCrest } from '../../components/football';
 import { REGULAR } from '../../theme';
 
 // “Winner Group E” must not leave its letter alone on a line.

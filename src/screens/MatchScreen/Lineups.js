@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
-import { Heading, Note, PlayerRow, useWording } from '../../components';
+import { Heading, Note, useWording } from '../../components/common';
+import { PlayerRow } from '../../components/football';
 
 export function Lineups({ detail: { lineups } }) {
   const { t, team } = useWording();

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIDES, winningSide } from '../../../contract';
-import { Caveat, Disclosure, Row, Score, Status, Text, useCalendar, useWording } from '../../components';
+import { Caveat, Disclosure, Row, Text, useCalendar, useWording } from '../../components/common';
+import { Score, Status } from '../../components/football';
 import { TARGET, useTextScale } from '../../theme';
 import { GroupTable } from './GroupTable';
 import { HeaderTeam } from './HeaderTeam';

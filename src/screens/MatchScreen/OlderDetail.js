@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
-import { Caveat, useWhen, useWording } from '../../components';
+import { Caveat, useWhen, useWording } from '../../components/common';
 import { paths } from '../../feed';
 import { showsScore } from '../../i18n';
-import { selectUpdatedAt } from '../../redux';
+import { selectUpdatedAt } from '../../redux/feed';
 
 /** Says how far behind the score a detail is. `match` is the match as that detail had it. */
 export function OlderDetail({ match }) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Awaiting, SegmentBar, useWording } from '../../components';
+import { SegmentBar, useWording } from '../../components/common';
+import { Awaiting } from '../../components/feed';
 import { paths } from '../../feed';
 import { Lineups } from './Lineups';
 import { OlderDetail } from './OlderDetail';

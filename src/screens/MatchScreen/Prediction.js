@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, describeOutcome, Icon, PredictionOutcome, Row, useWording } from '../../components';
+import { Button, Icon, Row, useWording } from '../../components/common';
+import { describeOutcome, PredictionOutcome } from '../../components/pool';
 import { isTooLate } from '../../pool';
-import { selectLockReason, selectPrediction, selectSetAside } from '../../redux';
+import { selectLockReason, selectPrediction, selectSetAside } from '../../redux/pool';
 import { GUTTER } from '../../theme';
 
 export function Prediction({ id }) {

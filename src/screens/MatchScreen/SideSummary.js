@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { scoringSide } from '../../../contract';
-import { Text, useWording } from '../../components';
+import { Text, useWording } from '../../components/common';
 import { minuteText } from '../../i18n';
 import { KickMark } from './KickMark';
 import { scorersOf } from './story';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Note, Row, Text, useWording } from '../../components';
+import { Note, Row, Text, useWording } from '../../components/common';
 import { themedStyles } from '../../theme';
 
 const FIELDS = ['possession', 'shots', 'shotsOnTarget', 'corners', 'fouls', 'yellow', 'red'];

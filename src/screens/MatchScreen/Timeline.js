@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasScore, isGoal } from '../../../contract';
-import { Note, Text, useFirstScreenful, useWording } from '../../components';
+import { Note, Text, useFirstScreenful, useWording } from '../../components/common';
 import { minuteText } from '../../i18n';
 import { EventMark } from './EventMark';
 import { KickMark } from './KickMark';

@@ -1,7 +1,8 @@
 import { useSelector } from 'react-redux';
-import { Awaiting, FeedPage, Screen, useWording } from '../../components';
+import { useWording } from '../../components/common';
+import { Awaiting, FeedPage, Screen } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectShownMatch } from '../../redux';
+import { selectShownMatch } from '../../redux/tournament';
 import { Bell } from './Bell';
 import { MatchHeader } from './MatchHeader';
 import { UnderHeader } from './UnderHeader';

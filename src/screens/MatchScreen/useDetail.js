@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useAnswer, useWatched } from '../../components';
+import { useAnswer, useWatched } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectAnswer, selectMatch } from '../../redux';
+import { selectAnswer, selectMatch } from '../../redux/feed';
 
 const TELLTALES = [
   'status',

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Picture, Row, Text, useWording } from '../../components';
-import { selectNow } from '../../redux';
+import { Row, Text, useWording } from '../../components/common';
+import { Picture } from '../../components/feed';
+import { selectNow } from '../../redux/clock';
 import { useTextScale } from '../../theme';
 
 export const ArticleRow = memo(function ArticleRow({ article }) {

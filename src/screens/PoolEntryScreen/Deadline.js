@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { Text, useWording } from '../../components';
-import { selectNow } from '../../redux';
+import { Text, useWording } from '../../components/common';
+import { selectNow } from '../../redux/clock';
 import { kickoffOf } from '../../time';
 
 export function Deadline({ match }) {

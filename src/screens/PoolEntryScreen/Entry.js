@@ -1,18 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Button,
-  GoalSteppers,
-  MessageCard,
-  PredictionOutcome,
-  Row,
-  SaveState,
-  ScoreInputs,
-  Text,
-  useCalendar,
-  useWording,
-} from '../../components';
+import { Button, MessageCard, Row, Text, useCalendar, useWording } from '../../components/common';
+import { GoalSteppers, PredictionOutcome, SaveState, ScoreInputs } from '../../components/pool';
 import { showsScore } from '../../i18n';
 import { pickLine } from '../../i18n/poolWording';
 import {
@@ -23,7 +13,7 @@ import {
   selectLockReason,
   selectPrediction,
   selectSetAside,
-} from '../../redux';
+} from '../../redux/pool';
 import { GUTTER } from '../../theme';
 import { Deadline } from './Deadline';
 

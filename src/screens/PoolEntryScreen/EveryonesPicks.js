@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
-import { Heading, PickRows, useFamily, useWording } from '../../components';
-import { selectOtherPlayerCount } from '../../redux';
+import { Heading, useWording } from '../../components/common';
+import { PickRows, useFamily } from '../../components/pool';
+import { selectOtherPlayerCount } from '../../redux/pool/family';
 
 export function EveryonesPicks({ id }) {
   const { t } = useWording();

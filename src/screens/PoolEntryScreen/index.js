@@ -1,18 +1,12 @@
 import { useSelector } from 'react-redux';
-import {
-  Awaiting,
-  MessageCard,
-  Note,
-  Page,
-  PoolRulesAction,
-  PredictionsProblem,
-  ResultsSoFar,
-  Screen,
-  useWording,
-} from '../../components';
+import { MessageCard, Note, Page, useWording } from '../../components/common';
+import { Awaiting, Screen } from '../../components/feed';
+import { ResultsSoFar } from '../../components/football';
+import { PoolRulesAction, PredictionsProblem } from '../../components/pool';
 import { paths } from '../../feed';
 import { isTooLate } from '../../pool';
-import { selectHasMatches, selectLockReason, selectPoolMatch } from '../../redux';
+import { selectHasMatches } from '../../redux/feed';
+import { selectLockReason, selectPoolMatch } from '../../redux/pool';
 import { Entry } from './Entry';
 import { EveryonesPicks } from './EveryonesPicks';
 

@@ -1,5 +1,6 @@
 import { useSelector, useStore } from 'react-redux';
-import { DayHeading, IconButton, useCalendar, useWording } from '../../components';
+import { IconButton, useCalendar, useWording } from '../../components/common';
+import { DayHeading } from '../../components/football';
 import { dayLines, selectPredictionsOn } from './dayLines';
 import { usePoolShare } from './usePoolShare';
 

@@ -7,15 +7,15 @@ import {
   Icon,
   IconButton,
   Row,
-  SaveState,
-  ScoreInputs,
   Tappable,
   Text,
   useCalendar,
   useWording,
-} from '../../components';
+} from '../../components/common';
+import { SaveState, ScoreInputs } from '../../components/pool';
 import { pickLine } from '../../i18n/poolWording';
-import { draftDropped, saveDrafts, selectDraft, selectMatch, selectPrediction } from '../../redux';
+import { selectMatch } from '../../redux/feed';
+import { draftDropped, saveDrafts, selectDraft, selectPrediction } from '../../redux/pool';
 import { TARGET, useTextScale } from '../../theme';
 
 /** An open match with its inputs. It subscribes to its own draft, so a tap redraws this row alone. */

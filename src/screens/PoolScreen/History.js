@@ -1,9 +1,13 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { FeedList, itemsByDay, useWording } from '../../components';
+import { useWording } from '../../components/common';
+import { FeedList } from '../../components/feed';
+import { itemsByDay } from '../../components/football';
 import { paths } from '../../feed';
 import { isPending, isSettled, pickKey } from '../../pool';
-import { createStableSelector, selectCalendar, selectClosedPredictions } from '../../redux';
+import { createStableSelector } from '../../redux/createStableSelector';
+import { selectClosedPredictions } from '../../redux/pool';
+import { selectCalendar } from '../../redux/settings';
 import { Day } from './Day';
 import { PredictionRow } from './PredictionRow';
 import { Totals } from './Totals';

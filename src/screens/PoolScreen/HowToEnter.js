@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Tappable, Text } from '../../components';
+import { Icon, Tappable, Text } from '../../components/common';
 import { TARGET } from '../../theme';
 
 // About two lines on the smallest phone, which is what leaves room for a whole match under it.

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useCalendar, useWhen, useWording } from '../../components';
+import { Text, useCalendar, useWhen, useWording } from '../../components/common';
 
 export function Jackpot({ jackpot }) {
   const { t } = useWording();

@@ -1,7 +1,9 @@
 import { useSelector } from 'react-redux';
-import { Awaiting, MessageCard, useWording } from '../../components';
+import { MessageCard, useWording } from '../../components/common';
+import { Awaiting } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectHasMatches, selectIsPoolOver, selectPredictionCount, selectTally } from '../../redux';
+import { selectHasMatches } from '../../redux/feed';
+import { selectIsPoolOver, selectPredictionCount, selectTally } from '../../redux/pool';
 import { ShareScore } from './ShareScore';
 
 /** Stands in for the open matches: before the fixtures arrive, between rounds, and after the final. */

@@ -1,8 +1,12 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { FeedList, itemsByDay } from '../../components';
+import { FeedList } from '../../components/feed';
+import { itemsByDay } from '../../components/football';
 import { paths } from '../../feed';
-import { createStableSelector, selectCalendar, selectMatchesById, selectOpenIds } from '../../redux';
+import { createStableSelector } from '../../redux/createStableSelector';
+import { selectMatchesById } from '../../redux/feed';
+import { selectOpenIds } from '../../redux/pool';
+import { selectCalendar } from '../../redux/settings';
 import { Day } from './Day';
 import { EntryRow } from './EntryRow';
 import { NoneOpen } from './NoneOpen';

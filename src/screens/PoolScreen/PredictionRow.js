@@ -2,9 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { describeOutcome, PredictionOutcome, Row, Scoreline, Text, useWording } from '../../components';
+import { Row, Text, useWording } from '../../components/common';
+import { Scoreline } from '../../components/football';
+import { describeOutcome, PredictionOutcome } from '../../components/pool';
 import { isPending, isSetAside, isSettled } from '../../pool';
-import { selectHeardMatch, selectPredictionByKey, selectShownMatch } from '../../redux';
+import { selectHeardMatch } from '../../redux/feed';
+import { selectPredictionByKey } from '../../redux/pool';
+import { selectShownMatch } from '../../redux/tournament';
 
 /** A locked, settled or set-aside prediction beside its match. */
 export const PredictionRow = memo(function PredictionRow({ predictionKey }) {

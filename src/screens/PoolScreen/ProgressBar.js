@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Text, useWording } from '../../components';
+import { Button, Text, useWording } from '../../components/common';
+import { selectNow } from '../../redux/clock';
 import {
   saveDrafts,
   selectIsPoolOver,
   selectNextLock,
-  selectNow,
   selectOpenIds,
   selectPredictionCount,
   selectPredictionsProblem,
   selectUnpredictedCount,
   selectUnsavedIds,
-} from '../../redux';
+} from '../../redux/pool';
 import { GUTTER, TARGET, themedStyles } from '../../theme';
 
 const selectIsFirst = (state) =>

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { Button, useWording } from '../../components';
-import { selectTally } from '../../redux';
+import { Button, useWording } from '../../components/common';
+import { selectTally } from '../../redux/pool';
 import { usePoolShare } from './usePoolShare';
 
 export function ShareScore({ style }) {

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { PredictionsProblem, Text, useAnswer, useWording } from '../../components';
+import { Text, useWording } from '../../components/common';
+import { useAnswer } from '../../components/feed';
+import { PredictionsProblem } from '../../components/pool';
 import { paths } from '../../feed';
-import { selectTally } from '../../redux';
+import { selectTally } from '../../redux/pool';
 import { GUTTER, themedStyles } from '../../theme';
 import { HowToEnter } from './HowToEnter';
 import { Jackpot } from './Jackpot';

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FactRow, Heading, useWording } from '../../components';
+import { FactRow, Heading, useWording } from '../../components/common';
 import { roundTitle } from '../../i18n/poolWording';
-import { selectTally } from '../../redux';
+import { selectTally } from '../../redux/pool';
 import { GUTTER } from '../../theme';
 import { ShareScore } from './ShareScore';
 

@@ -1,6 +1,7 @@
 import { pickLine } from '../../i18n/poolWording';
 import { isSetAside, isSettled } from '../../pool';
-import { selectCalendar, selectPredictions, selectWording } from '../../redux';
+import { selectPredictions } from '../../redux/pool';
+import { selectCalendar, selectWording } from '../../redux/settings';
 import { DAY, kickoffOf } from '../../time';
 
 /** The fan's predictions for the local day that `instant`, as ISO text, falls on. */

@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { BarAction, PoolRulesAction, Screen, Segments, useWording } from '../../components';
+import { BarAction, Segments, useWording } from '../../components/common';
+import { Screen } from '../../components/feed';
+import { PoolRulesAction } from '../../components/pool';
 import { paths } from '../../feed';
 import { Family } from './Family';
 import { History } from './History';

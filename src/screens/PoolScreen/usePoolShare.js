@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
-import { useShare, useWording } from '../../components';
+import { useShare, useWording } from '../../components/common';
 import { shareText } from '../../device';
-import { selectPublisher } from '../../redux';
+import { selectPublisher } from '../../redux/news';
 
 /** Gives `share(lines, ...after)`, which signs the lines with the app's name and the newspaper's. */
 export function usePoolShare() {

@@ -1,19 +1,16 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { listReminders } from '../../alerts';
-import { FactRow, useFamily, useImageSupply, useWording } from '../../components';
+import { FactRow, useWording } from '../../components/common';
+import { useImageSupply } from '../../components/feed';
+import { useFamily } from '../../components/pool';
 import { countTemporaryFiles } from '../../device';
 import { paths } from '../../feed';
-import {
-  findBodies,
-  selectDrafts,
-  selectMatches,
-  selectOtherPlayerCount,
-  selectPredictionCount,
-  selectSettings,
-  selectStoredArticleCount,
-  selectStoredPages,
-} from '../../redux';
+import { selectMatches, selectStoredPages } from '../../redux/feed';
+import { findBodies, selectStoredArticleCount } from '../../redux/news';
+import { selectDrafts, selectPredictionCount } from '../../redux/pool';
+import { selectOtherPlayerCount } from '../../redux/pool/family';
+import { selectSettings } from '../../redux/settings';
 
 const selectCounts = (state) => ({
   predictions: selectPredictionCount(state),

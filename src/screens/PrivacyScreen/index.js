@@ -6,15 +6,14 @@ import {
   MenuRow,
   MessageCard,
   Note,
-  PublisherRows,
   Row,
   RowText,
-  Screen,
   Text,
   useCalendar,
   useWording,
-} from '../../components';
-import { usePrivacy } from '../../redux';
+} from '../../components/common';
+import { PublisherRows, Screen } from '../../components/feed';
+import { usePrivacy } from '../../redux/StoreProvider';
 import { StoredCounts } from './StoredCounts';
 
 function Erase() {

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { ChangeCounts, Chip, Dialog, Text, useWording } from '../../components';
+import { Chip, Dialog, Text, useWording } from '../../components/common';
+import { ChangeCounts } from '../../components/pool';
 import { IMPORT_FATES } from '../../pool/backup';
-import { importAsOther, importAsOwn } from '../../redux';
+import { importAsOther, importAsOwn } from '../../redux/pool/backup';
 
 /** Asks whose a backup is, and shows what importing it as theirs will do. */
 export function ImportDialog({ preview: { backup, own, other, seemsOwn }, onClose }) {

@@ -1,22 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Button,
-  Heading,
-  Icon,
-  MenuRow,
-  MessageCard,
-  Note,
-  Page,
-  Screen,
-  useWording,
-} from '../../components';
-import {
-  LANGUAGES,
-  openNotificationSettings,
-  selectAreNotificationsBlocked,
-  selectSettings,
-  THEMES,
-} from '../../redux';
+import { Button, Heading, Icon, MenuRow, MessageCard, Note, Page, useWording } from '../../components/common';
+import { Screen } from '../../components/feed';
+import { openNotificationSettings, selectAreNotificationsBlocked } from '../../redux/alerts';
+import { LANGUAGES, selectSettings, THEMES } from '../../redux/settings';
 import { PredictionRows } from './PredictionRows';
 import { AlertRow, ChoiceRow } from './rows';
 

@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { FeedList, StandingsCard, useWording } from '../../components';
+import { useWording } from '../../components/common';
+import { FeedList } from '../../components/feed';
+import { StandingsCard } from '../../components/football';
 import { paths } from '../../feed';
-import { selectTables } from '../../redux';
+import { selectTables } from '../../redux/tournament';
 import { GroupsHeader } from './GroupsHeader';
 
 const renderCard = ({ item }) => <StandingsCard table={item} />;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Disclosure, Legend, Note, StandingsCard, useWording } from '../../components';
+import { Disclosure, Note, useWording } from '../../components/common';
+import { Legend, StandingsCard } from '../../components/football';
 import { GUTTER } from '../../theme';
 
 /** Above the groups: what the marks mean, and the thirds at one tap. */

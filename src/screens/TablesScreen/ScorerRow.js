@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Crest, Row, Tappable, Text, usePlayerName, useWording } from '../../components';
+import { Row, Tappable, Text, useWording } from '../../components/common';
+import { Crest, usePlayerName } from '../../components/football';
 import { sameJson } from '../../sameJson';
 import { TARGET, useTextScale } from '../../theme';
 

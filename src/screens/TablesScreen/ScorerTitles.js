@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useWording } from '../../components';
+import { Text, useWording } from '../../components/common';
 import { GUTTER, useTextScale } from '../../theme';
 import { TEAM_WIDTH } from './ScorerRow';
 

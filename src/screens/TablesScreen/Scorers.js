@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { FeedList, useAnswer, useWording } from '../../components';
+import { useWording } from '../../components/common';
+import { FeedList, useAnswer } from '../../components/feed';
 import { paths } from '../../feed';
 import { ScorerRow } from './ScorerRow';
 import { ScorerTitles } from './ScorerTitles';

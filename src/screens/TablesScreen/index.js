@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Screen, Segments, useWording } from '../../components';
+import { Segments, useWording } from '../../components/common';
+import { Screen } from '../../components/feed';
 import { paths } from '../../feed';
 import { Bracket } from './Bracket';
 import { Groups } from './Groups';

@@ -1,8 +1,9 @@
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { POSITIONS } from '../../../contract';
-import { AbsencesProblem, Heading, PlayerRow, useWording } from '../../components';
-import { selectAbsences } from '../../redux';
+import { Heading, useWording } from '../../components/common';
+import { AbsencesProblem, PlayerRow } from '../../components/football';
+import { selectAbsences } from '../../redux/tournament';
 
 export function Squad({ squad }) {
   const { t } = useWording();

@@ -1,18 +1,10 @@
 import { useSelector } from 'react-redux';
-import {
-  Awaiting,
-  FeedPage,
-  FigureTiles,
-  Heading,
-  MatchRow,
-  Profile,
-  Screen,
-  useAnswer,
-  useFirstScreenful,
-  useWording,
-} from '../../components';
+import { Heading, useFirstScreenful, useWording } from '../../components/common';
+import { Awaiting, FeedPage, Screen, useAnswer } from '../../components/feed';
+import { FigureTiles, MatchRow, Profile } from '../../components/football';
 import { paths } from '../../feed';
-import { selectMatchIdsOf, selectTeam, selectTeamFigures } from '../../redux';
+import { selectTeam } from '../../redux/feed';
+import { selectMatchIdsOf, selectTeamFigures } from '../../redux/tournament';
 import { FavouriteStar } from './FavouriteStar';
 import { Squad } from './Squad';
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { Crest, Row, RowText, Tag, useCalendar, useWording } from '../../components';
-import { selectTeamIdOfPlayer } from '../../redux';
+import { Row, RowText, Tag, useCalendar, useWording } from '../../components/common';
+import { Crest } from '../../components/football';
+import { selectTeamIdOfPlayer } from '../../redux/tournament';
 
 /** A move. It opens the player, if they are in a squad. */
 export function TransferRow({ transfer }) {

@@ -1,4 +1,5 @@
-import { FeedList, Screen, useAnswer, useWording } from '../../components';
+import { useWording } from '../../components/common';
+import { FeedList, Screen, useAnswer } from '../../components/feed';
 import { paths } from '../../feed';
 import { TransferRow } from './TransferRow';
 

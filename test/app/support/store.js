@@ -1,6 +1,6 @@
 // Drives the real store with no screens, for tests that run thousands of steps.
 import { paths } from '../../../src/feed';
-import { openStore } from '../../../src/redux';
+import { openStore } from '../../../src/redux/store';
 import { loadPath } from '../../../src/redux/feed';
 import { draftChanged, saveDrafts } from '../../../src/redux/pool';
 

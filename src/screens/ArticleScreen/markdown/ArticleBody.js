@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
-import { Picture, Tappable } from '../../../components';
+import { Tappable } from '../../../components/common';
+import { Picture } from '../../../components/feed';
 import { openWebLink, useFonts } from '../../../device';
 import { useRoles } from '../../../theme';
 import { markdownStyles } from './markdownStyles';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, useWording } from '../../../components';
-import { ME, selectMyName, selectOtherPlayerCount } from '../../../redux';
+import { Button, useWording } from '../../../components/common';
+import { ME, selectMyName, selectOtherPlayerCount } from '../../../redux/pool/family';
 import { GUTTER } from '../../../theme';
 import { NameForm } from './NameForm';
 import { PasteForm } from './PasteForm';

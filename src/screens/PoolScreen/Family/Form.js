@@ -1,5 +1,5 @@
 import { TextInput, View } from 'react-native';
-import { Button, Text, useWording } from '../../../components';
+import { Button, Text, useWording } from '../../../components/common';
 import { GUTTER, RADIUS, TARGET, TEXT_STYLES, themedStyles } from '../../../theme';
 
 /** One labelled field with its error, and the buttons that submit or leave it. Other props go to the field. */

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Icon, RowText, Tappable, useWhen, useWording } from '../../../components';
+import { Icon, RowText, Tappable, useWhen, useWording } from '../../../components/common';
 import { pickLine } from '../../../i18n/poolWording';
 import { TARGET } from '../../../theme';
 

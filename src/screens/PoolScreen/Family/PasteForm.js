@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { useWording } from '../../../components';
-import { addMessages, previewPaste } from '../../../redux';
+import { useWording } from '../../../components/common';
+import { addMessages, previewPaste } from '../../../redux/pool/family';
 import { Form } from './Form';
 import { PastePreview } from './PastePreview';
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { ChangeCounts, Dialog, Text, useWording } from '../../../components';
+import { Dialog, Text, useWording } from '../../../components/common';
+import { ChangeCounts } from '../../../components/pool';
 import { distinctNames, MAX_PLAYERS } from '../../../pool/family';
 
 // A paste can hold thousands of scraps, and nobody reads that far.

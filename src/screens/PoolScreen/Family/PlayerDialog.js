@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Dialog, Text, usePoolName, useWording } from '../../../components';
+import { Button, Dialog, Text, useWording } from '../../../components/common';
+import { usePoolName } from '../../../components/pool';
 import { pickKey } from '../../../pool';
-import { acceptLate, removePlayer, selectLatePicks } from '../../../redux';
+import { acceptLate, removePlayer, selectLatePicks } from '../../../redux/pool/family';
 import { LatePick } from './LatePick';
 
 /** Another player: renaming them, removing them, and deciding on their late picks. */

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
-import { Chip, Heading, IconButton, useWording } from '../../../components';
+import { Chip, Heading, IconButton, useWording } from '../../../components/common';
 import { roundTitle } from '../../../i18n/poolWording';
-import { selectPlayerName, selectRanking, selectRounds } from '../../../redux';
+import { selectPlayerName, selectRanking, selectRounds } from '../../../redux/pool/family';
 import { GUTTER } from '../../../theme';
 import { usePoolShare } from '../usePoolShare';
 

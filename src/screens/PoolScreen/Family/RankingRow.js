@@ -2,8 +2,9 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Row, Tag, Text, usePoolName, useWording } from '../../../components';
-import { ME, selectRanking, selectUnacceptedCount } from '../../../redux';
+import { Row, Tag, Text, useWording } from '../../../components/common';
+import { usePoolName } from '../../../components/pool';
+import { ME, selectRanking, selectUnacceptedCount } from '../../../redux/pool/family';
 import { themedStyles } from '../../../theme';
 
 // A goal rewords every row with the same few counts, and each look-up is slow on a cheap phone.

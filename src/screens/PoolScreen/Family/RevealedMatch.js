@@ -1,8 +1,10 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon, PickRows, Row, Scoreline, Text, useCalendar, useWording } from '../../../components';
-import { selectShownMatch } from '../../../redux';
+import { Icon, Row, Text, useCalendar, useWording } from '../../../components/common';
+import { Scoreline } from '../../../components/football';
+import { PickRows } from '../../../components/pool';
+import { selectShownMatch } from '../../../redux/tournament';
 
 /** A locked match, which a tap opens to show everyone's picks. */
 export const RevealedMatch = memo(function RevealedMatch({ id }) {

@@ -1,6 +1,8 @@
 import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { FeedList, Heading, StorageProblem, useFamily, useWording } from '../../../components';
+import { Heading, useWording } from '../../../components/common';
+import { FeedList } from '../../../components/feed';
+import { StorageProblem, useFamily } from '../../../components/pool';
 import { paths } from '../../../feed';
 import {
   loadFamily,
@@ -9,7 +11,7 @@ import {
   selectOtherPlayerCount,
   selectRevealedIds,
   startFamilyAfresh,
-} from '../../../redux';
+} from '../../../redux/pool/family';
 import { Exchange } from './Exchange';
 import { PlayerDialog } from './PlayerDialog';
 import { RankingHeader } from './RankingHeader';

@@ -1,7 +1,8 @@
 import { useDispatch, useStore } from 'react-redux';
-import { useCalendar, useWording } from '../../../components';
+import { useCalendar, useWording } from '../../../components/common';
 import { isSetAside } from '../../../pool';
-import { issueCode, selectMyName, selectOpenIds, selectPredictions } from '../../../redux';
+import { selectOpenIds, selectPredictions } from '../../../redux/pool';
+import { issueCode, selectMyName } from '../../../redux/pool/family';
 import { dayLines } from '../dayLines';
 import { usePoolShare } from '../usePoolShare';
 

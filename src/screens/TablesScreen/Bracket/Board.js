@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { hasTeam } from '../../../../contract';
-import { Button, Row, Text, useWording } from '../../../components';
+import { Button, Row, Text, useWording } from '../../../components/common';
 import { Canvas } from './Canvas';
 import { sizesFor, TITLES_HEIGHT } from './geometry';
 import { usePinch } from './usePinch';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isInPlay } from '../../../../contract';
-import { selectShownMatch } from '../../../redux';
+import { selectShownMatch } from '../../../redux/tournament';
 import { themedStyles } from '../../../theme';
 import { CloseUp } from './CloseUp';
 import { Miniature } from './Miniature';

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { isInPlay, SIDES, winningSide } from '../../../../contract';
-import { Crest, Icon, LiveDot, Tappable, Text, useCalendar, useWording } from '../../../components';
+import { Icon, Tappable, Text, useCalendar, useWording } from '../../../components/common';
+import { Crest, LiveDot } from '../../../components/football';
 import { showsScore } from '../../../i18n';
 import { themedStyles } from '../../../theme';
 

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isInPlay, SIDES, winningSide } from '../../../../contract';
-import { LiveDot, Tappable, Text, useWording } from '../../../components';
+import { Tappable, Text, useWording } from '../../../components/common';
+import { LiveDot } from '../../../components/football';
 import { showsScore } from '../../../i18n';
 
 const shortSlot = (slot) => slot?.match(/^[12][A-L]|^3/)?.[0] ?? '–';

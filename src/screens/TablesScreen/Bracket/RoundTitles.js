@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useWording } from '../../../components';
+import { Text, useWording } from '../../../components/common';
 import { MARGIN } from './geometry';
 import { COLUMNS } from './layout';
 

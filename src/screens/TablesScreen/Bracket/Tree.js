@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { Text, useFirstScreenful, useWording } from '../../../components';
+import { Text, useFirstScreenful, useWording } from '../../../components/common';
 import { themedStyles } from '../../../theme';
 import { BracketMatch } from './BracketMatch';
 import { elbowBetween, frameOf, treeHeight } from './geometry';

@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { Awaiting, MessageCard, useWording } from '../../../components';
+import { MessageCard, useWording } from '../../../components/common';
+import { Awaiting } from '../../../components/feed';
 import { paths } from '../../../feed';
-import { selectHasMatches, selectKnockoutLinks } from '../../../redux';
+import { selectHasMatches } from '../../../redux/feed';
+import { selectKnockoutLinks } from '../../../redux/tournament';
 import { Board } from './Board';
 
 export const Bracket = memo(function Bracket() {

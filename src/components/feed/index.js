@@ -1,0 +1,9 @@
+export { Awaiting } from './Awaiting';
+export { FeedList } from './FeedList';
+export { FeedPage } from './FeedPage';
+export { Picture } from './Picture';
+export { PublisherRows } from './PublisherRows';
+export { Screen } from './Screen';
+export { useAnswer } from './useAnswer';
+export { useImageSupply } from './useImageSupply';
+export { useWatched } from './useWatched';

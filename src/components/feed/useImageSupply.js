@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+import { getImageSupply } from '../../redux/images';
+
+export function useImageSupply(kind) {
+  const dispatch = useDispatch();
+  return useMemo(() => dispatch(getImageSupply(kind)), [dispatch, kind]);
+}

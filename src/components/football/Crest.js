@@ -1,0 +1,23 @@
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectTeam } from '../../redux/feed';
+import { themedStyles } from '../../theme';
+import { CrestCode } from './CrestCode';
+import { FeedImage } from '../feed/FeedImage';
+
+/** A team's round flag, or its code until there is one. */
+export const Crest = memo(function Crest({ teamId, size = 24 }) {
+  const styles = useStyles();
+  const address = useSelector((state) => selectTeam(state, teamId)?.crestUrl);
+  const style = [styles.crest, { width: size, height: size, borderRadius: size / 2 }];
+  return (
+    <FeedImage kind="crests" address={address} style={style}>
+      <CrestCode teamId={teamId} size={size} style={style} />
+    </FeedImage>
+  );
+});
+
+const useStyles = themedStyles((roles) => ({
+  // A white flag needs an edge on a white row.
+  crest: { borderWidth: 1, borderColor: roles.divider },
+}));

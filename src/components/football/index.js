@@ -1,0 +1,16 @@
+export { AbsenceRow } from './AbsenceRow';
+export { AbsencesProblem } from './AbsencesProblem';
+export { Crest } from './Crest';
+export { DayHeading, itemsByDay } from './DayHeading';
+export { FigureTiles } from './FigureTiles';
+export { LiveDot } from './LiveDot';
+export { MatchRow, matchRowHeight } from './MatchRow';
+export { PlayerRow } from './PlayerRow';
+export { Profile } from './Profile';
+export { ResultsSoFar } from './ResultsSoFar';
+export { Score } from './Score';
+export { Scoreline } from './Scoreline';
+export { SideCrest } from './SideCrest';
+export { Legend, StandingsCard } from './StandingsCard';
+export { Status } from './Status';
+export { usePlayerName } from './usePlayerName';

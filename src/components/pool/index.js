@@ -1,0 +1,12 @@
+export { ChangeCounts } from './ChangeCounts';
+export { GoalSteppers } from './GoalSteppers';
+export { PickRows } from './PickRows';
+export { PoolPrompt } from './PoolPrompt';
+export { PoolRulesAction } from './PoolRulesAction';
+export { describeOutcome, PredictionOutcome } from './PredictionOutcome';
+export { PredictionsProblem } from './PredictionsProblem';
+export { SaveState } from './SaveState';
+export { ScoreInputs } from './ScoreInputs';
+export { StorageProblem } from './StorageProblem';
+export { useFamily } from './useFamily';
+export { usePoolName } from './usePoolName';

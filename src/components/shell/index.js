@@ -1,0 +1,3 @@
+export { Appearance } from './Appearance';
+export { FailureScreen } from './FailureScreen';
+export { NoticeBar } from './NoticeBar';

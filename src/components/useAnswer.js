@@ -1,5 +1,0 @@
-import { useSelector } from 'react-redux';
-import { selectAnswer } from '../redux';
-
-/** The last good answer to a path. */
-export const useAnswer = (path) => useSelector((state) => selectAnswer(state, path));
