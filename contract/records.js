@@ -1,6 +1,7 @@
 // The feed's records. Unknown fields are dropped, and every field beyond the core model is optional.
 import * as z from 'zod/mini';
 import {
+  BANS,
   EVENT_TYPES,
   FATES,
   GROUPS,
@@ -66,7 +67,10 @@ export const matchSchema = z.object({
   awayPlaceholder: maybe(text),
   homeSlot: maybe(text),
   awaySlot: maybe(text),
+  homeAsItStands: maybe(id),
+  awayAsItStands: maybe(id),
   kickoffUtc: instant,
+  resumedUtc: maybe(instant),
   stadium: text,
   city: text,
   status: z.enum(STATUSES),
@@ -79,6 +83,8 @@ export const matchSchema = z.object({
   awayPens: maybe(count),
   afterExtraTime: maybe(z.boolean()),
   interruption: maybe(z.enum(INTERRUPTIONS)),
+  awarded: maybe(z.boolean()),
+  inDoubt: maybe(z.boolean()),
   note: maybe(text),
   homeRedCards: maybe(count),
   awayRedCards: maybe(count),
@@ -162,6 +168,7 @@ export const availabilitySchema = z.object({
   teamId: id,
   status: z.enum(['OUT', 'DOUBTFUL']),
   reason: text,
+  ban: maybe(z.enum(BANS)),
   expectedReturnMatchId: maybe(id),
   updatedAt: instant,
   sample: maybe(z.boolean()),
@@ -200,6 +207,7 @@ export const jackpotSchema = z.object({
   amount: z.number().check(z.minimum(0)),
   currency: text,
   howToEnter: maybe(text),
+  rules: maybe(text),
   updatedAt: instant,
   sample: maybe(z.boolean()),
 });

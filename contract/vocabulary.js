@@ -5,6 +5,7 @@ export const GROUPS = [...'ABCDEFGHIJKL'];
 export const STAGES = ['GROUP', 'R32', 'R16', 'QF', 'SF', 'THIRD', 'FINAL'];
 export const STATUSES = ['SCHEDULED', 'LIVE', 'HALFTIME', 'FINISHED', 'POSTPONED'];
 export const INTERRUPTIONS = ['SUSPENDED', 'ABANDONED'];
+export const BANS = ['RED_CARD', 'YELLOW_CARDS'];
 export const FATES = ['THROUGH', 'OUT'];
 export const PERIODS = ['FIRST_HALF', 'SECOND_HALF', 'EXTRA_FIRST', 'EXTRA_SECOND', 'PENALTIES'];
 export const POSITIONS = ['GK', 'DF', 'MF', 'FW'];
