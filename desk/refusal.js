@@ -1,3 +1,6 @@
+// Every other refusal is a conflict with what the file holds.
+const STATUS_CODES = { invalid: 422, unwritable: 507 };
+
 /**
  * An entry that the desk did not save. The page words `reason` in the editor's language, and adds `detail`.
  * - changed: someone else changed the same thing first
@@ -10,6 +13,7 @@
 export class Refusal extends Error {
   constructor(reason, detail) {
     super([reason, detail].filter(Boolean).join(': '));
-    Object.assign(this, { reason, detail });
+    Object.assign(this, { reason, detail, statusCode: STATUS_CODES[reason] ?? 409 });
+    this.answer = { reason, detail };
   }
 }
