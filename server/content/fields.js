@@ -2,7 +2,9 @@
 import { DateTime } from 'luxon';
 import * as z from 'zod';
 
-export const isBlank = (value) => value == null || value === '' || value === 'null' || value === '~';
+export const isBlank = (value) => value == null || value === '';
+/** Whether a parsed YAML scalar stands for no value. In quotes, `null` and `~` are text. */
+export const isNull = ({ type, value }) => type === 'PLAIN' && (value === 'null' || value === '~');
 const isMapping = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 const expecting = (what) => ({
   error: ({ input }) => (input === undefined ? 'is missing' : `must be ${what}`),

@@ -37,6 +37,7 @@ const articleFields = field.fields({
 const availabilityFields = field.fields({
   team: field.reference,
   player: field.whole(99, 1),
+  playerName: field.text().optional(),
   status: field.oneOf(['OUT', 'DOUBTFUL']),
   reason: field.text(300),
   expectedReturnMatchId: field.reference.optional(),
@@ -60,6 +61,7 @@ const jackpotFields = field.fields({
   amount: field.amount,
   currency: field.shaped(/^[a-z]{3}$/i, 'USD or VES').transform((code) => code.toUpperCase()),
   howToEnter: field.text(300).optional(),
+  rules: field.text(10_000).optional(),
   updatedAt: field.instant,
   sample,
 });

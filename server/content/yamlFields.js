@@ -1,5 +1,6 @@
 // From the YAML of an editorial or team file to its checked fields, with its faults in an editor's words.
 import { isScalar, LineCounter, parseDocument, visit } from 'yaml';
+import { isNull } from './fields.js';
 import { ContentError } from './text.js';
 
 // The failsafe schema leaves every value as text, so that 1.500 arrives as it was typed.
@@ -7,7 +8,7 @@ const OPTIONS = { schema: 'failsafe', prettyErrors: false, logLevel: 'error' };
 
 // A field that holds a sentence, whole on its line. Any sign may appear in one.
 const SENTENCE =
-  /^((title|reason|how[ _-]?to[ _-]?enter|fee[ _-]?text|contact) *:[ \t]+)(\S.*?)[ \t]*$(?!\n+[ \t]+[^\s#])/gim;
+  /^((title|reason|rules|how[ _-]?to[ _-]?enter|fee[ _-]?text|contact) *:[ \t]+)(\S.*?)[ \t]*$(?!\n+[ \t]+[^\s#])/gim;
 const SIGNS = /^[^\p{L}\d]|:(\s|$)|\s#/u;
 const OPEN_QUOTE = /^("[^"]*|'[^']*)$/;
 
@@ -69,7 +70,9 @@ function parseYaml(text) {
     Alias(key, alias) {
       if (!alias.resolve(document)) refuse(alias.range[0], (line) => causeOf({}, line));
     },
-    Scalar(key, { type, comment, range }) {
+    Scalar(key, scalar) {
+      const { type, comment, range } = scalar;
+      if (key === 'value' && isNull(scalar)) scalar.value = '';
       // YAML would silently cut “Club #1” down to “Club”.
       if (type === 'PLAIN' && comment && /^ #\S/.test(text.slice(range[1], range[1] + 3))) {
         refuse(range[0], (line) => `“ #” starts a comment; ${addQuotes(line)}`);

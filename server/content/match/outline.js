@@ -4,6 +4,7 @@
 // A node has `line`, `start`, `end` and `source`, and one of `value` (text), `items` (nodes),
 // `fields` (`{ name, line, start, end, node }`) or `problem` (why it cannot be read).
 import { isAlias, isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+import { isNull } from '../fields.js';
 import { ContentError } from '../text.js';
 import { adviceFor } from './advice.js';
 import {
@@ -46,6 +47,7 @@ function createReader(text, isJson) {
     const { value, type } = (isAlias(parsed) ? parsed.resolve(document) : parsed) ?? {};
     if (value === undefined)
       return { ...place, problem: 'write the value out, in quotes if it starts with *' };
+    if (isNull({ type, value })) return { ...place, value: '' };
     // YAML takes the end of “El #10 marca” for a comment.
     const isCut = type === 'PLAIN' && /^ #(\S| \d)/.test(text.slice(place.end, place.end + 4));
     // Some programs write every number with a point.

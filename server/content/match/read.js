@@ -45,9 +45,11 @@ function refusalsOf(typed, slips) {
 }
 
 function* misplacedPlayers(events = []) {
-  for (const { type, assist, off, entry } of events) {
+  for (const { type, assist, off, ban, entry } of events) {
     if (assist && type !== 'GOAL') yield [`events #${entry + 1} assist`, 'belongs to a GOAL only'];
     if (off && type !== 'SUB') yield [`events #${entry + 1} off`, 'belongs to a SUB only'];
+    if (ban !== undefined && !['YELLOW', 'SECOND_YELLOW', 'RED'].includes(type))
+      yield [`events #${entry + 1} ban`, 'belongs to a card only'];
   }
 }
 

@@ -6,7 +6,7 @@ import { completePeriods } from '../../tournament/periods.js';
 // An id comes from the team and the minute, so it survives a corrected scorer and edits to other lines.
 function toEvents(lines, matchId) {
   const seen = new Map();
-  return lines.map(({ id, minute: when, type, team, player, assist, off, at, entry }) => {
+  return lines.map(({ id, minute: when, type, team, player, assist, off, ban, at, entry }) => {
     const kind = isGoal({ type }) ? 'goal' : type.toLowerCase();
     const stem = id ?? [matchId, team, kind, when?.minute, when?.addedMinute].filter(Boolean).join('-');
     seen.set(stem, (seen.get(stem) ?? 0) + 1);
@@ -19,6 +19,7 @@ function toEvents(lines, matchId) {
       teamId: team,
       playerId: playerIdOf(team, player),
       relatedPlayerId: playerIdOf(team, { GOAL: assist, SUB: off }[type]),
+      ban,
       at,
       entry,
     };

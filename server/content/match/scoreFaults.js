@@ -62,7 +62,7 @@ export function* scoreFaults(file, match) {
     const missing = SIDES.filter((side) => file[side + count] === undefined);
     if (missing.length === 1) yield [missing[0] + count, 'is missing; give both sides or neither'];
   }
-  if (hasTeams && file.events.length + goals.length > 0) {
+  if (hasTeams && !file.awarded && file.events.length + goals.length > 0) {
     yield* disagreement(file, 'Score', Object.values(scoreFrom(match, goals)), 'goal events');
   }
   if (!hasKickedOff(file) && goals.length > 0) yield ['status', `is ${file.status}, but a goal is listed`];

@@ -38,6 +38,7 @@ const EVENT = {
   player: shirt,
   assist: shirt,
   off: shirt,
+  ban: field.whole(20),
   at: stamp,
 };
 
@@ -86,6 +87,7 @@ export const readMatchFields = group({
   homePens: tally,
   awayPens: tally,
   afterExtraTime: field.yesOrNo,
+  awarded: field.yesOrNo,
   events: entries(entry(EVENT, ['minute', 'type', 'team'], rescueGoal(EVENT)), 200),
   shootout: entries(entry(KICK, ['team', 'scored'], rescueKick(KICK)), 100),
   lineups: each(SIDES, entry(LINEUP, ['starters'])),
