@@ -10,7 +10,7 @@ import {
   POSITIONS,
   STAGES,
   STATUSES,
-} from './vocabulary.js';
+} from './football.js';
 
 // Ids become object keys, so the names that every object inherits are refused.
 export const id = z.string().check(
