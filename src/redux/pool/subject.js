@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { clockTicked } from '../clock';
-import { createQueue } from '../createQueue';
+import { createQueue } from '../../createQueue';
 import { matchesReceived } from '../feed';
 import { storedDrafts } from './draftsSlice';
 import { reviewDrafts } from './draftThunks';

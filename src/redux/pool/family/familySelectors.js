@@ -15,6 +15,7 @@ export const ME = 'me';
 export const selectIsFamilyLoaded = (state) => state.family.isLoaded;
 export const selectFamilyProblem = (state) => state.family.problem;
 export const selectMyName = (state) => state.family.me?.name ?? '';
+export const selectMyId = (state) => state.family.me?.id ?? '';
 export const selectOtherPlayerCount = (state) => state.family.players.length;
 
 const selectOthers = (state) => state.family.players;

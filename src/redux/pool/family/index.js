@@ -4,6 +4,7 @@ export {
   selectFamilyProblem,
   selectIsFamilyLoaded,
   selectLatePicks,
+  selectMyId,
   selectMyName,
   selectOtherPlayerCount,
   selectPlayerName,
