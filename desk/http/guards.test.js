@@ -75,7 +75,7 @@ test('the near end of an SSH tunnel may have another name and port', async (t) =
 test('it serves its own page under a strict policy, and no other file', async (t) => {
   const desk = await deskWith(t);
   const policy = (await ask(desk.url)).headers['content-security-policy'];
-  assert.match(policy, /^default-src 'none'; script-src 'self' 'sha256-[^ ]+'; .*frame-ancestors 'none'/);
+  assert.match(policy, /^default-src 'none'; script-src 'self'( 'sha256-[^ ]+')+; .*frame-ancestors 'none'/);
   assert.doesNotMatch(policy, /unsafe/);
   for (const file of ['desk/page/main.js', 'lib/preact.js', 'lib/regular.ttf', 'flags/mar'])
     assert.equal((await ask(desk.url + file)).status, 200, file);

@@ -1,35 +1,28 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import { startDesk } from '../../desk/server.js';
-import { contentFolderFrom, readOption, runCommand, UsageError } from '../cli/options.js';
-import { whole } from '../content/fields.js';
+import { DESK_HELP, DESK_OPTIONS, deskOptionsFrom } from '../cli/deskOptions.js';
+import { contentFolderFrom, explainListenError, runCommand, UsageError } from '../cli/options.js';
 
-const HELP = `Usage: npm run desk -- --content DIR [--port N]
+const HELP = `Usage: world-cup-live-scores desk --content DIR [options]
+       npm run desk -- --content DIR [options]
 
-Serves the match desk, on this computer only. The first line printed is its address, with a new key each time.
+Serves the newsroom's desk on loopback. The first line printed is its address on this computer, with a new key
+each time. The “editor” command makes links that last.
 
   --content DIR  the content folder that the feed serves; new-content makes one
-  --port N       the port; 0 takes a free one (default 8090)
-  --help         show this text`;
+${DESK_HELP}`;
 
 await runCommand(async () => {
-  const { values } = parseArgs({
-    options: {
-      content: { type: 'string' },
-      port: { type: 'string', default: '8090' },
-      help: { type: 'boolean', short: 'h' },
-    },
-  });
+  const { values } = parseArgs({ options: { content: { type: 'string' }, ...DESK_OPTIONS } });
   if (values.help) return console.log(HELP);
   if (!values.content) throw new UsageError(`The desk needs the folder that it is to edit.\n\n${HELP}`);
-  const port = readOption('port', whole(65_535), values.port);
 
+  const options = deskOptionsFrom(values);
   const contentFolder = contentFolderFrom(values.content);
-  const { url, matchCount, stop } = await startDesk({ contentFolder, port }).catch((error) => {
-    if (error.syscall !== 'listen') throw error;
-    const cause = error.code === 'EADDRINUSE' ? 'it is in use; choose another with --port' : error.code;
-    throw new UsageError(`Cannot listen on port ${port}: ${cause}.`);
-  });
+  const { url, matchCount, stop } = await startDesk({ ...options, contentFolder }).catch(
+    explainListenError(`port ${options.port}`),
+  );
   if (matchCount === 0) {
     await stop();
     throw new UsageError(
@@ -39,5 +32,6 @@ await runCommand(async () => {
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, stop);
 
   console.log(url);
-  console.log(`The match desk edits ${contentFolder}. Whoever has this address can change the scores.`);
+  console.log(`The desk edits ${contentFolder}. Whoever has this address can change the scores.`);
+  if (options.origin) console.log(`Editors reach it at ${options.origin}, each by their own link.`);
 });

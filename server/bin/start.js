@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 // The installed command. Each subcommand is a script of its own, which reads the arguments after its name.
-const SUBCOMMANDS = ['feed', 'check-content', 'new-content', 'desk'];
+const SUBCOMMANDS = ['feed', 'check-content', 'new-content', 'desk', 'editor'];
 
 const name = process.argv[2];
 if (SUBCOMMANDS.includes(name)) {

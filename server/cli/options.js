@@ -37,14 +37,21 @@ export async function runCommand(command) {
   }
 }
 
-/** A path as its typist meant it. */
+/** For a server's `catch`: turns a failure to listen on `address` into a usage error. */
+export const explainListenError = (address) => (error) => {
+  if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+  const cause = error.code === 'EADDRINUSE' ? 'the port is in use; choose another with --port' : error.code;
+  throw new UsageError(`Cannot listen on ${address}: ${cause}.`);
+};
+
+/** Resolves a path against the folder in which the command was typed. */
 export function pathFrom(given) {
   // npm runs a script in the package's folder, and INIT_CWD is where the command was typed.
   const isOwnScript = process.env.npm_package_json === inPackage('package.json');
   return path.resolve((isOwnScript && process.env.INIT_CWD) || '.', given);
 }
 
-function stateFolderFrom(given) {
+export function stateFolderFrom(given) {
   if (given !== undefined) return pathFrom(given);
   // systemd sets the first, from a unit's StateDirectory.
   if (process.env.STATE_DIRECTORY) return process.env.STATE_DIRECTORY.split(':')[0];

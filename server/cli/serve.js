@@ -1,6 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { startServer } from '../server.js';
-import { UsageError } from './options.js';
+import { explainListenError } from './options.js';
 
 export const addressOf = (host, port) => `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 
@@ -16,12 +16,7 @@ export async function serve(what, options) {
   // From the start, since write-file-atomic would swallow a signal that nobody else listens for.
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => onSignal(signal));
   const { port, stop } = await startServer({ ...options, report: console.error, confirm: console.log }).catch(
-    (error) => {
-      if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
-      const cause =
-        error.code === 'EADDRINUSE' ? 'the port is in use; choose another with --port' : error.code;
-      throw new UsageError(`Cannot listen on ${host}:${options.port}: ${cause}.`);
-    },
+    explainListenError(`${host}:${options.port}`),
   );
   onSignal = stop;
 

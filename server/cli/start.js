@@ -29,7 +29,8 @@ Subcommands:
   feed           serve the feed alone
   check-content  name the faults in a content folder
   new-content    write a content folder as on the tournament's eve
-  desk           open the match desk`;
+  desk           serve the newsroom's desk
+  editor         add, remove or list the desk's editors`;
 
 function phoneAdvice(host, port) {
   if (isLoopback(host)) {
