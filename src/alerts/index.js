@@ -1,9 +1,10 @@
-export { articleHappenings, createMatchWatcher, isFollowingLive } from './happenings';
+export { createArticleAlerts, storyKeyOf } from './articleAlerts';
 export { createLocalPushGateway } from './localPushGateway';
+export { createMatchAlerts } from './matchAlerts';
 export {
   listScheduled as listReminders,
   openSystemSettings,
   removeAll as removeAllNotifications,
 } from './notifications';
-export { createReminderKeeper, planReminders } from './reminders';
+export { createReminderScheduler, planReminders } from './reminders';
 export { topicsFor } from './topics';

@@ -17,7 +17,7 @@ export function createLocalPushGateway() {
   const subscribed = new Set();
   const announced = new Set();
 
-  // Wrapped, so that the notifications library is loaded at its first use and not at launch.
+  // Wrapped, so that the notifications library is not loaded before the first screen is drawn.
   const gateway = {
     requestPermission: () => requestPermission(),
     getPermissionState: () => getPermissionState(),
@@ -31,11 +31,13 @@ export function createLocalPushGateway() {
     onNotificationOpened: (handler) => onOpened(handler),
   };
 
-  /** Shows one alert for a happening, however many of its topics are subscribed. */
+  /** Shows an alert once, however many of its topics are subscribed. Resolves to whether it did. */
   async function announce({ topics, target, onceKey }, { title, body }) {
-    if (announced.has(onceKey)) return;
+    if (announced.has(onceKey)) return false;
     if (onceKey) announced.add(onceKey);
-    if (topics.some((topic) => subscribed.has(topic))) await show({ title, body, target });
+    if (!topics.some((topic) => subscribed.has(topic))) return false;
+    await show({ title, body, target });
+    return true;
   }
 
   return { gateway, announce };

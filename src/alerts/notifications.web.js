@@ -1,9 +1,8 @@
-// The browser's twin of notifications.js. A page can only schedule for as long as it stays open.
+// notifications.js for a browser. The service worker shows them, since `new Notification` throws in Chrome on
+// Android. A page can schedule one only for as long as it stays open.
 const LONGEST_TIMEOUT = 2 ** 31 - 1;
 
-const handlers = new Set();
 const pending = new Map();
-const shown = new Set();
 
 const stateOf = (permission = 'denied') => (permission === 'default' ? 'undetermined' : permission);
 
@@ -14,15 +13,10 @@ export const requestPermission = async () => stateOf(await window.Notification?.
 /** A page may not open the browser's settings. */
 export const openSystemSettings = async () => false;
 
+/** Rejects while the page has no active service worker. */
 export async function show({ title, body, target }) {
-  const notification = new Notification(title, { body });
-  shown.add(notification);
-  notification.onclose = () => shown.delete(notification);
-  notification.onclick = () => {
-    window.focus();
-    notification.close();
-    handlers.forEach((handler) => handler(target));
-  };
+  const registration = await navigator.serviceWorker.getRegistration();
+  await registration.showNotification(title, { body, data: target });
 }
 
 export async function cancel(id) {
@@ -30,31 +24,30 @@ export async function cancel(id) {
   pending.delete(id);
 }
 
-export async function schedule(reminder) {
-  const { id, at, title, body } = reminder;
-  const fire = () => {
-    if (Date.now() < at) return schedule(reminder);
-    pending.delete(id);
-    return show(reminder);
-  };
-  cancel(id);
-  pending.set(id, {
-    id,
-    at,
-    title,
-    body,
-    timer: setTimeout(fire, Math.min(at - Date.now(), LONGEST_TIMEOUT)),
-  });
+export async function schedule(reminder, onUndelivered) {
+  function fire() {
+    if (Date.now() < reminder.at) return schedule(reminder, onUndelivered);
+    pending.delete(reminder.id);
+    return show(reminder).catch(() => onUndelivered(reminder));
+  }
+  cancel(reminder.id);
+  const timer = setTimeout(fire, Math.min(reminder.at - Date.now(), LONGEST_TIMEOUT));
+  pending.set(reminder.id, { ...reminder, timer });
 }
 
 export const listScheduled = async () => [...pending.values()];
 
 export async function removeAll() {
   [...pending.keys()].forEach(cancel);
-  shown.forEach((notification) => notification.close());
+  const registration = await navigator.serviceWorker?.getRegistration();
+  for (const notification of (await registration?.getNotifications?.()) ?? []) notification.close();
 }
 
 export function onOpened(handler) {
-  handlers.add(handler);
-  return () => handlers.delete(handler);
+  const workers = navigator.serviceWorker;
+  const open = ({ data }) => handler(data);
+  workers?.addEventListener('message', open);
+  // The tap that opened this page came before any listener.
+  workers?.controller?.postMessage('listening');
+  return () => workers?.removeEventListener('message', open);
 }

@@ -1,6 +1,8 @@
-import { openSystemSettings, topicsFor } from '../../alerts';
+import { openSystemSettings, storyKeyOf, topicsFor } from '../../alerts';
+import { paths } from '../../feed';
 import { createStableSelector } from '../createStableSelector';
 import { deviceChanged, selectPermission } from '../device';
+import { selectAnswer } from '../feed';
 import { noticeRaised } from '../notice';
 import { selectSettings } from '../settings';
 
@@ -35,8 +37,17 @@ export const openNotificationSettings = () => async (dispatch) => {
   if (!(await openSystemSettings())) dispatch(noticeRaised('alerts.useBrowserSettings'));
 };
 
+/** The id that an article has now, which is another once its file is renamed. */
+export function selectCurrentArticleId(state, { id, storyKey }) {
+  const listed = selectAnswer(state, paths.articles) ?? [];
+  if (listed.some((article) => article.id === id)) return id;
+  return listed.find((article) => storyKeyOf(article) === storyKey)?.id ?? id;
+}
+
 /** Returns the function that stops listening. */
 export const watchOpenedAlerts =
   (handler) =>
   (dispatch, getState, { push }) =>
-    push.gateway.onNotificationOpened(handler);
+    push.gateway.onNotificationOpened((target) =>
+      handler(target?.storyKey ? { ...target, id: selectCurrentArticleId(getState(), target) } : target),
+    );

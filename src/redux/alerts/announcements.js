@@ -1,17 +1,27 @@
 // Turns what the feed says into alerts.
-import { articleHappenings, isFollowingLive } from '../../alerts';
+import { createAction } from '@reduxjs/toolkit';
+import { minuteText } from '../../../contract';
 import { paths } from '../../feed';
-import { minuteText } from '../../i18n';
+import { MINUTE } from '../../time';
 import { answerReceived, matchesReceived, selectAnswer } from '../feed';
 import { noticeRaised } from '../notice';
 import { selectWording } from '../settings';
+
+// What changed during a longer gap in the updates is a backlog, and gives no alerts. A first load's gap is infinite.
+const LONGEST_GAP = 10 * MINUTE;
+
+/** `{matchId, title, body}`: a goal, or its correction, that the fan has asked for no alert of. */
+export const goalSeenWithoutAlert = createAction('alerts/goalSeenWithoutAlert');
+
+/** The snackbar shows what the system will not. */
+export const shownInApp = ({ title, body }) => noticeRaised('alerts.inApp', { values: { title, body } });
 
 function scorerOf({ type, playerName, ...goal }, { t }) {
   const kind = type === 'GOAL' ? '' : ` (${t(`events.${type}`).toLowerCase()})`;
   return `${playerName} ${minuteText(goal)}${kind}`;
 }
 
-function wordHappening({ kind, match, teamId, event, article }, wording) {
+function messageOf({ kind, match, teamId, event, article }, wording) {
   if (kind === 'article') return { title: wording.t('alerts.news'), body: article.title };
   return {
     title: wording.t(`alerts.${kind}`, { team: teamId && wording.team(teamId) }),
@@ -21,23 +31,31 @@ function wordHappening({ kind, match, teamId, event, article }, wording) {
   };
 }
 
-function announce(happenings, { dispatch, getState, extra: { push, notificationChanges } }) {
-  for (const happening of happenings) {
-    const message = wordHappening(happening, selectWording(getState()));
-    // One at a time, so that they show in order. Where the system will not show one, the snackbar does.
-    notificationChanges(() => push.announce(happening, message)).catch(() =>
-      dispatch(noticeRaised('alerts.inApp', { values: message })),
+function announce(alerts, { dispatch, getState, extra: { push, notificationQueue } }) {
+  for (const alert of alerts) {
+    const message = messageOf(alert, selectWording(getState()));
+    notificationQueue(() => push.announce(alert, message)).then(
+      (isShown) => {
+        if (isShown || !alert.topics.includes('goals')) return;
+        dispatch(goalSeenWithoutAlert({ matchId: alert.match.id, ...message }));
+      },
+      () => dispatch(shownInApp(message)),
     );
   }
 }
 
-function announceMatches({ payload: { changes } }, listening) {
-  announce(changes.flatMap(listening.extra.watchMatch), listening);
+const timingOf = (silence, clock) => ({ now: clock.now(), isBacklog: silence > LONGEST_GAP });
+
+function announceMatches({ payload: { changes } }, listener) {
+  const { matchAlerts, clock } = listener.extra;
+  announce(changes.flatMap((change) => matchAlerts.alertsFor(change, timingOf(change.silence, clock))), listener);
 }
 
-function announceArticles({ payload: { path, page, silence, at } }, listening) {
-  if (path !== paths.articles || !page || !isFollowingLive(silence)) return;
-  announce(articleHappenings(selectAnswer(listening.getOriginalState(), path), page.data, at), listening);
+function announceArticles({ payload: { path, page, silence } }, listener) {
+  if (path !== paths.articles || !page) return;
+  const { articleAlerts, clock } = listener.extra;
+  const change = { before: selectAnswer(listener.getOriginalState(), path), articles: page.data };
+  announce(articleAlerts.alertsFor(change, timingOf(silence, clock)), listener);
 }
 
 export const announcements = [

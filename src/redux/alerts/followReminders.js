@@ -1,5 +1,5 @@
 // Keeps the phone's reminders in step with the fixtures and the fan's predictions.
-import { createReminderKeeper, planReminders } from '../../alerts';
+import { createReminderScheduler, planReminders } from '../../alerts';
 import { kickoffOf, MINUTE } from '../../time';
 import { selectNow } from '../clock';
 import { createStableSelector } from '../createStableSelector';
@@ -9,6 +9,7 @@ import { noticeRaised } from '../notice';
 import { observe } from '../observe';
 import { selectPredictionsById } from '../pool';
 import { selectCalendar, selectSettings, selectWording } from '../settings';
+import { shownInApp } from './announcements';
 
 const NONE = [];
 
@@ -28,25 +29,28 @@ const selectMatchesToRemind = (state) =>
 
 const selectClockErrorMinutes = (state) => Math.round(state.clock.offset / MINUTE);
 
+function reminderBody(matches, { t, matchLine, round }) {
+  const nameOf = (match) => (match.homeTeamId && match.awayTeamId ? matchLine(match) : null);
+  if (!matches.every(nameOf)) return t('alerts.reminderRound', { round: round(matches[0]), count: matches.length });
+  return t('alerts.reminderBody', { match: matches.map(nameOf).join(t('alerts.reminderOr')) });
+}
+
 function wantedReminders(state, now) {
-  const { t, matchLine, round } = selectWording(state);
-  return planReminders(selectMatchesToRemind(state), now).map(({ match, delay }) => ({
-    id: `reminder:${match.id}`,
+  const wording = selectWording(state);
+  return planReminders(selectMatchesToRemind(state), now).map(({ kickoff, matches, delay }) => ({
+    id: `reminder:${kickoff}`,
     at: Date.now() + delay,
     // The time, and not how long is left, since the system may deliver it late.
-    title: t('alerts.reminderTitle', { time: selectCalendar(state).time(match.kickoffUtc) }),
-    body:
-      match.homeTeamId && match.awayTeamId
-        ? t('alerts.reminderBody', { match: matchLine(match) })
-        : t('alerts.reminderRound', { round: round(match) }),
-    target: { screen: 'PoolEntry', id: match.id },
+    title: wording.t('alerts.reminderTitle', { time: selectCalendar(state).time(kickoff) }),
+    body: reminderBody(matches, wording),
+    target: matches.length === 1 ? { screen: 'PoolEntry', id: matches[0].id } : { screen: 'Pool' },
   }));
 }
 
-export function followReminders(store, { clock, notificationChanges }) {
-  const keepReminders = createReminderKeeper();
+export function followReminders(store, { clock, notificationQueue }) {
+  const scheduleReminders = createReminderScheduler((reminder) => store.dispatch(shownInApp(reminder)));
   const update = () =>
-    keepReminders(wantedReminders(store.getState(), clock.now())).catch(() =>
+    scheduleReminders(wantedReminders(store.getState(), clock.now())).catch(() =>
       store.dispatch(noticeRaised('alerts.reminderFailed')),
     );
   const selectors = [
@@ -57,5 +61,5 @@ export function followReminders(store, { clock, notificationChanges }) {
     selectClockErrorMinutes,
   ];
   // Until the permission is known, pending reminders stay as they are.
-  return observe(store, selectors, (permission) => permission && notificationChanges(update));
+  return observe(store, selectors, (permission) => permission && notificationQueue(update));
 }

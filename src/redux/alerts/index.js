@@ -3,6 +3,8 @@ export {
   checkPermission,
   openNotificationSettings,
   selectAreNotificationsBlocked,
+  selectCurrentArticleId,
   watchOpenedAlerts,
 } from './alertThunks';
+export { goalSeenWithoutAlert } from './announcements';
 export { alertsSubject } from './subject';

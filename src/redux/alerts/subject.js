@@ -1,19 +1,26 @@
-import { createLocalPushGateway, createMatchWatcher, removeAllNotifications } from '../../alerts';
-import { createQueue } from '../createQueue';
+import { createArticleAlerts, createLocalPushGateway, createMatchAlerts, removeAllNotifications } from '../../alerts';
+import { createQueue } from '../../createQueue';
+import { selectNow } from '../clock';
 import { appShown, selectPermission } from '../device';
+import { selectMatch } from '../feed';
 import { observe } from '../observe';
+import { followToggled, selectSettings } from '../settings';
 import { checkPermission, selectTopics } from './alertThunks';
 import { announcements } from './announcements';
 import { followReminders } from './followReminders';
 
-function followAlertSettings(store, { push: { gateway }, notificationChanges }) {
+// The first check sets off the reminders, which must not hold up the first scores. It is a timer, because a
+// browser that is tapped as it starts may never call an idle callback.
+const FIRST_CHECK_DELAY = 500;
+
+function followAlertSettings(store, { push: { gateway }, notificationQueue }) {
   let subscribed = [];
   return observe(
     store,
     [selectTopics, selectPermission],
     (topics, permission) =>
       permission &&
-      notificationChanges(async () => {
+      notificationQueue(async () => {
         await gateway.unsubscribe(subscribed.filter((topic) => !topics.includes(topic)));
         await gateway.subscribe(topics);
         subscribed = topics;
@@ -21,19 +28,28 @@ function followAlertSettings(store, { push: { gateway }, notificationChanges }) 
   );
 }
 
-// It loads the notifications library and sets off the reminders, and neither may hold up the first scores.
-function checkPermissionWhenIdle(action, { dispatch }) {
-  (globalThis.requestIdleCallback ?? setTimeout)(() => dispatch(checkPermission()));
+const unfollowEndedMatches = (store, { matchAlerts }) =>
+  observe(store, [selectNow], (now) => {
+    for (const id of selectSettings(store.getState()).followedMatchIds) {
+      const match = selectMatch(store.getState(), id);
+      if (match && !matchAlerts.canStillAlert(match, now)) store.dispatch(followToggled(id));
+    }
+  });
+
+async function checkPermissionOnShow(action, { dispatch, getState, delay }) {
+  if (!selectPermission(getState())) await delay(FIRST_CHECK_DELAY);
+  dispatch(checkPermission());
 }
 
 export const alertsSubject = {
   createServices: ({ ended }) => ({
     push: createLocalPushGateway(),
-    watchMatch: createMatchWatcher(),
-    notificationChanges: createQueue(ended),
+    matchAlerts: createMatchAlerts(),
+    articleAlerts: createArticleAlerts(),
+    notificationQueue: createQueue(ended),
   }),
-  listeners: [{ actionCreator: appShown, effect: checkPermissionWhenIdle }, ...announcements],
-  watchers: [followAlertSettings, followReminders],
-  close: ({ notificationChanges }) => notificationChanges(),
+  listeners: [{ actionCreator: appShown, effect: checkPermissionOnShow }, ...announcements],
+  watchers: [followAlertSettings, followReminders, unfollowEndedMatches],
+  close: ({ notificationQueue }) => notificationQueue(),
   erase: () => removeAllNotifications(),
 };

@@ -13,6 +13,7 @@ export const ArticleRow = memo(function ArticleRow({ article }) {
   const { isLargeText } = useTextScale();
   const age = useSelector((state) => timeAgo(selectNow(state) - Date.parse(article.publishedAt)));
   const caption = [article.category, age, article.sample && t('common.sample')].filter(Boolean).join(' · ');
+  const picture = article.thumbnailUrl ?? article.imageUrl;
   return (
     <Row
       testID="article"
@@ -20,7 +21,7 @@ export const ArticleRow = memo(function ArticleRow({ article }) {
       onPress={() => navigation.navigate('Article', { id: article.id })}
       style={isLargeText && styles.stacked}
     >
-      <Picture address={article.thumbnailUrl ?? article.imageUrl} style={styles.picture} />
+      {picture ? <Picture address={picture} style={styles.picture} /> : null}
       <View style={styles.words}>
         <Text variant="title">{article.title}</Text>
         <Text variant="caption" tone="muted">

@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Heading, Icon, MenuRow, MessageCard, Note, Page, useWording } from '../../components/common';
 import { Screen } from '../../components/feed';
-import { openNotificationSettings, selectAreNotificationsBlocked } from '../../redux/alerts';
+import { checkPermission, openNotificationSettings, selectAreNotificationsBlocked } from '../../redux/alerts';
 import { LANGUAGES, selectSettings, THEMES } from '../../redux/settings';
 import { PredictionRows } from './PredictionRows';
 import { AlertRow, ChoiceRow } from './rows';
@@ -11,6 +12,7 @@ export function SettingsScreen({ navigation }) {
   const { t, team } = useWording();
   const isBlocked = useSelector(selectAreNotificationsBlocked);
   const favouriteIds = useSelector((state) => selectSettings(state).favouriteTeamIds);
+  useEffect(() => void dispatch(checkPermission()), [dispatch]);
   return (
     <Screen>
       <Page>

@@ -4,15 +4,16 @@ import Markdown from 'react-native-markdown-display';
 import { Tappable } from '../../../components/common';
 import { Picture } from '../../../components/feed';
 import { openWebLink, useFonts } from '../../../device';
-import { useRoles } from '../../../theme';
+import { REGULAR, STRONG, useRoles } from '../../../theme';
 import { markdownStyles } from './markdownStyles';
 import { parser } from './parser';
 import { TableCell } from './TableCell';
 
-// Asked to slant Barlow, Android falls back to the system's font.
-const ITALIC = 'BarlowItalic';
-const ITALIC_FILE = {
-  [ITALIC]: require('@expo-google-fonts/barlow/400Regular_Italic/Barlow_400Regular_Italic.ttf'),
+// Asked to slant Barlow, Android falls back to the system's font, so each weight has an italic face.
+const ITALIC_OF = { [REGULAR]: 'BarlowItalic', [STRONG]: 'BarlowSemiBoldItalic' };
+const ITALIC_FILES = {
+  BarlowItalic: require('@expo-google-fonts/barlow/400Regular_Italic/Barlow_400Regular_Italic.ttf'),
+  BarlowSemiBoldItalic: require('@expo-google-fonts/barlow/600SemiBold_Italic/Barlow_600SemiBold_Italic.ttf'),
 };
 
 const cell = ({ key, index }, children, parents) => (
@@ -41,7 +42,7 @@ const rules = {
       style={styles.table}
       horizontal
       persistentScrollbar
-      contentContainerStyle={styles.tableRoom}
+      contentContainerStyle={styles.tableContent}
     >
       <View style={sheet._VIEW_SAFE_table}>{children}</View>
     </ScrollView>
@@ -50,12 +51,24 @@ const rules = {
   td: cell,
 };
 
+const rulesWithItalicFaces = {
+  ...rules,
+  text({ key, content }, children, parents, sheet, inherited) {
+    const face = inherited.fontStyle === 'italic' && ITALIC_OF[inherited.fontFamily];
+    return (
+      <Text key={key} style={[inherited, face && { fontFamily: face, fontStyle: 'normal' }]}>
+        {content}
+      </Text>
+    );
+  },
+};
+
 export function ArticleBody({ markdown }) {
   const roles = useRoles();
-  const [hasItalic] = useFonts(ITALIC_FILE);
-  const style = useMemo(() => markdownStyles(roles, hasItalic ? ITALIC : undefined), [roles, hasItalic]);
+  const [hasItalicFaces] = useFonts(ITALIC_FILES);
+  const style = useMemo(() => markdownStyles(roles), [roles]);
   return (
-    <Markdown markdownit={parser} rules={rules} style={style}>
+    <Markdown markdownit={parser} rules={hasItalicFaces ? rulesWithItalicFaces : rules} style={style}>
       {markdown}
     </Markdown>
   );
@@ -65,5 +78,5 @@ const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 16 / 9, borderRadius: 6 },
   // A table that runs to the screen's edge shows that there is more of it.
   table: { marginRight: -16 },
-  tableRoom: { flexGrow: 1, paddingVertical: 10, paddingRight: 16 },
+  tableContent: { flexGrow: 1, paddingVertical: 10, paddingRight: 16 },
 });

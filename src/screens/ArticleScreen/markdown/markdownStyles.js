@@ -1,8 +1,8 @@
 import { REGULAR, STRONG } from '../../../theme';
 import { TABLE_FONT_SIZE } from './TableCell';
 
-/** Over the library's own styles. `italicFamily` is undefined until that font has loaded. */
-export function markdownStyles(roles, italicFamily) {
+/** These go over the library's own styles. */
+export function markdownStyles(roles) {
   const strong = { fontFamily: STRONG, fontWeight: 'normal' };
   // In the library's rows, a long address runs off the edge instead of wrapping.
   const lines = { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' };
@@ -12,7 +12,6 @@ export function markdownStyles(roles, italicFamily) {
     body: { fontFamily: REGULAR, fontSize: 17, lineHeight: 25, color: roles.text },
     paragraph: lines,
     strong,
-    em: italicFamily ? { fontFamily: italicFamily, fontStyle: 'normal' } : {},
     heading1: heading(23),
     heading2: heading(20),
     heading3: heading(18),
@@ -22,7 +21,6 @@ export function markdownStyles(roles, italicFamily) {
     link: { color: roles.primary },
     blockquote: { ...box, borderColor: roles.primary, paddingHorizontal: 10, marginVertical: 6 },
     code_inline: { ...box, padding: 0 },
-    code_block: box,
     fence: box,
     hr: { backgroundColor: roles.divider },
     table: { flexGrow: 1, fontSize: TABLE_FONT_SIZE, lineHeight: 20, borderColor: roles.divider },

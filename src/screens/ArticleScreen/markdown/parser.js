@@ -2,7 +2,7 @@ import { MarkdownIt } from 'react-native-markdown-display';
 import { isWebLink } from '../../../device';
 
 /** Leaves only the words of a link that would not open, so that it does not look like one. */
-function unlinkTheRest({ tokens }) {
+function removeDeadLinks({ tokens }) {
   for (const inline of tokens.filter(({ children }) => children)) {
     let opens = false;
     inline.children = inline.children.filter((token) => {
@@ -12,6 +12,6 @@ function unlinkTheRest({ tokens }) {
   }
 }
 
-// Tags stay text, and “(c)”, for a captain, stays as it was typed.
-export const parser = MarkdownIt({ html: false, typographer: false });
-parser.core.ruler.push('unlink', unlinkTheRest);
+// Tags stay text, “(c)” for a captain stays as typed, and an indented paragraph is not code.
+export const parser = MarkdownIt({ html: false, typographer: false }).disable('code');
+parser.core.ruler.push('unlink', removeDeadLinks);

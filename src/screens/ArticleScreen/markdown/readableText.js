@@ -3,16 +3,20 @@ import { parser } from './parser';
 function wordsOf({ children }) {
   let words = '';
   let address;
+  let struckDepth = 0;
   for (const token of children) {
+    if (token.tag === 's') struckDepth += token.nesting;
+    // Without its line, a struck-out figure would read as a fact.
+    if (struckDepth > 0) continue;
     if (token.type === 'link_open') address = token.markup === 'autolink' ? null : token.attrGet('href');
     else if (token.type === 'link_close') words += !address || words.endsWith(address) ? '' : ` (${address})`;
     else if (token.type.endsWith('break')) words += '\n';
     else if (token.type !== 'image') words += token.content;
   }
-  return words;
+  return words.replace(/ {2,}/g, ' ').replace(/^ | $| (?=[,.;:](\s|$))/gm, '');
 }
 
-/** An article's body as plain text: with no marks and no pictures, and with each link's address after its words. */
+/** An article's body as plain text: no marks, pictures or struck-out words, and each link's address after it. */
 export function readableText(markdown) {
   let text = '';
   let depth = 0;
