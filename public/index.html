@@ -22,9 +22,6 @@
       #root {
         display: flex;
       }
-      [data-tappable]:active {
-        opacity: 0.6;
-      }
       #loading {
         flex: 1;
         text-align: center;

@@ -1,18 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { GLYPHS, ICONS, useRoles } from '../../theme';
-import { BareText } from './BareText';
 
 /** A Feather icon. It is decoration: the control around it carries the label. */
 export function Icon({ name, size = 22, tone = 'muted', color }) {
   const roles = useRoles();
   return (
-    <BareText
+    <Text
       aria-hidden
       allowFontScaling={false}
       style={[styles.icon, { fontSize: size, color: color ?? roles[tone] }]}
     >
       {name in GLYPHS ? String.fromCodePoint(GLYPHS[name]) : '?'}
-    </BareText>
+    </Text>
   );
 }
 

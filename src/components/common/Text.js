@@ -1,10 +1,10 @@
+import { Text as NativeText } from 'react-native';
 import { TEXT_STYLES, themedStyles } from '../../theme';
-import { BareText } from './BareText';
 
 /** `variant` is a key of TEXT_STYLES, and `tone` a colour role. */
 export function Text({ variant = 'body', tone = 'text', style, ...props }) {
   const styles = useStyles();
-  return <BareText style={[styles[variant], styles[tone], style]} {...props} />;
+  return <NativeText style={[styles[variant], styles[tone], style]} {...props} />;
 }
 
 const useStyles = themedStyles((roles) => ({
