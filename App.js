@@ -1,14 +1,15 @@
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Locale } from './src/components/common';
-import { Appearance, FailureScreen, NoticeBar } from './src/components/shell';
+import { Appearance, FailureScreen, NoticeBar, useRecovery } from './src/components/shell';
 import { Navigation } from './src/navigation';
 import { StoreProvider } from './src/redux/StoreProvider';
 
 // The stack navigator brings the root view that gestures need.
 export default function App() {
+  const { recover, retry } = useRecovery();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StoreProvider Failure={FailureScreen}>
+      <StoreProvider onFailure={recover}>
         <Locale>
           <Appearance>
             <Navigation />
@@ -16,6 +17,7 @@ export default function App() {
           </Appearance>
         </Locale>
       </StoreProvider>
+      {retry && <FailureScreen onRetry={retry} />}
     </SafeAreaProvider>
   );
 }

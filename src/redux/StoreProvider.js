@@ -1,82 +1,49 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Provider } from 'react-redux';
-import { MINUTE } from '../time';
 import { noticeRaised } from './notice';
-import { clearCache } from './storage';
 import { openStore } from './store';
-import { gathered } from './subjects';
 
-// A second failure this soon is not the cache's doing, and clearing it again would only cost data.
-const RECOVERY_PAUSE = MINUTE;
+export { usePrivacy } from '../components/shell/usePrivacy';
 
-const PrivacyContext = createContext(null);
-
-/** `{feed, eraseEverything}` */
-export const usePrivacy = () => useContext(PrivacyContext);
-
-async function wipePhone() {
-  const wipes = [() => AsyncStorage.clear(), ...gathered('erase')];
-  const results = await Promise.allSettled(wipes.map(async (wipe) => wipe()));
-  return results.every(({ status }) => status === 'fulfilled') ? 'privacy.erased' : 'privacy.eraseFailed';
-}
+const LaunchContext = createContext(null);
 
 /**
- * Shows its children once the store is open. Erasing everything launches a new store, as on a first install.
- * So does a failure to start or to draw, with only the cache cleared; if that does not help, `Failure` shows.
+ * `{services, restart}`. `restart(meanwhile)` closes the store, awaits `meanwhile()` and opens a new store,
+ * which shows the notice whose key `meanwhile` gave.
  */
-export function StoreProvider({ Failure, children }) {
-  const [launch, setLaunch] = useState({});
-  const [running, setRunning] = useState(null);
-  const recoveredAt = useRef(-Infinity);
+export const useLaunch = () => useContext(LaunchContext);
+
+/** Opens the store, and shows its children while it is open. A failure to start or draw calls `onFailure(restart)`. */
+export function StoreProvider({ onFailure, children }) {
+  const [attempt, setAttempt] = useState({});
+  const [launch, setLaunch] = useState(null);
 
   useEffect(() => {
     const opening = openStore();
     const close = () => opening.then((opened) => opened.close()).catch(() => {});
 
-    async function relaunch(prepare) {
-      setRunning(null);
+    async function restart(meanwhile) {
+      setLaunch(null);
       await close();
-      setLaunch({ notice: await prepare() });
-    }
-
-    const startWithoutCache = () =>
-      relaunch(() =>
-        clearCache().then(
-          () => 'feed.recovered',
-          () => {},
-        ),
-      );
-
-    function recover() {
-      const isRepeat = performance.now() - recoveredAt.current < RECOVERY_PAUSE;
-      recoveredAt.current = performance.now();
-      if (!isRepeat) return startWithoutCache();
-      setRunning({ retry: startWithoutCache });
-      return close();
+      setAttempt({ notice: await meanwhile() });
     }
 
     opening
       .then(({ store, services, start }) => {
         start();
-        if (launch.notice) store.dispatch(noticeRaised(launch.notice));
-        setRunning({
-          store,
-          recover,
-          privacy: { feed: services.feed, eraseEverything: () => relaunch(wipePhone) },
-        });
+        if (attempt.notice) store.dispatch(noticeRaised(attempt.notice));
+        setLaunch({ store, services, restart });
       })
-      .catch(recover);
+      .catch(() => onFailure(restart));
     return () => void close();
-  }, [launch]);
+  }, [attempt, onFailure]);
 
-  if (!running) return null;
-  if (running.retry) return <Failure onRetry={running.retry} />;
+  if (!launch) return null;
   return (
-    <ErrorBoundary fallback={null} onError={running.recover}>
-      <Provider store={running.store}>
-        <PrivacyContext value={running.privacy}>{children}</PrivacyContext>
+    <ErrorBoundary fallback={null} onError={() => onFailure(launch.restart)}>
+      <Provider store={launch.store}>
+        <LaunchContext value={launch}>{children}</LaunchContext>
       </Provider>
     </ErrorBoundary>
   );
