@@ -13,7 +13,7 @@ const LAYERS = [
   ['redux'],
   ['feed', 'pool', 'alerts', 'device'],
   ['theme', 'i18n'],
-  ['clock.js', 'time.js', 'sameJson.js'],
+  ['clock.js', 'time.js', 'sameJson.js', 'createQueue.js'],
 ];
 const layerZones = LAYERS.flatMap((layer, depth) =>
   LAYERS.slice(0, depth)

@@ -10,16 +10,23 @@ const ESM = [
   'immer',
   'react-redux',
   'color',
+  'make-plural',
 ];
+
+// Android runs every test. iOS runs those that reach code, or a stand-in, that differs between the phones.
+const TESTS = {
+  android: ['{src,test/app}/**/*.test.js'],
+  ios: ['test/app/{backup,reminders,screens,shell}.test.js'],
+};
 
 module.exports = {
   testTimeout: 120_000,
   // A worker keeps memory from each file that it has run, and a swollen one is slow, even to exit.
   workerIdleMemoryLimit: '700MB',
-  projects: ['ios', 'android'].map((platform) => ({
+  projects: Object.entries(TESTS).map(([platform, patterns]) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,test/app}/**/*.test.js'],
+    testMatch: patterns.map((pattern) => `<rootDir>/${pattern}`),
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM.join('|')}))`,
