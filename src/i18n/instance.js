@@ -1,6 +1,16 @@
 import { createInstance } from 'i18next';
+import { en, es } from 'make-plural/cardinals';
 import { english } from './english';
 import { spanish } from './spanish';
+
+const MOST_CACHED_TEXTS = 5000;
+
+// Hermes has no plural rules. i18next only calls `select`, and the full polyfills slow the launch.
+Intl.PluralRules ??= class {
+  constructor(language) {
+    this.select = { en, es }[language];
+  }
+};
 
 export const i18n = createInstance();
 
@@ -14,15 +24,14 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/**
- * As i18next's `t`, for keys, placeholders and counts, which is all that the catalogues use. On Hermes its own
- * is several times slower, and throws and catches at every count for want of Intl.PluralRules.
- */
+/** i18next's `t` behind a cache: rows ask for the same few texts over and over, and `t` is slow on Hermes. */
 export function translatorFor(language) {
-  const find = (key) => i18n.getResource(language, 'translation', key);
+  const t = i18n.getFixedT(language);
+  const cache = new Map();
   return (key, values) => {
-    const plural = values?.count !== undefined && find(`${key}_${values.count === 1 ? 'one' : 'other'}`);
-    const text = plural || (find(key) ?? key);
-    return values ? i18n.services.interpolator.interpolate(text, values, language, {}) : text;
+    const request = values ? key + JSON.stringify(values) : key;
+    if (cache.size > MOST_CACHED_TEXTS) cache.clear();
+    if (!cache.has(request)) cache.set(request, t(key, values));
+    return cache.get(request);
   };
 }

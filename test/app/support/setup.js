@@ -43,6 +43,12 @@ afterEach(() => {
   expect(reported).toEqual([]);
 });
 
+// So a text that is in no catalogue fails whichever test asks for it.
+Object.assign(require('../../../src/i18n/instance').i18n.options, {
+  saveMissing: true,
+  missingKeyHandler: (languages, namespace, key) => console.error(`No text for ${key}`),
+});
+
 const { warn } = console;
 console.warn = (message, ...rest) =>
   /^InteractionManager has been deprecated/.test(message) || warn(message, ...rest);
