@@ -1,5 +1,5 @@
 // All that a running server writes, after its opening lines.
-import { describeFault } from './content/store.js';
+import { describeFault } from '../contract/faults/index.js';
 
 const MOST_CONFIRMATIONS = 10;
 

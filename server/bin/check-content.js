@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
+import { describeFault } from '../../contract/faults/index.js';
 import { UsageError, contentFolderFrom, runCommand } from '../cli/options.js';
-import { createContentStore, describeFault } from '../content/store.js';
+import { createContentStore } from '../content/store.js';
 
 const HELP = `Usage: world-cup-live-scores check-content [DIR]
        npm run check-content -- [DIR]

@@ -12,15 +12,12 @@ const CODE = /^(```|~~~)[^]*?^\1|`[^`\n]+`/gm;
 const LINK =
   /(?<!\\)\]\(\s*<?([^\s<>)]*)|^ {0,3}\[[^\]\n]{1,500}\]: *<?([^\s<>]+)>?(?: +["'(].*)? *$|<([a-z][a-z\d+.-]+:[^\s<>]*|[^\s<>@]+@[^\s<>@]+)>/gim;
 
-/** `[field, cause]` for each link that the app shows as plain text, since it opens `https:` alone. */
+/** A fault for each link that the app shows as plain text, since it opens `https:` alone. */
 export function deadLinks(markdown) {
   const links = markdown.replace(CODE, '').replace(INLINE_IMAGE, 'picture').matchAll(LINK);
   return [...new Set([...links].map(([, ...addresses]) => addresses.join('')))]
     .filter((address) => !/^https:\/\/[^/]/i.test(address))
-    .map((address) => [
-      'body',
-      `the link to “${address.slice(0, 100)}” is shown as plain text; the app opens only addresses that start with https://`,
-    ]);
+    .map((address) => ({ part: 'body', code: 'deadLink', values: { address: address.slice(0, 100) } }));
 }
 
 export const packBody = (markdown) => ({
@@ -31,41 +28,41 @@ export const packBody = (markdown) => ({
 
 /**
  * Gives a function from an article to its `record` with the feed's addresses for its pictures. A picture that
- * the feed does not hold is left out, and is among the `slips`: the story should not wait for it.
+ * the feed does not hold is left out, and is among the `faults`: the story should not wait for it.
  */
-export function illustratorOf({ records, ids }) {
+export function pictureResolver({ records, ids }) {
   const pictures = new Map(records.map((picture) => [picture.id, picture]));
 
-  function illustrate(article) {
+  function resolve(article) {
     const { image, body } = article;
-    const slips = body.hasReferenceImage ? [['body', 'write a picture as ![description](name of file)']] : [];
+    const faults = body.hasReferenceImage ? [{ part: 'body', code: 'referencePicture' }] : [];
 
-    function pictureOf(name, field) {
+    function pictureOf(name, place) {
       if (/^([a-z]+:|\/\/)/i.test(name)) {
-        slips.push([field, `“${name}” is on another server and is left out; put the file in pictures/`]);
+        faults.push({ ...place, code: 'foreignPicture', values: { name } });
         return undefined;
       }
       const id = idOfFile(name.replaceAll('%20', ' ').replaceAll('\\', '/'));
-      if (!ids.has(id)) slips.push([field, `pictures/ has no “${name}”, so it is left out`]);
+      if (!ids.has(id)) faults.push({ ...place, code: 'unknownPicture', values: { name } });
       return pictures.get(id);
     }
 
-    const picture = image && pictureOf(image, 'image');
+    const picture = image && pictureOf(image, { field: 'image' });
     const record = {
       imageUrl: picture?.full.url,
       thumbnailUrl: picture?.thumbnail.url,
-      bodyPictureUrls: body.pictureNames.map((name) => pictureOf(name, 'body')?.full.url),
+      bodyPictureUrls: body.pictureNames.map((name) => pictureOf(name, { part: 'body' })?.full.url),
       ...article,
     };
-    return { record, slips };
+    return { record, faults };
   }
 
-  // One saved article must not hold up the scores while 10,000 others are done again.
-  const done = new WeakMap();
-  return (article) => done.get(article) ?? done.set(article, illustrate(article)).get(article);
+  // One saved article must not hold up the scores while 10,000 others are resolved again.
+  const resolved = new WeakMap();
+  return (article) => resolved.get(article) ?? resolved.set(article, resolve(article)).get(article);
 }
 
-/** The Markdown of an article that has been illustrated. */
+/** The Markdown of an article whose pictures have been resolved. */
 export function markdownOf({ body, bodyPictureUrls }) {
   return String(inflateRawSync(Buffer.from(body.deflated, 'latin1'))).replace(
     INLINE_IMAGE,

@@ -3,11 +3,19 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { describeFault } from '../../contract/faults/index.js';
 import { inPackage } from '../cli/options.js';
-import { articleFile, folderWith, groupFolderWith, loadFolder, matchFile } from '../test/folders.js';
+import {
+  articleFile,
+  folderWith,
+  groupFolderWith,
+  loadFolder,
+  matchFile,
+  writeFiles,
+} from '../test/folders.js';
 import { amount } from './fields.js';
 import { KINDS } from './kinds.js';
-import { describeFault } from './store.js';
+import { createContentStore } from './store.js';
 import { ContentError } from './text.js';
 
 const shipped = (file) => readFileSync(inPackage(`content/${file}`), 'utf8');
@@ -35,6 +43,13 @@ for (const [how, resave] of Object.entries({
   'accents as separate marks': (text) => text.normalize('NFD'),
   'blank lines around it': (text) => `\n${text}\n\n`,
   'no-break spaces': (text) => text.replaceAll(': ', ':\u00A0'),
+  'tabs for indentation': (text) => text.replace(/^( {2})+/gm, (spaces) => '\t'.repeat(spaces.length / 2)),
+  'a pasted Markdown fence': (text) => `\`\`\`yaml\n${text}\`\`\`\n`,
+  'a full stop after a team': (text) => text.replace(/^(homeTeamId|team): \w+/m, '$&.'),
+  'dates with slashes': (text) => text.replace(/(20\d\d)-(\d\d)-/g, '$1/$2/'),
+  'dates as 10 Jun 2026': (text) => text.replace(/2026-06-(\d\d)T?/g, '$1 Jun 2026 '),
+  'dates as Jun 10, 2026': (text) => text.replace(/^(\w+: )2026-06-(\d\d)T?/gm, '$1June $2, 2026 '),
+  'dates in Spanish': (text) => text.replace(/2020-01-01T/g, '1 de enero de 2020, '),
   'no last line end': (text) => text.trimEnd(),
   'field names in capitals': (text) => text.replace(/\w+(?=: )/g, (name) => name.toUpperCase()),
   'keywords in lower case': (text) => text.replace(/\b[A-Z_]{3,}\b/g, (word) => word.toLowerCase()),
@@ -70,7 +85,7 @@ for (const [file, text, message] of [
   [
     'transfers/t.yaml',
     SAMPLES['transfers/ejemplo.yaml'].replace('2026-06-20', '06/07/2026'),
-    /date: .* year first/,
+    /date: “06\/07\/2026” can be read with the day or the month first/,
   ],
   ['jackpot.yaml', jackpotFile('-5'), /amount: .* must be a number/],
   ['articles/a.md', Buffer.from(articleFile(), 'latin1'), /encoding: is not UTF-8/],
@@ -78,6 +93,7 @@ for (const [file, text, message] of [
   ...[
     ['2026-06-24T22:00', /has no time zone/],
     ['06/07/2026 22:00Z', /such as 2026-/],
+    ['10 Jux 2026 22:00Z', /not a real date/],
     ['2026-06-31T22:00Z', /not a real date/],
     ['2026-06-24T22:00-40:00', /publishedAt: .* offset that no place has/],
     ['2026-06-24T22:00+14:30', /offset that no place has/],
@@ -99,7 +115,9 @@ for (const [file, text, message] of [
     /line 2: a quotation mark is opened and not closed/,
   ],
   ['jackpot.yaml', jackpotFile(5).replace(': usd', ':usd'), /line 2: .* a space after the colon/],
-  ['jackpot.yaml', jackpotFile(5).replace('currency', '\tcurrency'), /line 2: is indented with a tab/],
+  ['jackpot.yaml', jackpotFile(5).replace('currency', ' \tcurrency'), /line \d: .*indented/],
+  ['jackpot.yaml', `Aquí está:\n\`\`\`yaml\n${jackpotFile(5)}\`\`\``, /line 2: a line of ``` was pasted/],
+  ['articles/a.md', `\`\`\`markdown\n${articleFile()}`, /line 1: a line of ``` was pasted/],
   [
     'jackpot.yaml',
     jackpotFile(5).replace('currency', ' currency'),
@@ -142,11 +160,11 @@ test('an amount reads the same in either convention, or is refused as ambiguous'
 });
 
 test('a shipped file that is cut short is refused, wherever the cut', () => {
-  const files = ['teams/bra.yaml', 'availability/bel-ngoy.yaml', 'jackpot.yaml'];
+  const files = ['teams/bra.yaml', 'availability/nota.yaml', 'jackpot.yaml'];
   fc.assert(
     fc.property(fc.constantFrom(...files), fc.noBias(fc.nat(100_000)), (file, cut) => {
       const [kind, id] = file.split(/[/.]/);
-      const text = shipped(file).trimEnd();
+      const text = SAMPLES[file].trimEnd();
       assert.throws(() => KINDS[kind].read(Buffer.from(text.slice(0, cut % text.length)), id), ContentError);
     }),
     { seed: 2026, numRuns: 300 },
@@ -158,6 +176,24 @@ test('a broken team file holds back none of its matches', async () => {
   assert.deepEqual([content.matches.length, faults.map(({ file }) => file)], [1, ['teams/mar.yaml']]);
 });
 
+test('a mistyped side does not take its team’s goals out of the score', async () => {
+  const folder = groupFolderWith({ [MATCH]: scored('1-0', GOAL) });
+  const store = createContentStore(folder, { now: () => undefined });
+  const before = await store.load();
+  writeFiles(folder, { [MATCH]: scored('1-0', GOAL).replace('homeTeamId: mar', 'homeTeamId: mra') });
+  const { content, faults } = await store.load();
+  assert.deepEqual(content.matches, before.content.matches);
+  assert.deepEqual(faults.map(describeFault), [`${MATCH}: homeTeamId: unknown team: teams/ has no “mra”`]);
+});
+
+test('a bare null or ~ is no value, and in quotes it is text', async () => {
+  for (const word of ['null', '~']) {
+    const read = (typed) => load({ 'publisher.yaml': `contact: ${typed}\nname: Diario` });
+    assert.equal((await read(`"${word}"`)).content.publisher[0].contact, word);
+    assert.deepEqual((await read(word)).content.publisher, [{ name: 'Diario' }]);
+  }
+});
+
 test('a file past the limit on their number is refused', async () => {
   const files = Array.from({ length: 501 }, (_, n) => [
     `transfers/t${n}.yaml`,
@@ -165,7 +201,7 @@ test('a file past the limit on their number is refused', async () => {
   ]);
   const { content, faults } = await loadFolder(folderWith(Object.fromEntries(files)));
   assert.deepEqual([content.transfers.length, faults.length], [500, 1]);
-  assert.match(faults[0].cause, /past the limit of 500/);
+  assert.match(describeFault(faults[0]), /past the limit of 500/);
 });
 
 const titled = async (title) => {
@@ -221,8 +257,8 @@ test('no title is cut without a word', () => {
   fc.assert(
     fc.property(titles, (title) => {
       try {
-        const { record, slips } = KINDS.articles.read(Buffer.from(articleFile({ title })), 'a');
-        assert.ok(record.title === title || slips.length > 0, record.title);
+        const { record, faults } = KINDS.articles.read(Buffer.from(articleFile({ title })), 'a');
+        assert.ok(record.title === title || faults.length > 0, record.title);
       } catch (error) {
         if (!(error instanceof ContentError)) throw error;
         assert.match(error.message, /^title: is missing$/);

@@ -1,4 +1,4 @@
-// Which files a content folder holds, and which of them are strays.
+// Which files a content folder holds, and which of them are not read.
 import { readdirSync, statSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
@@ -8,16 +8,14 @@ import { KINDS } from './kinds.js';
 import { inTurns } from './pace.js';
 
 // What editors, file managers and atomic writers leave beside the real files.
-const LITTER =
+const TEMPORARY =
   /^[.~#]|~$|\.(tmp|swp|bak|part|filepart|crdownload|(ya?ml|json|md)\.\d+)$|^(thumbs\.db|desktop\.ini)$/i;
 // What a newsroom may keep at the top for its own use.
 const OWN_USE = /^(_|readme|l[eé]eme|lost\+found$)/i;
 
-const PLACES = Object.entries(KINDS)
-  .map(([kind, { isSingle }]) => (isSingle ? `${kind}.yaml` : `${kind}/`))
-  .join(', ');
+const PLACES = Object.entries(KINDS).map(([kind, { isSingle }]) => (isSingle ? `${kind}.yaml` : `${kind}/`));
 
-const withoutLitter = (names) => names.filter((name) => !LITTER.test(name)).sort();
+const withoutTemporary = (names) => names.filter((name) => !TEMPORARY.test(name)).sort();
 
 export function statOf(file) {
   try {
@@ -37,12 +35,12 @@ function kindAtTop(folder, name) {
   return Object.hasOwn(KINDS, kind) && statOf(path.join(folder, name))?.isDirectory() ? kind : undefined;
 }
 
-/** The top of the folder: `namesOf(kind)` that hold a kind, the `strays`, and the `error` if it is not there. */
+/** The top of the folder: `namesOf(kind)` that hold a kind, the `strays` that are not read, and the `error` if it is not there. */
 export function layoutOf(folder) {
   let names = [];
   let error;
   try {
-    names = withoutLitter(readdirSync(folder));
+    names = withoutTemporary(readdirSync(folder));
   } catch ({ code }) {
     error = code;
   }
@@ -52,20 +50,18 @@ export function layoutOf(folder) {
     namesOf: (kind) => places.filter((place) => place.kind === kind).map(({ name }) => name),
     strays: places
       .filter(({ name, kind }) => !kind && !OWN_USE.test(name))
-      .map(({ name }) => ({
-        file: name,
-        field: 'place',
-        cause: `is not read here; the top of the folder holds ${PLACES}`,
-      })),
+      .map(({ name }) => ({ file: name, part: 'place', code: 'misplaced', values: { places: PLACES } })),
   };
 }
 
 export const endingOf = (file) => path.extname(file).toLowerCase();
 
-function misnaming(file, id, stats, { endings }) {
-  if (!stats.isFile()) return 'is not a file; a folder within this one is not read';
-  if (!endings.includes(endingOf(file))) return `must end in ${endings.join(' or ')}`;
-  if (!idSchema.safeParse(id).success) return 'must have 1 to 120 letters or digits, and be no reserved word';
+function namingFault(file, id, stats, { endings }) {
+  if (!stats.isFile()) return { code: 'notAFile' };
+  if (!endings.includes(endingOf(file))) {
+    return { code: 'wrongEnding', values: { endings: endings.slice(0, -1), lastEnding: endings.at(-1) } };
+  }
+  if (!idSchema.safeParse(id).success) return { code: 'badFileName' };
   return undefined;
 }
 
@@ -83,7 +79,7 @@ async function pathsOf(folder, kind) {
   const names = layoutOf(folder).namesOf(kind);
   if (KINDS[kind].isSingle) return names;
   const inner = async (name) =>
-    withoutLitter(await readdir(path.join(folder, name))).map((file) => `${name}/${file}`);
+    withoutTemporary(await readdir(path.join(folder, name))).map((file) => `${name}/${file}`);
   return (await Promise.all(names.map(inner))).flat();
 }
 
@@ -91,21 +87,21 @@ async function pathsOf(folder, kind) {
 export async function listKind(folder, kind) {
   const files = new Map();
   const strays = [];
-  const refuse = ({ file, id }, cause) => strays.push({ file, field: 'name of file', cause, kind, id });
+  const refuse = ({ file, id }, cause) => strays.push({ file, kind, id, part: 'name', ...cause });
 
   await inTurns(await pathsOf(folder, kind), (file) => {
     const stats = statOf(path.join(folder, file));
     // It went after the listing, or it is a link that leads nowhere.
     if (!stats) return;
     const listed = { file, id: idOfFile(file), size: stats.size, version: versionOf(stats) };
-    const cause = misnaming(file, listed.id, stats, KINDS[kind]);
-    const rival = files.get(listed.id);
+    const cause = namingFault(file, listed.id, stats, KINDS[kind]);
+    const sameId = files.get(listed.id);
     if (cause) refuse(listed, cause);
-    else if (!rival) files.set(listed.id, listed);
+    else if (!sameId) files.set(listed.id, listed);
     else {
-      const [winner, loser] = [rival, listed].sort((a, b) => rankOf(a, kind) - rankOf(b, kind));
+      const [winner, loser] = [sameId, listed].sort((a, b) => rankOf(a, kind) - rankOf(b, kind));
       files.set(listed.id, winner);
-      refuse(loser, `${winner.file} has the id “${winner.id}” too, and is the one read; remove one of them`);
+      refuse(loser, { code: 'duplicateId', values: { file: winner.file, id: winner.id } });
     }
   });
   return { files, strays };

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, renameSync, rmSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { describeFault } from '../../contract/faults/index.js';
 import { inPackage } from '../cli/options.js';
 import { startServer } from '../server.js';
 import { ask, eventually } from '../test/feedProcess.js';
@@ -169,8 +170,8 @@ test('a file that is missing for the moment of its save does not yield to a stra
   const store = createContentStore(folder);
   await store.load();
   rmSync(path.join(folder, MATCH));
-  await store.shelves.matches.refresh({ settle: () => writeFiles(folder, { [MATCH]: winBy(2) }) });
-  assert.equal(store.shelves.matches.view().records[0].events.length, 1);
+  await store.collections.matches.refresh({ settle: () => writeFiles(folder, { [MATCH]: winBy(2) }) });
+  assert.equal(store.collections.matches.view().records[0].events.length, 1);
   assert.equal((await store.load()).content.matches[0].events.length, 2);
 });
 
@@ -214,7 +215,7 @@ test('what lies where it is not read is reported', async () => {
     faults.map(({ file }) => file),
     ['articles/2026', 'articulos', 'jackpot (1).yaml', 'm50.yaml'],
   );
-  assert.match(faults[1].cause, /is not read here; .*matches\/.*articles\/.*jackpot\.yaml/);
+  assert.match(describeFault(faults[1]), /is not read here; .*matches\/.*articles\/.*jackpot\.yaml/);
 });
 
 test('a store that is asked for some kinds reads no others', async () => {

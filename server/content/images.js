@@ -50,9 +50,10 @@ export async function renderPicture(original) {
     const full = await fullRendition(upright, PICTURE_BOX);
     return { full, thumbnail: await rendition(within(sharp(full.bytes), THUMBNAIL_BOX)) };
   } catch (error) {
-    throw ContentError.of(
-      'picture',
-      `must be a whole image of at most ${MAX_MEGAPIXELS} megapixels (${error.message.split('\n')[0]})`,
-    );
+    throw new ContentError({
+      part: 'picture',
+      code: 'brokenPicture',
+      values: { megapixels: MAX_MEGAPIXELS, error: error.message.split('\n')[0] },
+    });
   }
 }

@@ -12,13 +12,16 @@ import { readFields } from './yamlFields.js';
 const KB = 1000;
 const sample = field.yesOrNo.optional();
 
+const flag = field.scalar((typed, refuse) => {
+  const name = typed.toLowerCase();
+  return /^[a-z_-]+$/.test(name) && existsSync(flagFile(name)) ? name : refuse('unknownFlag');
+});
+
 const teamFields = field.fields({
   name: field.text(),
   coach: field.text(),
   group: field.oneOf(GROUPS),
-  flag: field.reference.refine((flag) => /^[a-z_-]+$/.test(flag) && existsSync(flagFile(flag)), {
-    error: ({ input }) => `“${input}” is not a flag of the circle-flags package, such as mx or gb-sct`,
-  }),
+  flag,
   order: field.whole(99).optional(),
   worldRanking: field.whole(999, 1).optional(),
   squad: field.each(POSITIONS, field.mapping(field.text(), field.text())).optional(),
@@ -59,7 +62,7 @@ const transferFields = field.fields({
 
 const jackpotFields = field.fields({
   amount: field.amount,
-  currency: field.shaped(/^[a-z]{3}$/i, 'USD or VES').transform((code) => code.toUpperCase()),
+  currency: field.currency,
   howToEnter: field.text(300).optional(),
   rules: field.text(10_000).optional(),
   updatedAt: field.instant,
@@ -74,15 +77,15 @@ const publisherFields = field.fields({
 });
 
 function toTeam({ squad = {}, ...team }, id) {
-  if (!/^[a-z]{3}$/.test(id)) throw ContentError.of('name of file', 'must be the team’s three-letter code');
+  if (!/^[a-z]{3}$/.test(id)) throw new ContentError({ part: 'name', code: 'notTeamCode' });
   const players = new Map();
   for (const position of POSITIONS) {
     for (const [shirt, name] of Object.entries(squad[position] ?? {})) {
       const number = Number(shirt);
-      const refuse = (cause) => ContentError.of(`squad ${position} ${shirt}`, cause);
-      if (!/^\d\d?$/.test(shirt) || number === 0) throw refuse('must be a shirt number from 1 to 99');
-      if (players.has(number)) throw refuse('is another player’s number too');
-      if (!name) throw refuse('has no name');
+      const refuse = (code) => new ContentError({ field: `squad ${position} ${shirt}`, code });
+      if (!/^\d\d?$/.test(shirt) || number === 0) throw refuse('notShirt');
+      if (players.has(number)) throw refuse('shirtTaken');
+      if (!name) throw refuse('noName');
       players.set(number, { id: playerIdOf(id, number), teamId: id, name, position, number });
     }
   }
@@ -91,12 +94,12 @@ function toTeam({ squad = {}, ...team }, id) {
 
 function readArticle(bytes, id) {
   const { frontMatter, body } = splitFrontMatter(decode(bytes));
-  const { fields, slips } = readFields(frontMatter, articleFields);
-  if (!body) throw ContentError.of('body', 'is empty');
+  const { fields, faults } = readFields(frontMatter, articleFields);
+  if (!body) throw new ContentError({ part: 'body', code: 'empty' });
   // Without the copy, the title, being a slice of the file's text, would keep all of that in memory.
   return structuredClone({
     record: { id, ...fields, body: packBody(body) },
-    slips: [...slips, ...deadLinks(body)],
+    faults: [...faults, ...deadLinks(body)],
   });
 }
 
@@ -104,8 +107,8 @@ const yamlKind = (schema, toRecord = (fields) => fields) => ({
   endings: ['.yaml', '.yml'],
   maxBytes: 64 * KB,
   read(bytes, id) {
-    const { fields, slips } = readFields(decode(bytes), schema);
-    return { record: toRecord(fields, id), slips };
+    const { fields, faults } = readFields(decode(bytes), schema);
+    return { record: toRecord(fields, id), faults };
   },
 });
 
@@ -118,7 +121,7 @@ const toNote = ({ team, player, ...note }, id) => ({
 
 /**
  * Each kind after those that it may refer to. It is a folder, or with `isSingle` one file at the top.
- * `read(bytes, id, ending)` gives the `record` with the `slips` that do not hold it back, or throws a ContentError.
+ * `read(bytes, id, ending)` gives the `record` with the `faults` that do not hold it back, or throws a ContentError.
  */
 export const KINDS = {
   teams: { ...yamlKind(teamFields, toTeam), maxFiles: 64 },
@@ -129,7 +132,7 @@ export const KINDS = {
     maxFiles: 1000,
     isArchive: true,
     isRendered: true,
-    read: async (bytes, id) => ({ record: { id, ...(await renderPicture(bytes)) }, slips: [] }),
+    read: async (bytes, id) => ({ record: { id, ...(await renderPicture(bytes)) }, faults: [] }),
   },
   articles: {
     endings: ['.md', '.markdown'],

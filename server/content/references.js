@@ -1,22 +1,36 @@
-// What an absence or a transfer says about the tournament. Each check yields `[field, cause]` for a reference
-// that leads nowhere.
+// What a file says about teams, players and matches. A reference that leads nowhere holds the file back.
+import { hasTeam, SIDES } from '../../contract/index.js';
 
-function* unknownPlayer(name, playerId, { teams, ids }) {
-  if (!playerId) return;
-  const [teamId] = playerId.split('-');
-  const squad = teams.find(({ id }) => id === teamId)?.squad;
-  if (squad ? squad.some((player) => player.id === playerId) : ids.teams.has(teamId)) return;
-  yield [name, `unknown player: no squad in teams/ has “${playerId}”`];
+function* unknownPlayer(field, id, { teams, ids }) {
+  if (!id) return;
+  const [teamId] = id.split('-');
+  const squad = teams.find((team) => team.id === teamId)?.squad;
+  if (squad ? squad.some((player) => player.id === id) : ids.teams.has(teamId)) return;
+  yield { field, code: 'unknownPlayer', values: { id } };
 }
 
 function* availability({ teamId, playerId, expectedReturnMatchId: matchId }, known) {
   if (known.ids.teams.has(teamId)) yield* unknownPlayer('player', playerId, known);
-  else yield ['team', `unknown team: teams/ has no “${teamId}”`];
+  else yield { field: 'team', code: 'unknownTeam', values: { id: teamId } };
   if (matchId && !known.ids.matches.has(matchId)) {
-    yield ['expectedReturnMatchId', `unknown match: matches/ has no “${matchId}”`];
+    yield { field: 'expectedReturnMatchId', code: 'unknownMatch', values: { id: matchId } };
   }
 }
 
 const transfers = (record, known) => unknownPlayer('playerId', record.playerId, known);
 
-export const REFERENCE_CHECKS = { availability, transfers };
+/** An unknown team is only reported, unless it stands for a team whose goals and cards would then be lost. */
+function* matches(match, { ids }) {
+  const isOrphan = ({ teamId }) => ids.teams.has(teamId) && !hasTeam(match, teamId);
+  for (const field of SIDES.map((side) => `${side}TeamId`)) {
+    const id = match[field];
+    if (id && !ids.teams.has(id) && match.events.some(isOrphan)) {
+      yield { field, code: 'unknownTeam', values: { id } };
+    }
+  }
+}
+
+const CHECKS = { availability, transfers, matches };
+
+/** `known` has the `teams` in service, and the `ids` of the teams and matches that have a file. */
+export const referenceFaults = (kind, record, known) => [...(CHECKS[kind]?.(record, known) ?? [])];

@@ -5,18 +5,17 @@ const STILL_MS = 400;
 const STILL_AFTER_ABSENCE_MS = 3000;
 
 const ESSENTIAL_KINDS = ['teams', 'matches'];
-const MEANWHILE = 'what was last read stays in service';
 
 /** The fault of a folder that is not there, or has lost its teams or its matches, if that is so. */
-export function absenceOf({ folder, shelves }, layout) {
+export function missingFolderFault({ folder, collections }, layout) {
   if (layout.error) {
-    const state = layout.error === 'ENOENT' ? 'is missing' : `cannot be read (${layout.error})`;
-    return { file: folder, field: 'folder', cause: `${state}; ${MEANWHILE}` };
+    const code = layout.error === 'ENOENT' ? 'folderMissing' : 'folderUnreadable';
+    return { file: folder, part: 'folder', code, values: { error: layout.error } };
   }
   const lost = ESSENTIAL_KINDS.find(
-    (kind) => shelves[kind].view().ids.size > 0 && layout.namesOf(kind).length === 0,
+    (kind) => collections[kind].view().ids.size > 0 && layout.namesOf(kind).length === 0,
   );
-  return lost && { file: `${lost}/`, field: 'folder', cause: `is missing; ${MEANWHILE}` };
+  return lost && { file: `${lost}/`, part: 'folder', code: 'folderMissing' };
 }
 
 export function createRemovals(isAbsent, now = () => performance.now()) {
@@ -25,7 +24,7 @@ export function createRemovals(isAbsent, now = () => performance.now()) {
   let returnUntil = 0;
 
   return {
-    /** Told how many files of a kind are missing, says whether they may go. */
+    /** Whether a kind's `count` missing files may be withdrawn now. */
     allows(kind, count) {
       const hasChanged = count !== (missing.get(kind) ?? 0);
       missing.set(kind, count);

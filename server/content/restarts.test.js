@@ -1,4 +1,4 @@
-// What a feed serves after it is killed and started again on a folder with slips.
+// What a feed serves after it is killed and started again on a folder with faults.
 import assert from 'node:assert/strict';
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -125,8 +125,8 @@ test('pictures that were made before are in service before any is read', async (
   const [folder, state] = [folderWith(files), folderWith()];
   const before = await storeOf(folder, state).load();
   const store = storeOf(folder, state);
-  await store.shelves.articles.refresh();
-  await store.shelves.pictures.refresh({ mayRead: () => false });
+  await store.collections.articles.refresh();
+  await store.collections.pictures.refresh({ mayRead: () => false });
   assert.equal(before.content.pictures.length, 2);
   assert.deepEqual(store.snapshot({ strays: [] }).content, before.content);
 });

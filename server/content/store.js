@@ -1,18 +1,18 @@
-// The content in service, and its faults: each kind's shelf, and what the files say about one another.
-import { illustratorOf } from './articleBody.js';
+// The content in service, and its faults: each kind's records, and what the files say about one another.
+import { pictureResolver } from './articleBody.js';
+import { createCollection } from './collection.js';
 import { layoutOf } from './folder.js';
 import { KINDS } from './kinds.js';
 import { NO_COPIES } from './lastGood.js';
 import { reviewTournament } from './match/index.js';
-import { REFERENCE_CHECKS } from './references.js';
-import { createShelf } from './shelf.js';
+import { referenceFaults } from './references.js';
 
-export const describeFault = ({ file, field, cause }) => `${file}: ${field}: ${cause}`;
+export { describeFault } from '../../contract/faults/index.js';
 
 const byKind = (make) => Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, make(kind)]));
 
-/** Works a result out again only when an argument differs from the last call's. */
-function remembered(compute) {
+/** Computes again only when an argument differs from the last call's. */
+function memoizeLast(compute) {
   let last;
   return (...args) => {
     if (!last || args.some((arg, place) => arg !== last.args[place]))
@@ -29,48 +29,52 @@ export function createContentStore(
   folder,
   { kinds = Object.keys(KINDS), lastGood = NO_COPIES, now = Date.now, onChange = () => {} } = {},
 ) {
-  const shelves = byKind((kind) => {
-    const check = (record) => [...(REFERENCE_CHECKS[kind]?.(record, tournament()) ?? [])];
-    return createShelf({ folder, kind, lastGood, check, onChange });
+  const collections = byKind((kind) => {
+    const check = (record) => referenceFaults(kind, record, tournament());
+    return createCollection({ folder, kind, lastGood, check, onChange });
   });
-  const faultIn = (kind, id, field, cause) => ({ file: shelves[kind].fileOf(id), field, cause, kind, id });
+  const faultIn = (kind, id, fault) => ({ file: collections[kind].fileOf(id), kind, id, ...fault });
 
   // A reference to a file that exists but is broken is that file's fault, so `ids` has the broken ones too.
-  const tournamentOf = remembered((teams, matches) => ({
+  const tournamentOf = memoizeLast((teams, matches) => ({
     teams: teams.records,
     matches: matches.records,
     ids: { teams: teams.ids, matches: matches.ids },
   }));
-  const tournament = () => tournamentOf(shelves.teams.view(), shelves.matches.view());
+  const tournament = () => tournamentOf(collections.teams.view(), collections.matches.view());
 
-  const recheckAgainst = remembered(() =>
-    Object.keys(REFERENCE_CHECKS).forEach((kind) => shelves[kind].recheck()),
-  );
+  // Each runs again when its argument has changed.
+  const recheckMatches = memoizeLast(() => collections.matches.recheck());
+  const recheckEditorial = memoizeLast(() => {
+    collections.availability.recheck();
+    collections.transfers.recheck();
+  });
 
-  const matchFaults = remembered((known, time) =>
-    reviewTournament(known, { now: time, ids: known.ids }).faults.map(({ id, field, cause }) =>
-      faultIn('matches', id, field, cause),
+  const tournamentFaults = memoizeLast((known, time) =>
+    reviewTournament(known, { now: time, ids: known.ids }).faults.map((fault) =>
+      faultIn(fault.kind, fault.id, fault),
     ),
   );
 
-  const illustratorFor = remembered(illustratorOf);
-  const illustrated = remembered((articles, illustrate) => {
-    const results = articles.map(illustrate);
+  const resolverFor = memoizeLast(pictureResolver);
+  const withPictures = memoizeLast((articles, resolve) => {
+    const results = articles.map(resolve);
     return {
       records: results.map(({ record }) => record),
-      faults: results.flatMap(({ record, slips }) =>
-        slips.map((slip) => faultIn('articles', record.id, ...slip)),
+      faults: results.flatMap(({ record, faults }) =>
+        faults.map((fault) => faultIn('articles', record.id, fault)),
       ),
     };
   });
 
-  const renditions = remembered((pictures) => pictures.flatMap(({ full, thumbnail }) => [full, thumbnail]));
+  const renditions = memoizeLast((pictures) => pictures.flatMap(({ full, thumbnail }) => [full, thumbnail]));
 
   /** What is in service now. `layout` is the top of the folder, for its strays. */
   function snapshot({ strays }) {
-    recheckAgainst(tournament());
-    const views = byKind((kind) => shelves[kind].view());
-    const articles = illustrated(views.articles.records, illustratorFor(views.pictures));
+    recheckMatches(collections.teams.view());
+    recheckEditorial(tournament());
+    const views = byKind((kind) => collections[kind].view());
+    const articles = withPictures(views.articles.records, resolverFor(views.pictures));
     return {
       content: {
         ...byKind((kind) => views[kind].records),
@@ -79,7 +83,7 @@ export function createContentStore(
       },
       faults: [
         ...Object.values(views).flatMap(({ faults }) => faults),
-        ...matchFaults(tournament(), now()),
+        ...tournamentFaults(tournament(), now()),
         ...articles.faults,
         ...strays,
       ],
@@ -88,7 +92,7 @@ export function createContentStore(
   }
 
   async function readAll() {
-    for (const kind of Object.keys(KINDS)) if (kinds.includes(kind)) await shelves[kind].refresh();
+    for (const kind of Object.keys(KINDS)) if (kinds.includes(kind)) await collections[kind].refresh();
     return snapshot(layoutOf(folder));
   }
 
@@ -96,11 +100,12 @@ export function createContentStore(
 
   return {
     folder,
-    shelves,
+    collections,
+    shelves: collections,
     snapshot,
-    /** Reads what has changed, and gives the snapshot. Calls take turns. */
+    /** Reads what has changed, and gives the snapshot. Calls run one at a time. */
     load: () => (loading = loading.then(readAll, readAll)),
     /** The file that is read for an id, even while it is broken. */
-    fileOf: (kind, id) => shelves[kind].fileOf(id),
+    fileOf: (kind, id) => collections[kind].fileOf(id),
   };
 }

@@ -1,7 +1,7 @@
 // From the YAML of an editorial or team file to its checked fields, with its faults in an editor's words.
 import { isScalar, LineCounter, parseDocument, visit } from 'yaml';
-import { isNull } from './fields.js';
-import { ContentError } from './text.js';
+import { causeOf, isNull } from './fields.js';
+import { ContentError, FENCE } from './text.js';
 
 // The failsafe schema leaves every value as text, so that 1.500 arrives as it was typed.
 const OPTIONS = { schema: 'failsafe', prettyErrors: false, logLevel: 'error' };
@@ -15,7 +15,7 @@ const OPEN_QUOTE = /^("[^"]*|'[^']*)$/;
 const quoted = (value) => JSON.stringify(value);
 
 /** Puts quotes around the sentences that YAML would refuse or cut, such as “[VIDEO] El # 10: golazo”. */
-function quoteSentences(text, slips) {
+function quoteSentences(text, faults) {
   return text.replace(SENTENCE, (line, start, name, typed) => {
     if (!SIGNS.test(typed) || OPEN_QUOTE.test(typed) || /^#\s+\D/.test(typed)) return line;
     const { errors, warnings, contents } = parseDocument(`value: ${typed}`, OPTIONS);
@@ -28,29 +28,23 @@ function quoteSentences(text, slips) {
     const cut = typed.slice(node.value.length);
     if (/^ ?#(\S| \d+\b)/.test(cut)) return start + quoted(typed);
     if (cut.startsWith(' #')) {
-      slips.push([
-        name,
-        `“${cut.trim()}” is taken for a comment and left out; to show it, write ${start}${quoted(typed)}, or else put it on a line of its own`,
-      ]);
+      const values = { comment: cut.trim(), example: start + quoted(typed) };
+      faults.push({ field: name, code: 'takenForComment', values });
     }
     return line;
   });
 }
 
-const addQuotes = (line) => {
-  const [, name, value] = /^\s*([^:]+): +(.+)$/.exec(line) ?? [];
-  return `put quotes around the value${name ? `: ${name}: ${quoted(value.trim())}` : ''}`;
-};
-
-function causeOf({ code }, line) {
-  if (code === 'DUPLICATE_KEY') return `“${line.split(':')[0].trim()}” is given twice; keep one`;
-  if (code === 'MULTIPLE_DOCS') return 'a line of --- starts a second record; give each its own file';
-  if (/^ *\t/.test(line)) return 'is indented with a tab; indent with spaces';
-  if (!/:(\s|$)/.test(line)) return 'write each line as “name: value”, with a space after the colon';
-  const value = line.slice(line.search(/:(\s|$)/) + 1).trim();
-  if (OPEN_QUOTE.test(value)) return 'a quotation mark is opened and not closed';
-  if (SIGNS.test(value)) return `a sign here has a meaning of its own; ${addQuotes(line)}`;
-  return 'this line or the next is indented wrongly; check the spaces at their starts';
+function syntaxCause({ code }, line) {
+  const [, name, value = ''] = /^\s*(.*?):(?:\s+(.*?))?\s*$/.exec(line) ?? [];
+  if (FENCE.test(line)) return { code: 'codeFence' };
+  if (code === 'DUPLICATE_KEY') return { code: 'nameGivenTwice', values: { name } };
+  if (code === 'MULTIPLE_DOCS') return { code: 'secondRecord' };
+  if (/^ *\t/.test(line)) return { code: 'tabIndent' };
+  if (name === undefined) return { code: 'notAField' };
+  if (OPEN_QUOTE.test(value)) return { code: 'unclosedQuote' };
+  if (SIGNS.test(value)) return { code: 'specialSign', values: { example: `${name}: ${quoted(value)}` } };
+  return { code: 'wrongIndent' };
 }
 
 function parseYaml(text) {
@@ -58,24 +52,25 @@ function parseYaml(text) {
   const document = parseDocument(text, { ...OPTIONS, lineCounter });
   function refuse(offset, cause) {
     const { line } = lineCounter.linePos(offset);
-    throw ContentError.of(`line ${line}`, cause(text.split('\n')[line - 1]));
+    throw new ContentError({ line, ...cause(text.split('\n')[line - 1]) });
   }
 
   const [error] = [...document.errors, ...document.warnings];
   // The parser notices an open quotation mark only at the end of the text.
   const openQuote = error && /: +("[^"\n]*|'[^'\n]*)$/m.exec(text);
-  if (error) refuse(Math.min(error.pos[0], openQuote?.index ?? Infinity), (line) => causeOf(error, line));
-  if (!document.contents) throw ContentError.of('file', 'is empty');
+  const offset = error && (FENCE.exec(text)?.index ?? Math.min(error.pos[0], openQuote?.index ?? Infinity));
+  if (error) refuse(offset, (line) => syntaxCause(error, line));
+  if (!document.contents) throw new ContentError({ part: 'file', code: 'empty' });
   visit(document, {
     Alias(key, alias) {
-      if (!alias.resolve(document)) refuse(alias.range[0], (line) => causeOf({}, line));
+      if (!alias.resolve(document)) refuse(alias.range[0], (line) => syntaxCause({}, line));
     },
     Scalar(key, scalar) {
       const { type, comment, range } = scalar;
       if (key === 'value' && isNull(scalar)) scalar.value = '';
       // YAML would silently cut “Club #1” down to “Club”.
       if (type === 'PLAIN' && comment && /^ #\S/.test(text.slice(range[1], range[1] + 3))) {
-        refuse(range[0], (line) => `“ #” starts a comment; ${addQuotes(line)}`);
+        refuse(range[0], () => ({ code: 'startsComment' }));
       }
     },
   });
@@ -84,12 +79,19 @@ function parseYaml(text) {
 
 const fieldName = (path) => path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' ');
 
-/** The `fields`, and the `slips` that do not hold them back, as `[field, cause]`. */
+const faultOf = (issue) => ({
+  ...(issue.path.length > 0 ? { field: fieldName(issue.path) } : { part: 'file' }),
+  ...causeOf(issue),
+});
+
+// YAML takes neither a no-break space, as pasted from a web page, nor a tab for a space.
+const withPlainSpaces = (text) =>
+  text.replaceAll('\u00A0', ' ').replace(/^\t+/gm, (tabs) => '    '.repeat(tabs.length));
+
+/** The `fields`, and the `faults` that do not hold them back. */
 export function readFields(yaml, schema) {
-  const slips = [];
-  // Text pasted from a web page brings no-break spaces, which YAML does not take for spaces.
-  const { data, error } = schema.safeParse(parseYaml(quoteSentences(yaml.replaceAll('\u00A0', ' '), slips)));
-  if (error)
-    throw new ContentError(error.issues.map(({ path, message }) => [fieldName(path) || 'file', message]));
-  return { fields: data, slips };
+  const faults = [];
+  const { data, error } = schema.safeParse(parseYaml(quoteSentences(withPlainSpaces(yaml), faults)));
+  if (error) throw new ContentError(...error.issues.map(faultOf));
+  return { fields: data, faults };
 }

@@ -1,5 +1,6 @@
 // Match files as an editor types them, published without a folder or a server.
 import { readFileSync } from 'node:fs';
+import { describeFault } from '../../contract/faults/index.js';
 import { inPackage } from '../cli/options.js';
 import { readMatch, reviewTournament } from '../content/match/index.js';
 import { createContentStore } from '../content/store.js';
@@ -31,10 +32,10 @@ export function publish(texts, { among = [], teams = real.teams, now, isReplay, 
   const instant = now === undefined ? undefined : new Date(now).getTime();
   const edition = editionOf(content, { now: instant ?? Date.parse('2026-08-01T00:00Z'), isReplay });
   const faults = [
-    ...read.flatMap(({ record, slips }) => slips.map(([field, cause]) => ({ id: record.id, field, cause }))),
+    ...read.flatMap(({ record, faults }) => faults.map((fault) => ({ id: record.id, ...fault }))),
     ...reviewTournament(content, { now: instant }).faults,
   ];
-  return { edition, faults: faults.map(({ id, field, cause }) => `${id}: ${field}: ${cause}`) };
+  return { edition, faults: faults.map((fault) => describeFault({ ...fault, file: fault.id })) };
 }
 
 export const scoreOf = ({ homeScore = '?', awayScore = '?' }) => `${homeScore}–${awayScore}`;

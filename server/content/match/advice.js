@@ -1,16 +1,18 @@
+import { FENCE } from '../text.js';
+
 const count = (text, pattern) => text.match(pattern)?.length ?? 0;
 
-/** What is wrong with text that YAML refuses, in an editor's words. */
+/** The likely cause of a line that YAML refuses. */
 export function adviceFor(source) {
   const text = source.replace(/(^|\s)#.*/g, '');
   const [, glued, value] = /(?:^|[\s{,])([a-z_]+):([^\s,}]+)/i.exec(text) ?? [];
   const [, runOn, next] = /(\w+: +[^\s,:{}]+) +(\w+):/.exec(text) ?? [];
-  if (glued) return `put a space after the colon, as in “${glued}: ${value.slice(0, 30)}”`;
-  if (count(text, /[{[]/g) > count(text, /[}\]]/g)) return 'a { or [ is opened and never closed';
-  if (count(text, /[{[]/g) < count(text, /[}\]]/g)) return 'a } or ] is closed and was never opened';
-  if (runOn && text.includes('{')) return `put a comma between “${runOn}” and “${next}”`;
-  if (count(text, /"/g) % 2 === 1) return 'a quotation mark is opened and never closed';
-  if (/^[\s-]*\{|\bteam:/.test(text)) return 'write it as { name: value, name: value }';
-  if (/^[\s-]*\w+: +\S/.test(text)) return 'put quotes around a value that holds “: ” or starts with a sign';
-  return 'write it as “name: value”';
+  if (FENCE.test(text)) return { code: 'codeFence' };
+  if (glued) return { code: 'noSpaceAfterColon', values: { example: `${glued}: ${value.slice(0, 30)}` } };
+  if (count(text, /[{[]/g) > count(text, /[}\]]/g)) return { code: 'unclosedBracket' };
+  if (count(text, /[{[]/g) < count(text, /[}\]]/g)) return { code: 'unopenedBracket' };
+  if (runOn && text.includes('{')) return { code: 'noComma', values: { before: runOn, after: next } };
+  if (count(text, /"/g) % 2 === 1) return { code: 'unclosedQuote' };
+  if (/^[\s-]*\{|\bteam:/.test(text)) return { code: 'notAnEntry' };
+  return { code: /^[\s-]*\w+: +\S/.test(text) ? 'needsQuotes' : 'notAField' };
 }

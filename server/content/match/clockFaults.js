@@ -8,10 +8,17 @@ const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MOST_HOURS_EARLY = 2;
 const MOST_HOURS_IN_PLAY = 4;
 const MOST_HOURS_SUSPENDED = 36;
+const MOST_MINUTES_LATE = 30;
+// Past this the folder is taken for a rehearsal or an archive, in which nobody awaits a kickoff.
+const OVERDUE_REPORTED_MS = 7 * 24 * HOUR_MS;
+// The kickoff may have been entered a little late.
+const MOST_MINUTES_AHEAD = 10;
 
-function* eventsPastNinety({ events }, cause) {
+const asAddedTime = (minute) => ({ example: `90+${minute - 90}` });
+
+function* eventsPastNinety({ events }, code) {
   for (const event of events.filter((one) => one.minute > 90)) {
-    yield [`events #${event.entry + 1} minute`, `${cause}; write 90+${event.minute - 90}`];
+    yield { field: `events #${event.entry + 1} minute`, code, values: asAddedTime(event.minute) };
   }
 }
 
@@ -22,32 +29,35 @@ const isInNormalTime = ({ minute, period, stamps, afterExtraTime }) =>
 
 function* extraTimeInGroup(file) {
   const { minute, period, stamps, afterExtraTime } = file;
-  const cause = 'a group match has no extra time';
-  if (minute > 90) yield ['minute', `${cause}; write 90+${minute - 90}`];
-  if (isPastNormalTime(period)) yield ['period', cause];
-  if (afterExtraTime) yield ['afterExtraTime', cause];
-  yield* eventsPastNinety(file, cause);
-  for (const name of Object.keys(stamps).filter(isPastNormalTime)) yield [`periods ${name}`, cause, true];
+  const code = 'noExtraTimeInGroup';
+  if (minute > 90) yield { field: 'minute', code: 'minutePastGroupMatch', values: asAddedTime(minute) };
+  if (isPastNormalTime(period)) yield { field: 'period', code };
+  if (afterExtraTime) yield { field: 'afterExtraTime', code };
+  yield* eventsPastNinety(file, 'minutePastGroupMatch');
+  for (const name of Object.keys(stamps).filter(isPastNormalTime)) {
+    yield { field: `periods ${name}`, code, isLeftOut: true };
+  }
 }
 
 export function* stampFaults(file, match) {
   const { status, stamps, suspensions } = file;
   if (file.stage === 'GROUP') yield* extraTimeInGroup(file);
-  else if (isInNormalTime(file)) yield* eventsPastNinety(file, 'no period of extra time has started');
+  else if (isInNormalTime(file)) yield* eventsPastNinety(file, 'minutePastNormalTime');
 
   const stamped = PERIODS.filter((name) => stamps[name]);
   for (const [index, name] of stamped.entries()) {
     const { start, end } = stamps[name];
     const before = stamps[stamped[index - 1]];
-    if (end < start) yield [`periods ${name}`, 'ends before it starts'];
-    if (start < (before?.end ?? before?.start)) yield [`periods ${name}`, 'starts before the last one ends'];
+    if (end < start) yield { field: `periods ${name}`, code: 'endsBeforeStart' };
+    if (start < (before?.end ?? before?.start))
+      yield { field: `periods ${name}`, code: 'overlapsLastPeriod' };
   }
   for (const { start, end, entry } of suspensions) {
-    if (end < start) yield [`suspensions #${entry + 1}`, 'ends before it starts'];
+    if (end < start) yield { field: `suspensions #${entry + 1}`, code: 'endsBeforeStart' };
   }
 
   const hasBegun = stamped.some((name) => stamps[name].start !== undefined);
-  if (status === 'SCHEDULED' && hasBegun) yield ['status', 'is SCHEDULED, but a period has started'];
+  if (status === 'SCHEDULED' && hasBegun) yield { field: 'status', code: 'scheduledButStarted' };
   const isOpen = suspensions.some(({ end }) => end === undefined);
   if (
     status === 'SUSPENDED' &&
@@ -56,14 +66,34 @@ export function* stampFaults(file, match) {
     match.minute === undefined &&
     match.period !== 'PENALTIES'
   ) {
-    yield ['suspensions', 'needs an entry with the start of this one, for the minute to stand still'];
+    yield { field: 'suspensions', code: 'suspensionNotListed' };
   }
 }
 
-// A cause here never quotes the time, so that it is reported once.
+/** Events in a minute that the match has not reached. Those past 90 have a fault of their own. */
+export function* earlyEvents(file, match) {
+  if (!isUnderWay(file) || match.minute === undefined) return;
+  const periodEnd = file.periods.find(({ name }) => name === match.period)?.to ?? Infinity;
+  // A change made in the break is given the next period's first minute.
+  const latest = Math.min(match.minute + MOST_MINUTES_AHEAD, periodEnd + (match.status === 'LIVE' ? 0 : 1));
+  const isReported = (minute) => minute > 90 && (file.stage === 'GROUP' || isInNormalTime(file));
+  for (const { minute, entry } of file.events) {
+    if (minute > latest && !isReported(minute)) {
+      yield { field: `events #${entry + 1} minute`, code: 'minuteAhead', values: { minute } };
+    }
+  }
+}
+
+// No value here is the present time, so that each fault is reported once.
 export function* clockFaults(file, match, { now }) {
-  if (now === undefined || !isUnderWay(file)) return;
+  if (now === undefined) return;
   const kickoff = Date.parse(file.kickoffUtc);
+  const isOverdue = now - kickoff > MOST_MINUTES_LATE * MINUTE_MS && now - kickoff < OVERDUE_REPORTED_MS;
+  if (file.status === 'SCHEDULED' && isOverdue) {
+    yield { field: 'status', code: 'kickoffOverdue', values: { minutes: MOST_MINUTES_LATE } };
+  }
+  if (!isUnderWay(file)) return;
+
   const stamps = [...Object.values(file.stamps), ...file.suspensions]
     .flatMap(({ start, end }) => [start, end])
     .filter((instant) => instant !== undefined);
@@ -71,16 +101,24 @@ export function* clockFaults(file, match, { now }) {
   const hours = match.interruption ? MOST_HOURS_SUSPENDED : MOST_HOURS_IN_PLAY;
 
   if (kickoff - now > MOST_HOURS_EARLY * HOUR_MS) {
-    yield ['status', `is ${file.status}, but the kickoff is not until ${file.kickoffUtc}`];
+    yield {
+      field: 'status',
+      code: 'startedTooEarly',
+      values: { status: file.status, kickoff: file.kickoffUtc },
+    };
   } else if (now - latest > hours * HOUR_MS) {
-    yield ['status', `has been ${file.status} for over ${hours} hours; is the match FINISHED?`];
+    yield { field: 'status', code: 'neverFinished', values: { status: file.status, hours } };
   } else if (stamps.length > 0 && latest - now > CLOCK_SKEW_MS && file.minute === undefined) {
-    yield ['periods', 'has a time that is still to come; check its date and its zone'];
+    yield { field: 'periods', code: 'stampInFuture' };
   } else if (
     file.minute === undefined &&
     match.status === 'LIVE' &&
     match.addedMinute >= MOST_ADDED_MINUTES
   ) {
-    yield [`periods ${match.period}`, `has run ${MOST_ADDED_MINUTES} minutes over; give it its end`];
+    yield {
+      field: `periods ${match.period}`,
+      code: 'periodOverrun',
+      values: { minutes: MOST_ADDED_MINUTES },
+    };
   }
 }

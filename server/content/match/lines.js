@@ -5,16 +5,17 @@ export const isFiller = ({ text }) => /^\s*(#.*|---\s*)?$/.test(text);
 /** A dash or a brace opens an entry, even behind a key that was hit by mistake. */
 export const opensEntry = ({ text }) => /^\s*-|^\W*(\w\W*)?\{/.test(text);
 
-/** An event or a kick, which nothing may leave out in passing. */
-export const isOfPlay = (line) => opensEntry(line) && /\b(id|minute|type|team|scored)\b/i.test(line.text);
+/** Such a line is never dropped along with a broken line beside it. */
+export const isEventOrKick = (line) =>
+  opensEntry(line) && /\b(id|minute|type|team|scored)\b/i.test(line.text);
 
-export const continuesField = (line) => isOfPlay(line) || /^\s*[}\]],?\s*$/.test(line.text);
+export const continuesField = (line) => isEventOrKick(line) || /^\s*[}\]],?\s*$/.test(line.text);
 
 /** Whether a block holds entries rather than fields. */
 export function isList(lines) {
   const outer = lines.filter(({ depth }) => depth <= lines[0].depth);
   const entries = outer.filter((line) => /^\s*(- +\w+:|-? *\{ *\w+:.*\})/.test(line.text));
-  return lines.some(isOfPlay) || entries.length * 2 > outer.length;
+  return lines.some(isEventOrKick) || entries.length * 2 > outer.length;
 }
 
 export const startOf = ({ start, text }) => start + text.search(/\S/);
@@ -42,7 +43,7 @@ export function withDepths(allLines) {
     const [before, own, after] = [-1, 0, 1].map((step) => depths[index + step]);
     const isMidBlock = open.has(after) || (after > before && opensBlock(lines[index - 1]));
     const depth =
-      own < after && own <= before && isMidBlock && holdsValue(line) && !isOfPlay(line) ? after : own;
+      own < after && own <= before && isMidBlock && holdsValue(line) && !isEventOrKick(line) ? after : own;
     for (const level of open) if (level > depth) open.delete(level);
     open.add(depth);
     return { ...line, depth };

@@ -1,8 +1,8 @@
 // A match file's text as a tree that knows its lines. Where YAML refuses the whole, it is given the file
-// field by field and entry by entry, so that a slip stays in its own line.
+// field by field and entry by entry, so that a typo affects only its own line.
 //
 // A node has `line`, `start`, `end` and `source`, and one of `value` (text), `items` (nodes),
-// `fields` (`{ name, line, start, end, node }`) or `problem` (why it cannot be read).
+// `fields` (`{ name, line, start, end, node }`) or `problem` (the code and values of why it cannot be read).
 import { isAlias, isMap, isSeq, LineCounter, parseDocument } from 'yaml';
 import { isNull } from '../fields.js';
 import { ContentError } from '../text.js';
@@ -13,7 +13,7 @@ import {
   holdsValue,
   isFiller,
   isList,
-  isOfPlay,
+  isEventOrKick,
   linesOf,
   opensEntry,
   piecesOf,
@@ -45,8 +45,7 @@ function createReader(text, isJson) {
       return { ...place, isFlow, fields };
     }
     const { value, type } = (isAlias(parsed) ? parsed.resolve(document) : parsed) ?? {};
-    if (value === undefined)
-      return { ...place, problem: 'write the value out, in quotes if it starts with *' };
+    if (value === undefined) return { ...place, problem: { code: 'unknownAlias' } };
     if (isNull({ type, value })) return { ...place, value: '' };
     // YAML takes the end of “El #10 marca” for a comment.
     const isCut = type === 'PLAIN' && /^ #(\S| \d)/.test(text.slice(place.end, place.end + 4));
@@ -75,7 +74,7 @@ function createReader(text, isJson) {
     const source = lines.map((line, index) => '\n'.repeat(gapBefore(index)) + line.text).join('');
     const { node } = parse(source, lines[0].start);
     if (!node?.fields && (brokenPieces += 1) > MOST_BROKEN_PIECES) {
-      throw ContentError.of('file', 'has too many lines that cannot be read; is it a match file?');
+      throw new ContentError({ part: 'file', code: 'tooManyBrokenLines' });
     }
     return node;
   }
@@ -83,30 +82,25 @@ function createReader(text, isJson) {
   function problemOf(lines) {
     const place = span(startOf(lines[0]), endOf(lines.at(-1)));
     if (place.end === text.length) {
-      throw ContentError.of(`line ${lineAt(place.end)}`, 'the file stops in the middle of this line');
+      throw new ContentError({ line: lineAt(place.end), code: 'endsMidLine' });
     }
     return { ...place, problem: adviceFor(lines[0].text) };
   }
 
   function readField(lines) {
-    const whole = !isOfPlay(lines[0]) && parseLines(lines);
+    const whole = !isEventOrKick(lines[0]) && parseLines(lines);
     if (whole?.fields) return whole.fields;
 
     const [head, ...rest] = lines;
-    const [field] = (rest.length > 0 && !isOfPlay(head) && parseLines([head])?.fields) || [];
+    const [field] = (rest.length > 0 && !isEventOrKick(head) && parseLines([head])?.fields) || [];
     if (field?.node.value === '') {
       const node = readBlock(rest);
       return [{ ...field, end: node.end, node }];
     }
     const [own, others] = field || holdsValue(head) ? [[head], rest] : [lines, []];
     // Leaving these out could take every later goal with them.
-    const stray = own.find(isOfPlay);
-    if (stray) {
-      throw ContentError.of(
-        `line ${lineAt(stray.start)}`,
-        'this entry belongs to no list; it must follow “events:” or the entry before it',
-      );
-    }
+    const stray = own.find(isEventOrKick);
+    if (stray) throw new ContentError({ line: lineAt(stray.start), code: 'entryOutsideList' });
     return [field ?? brokenField(own), ...readFields(others)];
   }
 
@@ -148,20 +142,15 @@ function createReader(text, isJson) {
   return { readWhole: () => parse(text, 0), readPieces };
 }
 
-/** Throws a ContentError if the text is no group of fields, or if its slips cannot be kept to their lines. */
+/** Throws a ContentError if the text is no group of fields, or if its typos cannot be kept to their lines. */
 export function outlineOf(text, ending = '.yaml') {
   const isJson = ending.toLowerCase() === '.json';
   // Text pasted from a web page brings no-break spaces, which YAML does not take for spaces.
   const { readWhole, readPieces } = createReader(text.replaceAll('\u00A0', ' '), isJson);
-  // JSON is YAML too. A program wrote it, so a fault in its syntax says nothing good of the rest.
+  // JSON is YAML too. A program wrote it, so after a syntax error none of it is trusted.
   const { node, errorLine } = readWhole();
   const outline = errorLine && !isJson ? readPieces() : node;
   if (outline?.fields) return outline;
-  if (errorLine) {
-    throw ContentError.of(
-      `line ${errorLine}`,
-      'cannot be read from here; check its commas, quotes and brackets',
-    );
-  }
-  throw ContentError.of('file', node ? 'must be a group of “name: value” fields' : 'is empty');
+  if (errorLine) throw new ContentError({ line: errorLine, code: 'syntax' });
+  throw new ContentError({ part: 'file', code: node ? 'notAGroup' : 'empty' });
 }

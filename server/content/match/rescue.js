@@ -1,4 +1,4 @@
-// A slip in the line of a goal or a kick must not cost the score, so these are made out word by word.
+// A typo in the line of a goal or a kick must not change the score, so such a line is read word by word.
 import { isGoal } from '../../../contract/index.js';
 import { ContentError } from '../text.js';
 import { nameOf } from './readers.js';
@@ -15,8 +15,7 @@ function legibleFields(node, path, shape) {
       .map(([, , value]) => value.replace(/["';]/g, '').trim());
 
   if (valuesOf('team').length > 1 && valuesOf('type' in shape ? 'type' : 'scored').length > 1) {
-    const cause = `${nameOf(path)}: holds more than one entry; begin each on its own line, with “- ”`;
-    throw new ContentError([[`line ${node.line}`, cause]]);
+    throw new ContentError({ line: node.line, field: nameOf(path), code: 'joinedEntries' });
   }
   return Object.fromEntries(
     Object.entries(shape).map(([wanted, schema]) => {
@@ -28,14 +27,14 @@ function legibleFields(node, path, shape) {
 
 export const rescueGoal = (shape) => (node, path) => {
   const event = legibleFields(node, path, shape);
-  if (event.type && !isGoal(event)) return { outcome: 'The line is left out' };
-  if (event.type && event.team) return { kept: event, outcome: 'The goal still counts' };
-  return { outcome: `${event.type ? 'THIS GOAL IS' : 'IF THIS IS A GOAL, IT IS'} MISSING FROM THE SCORE` };
+  if (event.type && !isGoal(event)) return { outcome: 'lineLeftOut' };
+  if (event.type && event.team) return { kept: event, outcome: 'goalCounts' };
+  return { outcome: event.type ? 'goalMissing' : 'goalMayBeMissing' };
 };
 
 export const rescueKick = (shape) => (node, path) => {
   const kick = legibleFields(node, path, shape);
   return kick.team && kick.scored !== undefined
-    ? { kept: kick, outcome: 'The kick still counts' }
-    : { outcome: 'THIS KICK IS MISSING FROM THE SHOOT-OUT' };
+    ? { kept: kick, outcome: 'kickCounts' }
+    : { outcome: 'kickMissing' };
 };

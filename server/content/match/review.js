@@ -1,13 +1,13 @@
 // The tournament as it would be published, and what is wrong with it. No fault found here holds a file back.
 import { momentAt } from '../../tournament/moment.js';
 import { deriveTournament } from '../../tournament/tournament.js';
-import { clockFaults, stampFaults } from './clockFaults.js';
+import { clockFaults, earlyEvents, stampFaults } from './clockFaults.js';
 import { playerFaults } from './playerFaults.js';
 import { scoreFaults, statsFaults } from './scoreFaults.js';
 import { teamFaults } from './teamFaults.js';
 
-// Each yields `[field, cause]`, and a third `true` if something is left out of the feed for it.
-const CHECKS = [teamFaults, playerFaults, scoreFaults, statsFaults, stampFaults, clockFaults];
+// Each yields `{ field, code, values }`, with `isLeftOut` if something is left out of the feed for it.
+const CHECKS = [teamFaults, playerFaults, scoreFaults, statsFaults, stampFaults, earlyEvents, clockFaults];
 
 const idsOf = (records) => new Set(records.map(({ id }) => id));
 
@@ -25,9 +25,11 @@ export function reviewTournament(content, { now, ids } = {}) {
   };
 
   const faults = content.matches.flatMap((file) =>
-    CHECKS.flatMap((check) => [...check(file, bracket.played.get(file.id), context)]).map(
-      ([field, cause, isLeftOut = false]) => ({ id: file.id, field, cause, isLeftOut }),
-    ),
+    CHECKS.flatMap((check) => [...check(file, bracket.played.get(file.id), context)]).map((fault) => ({
+      kind: 'matches',
+      id: file.id,
+      ...fault,
+    })),
   );
   return { matches, standings, faults };
 }

@@ -95,6 +95,36 @@ test('the clock shows up a match that is live too early or for too long', () => 
   assert.equal(faultsAt('2026-06-24T21:50Z') + faultsAt('2026-06-24T23:50Z', running), '');
 });
 
+test('a match that is still SCHEDULED long after its kickoff is reported', () => {
+  const faultsAt = (now, status = 'SCHEDULED') =>
+    publish(inGroup(`status: ${status}`), { now }).faults.join();
+  assert.match(faultsAt('2026-06-24T22:50Z'), /status: is still SCHEDULED over 30 minutes after its kickoff/);
+  assert.equal(faultsAt('2026-06-25T08:00Z'), faultsAt('2026-06-24T22:50Z'));
+  assert.equal(faultsAt('2026-06-24T22:20Z') + faultsAt('2026-06-25T08:00Z', 'POSTPONED'), '');
+});
+
+test('an event in a minute that the match has not reached is reported', () => {
+  const firstHalf = (end = '') => `periods:\n  FIRST_HALF: { start: 2026-06-24T22:00Z, end: ${end} }`;
+  const faultsWith = (minute, now, clock = firstHalf()) =>
+    publish(inGroup('status: LIVE', clock, listOf('events', GOAL.replace('39', minute))), {
+      now,
+    }).faults.join();
+  assert.match(faultsWith(83, '2026-06-24T22:38Z'), /events #1 minute: 83 is ahead of the match’s clock/);
+  assert.match(faultsWith(83), /83 is ahead/);
+  assert.match(faultsWith(38, '2026-06-24T22:08Z'), /38 is ahead/);
+  assert.match(faultsWith(47, '2026-06-24T22:47Z'), /47 is ahead/);
+  assert.equal(faultsWith(40, '2026-06-24T22:38Z') + faultsWith('45+2', '2026-06-24T22:47Z'), '');
+  assert.equal(faultsWith(46, '2026-06-24T22:55Z', firstHalf('2026-06-24T22:48Z')), '');
+});
+
+test('an awarded score need not agree with the goals, but must be stated', () => {
+  const awarded = (...lines) =>
+    publish(inGroup('status: FINISHED\nawarded: yes', listOf('events', GOAL), ...lines));
+  const { edition, faults } = awarded('homeScore: 0\nawayScore: 3');
+  assert.deepEqual([scoreOf(edition.match('m1').match), faults], ['0–3', []]);
+  assert.match(awarded().faults.join(), /awarded: needs status: FINISHED, with homeScore and awayScore/);
+});
+
 test('without one squad line, every match and result stays, and the player is reported', () => {
   const teams = real.teams.map((team) => ({ ...team, squad: team.squad.filter(({ id }) => id !== 'mar-2') }));
   const { edition, faults } = publish({}, { among: real.matches, teams });

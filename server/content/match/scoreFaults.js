@@ -8,13 +8,12 @@ import { isShootoutDecided, tallyOf } from '../../tournament/shootout.js';
 const ROUNDING = 1;
 
 /** `count` is Score or Pens, and `counted` what the listed goals or kicks make it. */
-function* disagreement(file, count, counted, source) {
+function* disagreement(file, count, counted, code) {
   const stated = SIDES.map((side) => file[side + count]);
   const wrong = SIDES.find((side, index) => stated[index] !== undefined && stated[index] !== counted[index]);
   if (!wrong) return;
   const published = stated.map((figure, index) => figure ?? counted[index]).join('–');
-  const mend = `correct it, or delete home${count} and away${count}`;
-  yield [wrong + count, `the score is ${published}, but the ${source} make it ${counted.join('–')}; ${mend}`];
+  yield { field: wrong + count, code, values: { stated: published, counted: counted.join('–') } };
 }
 
 function* shootoutFaults(file, match) {
@@ -22,34 +21,36 @@ function* shootoutFaults(file, match) {
   if (match.homePens === undefined) return;
   const field = shootout.length > 0 ? 'shootout' : 'homePens';
   if (file.stage === 'GROUP' || match.homeScore !== match.awayScore) {
-    yield [field, 'belongs to a drawn knockout match only'];
+    yield { field, code: 'needlessShootout' };
   }
   if (shootout.length === 0) return;
 
   const counted = SIDES.map((side) => tallyOf(shootout, match[`${side}TeamId`]).scored);
-  yield* disagreement(file, 'Pens', counted, 'kicks');
+  yield* disagreement(file, 'Pens', counted, 'kicksDisagree');
   const twice = shootout.find(({ teamId }, index) => teamId === shootout[index - 1]?.teamId);
   const late = shootout.find((kick, index) => isShootoutDecided(shootout.slice(0, index)));
-  if (twice) yield [`shootout #${twice.entry + 1} team`, `“${twice.teamId}” took the kick before it too`];
-  else if (late) yield [`shootout #${late.entry + 1}`, 'comes after the shoot-out was decided'];
+  if (twice)
+    yield {
+      field: `shootout #${twice.entry + 1} team`,
+      code: 'kickOutOfTurn',
+      values: { team: twice.teamId },
+    };
+  else if (late) yield { field: `shootout #${late.entry + 1}`, code: 'kickAfterDecision' };
   else if (winningSide(match) && !isShootoutDecided(shootout)) {
-    yield ['status', 'is FINISHED, but the kicks have not decided the shoot-out'];
+    yield { field: 'status', code: 'shootoutUndecided' };
   }
 }
 
 // Two editors enter the same goal, or a line is pasted twice. One of the two may still lack its scorer.
-function* twinGoals({ events }) {
+function* repeatedGoals({ events }) {
   const goals = events.filter(isGoal);
   for (const [index, goal] of goals.entries()) {
-    const isTwin = (other) =>
+    const isSame = (other) =>
       other.teamId === goal.teamId &&
       byMinute(other, goal) === 0 &&
       (!other.playerId || !goal.playerId || other.playerId === goal.playerId);
-    if (goals.slice(0, index).some(isTwin)) {
-      yield [
-        `events #${goal.entry + 1}`,
-        'repeats a goal of the same minute, and both count; is it the same one?',
-      ];
+    if (goals.slice(0, index).some(isSame)) {
+      yield { field: `events #${goal.entry + 1}`, code: 'repeatedGoal' };
     }
   }
 }
@@ -60,32 +61,36 @@ export function* scoreFaults(file, match) {
 
   for (const count of ['Score', 'Pens']) {
     const missing = SIDES.filter((side) => file[side + count] === undefined);
-    if (missing.length === 1) yield [missing[0] + count, 'is missing; give both sides or neither'];
+    if (missing.length === 1) yield { field: missing[0] + count, code: 'oneSideOnly' };
   }
   if (hasTeams && !file.awarded && file.events.length + goals.length > 0) {
-    yield* disagreement(file, 'Score', Object.values(scoreFrom(match, goals)), 'goal events');
+    yield* disagreement(file, 'Score', Object.values(scoreFrom(match, goals)), 'goalsDisagree');
   }
-  if (!hasKickedOff(file) && goals.length > 0) yield ['status', `is ${file.status}, but a goal is listed`];
+  if (!hasKickedOff(file) && goals.length > 0)
+    yield { field: 'status', code: 'goalBeforeKickoff', values: { status: file.status } };
   if (file.status === 'FINISHED' && hasTeams && !hasScore(match)) {
-    yield ['status', 'is FINISHED with no score; list the goals, or give homeScore and awayScore'];
+    yield { field: 'status', code: 'finishedWithoutScore' };
   }
   if (file.stage !== 'GROUP' && hasResult(match) && !winningSide(match)) {
     const score = `${match.homeScore}–${match.awayScore}`;
-    yield ['status', `is FINISHED at ${score} with no winner; a knockout match needs a goal or a shoot-out`];
+    yield { field: 'status', code: 'finishedWithoutWinner', values: { score } };
   }
-  yield* twinGoals(match);
-  yield* shootoutFaults(file, match);
+  if (file.awarded && (file.status !== 'FINISHED' || !hasScore(file))) {
+    yield { field: 'awarded', code: 'awardedWithoutResult' };
+  }
+  yield* repeatedGoals(match);
+  if (!file.awarded) yield* shootoutFaults(file, match);
 }
 
 export function* statsFaults({ stats }) {
   const [home, away] = SIDES.map((side) => stats[side]?.possession);
   if (Math.abs(home + away - 100) > ROUNDING) {
-    yield ['stats possession', `${home} and ${away} add up to ${home + away}, not 100`];
+    yield { field: 'stats possession', code: 'possessionSum', values: { home, away, sum: home + away } };
   }
   for (const side of SIDES) {
     const { shots, shotsOnTarget } = stats[side] ?? {};
     if (shotsOnTarget > shots) {
-      yield [`stats ${side} shotsOnTarget`, `${shotsOnTarget} is more than the ${shots} shots`];
+      yield { field: `stats ${side} shotsOnTarget`, code: 'moreOnTarget', values: { shots, shotsOnTarget } };
     }
   }
 }

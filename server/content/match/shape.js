@@ -12,18 +12,21 @@ import {
   STATUSES,
 } from '../../../contract/index.js';
 import * as field from '../fields.js';
-import { each, entries, entry, group, wording } from './readers.js';
+import { each, entries, entry, group, freeText } from './readers.js';
 import { rescueGoal, rescueKick } from './rescue.js';
 
 const shirt = field.whole(99, 1);
 const tally = field.whole(99);
 const minutes = field.row(field.matchMinute, 99);
 const stamp = field.instant.transform((iso) => Date.parse(iso));
-const name = field.reference.refine((typed) => id.safeParse(typed).success, 'is empty or a reserved word');
+const notReserved = (schema) =>
+  schema.refine((typed) => id.safeParse(typed).success, field.issueFor('reservedWord'));
+const name = notReserved(field.reference);
+const entryId = notReserved(field.identifier);
 const slot = field
   .text()
   .transform((typed) => typed.toUpperCase())
-  .refine(parseSlot, 'must look like 1A, 2B, 3ABCDF, W74 or L101');
+  .refine(parseSlot, field.issueFor('notSlot'));
 const note = field.text(200).transform((typed) => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 const percentage = z.preprocess(
   (typed) => (typeof typed === 'string' ? typed.replace(/\s*%\s*$/, '') : typed),
@@ -31,7 +34,7 @@ const percentage = z.preprocess(
 );
 
 const EVENT = {
-  id: name,
+  id: entryId,
   minute: field.matchMinute,
   type: field.oneOf([...EVENT_TYPES, 'SECOND_YELLOW']),
   team: name,
@@ -42,13 +45,13 @@ const EVENT = {
   at: stamp,
 };
 
-const KICK = { id: name, team: name, player: shirt, scored: field.yesOrNo, at: stamp };
+const KICK = { id: entryId, team: name, player: shirt, scored: field.yesOrNo, at: stamp };
 
 const LINEUP = {
   formation: field.text(20),
   starters: field
     .row(shirt, 11)
-    .refine((numbers) => new Set(numbers).size === 11, 'must be eleven different shirt numbers'),
+    .refine((numbers) => new Set(numbers).size === 11, field.issueFor('notEleven')),
 };
 
 const STATS = {
@@ -71,14 +74,14 @@ export const readMatchFields = group({
   awayTeamId: name,
   homeSlot: slot,
   awaySlot: slot,
-  homePlaceholder: wording(field.text()),
-  awayPlaceholder: wording(field.text()),
+  homePlaceholder: freeText(field.text()),
+  awayPlaceholder: freeText(field.text()),
   nextMatchId: name,
   kickoffUtc: field.instant,
-  stadium: wording(field.text()),
-  city: wording(field.text()),
+  stadium: freeText(field.text()),
+  city: freeText(field.text()),
   status: field.oneOf([...STATUSES, ...INTERRUPTIONS]),
-  note: wording(note),
+  note: freeText(note),
   period: field.oneOf(PERIODS),
   minute: field.matchMinute,
   addedMinute: tally,
@@ -93,5 +96,5 @@ export const readMatchFields = group({
   lineups: each(SIDES, entry(LINEUP, ['starters'])),
   stats: each(SIDES, group(STATS)),
   periods: each(PERIODS, entry({ start: stamp, end: stamp, lastMinute: field.matchMinute }, [])),
-  suspensions: entries(entry({ id: name, start: stamp, end: stamp }, ['start']), 20),
+  suspensions: entries(entry({ id: entryId, start: stamp, end: stamp }, ['start']), 20),
 });

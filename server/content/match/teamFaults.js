@@ -19,12 +19,12 @@ function* slotFaults(file, match, side, { bracket, teamsById, ids }) {
   const [slotName, named] = [file[`${side}Slot`], file[`${side}TeamId`]];
   const slot = parseSlot(slotName);
   if (slot?.matchId && !ids.matches.has(slot.matchId)) {
-    yield [`${side}Slot`, `unknown match: matches/ has no “${slot.matchId}”`];
+    yield { field: `${side}Slot`, code: 'unknownMatch', values: { id: slot.matchId } };
   }
   const decided = teamInSlot(slotName, bracket);
   if (slot && teamsById.has(named) && (decided ? decided !== named : !canTake(named, slot, bracket))) {
-    const instead = decided ? `, which goes to “${decided}”` : '';
-    yield [`${side}TeamId`, `“${named}” cannot take the slot ${slotName}${instead}`];
+    const values = { team: named, slot: slotName, other: decided };
+    yield { field: `${side}TeamId`, code: decided ? 'slotGoesToAnother' : 'cannotTakeSlot', values };
   }
   if (match[`${side}TeamId`]) return;
 
@@ -32,29 +32,29 @@ function* slotFaults(file, match, side, { bracket, teamsById, ids }) {
   const stalled =
     slot?.groups && (slot.place === 3 ? bracket.groups : groupsIn(slot, bracket)).find(isStalled);
   if (stalled) {
-    yield [`${side}Slot`, `stays empty until group ${stalled.group} has its four teams and six matches`];
+    yield { field: `${side}Slot`, code: 'groupIncomplete', values: { group: stalled.group } };
   } else if (hasKickedOff(file) || file.events.length > 0) {
-    const reason = slot ? `the slot ${slotName} is not decided` : 'there is no slot';
-    yield [`${side}TeamId`, `is missing, and ${reason}; the match needs its teams now`];
+    yield { field: `${side}TeamId`, code: slot ? 'slotUndecided' : 'noSlot', values: { slot: slotName } };
   }
 }
 
 export function* teamFaults(file, match, context) {
   const { teamsById, bracket, ids } = context;
-  if (match.homeTeamId && match.homeTeamId === match.awayTeamId) yield ['awayTeamId', 'is the home team too'];
+  if (match.homeTeamId && match.homeTeamId === match.awayTeamId)
+    yield { field: 'awayTeamId', code: 'playsItself' };
   if (file.nextMatchId && !ids.matches.has(file.nextMatchId)) {
-    yield ['nextMatchId', `unknown match: matches/ has no “${file.nextMatchId}”`];
+    yield { field: 'nextMatchId', code: 'unknownMatch', values: { id: file.nextMatchId } };
   }
 
   for (const side of SIDES) {
     const field = `${side}TeamId`;
     const team = teamsById.get(file[field]);
     if (file[field] && !ids.teams.has(file[field])) {
-      yield [field, `unknown team: teams/ has no “${file[field]}”`];
+      yield { field, code: 'unknownTeam', values: { id: file[field] } };
     }
     if (file.stage === 'GROUP') {
       if (team && team.group !== file.group) {
-        yield [field, `“${team.id}” is in group ${team.group}, not ${file.group}`];
+        yield { field, code: 'wrongGroup', values: { team: team.id, actual: team.group, group: file.group } };
       }
       continue;
     }
@@ -62,6 +62,6 @@ export function* teamFaults(file, match, context) {
     const isInRound = (other) =>
       other.stage === file.stage && other.id !== file.id && hasTeam(other, team.id);
     const other = team && faults.length === 0 && [...bracket.played.values()].find(isInRound);
-    yield* other ? [[field, `“${team.id}” also plays ${other.id}, in the same round`]] : faults;
+    yield* other ? [{ field, code: 'playsTwice', values: { team: team.id, match: other.id } }] : faults;
   }
 }

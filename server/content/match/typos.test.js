@@ -160,20 +160,20 @@ for (const [how, retype] of Object.entries({
 
 const asJson = (id, indent) => JSON.stringify({ ...parse(shippedMatch(id)), note: null }, null, indent);
 
-test('a JSON file gives the same match, and its slips are kept to their entries', () => {
+test('a JSON file gives the same match, and its faults are kept to their entries', () => {
   for (const indent of [0, 2, '\t']) {
     assert.deepEqual(read(asJson('m74', indent), 'm74', '.json'), read(shippedMatch('m74'), 'm74'));
   }
-  const { record, slips } = read(asJson('m74', 2).replace('"minute": 65', '"minute": -1'), 'm74', '.json');
-  assert.deepEqual([record.events.length, slips.length], [21, 1]);
+  const { record, faults } = read(asJson('m74', 2).replace('"minute": 65', '"minute": -1'), 'm74', '.json');
+  assert.deepEqual([record.events.length, faults.length], [21, 1]);
 });
 
 test('a program’s 19.0 is the shirt 19, and its note is one line', () => {
   const text = asJson('m74', 2)
     .replace('"player": 19', '"player": 19.0')
     .replace('null', '"Lluvia\\nfuerte\\u0000"');
-  const { record, slips } = read(text, 'm74', '.json');
-  assert.deepEqual([slips, record.events[0].playerId, record.note], [[], 'par-19', 'Lluvia fuerte']);
+  const { record, faults } = read(text, 'm74', '.json');
+  assert.deepEqual([faults, record.events[0].playerId, record.note], [[], 'par-19', 'Lluvia fuerte']);
 });
 
 test('a file that is cut short is refused, wherever the cut', () => {
@@ -202,7 +202,7 @@ function mistyped(line, { place, missed, hit }) {
   return line.slice(0, at) + hit + line.slice(at + missed);
 }
 
-test('no slip in one line changes what another line publishes', () => {
+test('no typo in one line changes what another line publishes', () => {
   const lines = shippedMatch('m74').split('\n');
   const values = [...lines.keys()].filter(
     (index) => /: \S/.test(lines[index]) && !/^(status|stadium|city|kickoffUtc|stage)/.test(lines[index]),
@@ -222,8 +222,8 @@ test('no slip in one line changes what another line publishes', () => {
   fc.assert(
     fc.property(fc.noBias(fc.constantFrom(...values)), keystrokes, (index, keystroke) => {
       const others = factsOf(read(lines.toSpliced(index, 1).join('\n'), 'm74').record);
-      const slipped = lines.with(index, mistyped(lines[index], keystroke)).join('\n');
-      const facts = new Set(factsOf(read(slipped, 'm74').record));
+      const retyped = lines.with(index, mistyped(lines[index], keystroke)).join('\n');
+      const facts = new Set(factsOf(read(retyped, 'm74').record));
       assert.deepEqual(
         others.filter((fact) => !facts.has(fact)),
         [],
@@ -233,7 +233,7 @@ test('no slip in one line changes what another line publishes', () => {
   );
 });
 
-test('no slip in a goal’s line changes the score without a report that says so', () => {
+test('no typo in a goal’s line changes the score without a report that says so', () => {
   fc.assert(
     fc.property(keystrokes, (keystroke) => {
       const line = mistyped(`  - ${GOAL}`, keystroke);

@@ -1,17 +1,17 @@
-// The system's word that something changed in a folder. It makes a save quick; the polls make it certain.
+// File-system events for the content folder. They make a save quick, but can be missed, so it is polled too.
 import { watch } from 'node:fs';
 import path from 'node:path';
 import { statOf } from './folder.js';
 import { KINDS } from './kinds.js';
 
-/** `onHint(kind)` has no kind for the top of the folder. One watch a folder serves 10,000 files as it does one. */
-export function createHints(folder, onHint) {
+/** `onEvent(kind)` has no kind for the top of the folder. One watch a folder serves 10,000 files as it does one. */
+export function createFileEvents(folder, onEvent) {
   // By a folder's identity, so that one put in another's place gets a watch of its own.
   const watches = new Map();
 
   function open(place, kind) {
     try {
-      return watch(place, () => onHint(kind)).on('error', () => onHint(kind));
+      return watch(place, () => onEvent(kind)).on('error', () => onEvent(kind));
     } catch {
       // The folder has just gone, or the system has no watch to give.
       return undefined;
@@ -39,7 +39,7 @@ export function createHints(folder, onHint) {
     for (const [identity, [place, kind]] of wanted) {
       if (watches.has(identity)) continue;
       watches.set(identity, open(place, kind));
-      onHint(kind);
+      onEvent(kind);
     }
   }
 

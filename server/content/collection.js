@@ -1,4 +1,4 @@
-// One kind of content in service: for each id, the last version of its file that was good.
+// The records of one kind: for each id, the last version of its file that was good.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { contentHash } from '../hash.js';
@@ -7,20 +7,21 @@ import { KINDS } from './kinds.js';
 import { inTurns } from './pace.js';
 import { ContentError } from './text.js';
 
-const faultsOf = (error) => error.faults ?? [['file', `cannot be read (${error.code ?? error.message})`]];
+const unreadable = (error) => ({ code: 'unreadable', values: { error: error.code ?? error.message } });
+const faultsOf = (error) => error.faults ?? [{ part: 'file', ...unreadable(error) }];
 
 /**
  * `check(record)` gives the references that hold a record back. `onChange({ file, isGone })` hears of each
  * save that enters service, and each file that leaves it.
  */
-export function createShelf({ folder, kind, lastGood, check, onChange }) {
+export function createCollection({ folder, kind, lastGood, check, onChange }) {
   const { read, maxBytes, maxFiles, isRendered } = KINDS[kind];
   // By id: { file, version, hash, latest, faults, record }. `latest` is what the file reads as now, and is
   // unset while it is broken; `record` is what is served.
   const entries = new Map();
   let strays = [];
-  let isFirstLook = true;
-  // What the store sees. It is worked out again after a change, and is the same object until then.
+  let isFirstRefresh = true;
+  // Cached until something changes, so that the store can compare by identity.
   let view;
   let records;
 
@@ -31,7 +32,7 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
     records = view = undefined;
   }
 
-  function recallText(id, entry) {
+  function restoreText(id, entry) {
     const copy = lastGood.recall(kind, id);
     try {
       if (copy) serve(entry, read(copy.bytes, id, endingOf(copy.file)).record);
@@ -40,22 +41,22 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
     }
   }
 
-  function recallRendering(id, entry) {
+  function restoreRendering(id, entry) {
     const { record, version, hash } = lastGood.recall(kind, id) ?? {};
     if (!record) return;
     Object.assign(entry, { version, hash });
     serve(entry, record);
   }
 
-  function admit(id, entry) {
+  function serveIfGood(id, entry) {
     const { latest } = entry;
     const refusals = latest && check(latest.record);
-    if (latest) entry.faults = [...latest.slips, ...refusals];
+    if (latest) entry.faults = [...latest.faults, ...refusals];
     view = undefined;
     if (!latest || refusals.length > 0) {
-      if (!entry.record && !isRendered) recallText(id, entry);
+      if (!entry.record && !isRendered) restoreText(id, entry);
     } else if (latest.copy) {
-      // Kept first, so that whatever a reader has seen is there after a kill.
+      // The copy is written first, so that anything served also survives a crash.
       lastGood.keep(kind, id, latest.copy);
       latest.copy = undefined;
       serve(entry, latest.record);
@@ -68,7 +69,8 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
     const isAsListed = () => versionOf(statIn(file)) === version;
     let outcome, hash;
     try {
-      if (size > maxBytes) throw ContentError.of('size', `${size} bytes is over the limit of ${maxBytes}`);
+      if (size > maxBytes)
+        throw new ContentError({ part: 'size', code: 'tooLarge', values: { size, limit: maxBytes } });
       const bytes = readFileSync(path.join(folder, file));
       if (!isAsListed()) return;
       hash = contentHash(bytes);
@@ -76,16 +78,16 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
         entry.version = version;
         return;
       }
-      const { record, slips } = await read(bytes, id, endingOf(file));
+      const { record, faults } = await read(bytes, id, endingOf(file));
       const copy = { file, version, hash, ...(isRendered ? { record } : { bytes }) };
-      outcome = { version, latest: { record, slips, copy } };
+      outcome = { version, latest: { record, faults, copy } };
     } catch (error) {
       if (!isAsListed()) return;
-      // A read that the system refused is tried again at the next look.
+      // A read that the system refused is tried again at the next refresh.
       outcome = { version: error.syscall ? undefined : version, latest: undefined, faults: faultsOf(error) };
     }
     Object.assign(entry, outcome, { file, hash });
-    admit(id, entry);
+    serveIfGood(id, entry);
   }
 
   function remove(id) {
@@ -96,16 +98,16 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
     if (entry?.record) onChange({ file: entry.file, isGone: true });
   }
 
-  function enlist(listed, refuse) {
+  function addEntry(listed, refuse) {
     const { file, id, version } = listed;
     if (entries.has(id)) return;
     if (entries.size >= maxFiles) {
-      refuse({ file, field: 'file', cause: `is past the limit of ${maxFiles} for ${kind}`, kind, id });
+      refuse({ file, kind, id, part: 'file', code: 'tooManyFiles', values: { limit: maxFiles, kind } });
       return;
     }
-    entries.set(id, { file, faults: [], versionAtStart: isFirstLook ? version : undefined });
+    entries.set(id, { file, faults: [], versionAtStart: isFirstRefresh ? version : undefined });
     view = undefined;
-    if (isRendered) recallRendering(id, entries.get(id));
+    if (isRendered) restoreRendering(id, entries.get(id));
   }
 
   function setStrays(faults) {
@@ -121,15 +123,17 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
     const listing = await listKind(folder, kind).catch((error) => {
       if (!error.syscall) throw error;
       if (error.code === 'ENOENT') return;
-      setStrays([{ file: `${kind}/`, field: 'folder', cause: `cannot be read (${error.code})`, kind }]);
+      setStrays([{ file: `${kind}/`, kind, part: 'folder', ...unreadable(error) }]);
     });
     if (!listing) return;
     const { files, strays: found } = listing;
 
-    const missing = (isFirstLook ? lastGood.idsOf(kind) : [...entries.keys()]).filter((id) => !files.has(id));
-    if (isFirstLook || mayRemove(missing.length)) await inTurns(missing, remove);
-    await inTurns(files.values(), (listed) => enlist(listed, (fault) => found.push(fault)));
-    isFirstLook = false;
+    const missing = (isFirstRefresh ? lastGood.idsOf(kind) : [...entries.keys()]).filter(
+      (id) => !files.has(id),
+    );
+    if (isFirstRefresh || mayRemove(missing.length)) await inTurns(missing, remove);
+    await inTurns(files.values(), (listed) => addEntry(listed, (fault) => found.push(fault)));
+    isFirstRefresh = false;
 
     const changed = [...files.values()].filter(({ file, id, version }) => {
       const entry = entries.get(id);
@@ -137,7 +141,7 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
     });
     if (changed.length > 0 || found.length > strays.length) await settle?.();
     setStrays(found.filter(({ file }) => statIn(file)));
-    // A save by delete and rename must not hand the id to a stray twin for a moment.
+    // A save by delete and rename must not briefly hand the id to another file that has it too.
     const isBack = (old, file) =>
       old !== file &&
       !found.some((stray) => stray.file === old) &&
@@ -150,11 +154,11 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
     });
   }
 
-  function look() {
+  function buildView() {
     const all = [...entries];
     records ??= all.flatMap(([, { record }]) => record ?? []);
     const faults = all.flatMap(([id, { file, faults }]) =>
-      faults.map(([field, cause]) => ({ file, field, cause, kind, id })),
+      faults.map((fault) => ({ file, kind, id, ...fault })),
     );
     return {
       records,
@@ -167,8 +171,8 @@ export function createShelf({ folder, kind, lastGood, check, onChange }) {
   return {
     refresh,
     /** To be called when what `check` consults has changed. */
-    recheck: () => entries.forEach((entry, id) => entry.latest && admit(id, entry)),
-    view: () => (view ??= look()),
+    recheck: () => entries.forEach((entry, id) => entry.latest && serveIfGood(id, entry)),
+    view: () => (view ??= buildView()),
     fileOf: (id) => entries.get(id)?.file,
   };
 }

@@ -1,0 +1,182 @@
+export const english = {
+  line: 'line {{line}}',
+
+  parts: {
+    file: 'file',
+    name: 'name of file',
+    folder: 'folder',
+    size: 'size',
+    place: 'place',
+    encoding: 'encoding',
+    frontMatter: 'front matter',
+    body: 'body',
+    picture: 'picture',
+  },
+
+  outcomes: {
+    goalCounts: 'The goal still counts',
+    kickCounts: 'The kick still counts',
+    cardLeftOut: 'The card is left out',
+    lineLeftOut: 'The line is left out',
+    goalMissing: 'THIS GOAL IS MISSING FROM THE SCORE',
+    goalMayBeMissing: 'IF THIS IS A GOAL, IT IS MISSING FROM THE SCORE',
+    kickMissing: 'THIS KICK IS MISSING FROM THE SHOOT-OUT',
+  },
+
+  causes: {
+    // Files and folders
+    empty: 'is empty',
+    unreadable: 'cannot be read ({{error}})',
+    notUtf8: 'is not UTF-8; save the file as UTF-8',
+    conflictMarkers:
+      'two versions were merged here; keep one, and delete the lines of <<<<<<<, ======= and >>>>>>>',
+    codeFence: 'a line of ``` was pasted with the text; delete it, and whatever is outside it',
+    tooLarge: '{{size}} bytes is over the limit of {{limit}}',
+    tooManyFiles: 'is past the limit of {{limit}} for {{kind}}',
+    misplaced: 'is not read here; the top of the folder holds {{places}}',
+    notAFile: 'is not a file; a folder within this one is not read',
+    wrongEnding: 'must end in {{endings}} or {{lastEnding}}',
+    badFileName: 'must have 1 to 120 letters or digits, and be no reserved word',
+    duplicateId: '{{file}} has the id “{{id}}” too, and is the one read; remove one of them',
+    notMatchNumber: 'must be the match’s number, such as m12.yaml',
+    notTeamCode: 'must be the team’s three-letter code',
+    idDiffers: 'differs from the file’s name, {{id}}',
+    folderMissing: 'is missing; what was last read stays in service',
+    folderUnreadable: 'cannot be read ({{error}}); what was last read stays in service',
+
+    // Syntax
+    syntax: 'cannot be read from here; check its commas, quotes and brackets',
+    tooManyBrokenLines: 'has too many lines that cannot be read; is it a match file?',
+    endsMidLine: 'the file stops in the middle of this line',
+    cutShort: 'is missing; is the file cut short?',
+    noFrontMatter: 'must open the file, between two lines of ---',
+    secondRecord: 'a line of --- starts a second record; give each its own file',
+    noSpaceAfterColon: 'put a space after the colon, as in “{{example}}”',
+    unclosedBracket: 'a { or [ is opened and never closed',
+    unopenedBracket: 'a } or ] is closed and was never opened',
+    noComma: 'put a comma between “{{before}}” and “{{after}}”',
+    unclosedQuote: 'a quotation mark is opened and not closed',
+    notAnEntry: 'write it as { name: value, name: value }',
+    notAField: 'write it as “name: value”, with a space after the colon',
+    needsQuotes: 'put quotes around a value that holds “: ” or starts with a sign',
+    specialSign: 'a sign here has a meaning of its own; put quotes around the value: {{example}}',
+    startsComment: '“ #” starts a comment; put quotes around a value that holds it',
+    takenForComment:
+      '“{{comment}}” is taken for a comment and left out; to show it, write {{example}}, or else put it on a line of its own',
+    unknownAlias: 'write the value out, in quotes if it starts with *',
+    tabIndent: 'is indented with a tab; indent with spaces',
+    wrongIndent: 'this line or the next is indented wrongly; check the spaces at their starts',
+    entryOutsideList: 'this entry belongs to no list; it must follow “events:” or the entry before it',
+    joinedEntries: 'holds more than one entry; begin each on its own line, with “- ”',
+    looseNumber: 'stands alone; between { and }, part a row of numbers with spaces',
+    unusualLayout: 'is laid out in an unusual way',
+
+    // Fields
+    missing: 'is missing',
+    unknownField: 'is not a field here; the fields are {{names}}',
+    givenTwice: 'is given twice',
+    nameGivenTwice: '“{{name}}” is given twice; keep one',
+    notOneValue: 'must be one value, not a list or a group of fields; put quotes around it',
+    notAGroup: 'must be a group of “name: value” fields',
+    notAList: 'must be a list, with “- ” before each entry',
+    tooManyEntries: 'is over the limit of {{limit}} entries',
+    onlyForType: 'belongs to a {{type}} only',
+    onlyForCard: 'belongs to a card only',
+
+    // Values
+    tooLong: '“{{typed}}” is over the limit of {{limit}} characters',
+    notWhole: '“{{typed}}” must be a whole number from {{least}} to {{limit}}',
+    notOneOf: '“{{typed}}” must be one of {{words}}',
+    notYesOrNo: '“{{typed}}” must be true or false',
+    notCurrency: '“{{typed}}” must look like USD or VES',
+    notWebsite: '“{{typed}}” must be an https address, such as https://example.com',
+    notAmount: '“{{typed}}” must be a number such as 1500 or 1500.50',
+    ambiguousAmount: '“{{typed}}” can be read two ways; write {{larger}} or {{smaller}}',
+    notDay: '“{{typed}}” must be a day with its year first, such as 2026-06-24',
+    ambiguousDay:
+      '“{{typed}}” can be read with the day or the month first; write the year first, such as 2026-06-24',
+    notInstant: '“{{typed}}” must be a date and time with its zone, such as 2026-06-24T18:00-04:00',
+    noZone: '“{{typed}}” has no time zone; add Z for UTC, or an offset such as -04:00',
+    unrealOffset: '“{{typed}}” has an offset that no place has; they run from -12:00 to +14:00',
+    unrealDate: '“{{typed}}” is not a real date and time',
+    notMinute: '“{{typed}}” must be a minute up to 120, such as 67, or added time such as 45+2',
+    notSlot: 'must look like 1A, 2B, 3ABCDF, W74 or L101',
+    reservedWord: 'is empty or a reserved word',
+    notEleven: 'must be eleven different shirt numbers',
+    unknownFlag: '“{{typed}}” is not a flag of the circle-flags package, such as mx or gb-sct',
+    notShirt: 'must be a shirt number from 1 to 99',
+    shirtTaken: 'is another player’s number too',
+    noName: 'has no name',
+
+    // Articles and pictures
+    deadLink:
+      'the link to “{{address}}” is shown as plain text; the app opens only addresses that start with https://',
+    referencePicture: 'write a picture as ![description](name of file)',
+    foreignPicture: '“{{name}}” is on another server and is left out; put the file in pictures/',
+    unknownPicture: 'pictures/ has no “{{name}}”, so it is left out',
+    brokenPicture: 'must be a whole image of at most {{megapixels}} megapixels ({{error}})',
+
+    // Players
+    unknownPlayer: 'unknown player: no squad in teams/ has “{{id}}”',
+    alreadyOff: '“{{player}}” has already left the pitch',
+    neverOn: '“{{player}}” did not start, and has not come on',
+    namedTwice: '“{{player}}” is named twice in the line',
+    alreadyOn: '“{{player}}” is playing already; player is who comes on',
+    alreadySentOff: '“{{player}}” has already been sent off',
+    alreadyBooked: '“{{player}}” has a YELLOW already; write SECOND_YELLOW if they were sent off',
+    noFirstYellow: '“{{player}}” has no earlier YELLOW',
+    bannedPlayer:
+      '“{{player}}” is banned from this match by a card in {{match}}; if the ban was lifted, give that card ban: 0',
+
+    // Scores and statistics
+    goalsDisagree:
+      'the score is {{stated}}, but the goal events make it {{counted}}; correct it, or delete homeScore and awayScore',
+    kicksDisagree:
+      'the score is {{stated}}, but the kicks make it {{counted}}; correct it, or delete homePens and awayPens',
+    oneSideOnly: 'is missing; give both sides or neither',
+    repeatedGoal: 'repeats a goal of the same minute, and both count; is it the same one?',
+    goalBeforeKickoff: 'is {{status}}, but a goal is listed',
+    finishedWithoutScore: 'is FINISHED with no score; list the goals, or give homeScore and awayScore',
+    finishedWithoutWinner:
+      'is FINISHED at {{score}} with no winner; a knockout match needs a goal or a shoot-out',
+    awardedWithoutResult: 'needs status: FINISHED, with homeScore and awayScore',
+    shootoutUndecided: 'is FINISHED, but the kicks have not decided the shoot-out',
+    needlessShootout: 'belongs to a drawn knockout match only',
+    kickOutOfTurn: '“{{team}}” took the kick before it too',
+    kickAfterDecision: 'comes after the shoot-out was decided',
+    possessionSum: '{{home}} and {{away}} add up to {{sum}}, not 100',
+    moreOnTarget: '{{shotsOnTarget}} is more than the {{shots}} shots',
+
+    // Teams
+    unknownTeam: 'unknown team: teams/ has no “{{id}}”',
+    unknownMatch: 'unknown match: matches/ has no “{{id}}”',
+    notPlaying: '“{{team}}” is not playing in this match',
+    notKnownToPlay: '“{{team}}” is not known to be playing in this match',
+    cannotTakeSlot: '“{{team}}” cannot take the slot {{slot}}',
+    slotGoesToAnother: '“{{team}}” cannot take the slot {{slot}}, which goes to “{{other}}”',
+    groupIncomplete: 'stays empty until group {{group}} has its four teams and six matches',
+    slotUndecided: 'is missing, and the slot {{slot}} is not decided; the match needs its teams now',
+    noSlot: 'is missing, and there is no slot; the match needs its teams now',
+    playsItself: 'is the home team too',
+    wrongGroup: '“{{team}}” is in group {{actual}}, not {{group}}',
+    playsTwice: '“{{team}}” also plays {{match}}, in the same round',
+    drawDecides:
+      'is missing, so the order of the draw decides the final places of {{teams}}, who are level on everything else',
+
+    // Time
+    noExtraTimeInGroup: 'a group match has no extra time',
+    minutePastGroupMatch: 'a group match has no extra time; write {{example}}',
+    minutePastNormalTime: 'no period of extra time has started; write {{example}}',
+    minuteAhead: '{{minute}} is ahead of the match’s clock; correct it, or write added time as 45+2',
+    endsBeforeStart: 'ends before it starts',
+    overlapsLastPeriod: 'starts before the last one ends',
+    scheduledButStarted: 'is SCHEDULED, but a period has started',
+    kickoffOverdue:
+      'is still SCHEDULED over {{minutes}} minutes after its kickoff; start the match, postpone it or move its kickoff',
+    suspensionNotListed: 'needs an entry with the start of this one, for the minute to stand still',
+    startedTooEarly: 'is {{status}}, but the kickoff is not until {{kickoff}}',
+    neverFinished: 'has been {{status}} for over {{hours}} hours; is the match FINISHED?',
+    stampInFuture: 'has a time that is still to come; check its date and its zone',
+    periodOverrun: 'has run {{minutes}} minutes over; give it its end',
+  },
+};
