@@ -4,6 +4,7 @@ import { createStream } from '../feed/stream.js';
 import { controlRoutes } from './controlRoutes.js';
 import { NOT_FOUND, addFeedRoutes, feedHeadersFor } from './feedRoutes.js';
 import { addLiveRoute } from './liveRoute.js';
+import { addPolicyRoute } from './policyRoute.js';
 import { send } from './send.js';
 import { addWebRoutes } from './webRoutes.js';
 
@@ -50,6 +51,7 @@ export function createApp({ feed, clock, standIn, webFolder, health, maxListener
   addFeedRoutes(app, { feed, clock, feedHeaders, standIn });
   addLiveRoute(app, { stream, clock, standIn });
   app.get('/health', (request, reply) => send(reply, health(), ['Cache-Control', 'no-store']));
+  addPolicyRoute(app, { feed });
   if (standIn) app.register(controlRoutes, { prefix: '/_control', feed, stream, clock, standIn });
   if (webFolder) addWebRoutes(app, webFolder);
   return app;

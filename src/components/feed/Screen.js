@@ -20,11 +20,25 @@ function RefreshAction({ path }) {
   return <BarAction icon="refresh-cw" label={t('feed.refresh')} disabled={refreshing} onPress={onRefresh} />;
 }
 
+function Subtitle({ style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Text
+      variant="caption"
+      tone="onBar"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.subtitle, style]}
+      {...props}
+    />
+  );
+}
+
 /**
  * A screen's frame: the app bar over its body. With `path` it keeps that path, or each of a list, fresh, and says
  * when it cannot keep the first so; `agePath` gives the age of what shows while `path` itself has never loaded.
  */
-export function Screen({ title, path, agePath, actions, canRefresh = Boolean(path), children }) {
+export function Screen({ title, subtitle, path, agePath, actions, canRefresh = Boolean(path), children }) {
   const styles = useStyles();
   const { t } = useWording();
   const navigation = useNavigation();
@@ -49,10 +63,12 @@ export function Screen({ title, path, agePath, actions, canRefresh = Boolean(pat
           >
             {title ?? t(`screens.${name}`)}
           </Text>
-          {isReplay && (
-            <Text variant="caption" tone="onBar" maxFontSizeMultiplier={1.3} style={styles.replay}>
-              {t('feed.replay')}
-            </Text>
+          {(subtitle || isReplay) && (
+            <View style={styles.subtitles}>
+              {subtitle ? <Subtitle style={styles.shrinking}>{subtitle}</Subtitle> : null}
+              {subtitle && isReplay ? <Subtitle aria-hidden>·</Subtitle> : null}
+              {isReplay && <Subtitle>{t('feed.replay')}</Subtitle>}
+            </View>
           )}
         </View>
         {actions}
@@ -70,6 +86,8 @@ const useStyles = themedStyles((roles) => ({
   titles: { flex: 1 },
   indented: { paddingLeft: GUTTER - 4 },
   title: { fontSize: 21, lineHeight: 25 },
-  replay: { fontSize: 12, lineHeight: 14 },
+  subtitles: { flexDirection: 'row', gap: 6 },
+  subtitle: { fontSize: 12, lineHeight: 14 },
+  shrinking: { flexShrink: 1 },
   body: { flex: 1, width: '100%', maxWidth: 900, alignSelf: 'center' },
 }));

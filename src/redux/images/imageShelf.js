@@ -1,6 +1,6 @@
 // A folder of images by address. A file is named `<address>-<bytes>.<type>`, so the folder is its own index.
 import { plainName } from '../../device';
-import { createQueue } from '../createQueue';
+import { createQueue } from '../../createQueue';
 
 const ANY = Symbol('any image');
 

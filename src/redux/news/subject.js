@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { paths } from '../../feed';
 import { createBackfill } from '../createBackfill';
-import { createQueue } from '../createQueue';
+import { createQueue } from '../../createQueue';
 import { answerReceived, pageDropped, selectAnswer, selectPage, streamHeard } from '../feed';
 import { bodiesSlice } from './bodiesSlice';
 import { bodyFolder } from './bodyFiles';
