@@ -16,7 +16,7 @@ const ESM = [
 // Android runs every test. iOS runs those that reach code, or a stand-in, that differs between the phones.
 const TESTS = {
   android: ['{src,test/app}/**/*.test.js'],
-  ios: ['test/app/{backup,reminders,screens,shell}.test.js'],
+  ios: ['test/app/{backup,reminders,screens,shell}.test.js', '{src,test/app}/**/*.platform.test.js'],
 };
 
 module.exports = {
