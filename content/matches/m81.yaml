@@ -9,7 +9,7 @@ events:
   - { minute: 51, type: SUB, team: bih, player: 26, off: 11, at: 2026-07-02T01:16:19Z }
   - { minute: 51, type: SUB, team: bih, player: 20, off: 8, at: 2026-07-02T01:16:19Z }
   - { minute: 51, type: SUB, team: bih, player: 6, off: 14, at: 2026-07-02T01:16:19Z }
-  - { minute: 64, type: RED, team: usa, player: 20, at: 2026-07-02T01:30:03Z }
+  - { minute: 64, type: RED, team: usa, player: 20, ban: 0, at: 2026-07-02T01:30:03Z }
   - { minute: 75, type: SUB, team: bih, player: 15, off: 18, at: 2026-07-02T01:40:41Z }
   - { minute: 75, type: SUB, team: bih, player: 23, off: 5, at: 2026-07-02T01:40:41Z }
   - { minute: 80, type: YELLOW, team: bih, at: 2026-07-02T01:45:15Z }

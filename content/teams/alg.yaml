@@ -34,5 +34,6 @@ squad:
     20: Adil Boulbina
     25: Farès Ghedjemis
 
+worldRanking: 28
 order: 2
 group: J

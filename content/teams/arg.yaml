@@ -34,5 +34,6 @@ squad:
     21: José Manuel López
     22: Lautaro Martínez
 
+worldRanking: 1
 order: 1
 group: J

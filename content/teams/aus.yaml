@@ -34,5 +34,6 @@ squad:
     23: Nishan Velupillay
     26: Tete Yengi
 
+worldRanking: 27
 order: 3
 group: D

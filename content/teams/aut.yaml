@@ -34,5 +34,6 @@ squad:
     14: Saša Kalajdžić
     21: Patrick Wimmer
 
+worldRanking: 24
 order: 3
 group: J

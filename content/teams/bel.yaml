@@ -34,5 +34,6 @@ squad:
     17: Charles De Ketelaere
     26: Matias Fernandez-Pardo
 
+worldRanking: 9
 order: 1
 group: G

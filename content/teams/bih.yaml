@@ -34,5 +34,6 @@ squad:
     23: Haris Tabaković
     25: Jovo Lukić
 
+worldRanking: 64
 order: 2
 group: B

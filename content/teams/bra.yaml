@@ -34,5 +34,6 @@ squad:
     25: Igor Thiago
     26: Rayan
 
+worldRanking: 6
 order: 1
 group: C

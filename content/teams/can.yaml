@@ -34,5 +34,6 @@ squad:
     20: Ali Ahmed
     24: Promise David
 
+worldRanking: 30
 order: 1
 group: B

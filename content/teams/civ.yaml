@@ -34,5 +34,6 @@ squad:
     22: Evann Guessand
     24: Bazoumana Touré
 
+worldRanking: 33
 order: 3
 group: E

@@ -34,5 +34,6 @@ squad:
     20: Yoane Wissa
     23: Simon Banza
 
+worldRanking: 46
 order: 2
 group: K

@@ -34,5 +34,6 @@ squad:
     25: Luis Suárez
     26: Andrés Gómez
 
+worldRanking: 13
 order: 4
 group: K

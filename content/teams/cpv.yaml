@@ -34,5 +34,6 @@ squad:
     19: Dailon Livramento
     20: Ryan Mendes
 
+worldRanking: 67
 order: 2
 group: H

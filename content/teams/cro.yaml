@@ -34,5 +34,6 @@ squad:
     24: Marco Pašalić
     26: Petar Musa
 
+worldRanking: 11
 order: 2
 group: L

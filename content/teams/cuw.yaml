@@ -34,5 +34,6 @@ squad:
     17: Brandley Kuwas
     19: Gervane Kastaneer
 
+worldRanking: 82
 order: 2
 group: E

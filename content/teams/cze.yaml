@@ -34,5 +34,6 @@ squad:
     19: Tomáš Chorý
     26: Denis Višinský
 
+worldRanking: 40
 order: 4
 group: A

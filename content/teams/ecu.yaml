@@ -34,5 +34,6 @@ squad:
     20: Nilson Angulo
     24: Jeremy Arévalo
 
+worldRanking: 23
 order: 4
 group: E

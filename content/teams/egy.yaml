@@ -34,5 +34,6 @@ squad:
     22: Omar Marmoush
     25: Zizo
 
+worldRanking: 29
 order: 2
 group: G

@@ -34,5 +34,6 @@ squad:
     20: Noni Madueke
     22: Ivan Toney
 
+worldRanking: 4
 order: 1
 group: L

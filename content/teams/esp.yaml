@@ -34,5 +34,6 @@ squad:
     25: Víctor Muñoz
     26: Borja Iglesias
 
+worldRanking: 2
 order: 1
 group: H

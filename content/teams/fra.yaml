@@ -34,5 +34,6 @@ squad:
     20: Désiré Doué
     22: Jean-Philippe Mateta
 
+worldRanking: 3
 order: 1
 group: I

@@ -34,5 +34,6 @@ squad:
     14: Maximilian Beier
     26: Deniz Undav
 
+worldRanking: 10
 order: 1
 group: E

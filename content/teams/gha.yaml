@@ -34,5 +34,6 @@ squad:
     24: Ernest Nuamah
     25: Prince Kwabena Adu
 
+worldRanking: 73
 order: 3
 group: L

@@ -34,5 +34,6 @@ squad:
     20: Frantzdy Pierrot
     21: Josué Casimir
 
+worldRanking: 83
 order: 3
 group: C

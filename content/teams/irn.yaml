@@ -34,5 +34,6 @@ squad:
     20: Shahriyar Moghanlou
     24: Dennis Eckert
 
+worldRanking: 20
 order: 3
 group: G

@@ -34,5 +34,6 @@ squad:
     18: Aymen Hussein
     21: Marko Farji
 
+worldRanking: 57
 order: 3
 group: I

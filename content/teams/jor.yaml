@@ -34,5 +34,6 @@ squad:
     13: Mahmoud Al-Mardi
     24: Ali Azaizeh
 
+worldRanking: 63
 order: 4
 group: J

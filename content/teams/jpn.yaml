@@ -34,5 +34,6 @@ squad:
     19: Kōki Ogawa
     26: Kento Shiogai
 
+worldRanking: 18
 order: 2
 group: F

@@ -34,5 +34,6 @@ squad:
     9: Cho Gue-sung
     18: Oh Hyeon-gyu
 
+worldRanking: 25
 order: 3
 group: A

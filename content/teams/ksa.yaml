@@ -34,5 +34,6 @@ squad:
     19: Abdullah Al-Hamdan
     20: Sultan Mandash
 
+worldRanking: 61
 order: 3
 group: H

@@ -34,5 +34,6 @@ squad:
     20: Ayoub El Kaabi
     21: Ayoube Amaimouni
 
+worldRanking: 7
 order: 2
 group: C

@@ -34,5 +34,6 @@ squad:
     22: Guillermo Martínez
     25: Roberto Alvarado
 
+worldRanking: 14
 order: 1
 group: A

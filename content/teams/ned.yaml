@@ -34,5 +34,6 @@ squad:
     19: Brian Brobbey
     24: Crysencio Summerville
 
+worldRanking: 8
 order: 1
 group: F

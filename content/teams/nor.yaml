@@ -34,5 +34,6 @@ squad:
     20: Antonio Nusa
     26: Julian Ryerson
 
+worldRanking: 31
 order: 4
 group: I

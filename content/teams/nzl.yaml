@@ -34,5 +34,6 @@ squad:
     18: Ben Waine
     21: Jesse Randall
 
+worldRanking: 85
 order: 4
 group: G

@@ -34,5 +34,6 @@ squad:
     18: Cecilio Waterman
     24: Azarias Londoño
 
+worldRanking: 34
 order: 4
 group: L

@@ -34,5 +34,6 @@ squad:
     21: Gabriel Ávalos
     25: Isidro Pitta
 
+worldRanking: 41
 order: 2
 group: D

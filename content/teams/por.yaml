@@ -34,5 +34,6 @@ squad:
     19: Gonçalo Guedes
     26: Francisco Conceição
 
+worldRanking: 5
 order: 1
 group: K

@@ -34,5 +34,6 @@ squad:
     24: Tahsin Jamshid
     26: Mohamed Manai
 
+worldRanking: 56
 order: 3
 group: B

@@ -34,5 +34,6 @@ squad:
     17: Evidence Makgopa
     25: Kamogelo Sebelebele
 
+worldRanking: 60
 order: 2
 group: A

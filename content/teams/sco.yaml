@@ -34,5 +34,6 @@ squad:
     20: Lawrence Shankland
     25: Findlay Curtis
 
+worldRanking: 42
 order: 4
 group: C

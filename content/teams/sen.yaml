@@ -34,5 +34,6 @@ squad:
     18: Ismaïla Sarr
     20: Ibrahim Mbaye
 
+worldRanking: 15
 order: 2
 group: I

@@ -34,5 +34,6 @@ squad:
     23: Zeki Amdouni
     26: Cedric Itten
 
+worldRanking: 19
 order: 4
 group: B

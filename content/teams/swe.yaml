@@ -34,5 +34,6 @@ squad:
     25: Gustaf Nilsson
     26: Taha Ali
 
+worldRanking: 38
 order: 3
 group: F

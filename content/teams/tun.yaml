@@ -34,5 +34,6 @@ squad:
     18: Rayan Elloumi
     19: Firas Chaouat
 
+worldRanking: 45
 order: 4
 group: F

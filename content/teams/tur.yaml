@@ -34,5 +34,6 @@ squad:
     24: Oğuz Aydın
     26: Can Uzun
 
+worldRanking: 22
 order: 4
 group: D

@@ -34,5 +34,6 @@ squad:
     19: Rodrigo Aguirre
     21: Federico Viñas
 
+worldRanking: 16
 order: 4
 group: H

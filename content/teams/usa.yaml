@@ -34,5 +34,6 @@ squad:
     21: Timothy Weah
     26: Alejandro Zendejas
 
+worldRanking: 17
 order: 1
 group: D

@@ -34,5 +34,6 @@ squad:
     20: Azizbek Amonov
     21: Igor Sergeev
 
+worldRanking: 50
 order: 3
 group: K

@@ -1,17 +1,19 @@
-// The server's own objects as the contract's records. The schemas drop every field that is not public.
+// Turns the server's own objects into the contract's records. The schemas drop every field that is not public.
 import {
   eventSchema,
+  hasBegun,
   hasScore,
   hasTeam,
-  isInPlay,
+  isAbandoned,
+  isUnderWay,
   kickSchema,
   matchSchema,
+  playCounts,
   SIDES,
   teamSchema,
 } from '../../contract/index.js';
 import { crestUrlOf } from '../content/images.js';
-import { cardsOf, hasKickedOff, hasStarted, playersEvents } from '../tournament/events.js';
-import { recordOf } from '../tournament/standings.js';
+import { cardsOf, playersEvents, recordOf } from '../tournament/index.js';
 
 export const STATISTICS = ['possession', 'shots', 'shotsOnTarget', 'corners', 'fouls'];
 
@@ -24,14 +26,16 @@ export const teamRecord = (team) =>
 export function matchRecord(match) {
   // The badge counts players sent off, so a team official's card earns none.
   const events = playersEvents(match.events);
-  const redCards = (side) => (hasKickedOff(match) ? cardsOf(events, match[`${side}TeamId`]).red : null);
+  const redCards = (side) => (hasBegun(match) ? cardsOf(events, match[`${side}TeamId`]).red : null);
   return withoutNulls(
     matchSchema.parse({
       homeRedCards: redCards('home'),
       awayRedCards: redCards('away'),
       ...match,
       afterExtraTime: (match.status === 'FINISHED' && match.afterExtraTime) || null,
-      ...(!isInPlay(match) && { period: null, minute: null, addedMinute: null }),
+      awarded: (match.status === 'FINISHED' && match.awarded) || null,
+      inDoubt: (isUnderWay(match) && match.inDoubt) || null,
+      ...(!isUnderWay(match) && !isAbandoned(match) && { period: null, minute: null, addedMinute: null }),
     }),
   );
 }
@@ -52,7 +56,7 @@ const kickRecord = ({ playerId = null, ...kick }, players) =>
   kickSchema.parse({ ...kick, playerId, playerName: players.get(playerId)?.name ?? null });
 
 function statsRecords(match) {
-  const sides = hasKickedOff(match) ? SIDES.filter((side) => match[`${side}TeamId`]) : [];
+  const sides = hasBegun(match) ? SIDES.filter((side) => match[`${side}TeamId`]) : [];
   return sides.map((side) => ({
     matchId: match.id,
     teamId: match[`${side}TeamId`],
@@ -76,8 +80,8 @@ export const matchDetail = (match, players) => ({
 });
 
 export function teamDetail(team, matches, totals) {
-  // Counted as its players' rows are: with the match in play, and without the officials' cards.
-  const begun = matches.filter((match) => hasStarted(match) && hasTeam(match, team.id));
+  // Like its players' figures, these include a match under way and leave out the officials' cards.
+  const begun = matches.filter((match) => playCounts(match) && hasTeam(match, team.id));
   const { goalsFor, goalsAgainst } = recordOf(team.id, begun.filter(hasScore));
   const events = playersEvents(begun.flatMap((match) => match.events));
   return {

@@ -1,7 +1,16 @@
-// Who takes each knockout slot, once it is decided.
-import { otherSide, parseSlot, QUALIFYING_THIRDS, SIDES, winningSide } from '../../contract/index.js';
+// Who takes each knockout slot: once it is decided, and as the tables stand before that.
+import {
+  hasTeam,
+  otherSide,
+  parseSlot,
+  QUALIFYING_THIRDS,
+  SIDES,
+  STAGES,
+  winningSide,
+} from '../../contract/index.js';
 import { groupOfThird } from './thirds.js';
 
+const MATCHES_BEFORE_PROJECTING = 2;
 const PLACE_NAMES = { 1: 'Winner', 2: 'Runner-up' };
 
 const placeholderFor = (slot) =>
@@ -33,6 +42,49 @@ export function withTeams(match, bracket) {
   const teamOn = (side) =>
     match[`${side}TeamId`] ?? teamInSlot(match[`${side}Slot`], bracket, match.pairing?.[side]);
   return { ...match, homeTeamId: teamOn('home'), awayTeamId: teamOn('away') };
+}
+
+const isEarlierRound = (a, b) => STAGES.indexOf(a.stage) < STAGES.indexOf(b.stage);
+
+/** Whether a team is in a match, or could still take one of its undecided slots. */
+export function mayPlayIn(match, teamId, bracket) {
+  const mayTake = (slot) => {
+    if (slot?.matchId) {
+      const feeder = bracket.played.get(slot.matchId);
+      return Boolean(feeder) && isEarlierRound(feeder, match) && mayPlayIn(feeder, teamId, bracket);
+    }
+    const { group, rank } = bracket.standings.find((row) => row.teamId === teamId) ?? {};
+    if (!slot?.groups.includes(group)) return false;
+    return rank === slot.place || !bracket.groups.find((one) => one.group === group).isOver;
+  };
+  return (
+    hasTeam(match, teamId) ||
+    SIDES.some((side) => !match[`${side}TeamId`] && mayTake(parseSlot(match[`${side}Slot`])))
+  );
+}
+
+/** Gives each undecided slot of the round of 32 the team that `liveStandings` would put there. */
+export function withTeamsAsItStands(matches, { groups, standings, played }, liveStandings) {
+  const isTooEarly = standings.some((row) => row.played < MATCHES_BEFORE_PROJECTING);
+  if (isTooEarly || !groups.every(({ isComplete }) => isComplete)) return matches;
+
+  const ifOver = {
+    groups: groups.map((group) => ({ ...group, isOver: true })),
+    standings: liveStandings,
+    played,
+  };
+  const round = matches.filter(({ stage }) => stage === 'R32');
+  function teamOn(match, side) {
+    if (match[`${side}TeamId`]) return undefined;
+    const teamId = teamInSlot(match[`${side}Slot`], ifOver);
+    // A file may have named the team in another slot already.
+    return round.some((other) => hasTeam(other, teamId)) ? undefined : teamId;
+  }
+  return matches.map((match) =>
+    match.stage === 'R32'
+      ? { ...match, homeAsItStands: teamOn(match, 'home'), awayAsItStands: teamOn(match, 'away') }
+      : match,
+  );
 }
 
 /** The matches with a placeholder for each team that is not known, and with `nextMatchId`. */

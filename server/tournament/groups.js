@@ -3,7 +3,7 @@ import { GROUPS, hasResult, hasTeam } from '../../contract/index.js';
 const GROUP_SIZE = 4;
 
 /** Four teams, and one match for each pair of them. */
-function isWhole(members, matches) {
+function isComplete(members, matches) {
   const ids = members.map(({ team }) => team.id);
   const meetOnce = (a, b) => matches.filter((match) => hasTeam(match, a) && hasTeam(match, b)).length === 1;
   return (
@@ -13,7 +13,7 @@ function isWhole(members, matches) {
   );
 }
 
-/** Each group's teams and matches. Nothing is certain about a group that is not whole. */
+/** Each group's teams and matches. Nothing is certain about a group that is not complete. */
 export function groupsOf(teams, matches) {
   const entries = teams.map((team, order) => ({ team, order }));
   return GROUPS.map((group) => {
@@ -24,7 +24,14 @@ export function groupsOf(teams, matches) {
         match.group === group &&
         members.some(({ team }) => hasTeam(match, team.id)),
     );
-    const whole = isWhole(members, own);
-    return { group, members, matches: own, isWhole: whole, isOver: whole && own.every(hasResult) };
+    const complete = isComplete(members, own);
+    return {
+      group,
+      members,
+      matches: own,
+      isComplete: complete,
+      isWhole: complete,
+      isOver: complete && own.every(hasResult),
+    };
   });
 }

@@ -1,32 +1,36 @@
 // How a match's minutes lie on the real clock.
+import { PERIOD_ENDS, PERIODS, isPastNormalTime } from '../../contract/index.js';
+
+export { isPastNormalTime };
+
 export const MINUTE_MS = 60_000;
+
+export const isoOf = (instant) => new Date(instant).toISOString().replace(/\.\d+/, '');
 
 /** A period that nobody ended stops counting here. */
 export const MOST_ADDED_MINUTES = 30;
 
-const REGULATION = [
-  { name: 'FIRST_HALF', from: 0, to: 45, pauseBefore: 0 },
-  { name: 'SECOND_HALF', from: 45, to: 90, pauseBefore: 15 },
-  { name: 'EXTRA_FIRST', from: 90, to: 105, pauseBefore: 5 },
-  { name: 'EXTRA_SECOND', from: 105, to: 120, pauseBefore: 2 },
-  { name: 'PENALTIES', pauseBefore: 5 },
-];
+// The usual pause before each of the PERIODS.
+const PAUSE_MINUTES = [0, 15, 5, 2, 5];
+const TIMETABLE = PERIODS.map((name, index) => ({
+  name,
+  pauseBefore: PAUSE_MINUTES[index],
+  ...(PERIOD_ENDS[index] && { from: PERIOD_ENDS[index - 1] ?? 0, to: PERIOD_ENDS[index] }),
+}));
 const SHOOT_OUT_MINUTES = 10;
-
-export const isPastNormalTime = (periodName) => REGULATION.findIndex(({ name }) => name === periodName) > 1;
 
 export const mostMinutesOf = ({ from, to }) => to - from + MOST_ADDED_MINUTES;
 
 const minutesInto = (period, { minute, addedMinute }) => minute + (addedMinute ?? 0) - period.from;
 
-const periodAt = (periods, { minute }) =>
+const periodOf = (periods, { minute }) =>
   periods.find(({ to }) => minute <= to) ?? periods.findLast(({ to }) => to !== undefined);
 
-function periodCount({ stage, stamps, period, homePens, shootout }, moments) {
+function periodCount({ stage, stamps, period, homePens, shootout }, minutes) {
   if (stage === 'GROUP') return 2;
   if (stamps.PENALTIES || period === 'PENALTIES' || homePens !== undefined || shootout.length > 0) return 5;
   const hasExtraTime = stamps.EXTRA_FIRST || stamps.EXTRA_SECOND || isPastNormalTime(period);
-  return hasExtraTime || moments.some(({ minute }) => minute > 90) ? 4 : 2;
+  return hasExtraTime || minutes.some(({ minute }) => minute > 90) ? 4 : 2;
 }
 
 /** The parts of the suspensions that fall between two instants, in order and with no overlap. */
@@ -50,14 +54,14 @@ export const instantAfter = ({ start, stoppages }, minutes) =>
 const minutesPlayedIn = ({ start, end, stoppages }) =>
   stoppages.reduce((played, stoppage) => played - (stoppage.end - stoppage.start), end - start) / MINUTE_MS;
 
-function lengthOf(period, { end, lastMinute }, moments) {
+function lengthOf(period, { end, lastMinute }, minutes) {
   if (!period.to) return SHOOT_OUT_MINUTES;
-  const inAddedTime = [...moments, lastMinute].filter((moment) => moment?.minute === period.to);
+  const inAddedTime = [...minutes, lastMinute].filter((when) => when?.minute === period.to);
   const byStamps = end === undefined || lastMinute ? 0 : Math.ceil(minutesPlayedIn({ ...period, end }));
   return Math.max(
     period.to - period.from,
     Math.min(byStamps, mostMinutesOf(period)),
-    ...inAddedTime.map((moment) => minutesInto(period, moment)),
+    ...inAddedTime.map((when) => minutesInto(period, when)),
   );
 }
 
@@ -66,24 +70,25 @@ function lengthOf(period, { end, lastMinute }, moments) {
  * What the match's stamps lack follows the usual timetable.
  */
 export function completePeriods(match) {
-  const moments = match.minute === undefined ? match.events : [...match.events, match];
+  // Each of these has a `minute` that was played.
+  const minutes = match.minute === undefined ? match.events : [...match.events, match];
   const suspensions = match.suspensions.filter((suspension) => suspension.end !== undefined);
   let end = Date.parse(match.kickoffUtc);
 
-  return REGULATION.slice(0, periodCount(match, moments)).map(({ pauseBefore, ...regulation }) => {
-    const stamp = match.stamps[regulation.name] ?? {};
+  return TIMETABLE.slice(0, periodCount(match, minutes)).map(({ pauseBefore, ...usual }) => {
+    const stamp = match.stamps[usual.name] ?? {};
     const start = stamp.start ?? end + pauseBefore * MINUTE_MS;
-    const period = { ...regulation, start, stoppages: stoppagesBetween(suspensions, start, stamp.end) };
-    const length = lengthOf(period, stamp, moments);
+    const period = { ...usual, start, stoppages: stoppagesBetween(suspensions, start, stamp.end) };
+    const length = lengthOf(period, stamp, minutes);
     end = stamp.end ?? instantAfter(period, length);
     return { ...period, end, length };
   });
 }
 
 /** The instant by which a minute of play is over. */
-export function endOfMinute(periods, moment) {
-  const period = periodAt(periods, moment);
-  return Math.min(period.end, instantAfter(period, minutesInto(period, moment)));
+export function endOfMinute(periods, when) {
+  const period = periodOf(periods, when);
+  return Math.min(period.end, instantAfter(period, minutesInto(period, when)));
 }
 
 /** A period's nth minute as the scoreboard shows it. */
@@ -105,7 +110,7 @@ function duration(period) {
 export const fullLength = (periods) => periods.reduce((sum, period) => sum + duration(period), 0);
 
 /** Minutes of play from the kickoff to the end of the given minute, added time included. */
-export function minutesPlayedBy(periods, moment) {
-  const period = periodAt(periods, moment);
-  return fullLength(periods.slice(0, periods.indexOf(period))) + minutesInto(period, moment);
+export function minutesPlayedBy(periods, when) {
+  const period = periodOf(periods, when);
+  return fullLength(periods.slice(0, periods.indexOf(period))) + minutesInto(period, when);
 }

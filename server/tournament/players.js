@@ -1,13 +1,15 @@
 // Each player's tournament so far, matches in play included.
-import { isGoal, rankScorers } from '../../contract/index.js';
-import { hasStarted } from './events.js';
+import { playCounts, rankScorers, stateOf } from '../../contract/index.js';
+import { isWalkover } from './clock.js';
+import { isCard, playerLeaving, playersOf } from './events.js';
 import { fullLength, minutesPlayedBy } from './periods.js';
 
 function minutesSoFar(match) {
-  if (match.status === 'FINISHED' || match.period === 'PENALTIES') return fullLength(match.periods);
-  const atLeast = { minute: match.status === 'HALFTIME' && !match.interruption ? 45 : 0 };
-  const moments = [atLeast, ...match.events, ...(match.minute == null ? [] : [match])];
-  return Math.max(...moments.map((moment) => minutesPlayedBy(match.periods, moment)));
+  const wasPlayedOut = match.status === 'FINISHED' && !(match.awarded && match.minute != null);
+  if (wasPlayedOut || match.period === 'PENALTIES') return fullLength(match.periods);
+  const atLeast = { minute: stateOf(match) === 'HALFTIME' ? 45 : 0 };
+  const reached = [atLeast, ...match.events, ...(match.minute == null ? [] : [match])];
+  return Math.max(...reached.map((when) => minutesPlayedBy(match.periods, when)));
 }
 
 /** Minutes on the pitch for everyone who took part, added time included. */
@@ -20,20 +22,11 @@ function minutesByPlayer(match) {
     // A change in the 46th minute leaves that minute to the player coming on.
     const at = Math.max(0, minutesPlayedBy(match.periods, event) - 1);
     if (event.type === 'SUB') spells.set(event.playerId, { on: at, off: end });
-    const leaving = spells.get({ SUB: event.relatedPlayerId, RED: event.playerId }[event.type] ?? null);
+    const leaving = spells.get(playerLeaving(event) ?? null);
     if (leaving) leaving.off = Math.min(leaving.off, at);
   }
   return new Map([...spells].map(([id, { on, off }]) => [id, Math.max(1, off - on)]));
 }
-
-/** The ids of those who played. With no lineup, a goal or a change still shows it; a card may have gone to the bench. */
-export const playersOf = ({ lineups, events }) =>
-  new Set([
-    ...lineups.flatMap(({ starterIds }) => starterIds),
-    ...events
-      .filter((event) => isGoal(event) || event.type === 'SUB')
-      .flatMap(({ playerId, relatedPlayerId }) => [playerId, relatedPlayerId]),
-  ]);
 
 /** Every player by id, with goals, assists, minutes, cards and matches played. */
 export function playerTotals(teams, matches) {
@@ -45,12 +38,12 @@ export function playerTotals(teams, matches) {
     if (totals.has(playerId)) totals.get(playerId)[name] += amount;
   }
 
-  for (const match of matches.filter(hasStarted)) {
+  for (const match of matches.filter((one) => playCounts(one) && !isWalkover(one))) {
     const minutes = minutesByPlayer(match);
     for (const { type, playerId, relatedPlayerId } of match.events) {
       if (type === 'GOAL' || type === 'PENALTY_GOAL') add(playerId, 'goals');
       if (type === 'GOAL') add(relatedPlayerId, 'assists');
-      if (type === 'YELLOW' || type === 'RED') add(playerId, type.toLowerCase());
+      if (isCard({ type })) add(playerId, type.toLowerCase());
     }
     for (const playerId of playersOf(match)) {
       add(playerId, 'matchesPlayed');
@@ -74,3 +67,5 @@ export const scorersOf = (totals) =>
         minutes,
       })),
   );
+
+export { playersOf };

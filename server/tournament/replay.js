@@ -1,6 +1,6 @@
 // A match's file as it would have stood at an earlier instant.
-import { hasScore, SIDES } from '../../contract/index.js';
-import { hasStarted } from './events.js';
+import { hasBegun, hasScore, SIDES } from '../../contract/index.js';
+import { isAwarded, isWalkover } from './clock.js';
 import { MINUTE_MS, endOfMinute } from './periods.js';
 
 const LINEUPS_AHEAD_MS = 60 * MINUTE_MS;
@@ -14,7 +14,7 @@ function fixtureOf(match) {
     ...{ id, stage, group, matchday, kickoffUtc, stadium, city, nextMatchId },
     ...{ homeSlot, awaySlot, homePlaceholder, awayPlaceholder, hasTimeline },
     status: match.status === 'POSTPONED' ? 'POSTPONED' : 'SCHEDULED',
-    // These two reach the feed only as minutes already played and as pairings already announced.
+    // Neither is served. They give the minutes already played, and a third's slot once the groups are over.
     periods: match.periods,
     pairing: { home: match.homeTeamId, away: match.awayTeamId },
     events: [],
@@ -29,8 +29,8 @@ function fixtureOf(match) {
 
 const instantOf = (event, periods) => event.at ?? endOfMinute(periods, event);
 
-function statsSoFar({ stats, periods }, moment) {
-  const isOver = (minute) => moment.hasReached(endOfMinute(periods, minute));
+function statsSoFar({ stats, periods }, time) {
+  const isOver = (minute) => time.hasReached(endOfMinute(periods, minute));
   const countUp = (totals) =>
     Object.fromEntries(
       Object.entries(COUNTED_STATS).map(([name, minutes]) => [
@@ -41,9 +41,10 @@ function statsSoFar({ stats, periods }, moment) {
   return Object.fromEntries(SIDES.map((side) => [side, countUp(stats[side])]));
 }
 
-/** Where the content's account of a match stops: at the final whistle, or as far as it has got. */
-function endOfAccount(match) {
+/** The final whistle, or for an unfinished match the last thing in its file. */
+function lastKnownInstant(match) {
   const { periods, stamps, suspensions, events, shootout } = match;
+  if (isWalkover(match)) return periods[0].start;
   if (match.status === 'FINISHED' || match.period === 'PENALTIES') return periods.at(-1).end;
   if (match.minute !== undefined) return endOfMinute(periods, match);
   const instants = [...Object.values(stamps), ...suspensions].flatMap(({ start, end }) => end ?? start ?? []);
@@ -55,35 +56,37 @@ function endOfAccount(match) {
   );
 }
 
-export function replayMatch(match, moment) {
+export function replayMatch(match, time) {
   const { homeTeamId, awayTeamId, periods } = match;
   const teams = { homeTeamId, awayTeamId };
 
-  if (!hasStarted(match) || !moment.hasReached(periods[0].start)) {
-    const hasLineups = moment.hasReached(Date.parse(match.kickoffUtc) - LINEUPS_AHEAD_MS);
+  const takesPlace = hasBegun(match) || isAwarded(match);
+  if (!takesPlace || !time.hasReached(periods[0].start)) {
+    const hasLineups = time.hasReached(Date.parse(match.kickoffUtc) - LINEUPS_AHEAD_MS);
     return {
       ...fixtureOf(match),
       ...(match.stage === 'GROUP' && teams),
-      ...(!hasStarted(match) && { note: match.note }),
+      ...(!takesPlace && { note: match.note }),
       lineups: hasLineups ? match.lineups : [],
     };
   }
 
-  const events = match.events.filter((event) => moment.hasReached(instantOf(event, periods)));
-  if (moment.hasReached(endOfAccount(match))) return { ...match, events };
+  const events = match.events.filter((event) => time.hasReached(instantOf(event, periods)));
+  if (time.hasReached(lastKnownInstant(match))) return { ...match, events };
 
+  const hasPlayedScore = hasScore(match) && !isAwarded(match);
   return {
     ...fixtureOf(match),
     ...teams,
     status: 'LIVE',
-    // The clock compares these with the moment, and shows none that is still to come.
+    // clock.js ignores those that are still to come.
     stamps: Object.fromEntries(periods.map(({ name, start, end }) => [name, { start, end }])),
     suspensions: match.suspensions,
     // A result with no timeline does not say when its goals came, so its score stays unknown until the end.
-    isScoreUnknown: match.events.length === 0 && (hasScore(match) || Object.keys(match.stamps).length === 0),
+    isScoreUnknown: match.events.length === 0 && (hasPlayedScore || Object.keys(match.stamps).length === 0),
     events,
-    shootout: match.shootout.filter(({ at }) => at !== undefined && moment.hasReached(at)),
+    shootout: match.shootout.filter(({ at }) => at !== undefined && time.hasReached(at)),
     lineups: match.lineups,
-    stats: statsSoFar(match, moment),
+    stats: statsSoFar(match, time),
   };
 }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { scoreFrom } from '../../contract/index.js';
 import { editionOf } from '../feed/edition.js';
 import { groupFolderWith, loadFolder, loadTournament, matchFile } from '../test/folders.js';
-import { scoreFrom } from './events.js';
 
 const { content } = await loadTournament();
 const SEEDED = { seed: 2026, numRuns: 40 };

@@ -1,12 +1,21 @@
 // The group tables and the table of thirds, under the 2026 rules.
-import { hasResult, hasScore, hasTeam, isInPlay, otherSide } from '../../contract/index.js';
+import {
+  hasResult,
+  hasScore,
+  hasTeam,
+  otherSide,
+  playCounts,
+  QUALIFYING_THIRDS,
+  sideOf,
+} from '../../contract/index.js';
+import { cardsByPerson } from './events.js';
 import { groupsOf } from './groups.js';
 
 /** A team's record over the given finished matches. */
 export function recordOf(teamId, results) {
   const record = { played: 0, won: 0, drawn: 0, lost: 0, goalsFor: 0, goalsAgainst: 0 };
   for (const match of results.filter((result) => hasTeam(result, teamId))) {
-    const side = match.homeTeamId === teamId ? 'home' : 'away';
+    const side = sideOf(match, teamId);
     const scored = match[`${side}Score`];
     const conceded = match[`${otherSide(side)}Score`];
     record.played += 1;
@@ -29,20 +38,10 @@ function deductionFor(cards) {
   return (red ? 4 : 0) + yellows;
 }
 
-export function conductOf(teamId, results) {
-  let conduct = 0;
-  for (const { events } of results) {
-    const cardsByPerson = new Map();
-    for (const card of events) {
-      if (card.teamId !== teamId || (card.type !== 'YELLOW' && card.type !== 'RED')) continue;
-      // Officials have no id, so each of their cards counts as another person's.
-      const person = card.playerId ?? card;
-      cardsByPerson.set(person, [...(cardsByPerson.get(person) ?? []), card]);
-    }
-    for (const cards of cardsByPerson.values()) conduct -= deductionFor(cards);
-  }
-  return conduct;
-}
+export const conductOf = (teamId, results) =>
+  results
+    .flatMap(({ events }) => cardsByPerson(events, teamId))
+    .reduce((conduct, cards) => conduct - deductionFor(cards), 0);
 
 export const byRecord = (a, b) => b.points - a.points || b.goalDiff - a.goalDiff || b.goalsFor - a.goalsFor;
 
@@ -75,7 +74,7 @@ function breakTie(level, results) {
   return parts.length === 1 ? level.toSorted(byOverall) : parts.flatMap((part) => breakTie(part, among));
 }
 
-/** Each of a group's teams with all that ranks it. */
+/** Each of a group's teams, with the figures that rank it. */
 export const entriesOf = ({ group, members }, results) =>
   members.map(({ team, order }) => ({
     team,
@@ -83,9 +82,6 @@ export const entriesOf = ({ group, members }, results) =>
     row: { group, teamId: team.id, ...recordOf(team.id, results) },
     conduct: conductOf(team.id, results),
   }));
-
-/** Whether a match has a score that stands for now, or for good. */
-export const countsAsItStands = (match) => hasResult(match) || (isInPlay(match) && hasScore(match));
 
 /** StandingRow[] of the matches that count, by group and rank. The order of `teams` is the last tiebreak. */
 export function standingsOf(teams, matches, counts = hasResult) {
@@ -103,4 +99,34 @@ export function standingsOf(teams, matches, counts = hasResult) {
       ...(index === 2 && { thirdRank: thirds.indexOf(entry) + 1 }),
     })),
   );
+}
+
+/** The tables as they would be if the matches under way ended now. */
+export const liveStandingsOf = (teams, matches) =>
+  standingsOf(teams, matches, (match) => playCounts(match) && hasScore(match));
+
+/**
+ * The ties that only the order of the draw breaks, each `{ group, teamIds }`: in a group that is over, and
+ * with no `group`, for the last places among the thirds. Reversing that order shows them.
+ */
+export function tiesLeftToTheDraw({ teams, matches, standings, bracket }) {
+  const reversed = standingsOf(teams.toReversed(), matches);
+  const ties = [];
+  for (const { group } of bracket.groups.filter(({ isOver }) => isOver)) {
+    const [ids, otherIds] = [standings, reversed].map((rows) =>
+      rows.filter((row) => row.group === group).map(({ teamId }) => teamId),
+    );
+    const hasMoved = (id, index) => id !== otherIds[index];
+    const teamIds = ids.slice(ids.findIndex(hasMoved), ids.findLastIndex(hasMoved) + 1);
+    if (teamIds.length > 0) ties.push({ group, teamIds });
+  }
+
+  const goesThrough = ({ thirdRank }) => thirdRank <= QUALIFYING_THIRDS;
+  const thirds = standings.filter(
+    (row, index) => row.rank === 3 && goesThrough(row) !== goesThrough(reversed[index]),
+  );
+  if (thirds.length > 0 && bracket.groups.every(({ isOver }) => isOver)) {
+    ties.push({ teamIds: thirds.map(({ teamId }) => teamId) });
+  }
+  return ties;
 }

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { QUALIFYING_THIRDS } from '../../contract/index.js';
 import { publish, real } from '../test/matchFiles.js';
-import { withProspects } from './prospects.js';
-import { standingsOf } from './standings.js';
+import { groupsOf } from './groups.js';
+import { liveStandingsOf, standingsOf } from './standings.js';
+import { tableRowsOf } from './tournament.js';
 
 const { teams } = real;
 const fixtures = real.matches
@@ -17,7 +18,12 @@ const fixtures = real.matches
     awayTeamId,
   }));
 
-const rowsOf = (matches) => withProspects(standingsOf(teams, matches), teams, matches);
+const rowsOf = (matches) =>
+  tableRowsOf({
+    standings: standingsOf(teams, matches),
+    liveStandings: liveStandingsOf(teams, matches),
+    bracket: { groups: groupsOf(teams, matches) },
+  });
 const fateOf = ({ rank, thirdRank }) => (rank <= 2 || thirdRank <= QUALIFYING_THIRDS ? 'THROUGH' : 'OUT');
 const rowsAt = (now) => publish({}, { among: real.matches, now, isReplay: true }).edition.standings();
 const rowOf = (rows, teamId) => rows.find((row) => row.teamId === teamId);

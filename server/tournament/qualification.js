@@ -5,36 +5,36 @@
 import { hasResult, QUALIFYING_THIRDS } from '../../contract/index.js';
 import { byOverall, byRecord, entriesOf, matchesAmong, recordOf, tiers } from './standings.js';
 
-// With more of its matches open, a group is treated as wide open, which keeps this to 27 endings a group.
+// With more of its matches open, a group is treated as wide open, which keeps this to 27 outcomes a group.
 const MOST_OPEN_MATCHES = 3;
-const BOUNDLESS = 1e6;
+const ANY_MARGIN = 1e6;
 const LEAST_SCORES = [
   { homeScore: 1, awayScore: 0 },
   { homeScore: 0, awayScore: 0 },
   { homeScore: 0, awayScore: 1 },
 ];
 
-const endingsOf = (open) =>
+const outcomesOf = (open) =>
   open.reduce(
-    (endings, { homeTeamId, awayTeamId }) =>
-      endings.flatMap((ending) =>
-        LEAST_SCORES.map((score) => [...ending, { homeTeamId, awayTeamId, ...score }]),
+    (outcomes, { homeTeamId, awayTeamId }) =>
+      outcomes.flatMap((outcome) =>
+        LEAST_SCORES.map((score) => [...outcome, { homeTeamId, awayTeamId, ...score }]),
       ),
     [[]],
   );
 
 const isAbove = (a, b) => byOverall(a, b) < 0;
 
-function withCases(entry, ending) {
-  const { played, won, lost, points, goalDiff, goalsFor } = recordOf(entry.team.id, ending);
+function withCases(entry, outcome) {
+  const { played, won, lost, points, goalDiff, goalsFor } = recordOf(entry.team.id, outcome);
   const caseOf = (direction, canGrow) => ({
     ...entry,
     row: {
       points: entry.row.points + points,
-      goalDiff: entry.row.goalDiff + goalDiff + (canGrow ? direction * BOUNDLESS : 0),
-      goalsFor: entry.row.goalsFor + goalsFor + (played && direction > 0 ? BOUNDLESS : 0),
+      goalDiff: entry.row.goalDiff + goalDiff + (canGrow ? direction * ANY_MARGIN : 0),
+      goalsFor: entry.row.goalsFor + goalsFor + (played && direction > 0 ? ANY_MARGIN : 0),
     },
-    conduct: entry.conduct + (played ? direction * BOUNDLESS : 0),
+    conduct: entry.conduct + (played ? direction * ANY_MARGIN : 0),
   });
   return { team: entry.team, best: caseOf(1, won > 0), worst: caseOf(-1, lost > 0) };
 }
@@ -61,17 +61,17 @@ const pairsOf = (parts, pairsWithin) =>
     ),
   ]);
 
-/** Each team in each ending, with its highest and lowest rank. None if the group is wide open. */
-function placingsOf(group) {
+/** Each team in each outcome, with its highest and lowest rank. None if the group is wide open. */
+function rankRangesOf(group) {
   const open = group.matches.filter((match) => !hasResult(match));
-  if (!group.isWhole || open.length > MOST_OPEN_MATCHES) return [];
+  if (!group.isComplete || open.length > MOST_OPEN_MATCHES) return [];
   const results = group.matches.filter(hasResult);
   const entries = entriesOf(group, results);
 
-  return endingsOf(open).flatMap((ending) => {
-    const teams = entries.map((entry) => withCases(entry, ending));
+  return outcomesOf(open).flatMap((outcome) => {
+    const teams = entries.map((entry) => withCases(entry, outcome));
     const levels = tiers(teams, (a, b) => b.best.row.points - a.best.row.points);
-    const pairs = pairsOf(levels, (level) => certainPairs(level, [...results, ...ending]));
+    const pairs = pairsOf(levels, (level) => certainPairs(level, [...results, ...outcome]));
     return teams.map((team) => ({
       ...team,
       highest: 1 + pairs.filter(([, below]) => below === team).length,
@@ -81,19 +81,19 @@ function placingsOf(group) {
 }
 
 /** The best and the worst that a group's third can be. */
-function thirdOf(placings) {
-  const thirds = placings.filter(({ highest, lowest }) => highest <= 3 && lowest >= 3);
+function thirdOf(ranges) {
+  const thirds = ranges.filter(({ highest, lowest }) => highest <= 3 && lowest >= 3);
   const cases = (name) => thirds.map((third) => third[name]).sort(byOverall);
   return { best: cases('best').at(0), worst: cases('worst').at(-1) };
 }
 
-/** `THROUGH` or `OUT` by team id, for the teams whose fate is certain. */
-export function fatesOf(groups) {
-  const placingsByGroup = groups.map(placingsOf);
-  const thirds = placingsByGroup.map(thirdOf);
-  const fates = new Map();
+/** `THROUGH` or `OUT` by team id, for the teams of which that is certain. */
+export function qualificationOf(groups) {
+  const rangesByGroup = groups.map(rankRangesOf);
+  const thirds = rangesByGroup.map(thirdOf);
+  const decided = new Map();
 
-  for (const [index, placings] of placingsByGroup.entries()) {
+  for (const [index, ranges] of rangesByGroup.entries()) {
     const rivals = thirds.toSpliced(index, 1);
     const leaveNoRoom = (isAhead) => rivals.filter(isAhead).length >= QUALIFYING_THIRDS;
     const isThrough = ({ lowest, worst }) =>
@@ -101,11 +101,11 @@ export function fatesOf(groups) {
     const isOut = ({ highest, best }) =>
       highest > 3 || (highest === 3 && leaveNoRoom((rival) => rival.worst && isAbove(rival.worst, best)));
 
-    for (const team of new Set(placings.map((placing) => placing.team))) {
-      const own = placings.filter((placing) => placing.team === team);
-      if (own.every(isThrough)) fates.set(team.id, 'THROUGH');
-      if (own.every(isOut)) fates.set(team.id, 'OUT');
+    for (const team of new Set(ranges.map((range) => range.team))) {
+      const own = ranges.filter((range) => range.team === team);
+      if (own.every(isThrough)) decided.set(team.id, 'THROUGH');
+      if (own.every(isOut)) decided.set(team.id, 'OUT');
     }
   }
-  return fates;
+  return decided;
 }
