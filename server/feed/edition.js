@@ -1,28 +1,25 @@
 // Everything that the feed says at one instant. Each part is worked out when it is first asked for.
 import { utcDayOf } from '../../contract/index.js';
-import { momentAt } from '../tournament/moment.js';
-import { playerTotals, scorersOf } from '../tournament/players.js';
-import { deriveTournament } from '../tournament/tournament.js';
-import { withProspects } from '../tournament/prospects.js';
+import { deriveTournament, playerTotals, scorersOf, tableRowsOf } from '../tournament/index.js';
 import { editorialOf } from './editorial.js';
 import { indexed, lazy } from './lookups.js';
 import { matchDetail, matchRecord, teamDetail, teamRecord } from './records.js';
 
 /** `amend` lets the stand-in change a match before the tables and the bracket are derived. */
 export function editionOf(content, { now, isReplay, amend }) {
-  const moment = momentAt(now);
+  const tournament = deriveTournament(content, { now, isReplay, amend });
+  const { teams, teamsById, matches } = tournament;
 
-  const { teams, matches, standings } = deriveTournament(content, { moment, isReplay, amend });
-
-  const [matchesById, teamsById] = [indexed(matches), indexed(teams)];
+  const matchesById = indexed(matches);
   const players = lazy(() => indexed(teams.flatMap(({ squad }) => squad)));
   const totals = lazy(() => playerTotals(teams, matches));
   const matchDays = lazy(() => new Set(matches.map(utcDayOf)));
-  const editorial = editorialOf(content, { moment, isReplay, matches, players });
+  const editorial = editorialOf(content, { tournament, isReplay });
 
   return {
     validFrom: now,
-    validUntil: moment.nextChange,
+    validUntil: tournament.time.nextChange,
+    source: { teams, matches },
     players,
     matches: () => matches.map(matchRecord),
     hasMatchesOn: (day) => matchDays().has(day),
@@ -30,7 +27,7 @@ export function editionOf(content, { now, isReplay, amend }) {
     match: (id) => matchesById.has(id) && matchDetail(matchesById.get(id), players()),
     /** All that `match(id)` is made from, apart from `players()`. */
     matchSource: (id) => matchesById.get(id),
-    standings: lazy(() => withProspects(standings, teams, matches)),
+    standings: lazy(() => tableRowsOf(tournament)),
     scorers: () => scorersOf(totals()),
     teams: () => teams.map(teamRecord),
     team: (id) => teamsById.has(id) && teamDetail(teamsById.get(id), matches, totals()),

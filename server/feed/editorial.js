@@ -1,9 +1,8 @@
 // The newspaper's own part of an edition: articles, absences, transfers, the jackpot and its name.
-import { articleSchema, byId, hasTeam, headlineSchema } from '../../contract/index.js';
+import { articleSchema, byId, headlineSchema } from '../../contract/index.js';
 import { markdownOf } from '../content/articleBody.js';
 import { contentHash } from '../hash.js';
-import { hasStarted } from '../tournament/events.js';
-import { playersOf } from '../tournament/players.js';
+import { absencesOf } from '../tournament/index.js';
 import { indexed, lazy } from './lookups.js';
 
 const LISTED_ARTICLES = 50;
@@ -19,7 +18,7 @@ function articleRecord(article) {
   return { ...record, revision: contentHash(JSON.stringify(record)) };
 }
 
-// Every goal makes a new edition, which must not sort the archive again.
+// Every goal makes a new edition, so the sorted archive is kept between editions.
 const archives = new WeakMap();
 
 function archiveOf(articles) {
@@ -29,24 +28,9 @@ function archiveOf(articles) {
   return archives.get(articles);
 }
 
-/** Each player's newest note. An older one does not return when that one has run out. */
-function latestNotes(notes) {
-  const latest = new Map();
-  for (const note of newestFirst(notes, 'updatedAt')) {
-    if (!latest.has(note.playerId)) latest.set(note.playerId, note);
-  }
-  return [...latest.values()];
-}
-
-export function editorialOf(content, { moment, isReplay, matches, players }) {
-  const hasCome = (date) => moment.hasReached(Date.parse(date));
+export function editorialOf(content, { tournament, isReplay }) {
+  const hasCome = (date) => tournament.time.hasReached(Date.parse(date));
   const isKnown = (date) => !isReplay || hasCome(date);
-  const showsReturn = (match, { playerId, teamId, updatedAt, expectedReturnMatchId }) =>
-    match.id === expectedReturnMatchId ||
-    (hasTeam(match, teamId) &&
-      Date.parse(match.kickoffUtc) > Date.parse(updatedAt) &&
-      playersOf(match).has(playerId));
-  const isBack = (note) => matches.some((match) => hasStarted(match) && showsReturn(match, note));
 
   // An article waits for its hour on the real clock too, so that an embargo holds.
   const isOut = (article) => hasCome(article.publishedAt);
@@ -56,15 +40,15 @@ export function editorialOf(content, { moment, isReplay, matches, players }) {
     newest < 0 ? [] : archive.sorted.slice(newest, newest + LISTED_ARTICLES).map(articleRecord),
   );
 
-  const availability = latestNotes(content.availability.filter(({ updatedAt }) => isKnown(updatedAt))).filter(
-    (note) => !(note.until && hasCome(note.until)) && !isBack(note),
-  );
+  // Dates are compared now, and not when a part is asked for, since they decide how long the edition is valid.
+  const notes = content.availability
+    .filter(({ updatedAt }) => isKnown(updatedAt))
+    .map(({ until, ...note }) => ({ ...note, hasRunOut: Boolean(until) && hasCome(until) }));
   const transfers = content.transfers.filter(({ date }) => isKnown(date));
   const jackpot = content.jackpot.find(({ updatedAt }) => isKnown(updatedAt));
 
   return {
-    availability: () =>
-      availability.map(({ until, ...note }) => ({ ...note, playerName: players().get(note.playerId)?.name })),
+    availability: () => newestFirst(absencesOf(newestFirst(notes, 'updatedAt'), tournament), 'updatedAt'),
     transfers: () => newestFirst(transfers, 'date'),
     articles: listed,
     headlines: () => listed().map((record) => headlineSchema.parse(record)),

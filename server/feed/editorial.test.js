@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { describeFault } from '../content/store.js';
+import { describeFault } from '../../contract/faults/index.js';
 import { articleFile, groupFolderWith, loadFolder, matchFile, winBy } from '../test/folders.js';
 import { editionOf } from './edition.js';
 
@@ -85,7 +85,7 @@ test('a link that the app will not open is reported, and the article still appea
   ].join('\n\n');
   const loaded = await load({ 'articles/a.md': articleFile({ body }) });
   assert.deepEqual(
-    loaded.faults.map(({ cause }) => /the link to “(.*)” is shown as plain text/.exec(cause)[1]),
+    loaded.faults.map((fault) => /the link to “(.*)” is shown as plain text/.exec(describeFault(fault))[1]),
     [
       'http://example.com',
       'mailto:a@example.com',

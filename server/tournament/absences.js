@@ -62,7 +62,7 @@ const onePerPlayer = (records) =>
 /** An older note for a player does not come back when his newest has run out. */
 function currentNotes(notes, tournament) {
   return onePerPlayer(notes.map((note) => withPlayer(note, tournament))).flatMap(
-    ({ until, expectedReturnMatchId, hasRunOut, ...note }) => {
+    ({ expectedReturnMatchId, hasRunOut, ...note }) => {
       const match = returnMatchOf({ ...note, expectedReturnMatchId }, tournament);
       if (hasRunOut || (match && playCounts(match)) || hasPlayedSince(note, tournament)) return [];
       const isPossible = match && mayPlayIn(match, note.teamId, tournament.bracket);

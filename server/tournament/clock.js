@@ -3,14 +3,9 @@ import { isAbandoned, isUnderWay, stateOf, statusFields } from '../../contract/i
 import { instantAfter, isoOf, MINUTE_MS, mostMinutesOf, scoreboardMinute } from './periods.js';
 
 const HOUR_MS = 60 * MINUTE_MS;
-const KICKOFF_GRACE_MS = 30 * MINUTE_MS;
 
 // How long after its last time stamp a match is still believed. A storm can hold up a break for hours.
 const HOURS_BELIEVED = { runningClock: 2, suspended: 36, otherwise: 4 };
-
-/** Whether a match is still SCHEDULED well after its kickoff. */
-export const isKickoffOverdue = (match, now) =>
-  match.status === 'SCHEDULED' && now - Date.parse(match.kickoffUtc) >= KICKOFF_GRACE_MS;
 
 /** Whether the organiser gave the score that the file states. That ends the match, whatever its status. */
 export const isAwarded = (file) =>

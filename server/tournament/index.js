@@ -1,7 +1,6 @@
 export { absencesOf } from './absences.js';
-export { bannedPlayersFielded, bansOf, defaultBansIn } from './bans.js';
+export { bannedPlayersFielded, defaultBansIn } from './bans.js';
 export { mayPlayIn, teamInSlot } from './bracket.js';
-export { isAwarded, isKickoffOverdue } from './clock.js';
 export { cardsOf, isCard, lineupAfter, playerIdOf, playersEvents, playersOf } from './events.js';
 export { completePeriods, isoOf, MINUTE_MS, MOST_ADDED_MINUTES } from './periods.js';
 export { playerTotals, scorersOf } from './players.js';

@@ -67,5 +67,3 @@ export const scorersOf = (totals) =>
         minutes,
       })),
   );
-
-export { playersOf };
