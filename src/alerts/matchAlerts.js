@@ -29,17 +29,16 @@ export function createMatchAlerts() {
     return playCounts(match) && !match.awarded && !before?.awarded ? goalChanges(earlier, tally) : [];
   }
 
-  const isOver = (match, now, endTime = endTimes.get(match.id) ?? -Infinity) =>
-    hasResult(match) && now - endTime > FULL_TIME_GRACE;
+  const hasJustEnded = ({ id }) => endTimes.has(id) && Date.now() - endTimes.get(id) <= FULL_TIME_GRACE;
 
   return {
     /** The alerts for one change, `{before, match, events}`. With `isBacklog` it is only noted. */
-    alertsFor(change, { now, isBacklog }) {
+    alertsFor(change, { isBacklog }) {
       const { before, match } = change;
       const steps = goalSteps(change);
       if (!before || isBacklog) return [];
-      if (hasResult(match) && !hasResult(before)) endTimes.set(match.id, now);
-      if (isOver(match, now)) return [];
+      if (hasResult(match) && !hasResult(before)) endTimes.set(match.id, Date.now());
+      if (hasResult(match) && !hasJustEnded(match)) return [];
 
       const topics = [matchTopic(match.id), teamTopic(match.homeTeamId), teamTopic(match.awayTeamId)];
       const target = { screen: 'Match', id: match.id };
@@ -63,7 +62,9 @@ export function createMatchAlerts() {
     },
 
     /** A full time that the phone did not see may be a mistake too, until the match could really have ended. */
-    canStillAlert: (match, now) =>
-      !isOver(match, now, endTimes.get(match.id) ?? kickoffOf(match) + SHORTEST_MATCH),
+    canStillAlert(match, now) {
+      if (!hasResult(match)) return true;
+      return endTimes.has(match.id) ? hasJustEnded(match) : now < kickoffOf(match) + SHORTEST_MATCH;
+    },
   };
 }

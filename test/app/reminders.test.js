@@ -1,109 +1,117 @@
 import { Platform } from 'react-native';
-import { HOUR, MINUTE } from '../../src/time';
-import {
-  goOffline,
-  launch,
-  launchWith,
-  currentRoute,
-  open,
-  perform,
-  predict,
-  restart,
-  settle,
-  tap,
-} from './support/app';
+import { HOUR, MINUTE, SECOND } from '../../src/time';
+import { changeSettings, restartPhone, startPhone } from './support/alerts';
+import { currentRoute, goOffline, launchWith, pass, perform, predict, tap } from './support/app';
 import { forceStop, latestDeliveryOf, notifications, tapNotification } from './support/native/notifications';
 import { feed, travelTo, withStandIn, worldTime } from './support/standIn';
 
 withStandIn();
 
-const M53_KICKOFF = Date.parse('2026-06-25T01:00:00Z');
-
-const reminderFor = (id) => notifications.pending.get(`reminder:${id}`);
+// Czech Republic vs Mexico (m53) and South Africa vs South Korea (m54).
+const KICKOFF = Date.parse('2026-06-25T01:00:00Z');
 const LEAD = Platform.OS === 'android' ? 90 * MINUTE : HOUR;
+
+const startReminding = () => startPhone({ remindPredictions: true });
+
 /** The kickoff that a reminder is timed for, by the phone's clock. */
-const kickoffFor = (id) =>
-  new Date(Math.round(reminderFor(id).trigger.date / MINUTE) * MINUTE + LEAD).toISOString();
+const kickoffOf = ({ trigger }) => Math.round(trigger.date / MINUTE) * MINUTE + LEAD;
+const pending = () => [...notifications.pending.values()];
+const remindersFor = (kickoff) => pending().filter((reminder) => kickoffOf(reminder) === kickoff);
+const bodiesFor = (kickoff) => remindersFor(kickoff).map(({ content }) => content.body);
+
+async function changeMatch(id, fields) {
+  await feed.patch(id, fields);
+  await pass(6 * SECOND);
+}
 
 test('reminders are off at first', async () => {
   notifications.permission = { status: 'granted' };
-  await launch();
-  expect(notifications.pending.size).toBe(0);
+  await startPhone();
+  expect(pending()).toEqual([]);
 });
 
-test('reminders come before kickoff, follow a moved one, and go with a prediction or the switch', async () => {
+test('matches that kick off together share one reminder, which shrinks as they are predicted', async () => {
   await launchWith('Remind me to predict');
-  expect(kickoffFor('m53')).toBe('2026-06-25T01:00:00.000Z');
-  await feed.patch('m53', { kickoffUtc: '2026-06-25T02:00:00Z' });
-  await settle();
-  expect(kickoffFor('m53')).toBe('2026-06-25T02:00:00.000Z');
+  const tapReminder = () => perform(() => tapNotification(remindersFor(KICKOFF)[0].content));
+  expect(bodiesFor(KICKOFF)).toEqual([
+    'You have no prediction for Czech Republic vs Mexico or for South Africa vs South Korea.',
+  ]);
+  await tapReminder();
+  expect(currentRoute().name).toBe('Pool');
 
-  await perform(() => tapNotification(reminderFor('m53').content));
-  expect(currentRoute()).toMatchObject({ name: 'PoolEntry', params: { id: 'm53' } });
   await predict('m53', 1, 0);
-  expect(reminderFor('m53')).toBeUndefined();
-  await tap(/^Delete /);
-  expect(reminderFor('m53')).toBeDefined();
+  expect(bodiesFor(KICKOFF)).toEqual(['You have no prediction for South Africa vs South Korea.']);
+  await tapReminder();
+  expect(currentRoute()).toMatchObject({ name: 'PoolEntry', params: { id: 'm54' } });
 
-  const count = notifications.pending.size;
+  await predict('m54', 1, 0);
+  expect(bodiesFor(KICKOFF)).toEqual([]);
+  await tap(/^Delete /);
+  expect(bodiesFor(KICKOFF)).toHaveLength(1);
+});
+
+test('a reminder follows a moved kickoff, and a postponed match has none', async () => {
+  await startReminding();
+  await changeMatch('m53', { kickoffUtc: '2026-06-25T02:00:00Z' });
+  await changeMatch('m54', { status: 'POSTPONED' });
+  expect(bodiesFor(KICKOFF)).toEqual([]);
+  expect(bodiesFor(KICKOFF + HOUR)).toEqual(['You have no prediction for Czech Republic vs Mexico.']);
+});
+
+test('reminders outlast a force stop and a launch offline, and go with the switch', async () => {
+  await startReminding();
+  const { size } = notifications.alarms;
+  expect(size).toBeGreaterThan(30);
   await goOffline();
-  await restart();
-  expect(notifications.pending.size).toBe(count);
-  await open('Settings');
-  await tap('Remind me to predict', 'switch');
-  expect(notifications.pending.size).toBe(0);
+  await restartPhone(forceStop);
+  expect(notifications.alarms.size).toBe(size);
+  await changeSettings({ remindPredictions: false });
+  expect(pending()).toEqual([]);
+});
+
+test('a reminder that release 1.1.0 set for one match is replaced', async () => {
+  await startReminding();
+  const [reminder] = remindersFor(KICKOFF);
+  await restartPhone(() =>
+    notifications.pending.set('reminder:m53', { ...reminder, identifier: 'reminder:m53' }),
+  );
+  expect(remindersFor(KICKOFF)).toHaveLength(1);
 });
 
 test('reminders are set by the phone’s own clock when that is wrong', async () => {
   jest.setSystemTime(worldTime() - 3 * HOUR);
-  await launchWith('Remind me to predict');
-  expect(kickoffFor('m53')).toBe('2026-06-24T22:00:00.000Z');
+  await startReminding();
+  expect(bodiesFor(KICKOFF - 3 * HOUR)).toEqual([expect.stringContaining('Mexico')]);
 });
 
-test('reminders keep to the earliest 60 of the 104 matches', async () => {
+test('reminders keep to the earliest 60 kickoff times', async () => {
   travelTo('2026-06-01T12:00:00Z');
-  await launchWith('Remind me to predict');
-  const earliest = (await feed.get('/matches'))
-    .map(({ kickoffUtc }) => Date.parse(kickoffUtc))
-    .sort()
-    .slice(0, 60);
-  expect([...notifications.pending.keys()].map((key) => Date.parse(kickoffFor(key.split(':')[1])))).toEqual(
-    earliest,
-  );
+  await startReminding();
+  const kickoffs = new Set((await feed.get('/matches')).map(({ kickoffUtc }) => Date.parse(kickoffUtc)));
+  expect(pending().map(kickoffOf).sort()).toEqual([...kickoffs].sort().slice(0, 60));
 });
 
 test('a reminder leaves half an hour to predict even if the system is as late as it may be', async () => {
-  await launchWith('Remind me to predict');
-  expect(M53_KICKOFF - latestDeliveryOf('reminder:m53')).toBeGreaterThan(29 * MINUTE);
-  expect(reminderFor('m53').content).toMatchObject({
-    title: 'Kickoff at 21:00',
-    body: 'You have no prediction for Czech Republic vs Mexico.',
-  });
+  await startReminding();
+  const [{ identifier, content }] = remindersFor(KICKOFF);
+  expect(KICKOFF - latestDeliveryOf(identifier)).toBeGreaterThan(29 * MINUTE);
+  expect(content.title).toBe('Kickoff at 21:00');
 });
 
-test('opening the app does not cancel a reminder that the system is late with', async () => {
-  await launchWith('Remind me to predict');
-  await restart(() => travelTo(M53_KICKOFF - 50 * MINUTE));
-  expect(latestDeliveryOf('reminder:m53')).toBeDefined();
-});
-
-test('reminders come again after a force stop', async () => {
-  await launchWith('Remind me to predict');
-  const { size } = notifications.alarms;
-  await restart(forceStop);
-  expect(size).toBeGreaterThan(40);
-  expect(notifications.alarms.size).toBe(size);
-});
-
-test('a postponed match has no reminder, though its time is unchanged', async () => {
-  await launchWith('Remind me to predict');
-  expect(reminderFor('m55')).toBeDefined();
-  await feed.patch('m55', { status: 'POSTPONED' });
-  await settle();
-  expect(reminderFor('m55')).toBeUndefined();
+test('a reminder that the system is late with stays until both of its matches are predicted', async () => {
+  await startReminding();
+  const [{ identifier }] = remindersFor(KICKOFF);
+  const phone = await restartPhone(() => travelTo(KICKOFF - 50 * MINUTE));
+  await perform(() => phone.save('m53', 1, 0));
+  expect(latestDeliveryOf(identifier)).toBeDefined();
+  await perform(() => phone.save('m54', 1, 0));
+  expect(latestDeliveryOf(identifier)).toBeUndefined();
 });
 
 test('a reminder for undecided teams names the round', async () => {
-  await launchWith('Remind me to predict');
-  expect(reminderFor('m93').content.body).toBe('Round of 16: you have no prediction for this match.');
+  await startReminding();
+  const { match } = await feed.get('/matches/m93');
+  expect(bodiesFor(Date.parse(match.kickoffUtc))).toEqual([
+    'Round of 16: you have no prediction for this match.',
+  ]);
 });

@@ -1,10 +1,9 @@
-import { openSystemSettings, storyKeyOf, topicsFor } from '../../alerts';
-import { paths } from '../../feed';
+import { openSystemSettings, topicsFor } from '../../alerts';
 import { createStableSelector } from '../createStableSelector';
 import { deviceChanged, selectPermission } from '../device';
-import { selectAnswer } from '../feed';
 import { noticeRaised } from '../notice';
 import { selectSettings } from '../settings';
+import { selectCurrentArticleId } from './renamedArticles';
 
 export const selectTopics = createStableSelector([selectSettings], topicsFor);
 
@@ -36,13 +35,6 @@ export const changeAlerts =
 export const openNotificationSettings = () => async (dispatch) => {
   if (!(await openSystemSettings())) dispatch(noticeRaised('alerts.useBrowserSettings'));
 };
-
-/** The id that an article has now, which is another once its file is renamed. */
-export function selectCurrentArticleId(state, { id, storyKey }) {
-  const listed = selectAnswer(state, paths.articles) ?? [];
-  if (listed.some((article) => article.id === id)) return id;
-  return listed.find((article) => storyKeyOf(article) === storyKey)?.id ?? id;
-}
 
 /** Returns the function that stops listening. */
 export const watchOpenedAlerts =

@@ -18,7 +18,7 @@ export const shownInApp = ({ title, body }) => noticeRaised('alerts.inApp', { va
 
 function scorerOf({ type, playerName, ...goal }, { t }) {
   const kind = type === 'GOAL' ? '' : ` (${t(`events.${type}`).toLowerCase()})`;
-  return `${playerName} ${minuteText(goal)}${kind}`;
+  return `${playerName} ${minuteText(goal)}′${kind}`;
 }
 
 function messageOf({ kind, match, teamId, event, article }, wording) {
@@ -44,18 +44,17 @@ function announce(alerts, { dispatch, getState, extra: { push, notificationQueue
   }
 }
 
-const timingOf = (silence, clock) => ({ now: clock.now(), isBacklog: silence > LONGEST_GAP });
-
 function announceMatches({ payload: { changes } }, listener) {
-  const { matchAlerts, clock } = listener.extra;
-  announce(changes.flatMap((change) => matchAlerts.alertsFor(change, timingOf(change.silence, clock))), listener);
+  const alertsFor = (change) =>
+    listener.extra.matchAlerts.alertsFor(change, { isBacklog: change.silence > LONGEST_GAP });
+  announce(changes.flatMap(alertsFor), listener);
 }
 
 function announceArticles({ payload: { path, page, silence } }, listener) {
   if (path !== paths.articles || !page) return;
   const { articleAlerts, clock } = listener.extra;
   const change = { before: selectAnswer(listener.getOriginalState(), path), articles: page.data };
-  announce(articleAlerts.alertsFor(change, timingOf(silence, clock)), listener);
+  announce(articleAlerts.alertsFor(change, { now: clock.now(), isBacklog: silence > LONGEST_GAP }), listener);
 }
 
 export const announcements = [

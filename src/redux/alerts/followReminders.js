@@ -1,6 +1,7 @@
 // Keeps the phone's reminders in step with the fixtures and the fan's predictions.
 import { createReminderScheduler, planReminders } from '../../alerts';
-import { kickoffOf, MINUTE } from '../../time';
+import { isTooLate, lockReason } from '../../pool';
+import { MINUTE } from '../../time';
 import { selectNow } from '../clock';
 import { createStableSelector } from '../createStableSelector';
 import { selectPermission } from '../device';
@@ -18,7 +19,7 @@ const selectUnpredicted = createStableSelector(
   [selectMatches, selectPredictionsById, selectNow],
   (matches, predictions, now) =>
     matches.filter(
-      (match) => match.status === 'SCHEDULED' && kickoffOf(match) > now && !predictions[match.id],
+      (match) => match.status === 'SCHEDULED' && !isTooLate(lockReason(match, now)) && !predictions[match.id],
     ),
 );
 
@@ -31,7 +32,8 @@ const selectClockErrorMinutes = (state) => Math.round(state.clock.offset / MINUT
 
 function reminderBody(matches, { t, matchLine, round }) {
   const nameOf = (match) => (match.homeTeamId && match.awayTeamId ? matchLine(match) : null);
-  if (!matches.every(nameOf)) return t('alerts.reminderRound', { round: round(matches[0]), count: matches.length });
+  if (!matches.every(nameOf))
+    return t('alerts.reminderRound', { round: round(matches[0]), count: matches.length });
   return t('alerts.reminderBody', { match: matches.map(nameOf).join(t('alerts.reminderOr')) });
 }
 

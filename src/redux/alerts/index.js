@@ -3,8 +3,8 @@ export {
   checkPermission,
   openNotificationSettings,
   selectAreNotificationsBlocked,
-  selectCurrentArticleId,
   watchOpenedAlerts,
 } from './alertThunks';
 export { goalSeenWithoutAlert } from './announcements';
+export { selectCurrentArticleId, selectStoryKey } from './renamedArticles';
 export { alertsSubject } from './subject';

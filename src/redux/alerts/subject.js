@@ -1,4 +1,9 @@
-import { createArticleAlerts, createLocalPushGateway, createMatchAlerts, removeAllNotifications } from '../../alerts';
+import {
+  createArticleAlerts,
+  createLocalPushGateway,
+  createMatchAlerts,
+  removeAllNotifications,
+} from '../../alerts';
 import { createQueue } from '../../createQueue';
 import { selectNow } from '../clock';
 import { appShown, selectPermission } from '../device';

@@ -1,8 +1,10 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { BarAction, Text, useCalendar, useShare, useWording } from '../../components/common';
 import { Awaiting, FeedPage, Picture, Screen } from '../../components/feed';
 import { shareFile } from '../../device';
+import { selectCurrentArticleId, selectStoryKey } from '../../redux/alerts';
 import { selectPublisher } from '../../redux/news';
 import { themedStyles } from '../../theme';
 import { AwaitingBody } from './AwaitingBody';
@@ -14,6 +16,13 @@ const fileNameOf = ({ id }) => `${id.replace(/[^a-z0-9]+/gi, '-').slice(0, 60)}.
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
+/** Keeps the article on screen when its file is renamed. */
+function useCurrentId(id) {
+  const store = useStore();
+  const storyKey = useMemo(() => selectStoryKey(store.getState(), id), [store, id]);
+  return useSelector((state) => selectCurrentArticleId(state, { id, storyKey }));
+}
+
 export function ArticleScreen({ route }) {
   const styles = useStyles();
   const { t } = useWording();
@@ -21,7 +30,7 @@ export function ArticleScreen({ route }) {
   const share = useShare();
   const publisher = useSelector(selectPublisher);
   const library = useMarkdown();
-  const { article, markdown, isOnPhone, isRefused, path } = useArticle(route.params.id);
+  const { article, markdown, isOnPhone, isRefused, path } = useArticle(useCurrentId(route.params.id));
   if (!article || isRefused) {
     return (
       <Screen path={path} canRefresh={false}>

@@ -13,7 +13,7 @@ import {
   useWording,
 } from '../../components/common';
 import { PublisherRows, Screen } from '../../components/feed';
-import { usePrivacy } from '../../redux/StoreProvider';
+import { usePrivacy } from '../../components/shell';
 import { StoredCounts } from './StoredCounts';
 
 function Erase() {
