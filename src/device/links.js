@@ -1,9 +1,11 @@
 import { openURL } from 'expo-linking';
 
-/** The only kind of address that the app opens. */
+/** The only kind of address that the app opens for an article or the publisher. */
 export const isWebLink = (address) => /^https:\/\/[^\s/]/i.test(address);
 
+/** A phone with no browser has nothing to open it with, and then nothing happens. */
+export const openInBrowser = (address) => openURL(address).catch(() => {});
+
 export function openWebLink(address) {
-  // A phone with no browser has nothing to open it with.
-  if (isWebLink(address)) openURL(address).catch(() => {});
+  if (isWebLink(address)) openInBrowser(address);
 }

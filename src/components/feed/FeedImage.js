@@ -8,7 +8,11 @@ export function FeedImage({ kind, address, style, label, isWhole, children }) {
   const { uri, onError } = useKeptImage(kind, address);
   const [shape, setShape] = useState(null);
   if (!uri) return children;
-  const takeShape = ({ nativeEvent: { source } }) => setShape({ aspectRatio: source.width / source.height });
+  function takeShape({ nativeEvent }) {
+    // A browser passes its own load event, whose target is the image.
+    const { width, height } = nativeEvent.source ?? nativeEvent.target;
+    setShape({ aspectRatio: width / height });
+  }
   return (
     <Image
       testID="image"
