@@ -1,2 +1,11 @@
 export { i18n, translatorFor } from './instance';
-export { createWording, minuteText, penaltiesText, scoreText, showsScore, wentToExtraTime } from './wording';
+export {
+  createWording,
+  minuteMark,
+  minuteMark as minuteText,
+  penaltiesText,
+  provisionalTeamId,
+  showsScore,
+  wentToExtraTime,
+} from './wording';
+export { scoreText } from '../../contract';

@@ -1,52 +1,62 @@
-import { hasScore, isInPlay, parseSlot } from '../../contract';
+import {
+  endOfPeriod,
+  hasBegun,
+  hasScore,
+  isPastNormalTime,
+  minuteText,
+  parseSlot,
+  playCounts,
+  scoreText,
+} from '../../contract';
+import { spanishTeamNames } from '../../contract/teamNames';
 import { MINUTE, splitSpan } from '../time';
+import { SPANISH_VENUES } from './venues';
 
-export const scoreText = (home, away) => `${home}–${away}`;
-
-export const minuteText = ({ minute, addedMinute }) => `${minute}${addedMinute ? `+${addedMinute}` : ''}′`;
+/** A minute as a scoreboard writes it: 45+2′. */
+export const minuteMark = (timed) => `${minuteText(timed)}′`;
 
 export const penaltiesText = ({ homePens, awayPens }) =>
   homePens == null || awayPens == null ? '' : ` (${scoreText(homePens, awayPens)} p)`;
 
-const hasBegun = (match) =>
-  isInPlay(match) || ['FINISHED', 'UNCONFIRMED'].includes(match.status) || match.interruption === 'ABANDONED';
+const mayHaveBegun = (match) => hasBegun(match) || match.status === 'UNCONFIRMED';
 
 /** A match that has not begun shows no score, whatever numbers it carries. */
-export const showsScore = (match) => hasScore(match) && (hasBegun(match) || match.status === 'UNKNOWN');
+export const showsScore = (match) => hasScore(match) && (mayHaveBegun(match) || match.status === 'UNKNOWN');
 
-/** On a feed that does not say so, a shoot-out still shows it. */
+/** A feed may lack `afterExtraTime`, and then only a shoot-out shows it. */
 export const wentToExtraTime = (match) =>
   match.status === 'FINISHED' && (match.afterExtraTime ?? match.homePens != null);
+
+/** The team that an undecided side would get if the tables ended now. */
+export const provisionalTeamId = (match, side) =>
+  match[`${side}TeamId`] ? undefined : match[`${side}AsItStands`];
 
 const AFTER_A_DRAW = { SECOND_HALF: 'match.extraTimeNext', EXTRA_SECOND: 'match.penaltiesNext' };
 
 /** In a break, a level knockout match says what comes next. */
 function breakKey({ group, period, minute, homeScore, awayScore }) {
-  const isPastHalfTime = minute >= 90 || (period && period !== 'FIRST_HALF');
-  if (!isPastHalfTime) return 'statuses.HALFTIME';
-  const goesOn = !group && minute >= 90 && homeScore != null && homeScore === awayScore;
+  const isNormalTimeOver = minute >= endOfPeriod('SECOND_HALF');
+  if (!isNormalTimeOver && (period ?? 'FIRST_HALF') === 'FIRST_HALF') return 'statuses.HALFTIME';
+  const goesOn = !group && isNormalTimeOver && homeScore != null && homeScore === awayScore;
   return (goesOn && AFTER_A_DRAW[period]) || 'match.pause';
 }
 
 /** The words for teams, matches and spans of time in one language. */
-export function createWording(translate, language, teamsById) {
-  // Rows ask for the same few strings over and over, and a look-up is slow on a cheap phone.
-  const plain = new Map();
-  function t(key, values) {
-    if (values) return translate(key, values);
-    if (!plain.has(key)) plain.set(key, translate(key));
-    return plain.get(key);
-  }
-
+export function createWording(t, language, teamsById) {
   const code = (id) => teamsById[id]?.code ?? id.toUpperCase();
 
-  // The feed names teams in English.
+  // The feed names teams and venues in English.
   function team(id) {
     const fromFeed = teamsById[id]?.name;
-    const key = `teams.${code(id)}`;
     if (fromFeed && language === 'en') return fromFeed;
-    return t(key) === key ? (fromFeed ?? code(id)) : t(key);
+    return code(id) in spanishTeamNames ? t(`teams.${code(id)}`) : (fromFeed ?? code(id));
   }
+
+  // `localeCompare` sets up a collator for each pair, which is slow on Hermes.
+  let collator;
+  const byTeamName = (a, b) => (collator ??= new Intl.Collator(language)).compare(team(a), team(b));
+
+  const venue = (name) => (language === 'es' && SPANISH_VENUES.get(name)) || name;
 
   function side(match, which) {
     if (match[`${which}TeamId`]) return team(match[`${which}TeamId`]);
@@ -57,6 +67,12 @@ export function createWording(translate, language, teamsById) {
     return !slot && placeholder && placeholder !== 'TBD' ? placeholder : t('slots.undecided');
   }
 
+  /** Who would take an undecided side, named by `nameOf`; undefined if the feed does not say. */
+  function provisional(match, which, nameOf = team) {
+    const teamId = provisionalTeamId(match, which);
+    return teamId && t('slots.forNow', { team: nameOf(teamId) });
+  }
+
   const group = (letter) => `${t('match.group')} ${letter}`;
   const matchday = (number) => `${t('match.matchday')} ${number}`;
   const round = (match) => (match.group ? group(match.group) : t(`stages.${match.stage}`));
@@ -64,26 +80,30 @@ export function createWording(translate, language, teamsById) {
   /** The score, or what stands in its place. */
   function result(match) {
     if (showsScore(match)) return scoreText(match.homeScore, match.awayScore) + penaltiesText(match);
-    return hasBegun(match) ? '–' : t('match.versus');
+    return mayHaveBegun(match) ? '–' : t('match.versus');
   }
 
   function status(match) {
-    if (match.interruption) return t(`statuses.${match.interruption}`);
+    if (match.awarded && match.status === 'FINISHED') return t('match.awarded');
+    if (match.interruption) {
+      const stoppedAt = match.minute == null ? '' : ` · ${minuteMark(match)}`;
+      return t(`statuses.${match.interruption}`) + stoppedAt;
+    }
     if (wentToExtraTime(match)) return t('match.afterExtraTime');
     if (match.status === 'HALFTIME') return t(breakKey(match));
     if (match.status !== 'LIVE') return t(`statuses.${match.status}`);
     if (match.period === 'PENALTIES') return t('match.penalties');
     if (match.minute == null) return t('statuses.LIVE');
-    return match.period?.startsWith('EXTRA')
-      ? `${t('match.extraTime')} ${minuteText(match)}`
-      : minuteText(match);
+    return isPastNormalTime(match.period)
+      ? `${t('match.extraTime')} ${minuteMark(match)}`
+      : minuteMark(match);
   }
 
   /** What a fan must know beyond the score and the status, or '' when there is nothing. */
   const remark = (match) =>
     [
       match.status === 'UNCONFIRMED' && t('match.unconfirmed'),
-      hasBegun(match) && !hasScore(match) && t('match.noScore'),
+      playCounts(match) && !hasScore(match) && t('match.noScore'),
       match.note,
     ]
       .filter(Boolean)
@@ -107,7 +127,11 @@ export function createWording(translate, language, teamsById) {
     t,
     code,
     team,
+    byTeamName,
     side,
+    provisional,
+    stadium: (match) => venue(match.stadium),
+    city: (match) => venue(match.city),
     group,
     matchday,
     round,

@@ -14,6 +14,7 @@ export const STACK_ROUTES = {
   Team: 'app/team/:id',
   Player: 'app/team/:teamId/player/:id',
   Article: 'app/news/:id',
+  Teams: 'app/teams',
   Injuries: 'app/injuries',
   Transfers: 'app/transfers',
   Pool: 'app/pool',

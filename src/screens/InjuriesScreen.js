@@ -6,12 +6,12 @@ import { AbsenceRow } from '../components/football';
 import { paths } from '../feed';
 import { selectAbsences } from '../redux/tournament';
 
-function itemsByTeam(absences, nameOf) {
+function itemsByTeam(absences, { team, byTeamName }) {
   const teamIds = [...new Set(absences.map(({ teamId }) => teamId))];
   return teamIds
-    .sort((a, b) => nameOf(a).localeCompare(nameOf(b)))
+    .sort(byTeamName)
     .flatMap((id) => [
-      { key: `team ${id}`, heading: nameOf(id) },
+      { key: `team ${id}`, heading: team(id) },
       ...absences.filter(({ teamId }) => teamId === id),
     ]);
 }
@@ -20,16 +20,16 @@ const renderItem = ({ item }) =>
   item.heading ? <Heading title={item.heading} /> : <AbsenceRow absence={item} />;
 
 export function InjuriesScreen() {
-  const { t, team } = useWording();
+  const wording = useWording();
   const absences = useSelector(selectAbsences);
-  const items = useMemo(() => absences && itemsByTeam(absences, team), [absences, team]);
+  const items = useMemo(() => absences && itemsByTeam(absences, wording), [absences, wording]);
   return (
     <Screen path={paths.availability}>
       <FeedList
         path={paths.availability}
         data={items}
         renderItem={renderItem}
-        empty={{ icon: 'activity', title: t('injuries.none') }}
+        empty={{ icon: 'activity', title: wording.t('injuries.none') }}
       />
     </Screen>
   );

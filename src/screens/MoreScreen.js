@@ -3,6 +3,7 @@ import { PublisherRows, Screen } from '../components/feed';
 
 const ICONS = {
   Pool: 'award',
+  Teams: 'flag',
   Injuries: 'activity',
   Transfers: 'repeat',
   Settings: 'settings',
@@ -19,7 +20,7 @@ export function MoreScreen({ navigation }) {
             key={screen}
             icon={icon}
             title={t(`screens.${screen}`)}
-            description={t(`more.${screen}`)}
+            description={t(`menu.${screen}`)}
             right={<Icon name="chevron-right" />}
             onPress={() => navigation.navigate(screen)}
           />

@@ -13,6 +13,7 @@ import { PrivacyScreen } from './PrivacyScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { TablesScreen } from './TablesScreen';
 import { TeamScreen } from './TeamScreen';
+import { TeamsScreen } from './TeamsScreen';
 import { TransfersScreen } from './TransfersScreen';
 
 /** By route name. Each is behind a function, so that its module runs only when it is first shown. */
@@ -32,5 +33,6 @@ export const screens = {
   Settings: () => SettingsScreen,
   Tables: () => TablesScreen,
   Team: () => TeamScreen,
+  Teams: () => TeamsScreen,
   Transfers: () => TransfersScreen,
 };

@@ -33,7 +33,7 @@ export function SegmentBar({ segments, index, onIndexChange }) {
 }
 
 /** Swipeable pages under a SegmentBar. Each segment adds its `Page`, and `scrollsSideways` if it needs the swipe. */
-export function Segments({ segments, index, onIndexChange }) {
+export function Segments({ segments, index, onIndexChange, pageProps }) {
   const { width } = useWindowDimensions();
   return (
     <TabView
@@ -43,7 +43,7 @@ export function Segments({ segments, index, onIndexChange }) {
       initialLayout={{ width }}
       swipeEnabled={!segments[index].scrollsSideways}
       renderTabBar={() => <SegmentBar segments={segments} index={index} onIndexChange={onIndexChange} />}
-      renderScene={({ route: { Page } }) => <Page />}
+      renderScene={({ route: { Page } }) => <Page {...pageProps} />}
     />
   );
 }

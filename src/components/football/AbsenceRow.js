@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { hasTeam } from '../../../contract';
 import { selectMatch } from '../../redux/feed';
 import { Crest } from './Crest';
 import { Row } from '../common/Row';
@@ -9,6 +10,8 @@ import { useCalendar } from '../common/useCalendar';
 import { usePlayerName } from './usePlayerName';
 import { useWording } from '../common/useWording';
 
+export const ABSENCE_TAGS = { OUT: 'warning', DOUBTFUL: 'plain', BACK: 'good' };
+
 /** Who is absent, why and until when. It opens the player, except `onOwnPage`. */
 export function AbsenceRow({ absence, showsCrest, onOwnPage }) {
   const navigation = useNavigation();
@@ -16,11 +19,14 @@ export function AbsenceRow({ absence, showsCrest, onOwnPage }) {
   const calendar = useCalendar();
   const name = usePlayerName(absence);
   const match = useSelector((state) => selectMatch(state, absence.expectedReturnMatchId));
-  const { teamId, playerId, reason, status } = absence;
+  const { teamId, playerId, status, ban } = absence;
+  const reason = ban ? t(`injuries.bans.${ban}`) : absence.reason;
 
   function comeback() {
-    if (!match) return t('injuries.noReturn');
-    const which = match.homeTeamId && match.awayTeamId ? matchLine(match, t('match.versus')) : round(match);
+    // A ban ends with the matches that it covers, even when the one after them is not known yet.
+    if (!match) return !ban && t('injuries.noReturn');
+    const isOwnMatch = match.homeTeamId && match.awayTeamId && hasTeam(match, teamId);
+    const which = isOwnMatch ? matchLine(match, t('match.versus')) : round(match);
     return t('injuries.back', { match: `${which}, ${calendar.shortDay(match.kickoffUtc)}` });
   }
 
@@ -35,7 +41,7 @@ export function AbsenceRow({ absence, showsCrest, onOwnPage }) {
     <Row testID="absence" {...link}>
       {showsCrest && <Crest teamId={teamId} />}
       <RowText title={title} description={details.join('\n')} />
-      <Tag kind={status === 'OUT' ? 'warning' : 'plain'} title={marker} />
+      <Tag kind={ABSENCE_TAGS[status]} title={marker} />
     </Row>
   );
 }

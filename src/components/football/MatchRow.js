@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { hasTeam, SIDES } from '../../../contract';
 import { selectSettings } from '../../redux/settings';
 import { selectShownMatch } from '../../redux/tournament';
-import { useTextScale } from '../../theme';
+import { themedStyles, useTextScale } from '../../theme';
 import { Row } from '../common/Row';
 import { Scoreline, scorelineHeight } from './Scoreline';
+import { Star } from './Star';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useCalendar } from '../common/useCalendar';
@@ -25,6 +26,7 @@ const redCardsLabels = (match, { t, side }) =>
 
 /** One match in a list. It subscribes to its own record, so it redraws only when that changes. */
 export const MatchRow = memo(function MatchRow({ id, showsDate }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const wording = useWording();
   const calendar = useCalendar();
@@ -37,14 +39,15 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
   const predicted = usePredictionTag(id);
   if (!match) return null;
 
-  const date = showsDate && calendar.shortDay(match.kickoffUtc);
+  const date = (showsDate || match.resumedUtc) && calendar.shortDay(match.kickoffUtc);
   const time = calendar.time(match.kickoffUtc);
-  const place = [wording.round(match), match.stadium];
+  const place = [wording.round(match), wording.stadium(match)];
   const remark = wording.remark(match);
   const caption = [date, remark, match.status !== 'SCHEDULED' && time, ...place];
   const label = [
     wording.matchLine(match),
     wording.status(match),
+    ...SIDES.map((side) => wording.provisional(match, side)),
     remark,
     ...redCardsLabels(match, wording),
     date,
@@ -60,18 +63,15 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
       onPress={() => navigation.navigate('Match', { id })}
       style={[styles.row, { height: matchRowHeight(scale) }]}
     >
+      {isStarred && <View style={styles.favouriteEdge} />}
       <View style={[styles.caption, { height: captionHeight(scale) }]}>
+        {isStarred && <Star />}
         <Text
           variant="caption"
           tone={remark ? 'warningText' : 'muted'}
           numberOfLines={1}
           style={styles.place}
         >
-          {isStarred && (
-            <Text variant="caption" tone="primary">
-              {'★ '}
-            </Text>
-          )}
           {caption.filter(Boolean).join(' · ')}
         </Text>
         {predicted && <Tag {...predicted} />}
@@ -81,8 +81,16 @@ export const MatchRow = memo(function MatchRow({ id, showsDate }) {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((roles) => ({
+  favouriteEdge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 4,
+    backgroundColor: roles.accent,
+  },
   row: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingVertical: 8 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   place: { flex: 1 },
-});
+}));

@@ -1,26 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { ABSENCE_TAGS } from './AbsenceRow';
 import { Row } from '../common/Row';
 import { RowText } from '../common/RowText';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useWording } from '../common/useWording';
 
-/** A squad member, who opens Player Stats. `absence` is OUT, DOUBTFUL or undefined. */
-export function PlayerRow({ player: { id, teamId, number, name }, absence }) {
+/** A squad member, who opens Player Stats. `absence` is an absence's status, and `facts` label the children. */
+export function PlayerRow({ player: { id, teamId, number, name }, absence, facts = [], children }) {
   const navigation = useNavigation();
   const { t } = useWording();
   const marker = absence && t(`injuries.${absence}`);
   return (
     <Row
-      label={[number, name, marker].filter(Boolean).join(', ')}
+      label={[number, name, marker, ...facts].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Player', { teamId, id })}
     >
       <Text variant="label" tone="muted" style={styles.number}>
         {number}
       </Text>
       <RowText title={name} />
-      {marker && <Tag kind="warning" icon="alert-triangle" title={marker} />}
+      {marker && (
+        <Tag
+          kind={ABSENCE_TAGS[absence]}
+          icon={absence === 'BACK' ? 'check' : 'alert-triangle'}
+          title={marker}
+        />
+      )}
+      {children}
     </Row>
   );
 }

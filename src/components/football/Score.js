@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { isInPlay } from '../../../contract';
-import { penaltiesText, scoreText, showsScore } from '../../i18n';
+import { isUnderWay, scoreText } from '../../../contract';
+import { penaltiesText, showsScore } from '../../i18n';
 import { Text } from '../common/Text';
 import { useWording } from '../common/useWording';
 
@@ -13,7 +13,7 @@ export function Score({ match, variant = 'score' }) {
         {result(match)}
       </Text>
     );
-  const tone = isInPlay(match) ? 'live' : 'text';
+  const tone = isUnderWay(match) ? 'live' : 'text';
   const penalties = penaltiesText(match);
   return (
     <Text variant={variant} tone={tone} numberOfLines={1} style={styles.score}>

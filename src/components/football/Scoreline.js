@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { winningSide } from '../../../contract';
-import { wentToExtraTime } from '../../i18n';
+import { provisionalTeamId } from '../../i18n';
 import { STRONG, useTextScale } from '../../theme';
 import { KickoffTime } from './KickoffTime';
+import { ProvisionalName } from './Provisional';
 import { Score } from './Score';
 import { SideCrest } from './SideCrest';
 import { Status } from './Status';
@@ -13,36 +14,38 @@ import { useWording } from '../common/useWording';
 export const scorelineHeight = ({ fontScale, isLargeText }) =>
   isLargeText ? 2 * Math.max(28, 19 * fontScale) + 30 * fontScale : 46 * Math.max(fontScale, 1);
 
-const isPastNormalTime = (match) =>
-  match.period?.startsWith('EXTRA') ||
-  (match.status === 'HALFTIME' && match.minute === 90) ||
-  wentToExtraTime(match);
-
-const hasWideMiddle = (match) =>
-  match.homePens != null || match.interruption || isPastNormalTime(match) || match.status.startsWith('UN');
+// About what fits under a score without taking room from the names.
+const SHORT_STATUS = 10;
 
 /** Both teams, with the score and status between them. The winner's name is the heavier. */
 export function Scoreline({ match }) {
   const wording = useWording();
   const scale = useTextScale();
   const isStacked = scale.isLargeText;
-  const isTight = !isStacked && hasWideMiddle(match);
+  const isScheduled = match.status === 'SCHEDULED';
+  const isTight =
+    !isStacked && (match.homePens != null || (!isScheduled && wording.status(match).length > SHORT_STATUS));
   const winner = winningSide(match);
 
   function renderSide(side) {
     const isMirrored = side === 'home' && !isStacked;
     const isMuted = !match[`${side}TeamId`] || (winner && winner !== side);
+    const alignment = isMirrored && styles.rightAligned;
     return (
       <View style={[styles.side, !isStacked && styles.half, isMirrored && styles.mirrored]}>
         <SideCrest match={match} side={side} size={isTight ? 22 : 26} />
-        <Text
-          variant={isTight ? 'caption' : 'name'}
-          tone={isMuted ? 'muted' : 'text'}
-          numberOfLines={isStacked ? 1 : 2}
-          style={[styles.name, isMirrored && styles.rightAligned, winner === side && styles.winner]}
-        >
-          {wording.side(match, side)}
-        </Text>
+        {provisionalTeamId(match, side) ? (
+          <ProvisionalName match={match} side={side} isNarrow={!isStacked} style={alignment} />
+        ) : (
+          <Text
+            variant={isTight ? 'caption' : 'name'}
+            tone={isMuted ? 'muted' : 'text'}
+            numberOfLines={isStacked ? 1 : 2}
+            style={[styles.name, alignment, winner === side && styles.winner]}
+          >
+            {wording.side(match, side)}
+          </Text>
+        )}
       </View>
     );
   }
@@ -52,7 +55,7 @@ export function Scoreline({ match }) {
       {renderSide('home')}
       <View style={isStacked ? styles.stackedMiddle : styles.middle}>
         <Score match={match} />
-        {match.status === 'SCHEDULED' ? (
+        {isScheduled ? (
           <KickoffTime instant={match.kickoffUtc} />
         ) : (
           <Status match={match} numberOfLines={1} />

@@ -1,12 +1,16 @@
 import { View } from 'react-native';
+import { provisionalTeamId } from '../../i18n';
 import { themedStyles } from '../../theme';
 import { Crest } from './Crest';
+import { ProvisionalCrest } from './Provisional';
 import { Text } from '../common/Text';
 
 /** A side's crest, with a badge for its red cards on the corner nearest the score. */
 export function SideCrest({ match, side, size = 26 }) {
   const styles = useStyles();
   const redCards = match[`${side}RedCards`];
+  const provisionalId = provisionalTeamId(match, side);
+  if (provisionalId) return <ProvisionalCrest teamId={provisionalId} size={size} />;
   const crest = <Crest teamId={match[`${side}TeamId`]} size={size} />;
   if (!redCards) return crest;
   return (

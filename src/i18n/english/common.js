@@ -7,6 +7,7 @@ export const common = {
     More: 'More',
     Match: 'Match',
     Team: 'Team',
+    Teams: 'Teams',
     Player: 'Player stats',
     Article: 'Article',
     Injuries: 'Injuries',
@@ -16,6 +17,14 @@ export const common = {
     Settings: 'Settings',
     Favourites: 'Favourite teams',
     Privacy: 'Privacy',
+  },
+  menu: {
+    Teams: 'All 48, with their squads and fixtures',
+    Pool: 'Predict scores and earn points',
+    Injuries: 'Who is out or in doubt',
+    Transfers: 'World Cup players on the move',
+    Settings: 'Theme, language, alerts and backup',
+    Privacy: 'Nothing about you leaves this phone',
   },
   common: {
     appName: 'World Cup Live Scores',

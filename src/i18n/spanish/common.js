@@ -7,6 +7,7 @@ export const common = {
     More: 'Más',
     Match: 'Partido',
     Team: 'Selección',
+    Teams: 'Selecciones',
     Player: 'Jugador',
     Article: 'Artículo',
     Injuries: 'Lesiones y bajas',
@@ -16,6 +17,14 @@ export const common = {
     Settings: 'Ajustes',
     Favourites: 'Selecciones favoritas',
     Privacy: 'Privacidad',
+  },
+  menu: {
+    Teams: 'Las 48, con sus plantillas y partidos',
+    Pool: 'Pronostica marcadores y suma puntos',
+    Injuries: 'Quién es baja o está en duda',
+    Transfers: 'Mundialistas que cambian de club',
+    Settings: 'Tema, idioma, alertas y respaldo',
+    Privacy: 'Nada sobre ti sale de este teléfono',
   },
   common: {
     appName: 'Mundial en vivo',

@@ -1,5 +1,14 @@
 export { selectAbsence, selectAbsences, selectAbsencesFrom } from './absences';
 export { selectPlayerFigures, selectTeamFigures, selectTeamIdOfPlayer } from './figures';
-export { selectKnockoutLinks, selectMatchIdsOf, selectResultsOf, selectShownMatch } from './matches';
-export { isOverdue, selectMovedAt, tournamentSubject } from './overdue';
+export {
+  isAhead,
+  selectCurrentMatch,
+  selectKnockoutLinks,
+  selectMatchesOf,
+  selectMatchIdsOf,
+  selectResultsOf,
+  selectUpcomingMatches,
+} from './matches';
+export { selectMinute, selectScoresAge, selectShownMatch, shownMatch } from './shownMatch';
 export { selectTables } from './tables';
+export const tournamentSubject = {};

@@ -1,13 +1,13 @@
 // The feed's standings, arranged for drawing. No place and no fate is worked out here.
 import { createSelector } from '@reduxjs/toolkit';
-import { isInPlay, QUALIFYING_THIRDS } from '../../../contract';
+import { isUnderWay, QUALIFYING_THIRDS } from '../../../contract';
 import { paths } from '../../feed';
 import { createStableSelector } from '../createStableSelector';
 import { selectAnswer } from '../feed';
 import { selectorOfMatches } from './matches';
 
 const selectPlayingTeamIds = createStableSelector(
-  [selectorOfMatches((match) => match.group && isInPlay(match))],
+  [selectorOfMatches((match) => match.group && isUnderWay(match))],
   (matches) => matches.flatMap((match) => [match.homeTeamId, match.awayTeamId]),
 );
 

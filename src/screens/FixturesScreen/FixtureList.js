@@ -2,7 +2,7 @@ import { useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { useWording } from '../../components/common';
 import { FeedList } from '../../components/feed';
-import { DayHeading, itemsByDay, MatchRow, matchRowHeight } from '../../components/football';
+import { DayHeading, itemsByDay, layoutsOf, MatchRow, matchRowHeight } from '../../components/football';
 import { paths } from '../../feed';
 import { createStableSelector } from '../../redux/createStableSelector';
 import { selectMatches, selectTeamsById } from '../../redux/feed';
@@ -46,14 +46,10 @@ export function FixtureList({ group, round, timesCleared }) {
   const items = useSelector(useMemo(() => createItemsSelector({ group, round }), [group, round]));
   const rowHeight = matchRowHeight(scale);
 
-  const layouts = useMemo(() => {
-    const frames = [];
-    for (const [index, item] of items.entries()) {
-      const above = frames.at(-1) ?? { offset: 0, length: 0 };
-      frames.push({ index, offset: above.offset + above.length, length: item.id ? rowHeight : TARGET });
-    }
-    return frames;
-  }, [items, rowHeight]);
+  const layouts = useMemo(
+    () => layoutsOf(items.map(({ id }) => (id ? rowHeight : TARGET))),
+    [items, rowHeight],
+  );
 
   const opening = group || round ? 0 : openingIndex(items, today);
   const keys = useMemo(() => keysByPlace(items, opening), [items, opening]);

@@ -1,15 +1,25 @@
 import { useSelector } from 'react-redux';
-import { Heading, useWording } from '../../components/common';
+import { Heading, MessageCard, useCalendar, useWording } from '../../components/common';
 import { FeedList, Screen } from '../../components/feed';
-import { MatchRow } from '../../components/football';
+import { MatchRow, useGoalAnnouncements } from '../../components/football';
 import { PoolPrompt } from '../../components/pool';
 import { paths } from '../../feed';
+import { selectPublisher } from '../../redux/news';
 import { Champions } from './Champions';
 import { selectLiveItems } from './liveItems';
-import { RestDay } from './RestDay';
+
+function RestDay({ nextKickoff }) {
+  const { t } = useWording();
+  const calendar = useCalendar();
+  const body =
+    nextKickoff && t('live.next', { day: calendar.longDay(nextKickoff), time: calendar.time(nextKickoff) });
+  return <MessageCard icon="calendar" title={t('live.none')} body={body} />;
+}
 
 export function LiveScreen() {
   const { t } = useWording();
+  const newspaper = useSelector((state) => selectPublisher(state)?.name);
+  useGoalAnnouncements();
 
   function renderItem({ item: { key, id, showsDate, heading, championId, nextKickoff } }) {
     if (id) return <MatchRow id={id} showsDate={showsDate} />;
@@ -20,7 +30,7 @@ export function LiveScreen() {
   }
 
   return (
-    <Screen path={paths.matches}>
+    <Screen path={paths.matches} subtitle={newspaper}>
       <FeedList
         testID="live"
         path={paths.matches}

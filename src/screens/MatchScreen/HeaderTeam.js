@@ -10,7 +10,9 @@ const LAST_LETTER = / ([A-L])$/;
 
 export function HeaderTeam({ match, side, isStacked }) {
   const navigation = useNavigation();
-  const name = useWording().side(match, side);
+  const wording = useWording();
+  const name = wording.side(match, side);
+  const provisional = wording.provisional(match, side);
   const id = match[`${side}TeamId`];
   const hasLost = (winningSide(match) ?? side) !== side;
   const Container = id ? Tappable : View;
@@ -28,6 +30,11 @@ export function HeaderTeam({ match, side, isStacked }) {
       >
         {id ? name : name.replace(LAST_LETTER, '\u00a0$1')}
       </Text>
+      {provisional && (
+        <Text variant="label" style={styles.provisional}>
+          {provisional}
+        </Text>
+      )}
     </Container>
   );
 }
@@ -36,5 +43,6 @@ const styles = StyleSheet.create({
   team: { alignItems: 'center', gap: 4 },
   half: { flex: 1 },
   name: { fontSize: 15, lineHeight: 18, textAlign: 'center' },
+  provisional: { textAlign: 'center' },
   loser: { fontFamily: REGULAR },
 });

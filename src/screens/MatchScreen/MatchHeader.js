@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIDES, winningSide } from '../../../contract';
 import { Caveat, Disclosure, Row, Text, useCalendar, useWording } from '../../components/common';
-import { Score, Status } from '../../components/football';
+import { GroupTable, Score, Status } from '../../components/football';
 import { TARGET, useTextScale } from '../../theme';
-import { GroupTable } from './GroupTable';
 import { HeaderTeam } from './HeaderTeam';
 import { SideSummary } from './SideSummary';
 import { hadExtraTime } from './story';
@@ -17,10 +16,19 @@ export function MatchHeader({ match, detail }) {
   const { t } = wording;
   const hasShootout = match.homePens != null;
   const shootoutWinner = hasShootout && winningSide(match);
-  const remark = wording.remark(match);
-  // Scorers from an older detail could contradict the score above them.
+  const remark = [match.awarded && t('match.awardedNote'), wording.remark(match)].filter(Boolean).join(' ');
+  const { kickoffUtc, resumedUtc } = match;
+  const facts = [
+    `${calendar.longDay(kickoffUtc)} · ${calendar.time(kickoffUtc)}`,
+    resumedUtc &&
+      t('match.resumed', { when: `${calendar.shortDay(resumedUtc)} · ${calendar.time(resumedUtc)}` }),
+    `${wording.stadium(match)}, ${wording.city(match)}`,
+  ];
+  // The scorers of an older detail, or of an awarded match, could contradict the score above them.
   const summary = (side) =>
-    detail && !detail.isOlder && <SideSummary key={side} detail={detail} side={side} isStacked={isStacked} />;
+    detail &&
+    !detail.isOlder &&
+    !match.awarded && <SideSummary key={side} detail={detail} side={side} isStacked={isStacked} />;
 
   return (
     <>
@@ -47,7 +55,7 @@ export function MatchHeader({ match, detail }) {
             tone="muted"
             style={[styles.venue, (isStacked || !match.group) && styles.centred]}
           >
-            {`${calendar.longDay(match.kickoffUtc)} · ${calendar.time(match.kickoffUtc)}\n${match.stadium}, ${match.city}`}
+            {facts.filter(Boolean).join('\n')}
           </Text>
           {match.group && (
             <Disclosure
@@ -61,7 +69,7 @@ export function MatchHeader({ match, detail }) {
         </View>
       </Row>
       {remark ? <Caveat testID="match-remark">{remark}</Caveat> : null}
-      {showsTable && <GroupTable group={match.group} />}
+      {showsTable && <GroupTable group={match.group} exceptId={match.id} />}
     </>
   );
 }

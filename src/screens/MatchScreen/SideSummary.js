@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { scoringSide } from '../../../contract';
 import { Text, useWording } from '../../components/common';
-import { minuteText } from '../../i18n';
-import { KickMark } from './KickMark';
+import { minuteMark } from '../../i18n';
+import { KickMark } from './EventMark';
 import { scorersOf } from './story';
 
 /** Under the score: one side's scorers, and its kicks in a shoot-out. */
@@ -11,7 +11,7 @@ export function SideSummary({ detail, side, isStacked }) {
   const kicks = detail.shootout?.filter((kick) => scoringSide(detail.match, kick) === side) ?? [];
   const alignment = isStacked ? 'centred' : side;
   const timeOf = (goal) =>
-    goal.type === 'GOAL' ? minuteText(goal) : `${minuteText(goal)} (${t(`timeline.marks.${goal.type}`)})`;
+    goal.type === 'GOAL' ? minuteMark(goal) : `${minuteMark(goal)} (${t(`timeline.marks.${goal.type}`)})`;
   const outcomes = kicks.map(({ scored }) => t(scored ? 'timeline.scored' : 'timeline.missed')).join(', ');
   return (
     <View testID={`scorers-${side}`} style={!isStacked && styles.half}>

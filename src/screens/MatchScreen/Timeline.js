@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasScore, isGoal } from '../../../contract';
 import { Note, Text, useFirstScreenful, useWording } from '../../components/common';
-import { minuteText } from '../../i18n';
-import { EventMark } from './EventMark';
-import { KickMark } from './KickMark';
+import { minuteMark } from '../../i18n';
+import { EventMark, eventName, KickMark } from './EventMark';
 import { lacksGoals, timelineOf } from './story';
 import { TimelineRow } from './TimelineRow';
 
@@ -16,10 +15,10 @@ function describeEvent(event, t) {
     relatedPlayerName && `${t(type === 'SUB' ? 'match.replaces' : 'match.assist')} ${relatedPlayerName}`;
   return {
     testID: 'event',
-    when: minuteText(event),
+    when: minuteMark(event),
     mark: <EventMark type={type} />,
     title: playerName ?? t(isGoal(event) ? 'match.unknownScorer' : 'match.official'),
-    caption: joined([t(`events.${event.secondYellow ? 'SECOND_YELLOW' : type}`), related], ' · '),
+    caption: joined([eventName(event, t), related], ' · '),
     isMajor: isGoal(event),
   };
 }

@@ -1,12 +1,26 @@
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { useWording } from '../../components/common';
 import { Awaiting, FeedPage, Screen } from '../../components/feed';
+import { useGoalAnnouncements } from '../../components/football';
 import { paths } from '../../feed';
 import { selectShownMatch } from '../../redux/tournament';
 import { Bell } from './Bell';
 import { MatchHeader } from './MatchHeader';
-import { UnderHeader } from './UnderHeader';
+import { Parts } from './Parts';
+import { Prediction } from './Prediction';
 import { useDetail } from './useDetail';
+
+/** Drawn just after the header, so that the score and its scorers answer the tap at once. */
+function UnderHeader({ match, detail }) {
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <>
+      <Prediction id={match.id} />
+      <Parts match={match} detail={detail} />
+    </>
+  );
+}
 
 export function MatchScreen({ route }) {
   const { id } = route.params;
@@ -14,6 +28,7 @@ export function MatchScreen({ route }) {
   const path = paths.match(id);
   const match = useSelector((state) => selectShownMatch(state, id));
   const detail = useDetail(id);
+  useGoalAnnouncements(id);
   return (
     <Screen
       title={match && round(match)}

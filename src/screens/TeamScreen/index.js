@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Heading, useFirstScreenful, useWording } from '../../components/common';
+import { Heading, Note, useFirstScreenful, useWording } from '../../components/common';
 import { Awaiting, FeedPage, Screen, useAnswer } from '../../components/feed';
 import { FigureTiles, MatchRow, Profile } from '../../components/football';
 import { paths } from '../../feed';
@@ -7,6 +7,7 @@ import { selectTeam } from '../../redux/feed';
 import { selectMatchIdsOf, selectTeamFigures } from '../../redux/tournament';
 import { FavouriteStar } from './FavouriteStar';
 import { Squad } from './Squad';
+import { Standing } from './Standing';
 
 const FIGURES = ['played', 'goalsFor', 'goalsAgainst', 'yellow', 'red'];
 
@@ -19,7 +20,7 @@ export function TeamScreen({ route }) {
   const team = useSelector((state) => selectTeam(state, id) ?? page?.team);
   const figures = useSelector((state) => selectTeamFigures(state, id));
   const matchIds = useSelector((state) => selectMatchIdsOf(state, id));
-  const count = useFirstScreenful(3);
+  const count = useFirstScreenful(2);
   return (
     <Screen path={shown} agePath={paths.matches} actions={team && <FavouriteStar teamId={id} />}>
       <FeedPage path={shown}>
@@ -30,8 +31,10 @@ export function TeamScreen({ route }) {
             facts={[wording.group(team.group), t('team.coach', { name: team.coach })]}
           />
         )}
+        {team && <Standing team={team} />}
         {figures && <Heading title={t('team.statistics')} />}
         {figures && <FigureTiles figures={FIGURES.map((name) => [t(`stats.${name}`), figures[name]])} />}
+        {figures?.played > 0 && <Note>{t('team.playersCards')}</Note>}
         {matchIds.length > 0 && <Heading title={t('team.fixtures')} />}
         {matchIds.slice(0, count).map((matchId) => (
           <MatchRow key={matchId} id={matchId} showsDate />

@@ -3,6 +3,9 @@ import { Text } from '../../common/Text';
 
 export const COLUMNS = ['played', 'won', 'drawn', 'lost', 'goalsFor', 'goalsAgainst', 'goalDiff', 'points'];
 
+/** How far a table's text may grow before its columns run together. */
+export const textLimit = (isStacked) => (isStacked ? 1.7 : 1.1);
+
 /** One line's eight columns. */
 export function Cells({ valueOf, tone, pointsTone = tone, isStacked }) {
   return (
@@ -12,7 +15,7 @@ export function Cells({ valueOf, tone, pointsTone = tone, isStacked }) {
           key={column}
           variant={column === 'points' ? 'label' : 'figure'}
           tone={column === 'points' ? pointsTone : tone}
-          maxFontSizeMultiplier={isStacked ? 1.7 : 1.1}
+          maxFontSizeMultiplier={textLimit(isStacked)}
           style={styles.cell}
         >
           {valueOf(column)}

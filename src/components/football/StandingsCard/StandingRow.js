@@ -4,11 +4,11 @@ import { Icon } from '../../common/Icon';
 import { LiveDot } from '../LiveDot';
 import { Tappable } from '../../common/Tappable';
 import { Text } from '../../common/Text';
-import { Cells, COLUMNS } from './Cells';
+import { Cells, COLUMNS, textLimit } from './Cells';
 import { Rank } from './Rank';
 import { useStyles } from './styles';
 
-export function StandingRow({ line, wording, showsName, showsGroup, isStacked, onOpen }) {
+export function StandingRow({ line, wording, showsName, showsGroup, isStacked, minHeight, onOpen }) {
   const styles = useStyles();
   const { t, team, code } = wording;
   const { teamId, rank, figures, mark, placesGained, isPlaying } = line;
@@ -28,26 +28,34 @@ export function StandingRow({ line, wording, showsName, showsGroup, isStacked, o
       testID="standing"
       label={label.filter(Boolean).join(', ')}
       onPress={() => onOpen(teamId)}
-      style={[styles.line, styles.row, isStacked && styles.stacked]}
+      style={[styles.line, styles.row, isStacked && styles.stacked, { minHeight }]}
     >
       <View style={styles.team}>
         <Rank mark={mark}>{rank}</Rank>
         <Crest teamId={teamId} size={20} />
-        <Text
-          variant="figure"
-          tone={tone}
-          numberOfLines={2}
-          maxFontSizeMultiplier={isStacked ? 0 : 1.1}
-          style={styles.name}
-        >
-          {showsName ? team(teamId) : code(teamId)}
-        </Text>
-        {showsGroup && (
-          <Text variant="label" tone="primary" maxFontSizeMultiplier={isStacked ? 0 : 1.1}>
-            {line.group}
+        <View style={styles.names}>
+          <Text
+            variant="figure"
+            tone={tone}
+            numberOfLines={isStacked ? 1 : 2}
+            maxFontSizeMultiplier={textLimit(isStacked)}
+            style={styles.name}
+          >
+            {showsName ? team(teamId) : code(teamId)}
           </Text>
-        )}
-        <View style={[styles.signs, showsName && showsGroup && styles.piled]}>
+          {showsGroup && (
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={isStacked ? 1.7 : 1}
+              style={styles.group}
+            >
+              {wording.group(line.group)}
+            </Text>
+          )}
+        </View>
+        <View style={[styles.signs, showsGroup && !isStacked && styles.piled]}>
           {placesGained !== 0 && (
             <Icon name={`arrow-${direction}`} size={13} tone={placesGained > 0 ? 'accentText' : 'danger'} />
           )}

@@ -2,16 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { sameJson } from '../../../sameJson';
-import { useTextScale } from '../../../theme';
+import { TARGET, useTextScale } from '../../../theme';
 import { LiveDot } from '../LiveDot';
 import { Text } from '../../common/Text';
 import { useWording } from '../../common/useWording';
-import { Cells } from './Cells';
+import { Cells, textLimit } from './Cells';
 import { StandingRow } from './StandingRow';
-import { useStyles } from './styles';
+import { CARD_GAP, useStyles } from './styles';
 
 // Below this width a name does not fit beside eight columns, and the team's code stands in.
 const WIDTH_FOR_NAMES = 360;
+
+function heightsFor({ fontScale, isLargeText }) {
+  const scale = Math.max(1, Math.min(fontScale, textLimit(isLargeText)));
+  return isLargeText
+    ? { caveat: Math.ceil(9 + 32 * scale), head: Math.ceil(14 + 40 * scale), row: Math.ceil(16 + 36 * scale) }
+    : { caveat: 27, head: 40, row: TARGET };
+}
+
+/** The height of a group's card, known ahead so that a list can open at any group. */
+export function standingsCardHeight({ lines, caveat }, scale) {
+  const heights = heightsFor(scale);
+  return (caveat ? heights.caveat : 0) + heights.head + lines.length * heights.row + CARD_GAP;
+}
 
 /** One of `selectTables`' tables: a group's, or with no `group` that of the thirds. */
 export const StandingsCard = memo(function StandingsCard({ table: { group, lines, caveat } }) {
@@ -19,20 +32,28 @@ export const StandingsCard = memo(function StandingsCard({ table: { group, lines
   const navigation = useNavigation();
   const wording = useWording();
   const { width } = useWindowDimensions();
-  const isStacked = useTextScale().isLargeText;
+  const scale = useTextScale();
+  const heights = heightsFor(scale);
+  const isStacked = scale.isLargeText;
   const { t } = wording;
   return (
     <View testID={`table-${group ?? 'thirds'}`} style={styles.card}>
       {caveat && (
-        <View style={styles.caveat}>
+        <View style={[styles.caveat, { height: heights.caveat }]}>
           <LiveDot />
-          <Text variant="label" tone="live" style={styles.name}>
+          <Text variant="label" tone="live" maxFontSizeMultiplier={textLimit(isStacked)} style={styles.name}>
             {t(`tables.${caveat}`)}
           </Text>
         </View>
       )}
-      <View style={[styles.line, styles.head, isStacked && styles.stacked]}>
-        <Text role="heading" variant="title" tone="primary" style={styles.team}>
+      <View style={[styles.line, isStacked && styles.stacked, { height: heights.head }]}>
+        <Text
+          role="heading"
+          variant="title"
+          tone="primary"
+          maxFontSizeMultiplier={textLimit(isStacked)}
+          style={styles.team}
+        >
           {group ? wording.group(group) : t('tables.thirdsShort')}
         </Text>
         <Cells tone="muted" valueOf={(column) => t(`columns.${column}`)} isStacked={isStacked} />
@@ -45,6 +66,7 @@ export const StandingsCard = memo(function StandingsCard({ table: { group, lines
           showsName={isStacked || width >= WIDTH_FOR_NAMES}
           showsGroup={!group}
           isStacked={isStacked}
+          minHeight={heights.row}
           onOpen={(id) => navigation.navigate('Team', { id })}
         />
       ))}

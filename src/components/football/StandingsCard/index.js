@@ -1,2 +1,2 @@
 export { Legend } from './Legend';
-export { StandingsCard } from './StandingsCard';
+export { StandingsCard, standingsCardHeight } from './StandingsCard';

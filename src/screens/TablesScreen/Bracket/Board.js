@@ -1,32 +1,50 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { hasTeam } from '../../../../contract';
-import { Button, Row, Text, useWording } from '../../../components/common';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Button, IconButton, Row, Text, useWording } from '../../../components/common';
 import { Canvas } from './Canvas';
 import { sizesFor, TITLES_HEIGHT } from './geometry';
-import { usePinch } from './usePinch';
+import { pathOf } from './layout';
+
+/** A gesture that calls `onPinched(scale)` when two fingers have pinched or spread over a scrolling view. */
+const usePinch = (onPinched) =>
+  useMemo(
+    () =>
+      Gesture.Simultaneous(
+        // On Android a scroll starts before a pinch does, and cancels it. This pan takes the touches from the
+        // scrolling views as soon as there is a second finger.
+        Gesture.Pan().minPointers(2).minDistance(0).runOnJS(true),
+        Gesture.Pinch()
+          .runOnJS(true)
+          .onEnd(({ scale }, isCompleted) => isCompleted && onPinched(scale)),
+      ),
+    [onPinched],
+  );
 
 /** The bracket with its controls: whole or close up, and whose path is shown. */
-export function Board({ links }) {
+export function Board({ links, openingId }) {
   const { t, team } = useWording();
   const { width, height, fontScale } = useWindowDimensions();
   const [viewport, setViewport] = useState({ width, height });
   const [pathTeamId, setPathTeamId] = useState();
-  // `tappedId` is the match of the whole bracket that the fan asked to see close up.
-  const [{ isWhole, tappedId }, setView] = useState({ isWhole: false });
+  const [isWhole, setIsWhole] = useState(false);
+  // The match to bring into view. It is a new object at each request, so that asking twice works.
+  const [focus, setFocus] = useState({ id: openingId });
 
   const sizes = useMemo(() => sizesFor({ isWhole, viewport, fontScale }), [isWhole, viewport, fontScale]);
-  const pathIds = useMemo(
-    () => links.filter((match) => pathTeamId && hasTeam(match, pathTeamId)).map(({ id }) => id),
-    [links, pathTeamId],
+  const path = useMemo(() => pathOf(pathTeamId, links), [links, pathTeamId]);
+  const showPath = useCallback(
+    (teamId) => {
+      setPathTeamId(teamId);
+      if (teamId) setFocus({ id: pathOf(teamId, links).latestId });
+    },
+    [links],
   );
-  const togglePath = useCallback(
-    (teamId) => setPathTeamId((shown) => (shown === teamId ? null : teamId)),
-    [],
-  );
-  const zoomTo = useCallback((id) => setView({ isWhole: false, tappedId: id }), []);
-  const pinch = usePinch(useCallback((scale) => setView({ isWhole: scale < 1 }), []));
+  const zoomTo = useCallback((id) => {
+    setIsWhole(false);
+    setFocus({ id });
+  }, []);
+  const pinch = usePinch(useCallback((scale) => setIsWhole(scale < 1), []));
 
   return (
     <>
@@ -42,11 +60,12 @@ export function Board({ links }) {
             ? t('bracket.path', { team: team(pathTeamId) })
             : t(isWhole ? 'bracket.wholeHint' : 'bracket.hint')}
         </Text>
+        {pathTeamId && <IconButton icon="x" label={t('bracket.clearPath')} onPress={() => showPath(null)} />}
         <Button
           kind="plain"
           icon={isWhole ? 'zoom-in' : 'zoom-out'}
           title={t(isWhole ? 'bracket.closeUp' : 'bracket.whole')}
-          onPress={() => setView({ isWhole: !isWhole })}
+          onPress={() => setIsWhole(!isWhole)}
           style={styles.toggle}
         />
       </Row>
@@ -61,13 +80,12 @@ export function Board({ links }) {
           <Canvas
             key={isWhole ? 'whole' : 'closeUp'}
             links={links}
-            focusId={tappedId ?? pathIds.at(-1)}
+            focus={focus}
             sizes={sizes}
             viewport={viewport}
             isWhole={isWhole}
-            pathTeamId={pathTeamId}
-            pathIds={pathIds}
-            onTeamPress={togglePath}
+            path={path}
+            onPathChange={showPath}
             onZoom={zoomTo}
           />
         </View>

@@ -1,19 +1,20 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { isInPlay } from '../../../../contract';
+import { isUnderWay } from '../../../../contract';
 import { selectShownMatch } from '../../../redux/tournament';
 import { themedStyles } from '../../../theme';
 import { CloseUp } from './CloseUp';
 import { Miniature } from './Miniature';
 
-/** One card of the bracket. It is given `pathTeamId` only if it is on that team's path. */
+/** One card of the bracket. It is given `pathTeamId` only if it is on that team's path, or `isAhead` on it. */
 export const BracketMatch = memo(function BracketMatch({
   id,
   frame,
   isWhole,
   pathTeamId,
-  onTeamPress,
+  isAhead,
+  onPathChange,
   onZoom,
 }) {
   const styles = useStyles();
@@ -23,19 +24,20 @@ export const BracketMatch = memo(function BracketMatch({
   return (
     <View
       testID={`bracket-${id}`}
-      aria-selected={isOnPath}
+      aria-selected={isOnPath && !isAhead}
       style={[
         styles.card,
         frame,
-        isInPlay(match) && styles.live,
+        isUnderWay(match) && styles.live,
         isOnPath && styles.onPath,
         isOnPath && isWhole && styles.smallOnPath,
+        isAhead && styles.ahead,
       ]}
     >
       {isWhole ? (
-        <Miniature match={match} onZoom={onZoom} />
+        <Miniature match={match} isAhead={isAhead} onZoom={onZoom} />
       ) : (
-        <CloseUp match={match} pathTeamId={pathTeamId} onTeamPress={onTeamPress} />
+        <CloseUp match={match} pathTeamId={pathTeamId} isAhead={isAhead} onPathChange={onPathChange} />
       )}
     </View>
   );
@@ -54,4 +56,5 @@ const useStyles = themedStyles((roles) => ({
   onPath: { zIndex: 2, overflow: 'hidden', borderWidth: 2, borderColor: roles.accentText },
   // A miniature has no room for a thicker border.
   smallOnPath: { overflow: 'visible', borderWidth: 1, backgroundColor: roles.accentSoft },
+  ahead: { borderStyle: 'dashed', backgroundColor: roles.surface },
 }));

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { boardWidth, columnAt, columnStep, frameOf, treeHeight } from './geometry';
 import { COLUMNS, layOutBracket } from './layout';
@@ -15,25 +15,29 @@ function openingX(match, sizes, viewport) {
 }
 
 /**
- * The bracket, scrolling both ways and opening on `focusId`. The rounds that have scrolled off to the left stop
- * spacing out the rest, or the final would lie in the middle of an empty column.
+ * The bracket, scrolling both ways and showing `focus.id` whenever `focus` changes. The rounds that have
+ * scrolled off to the left stop spacing out the rest, or the final would lie in the middle of an empty column.
  */
-export function Canvas({ links, focusId, ...treeProps }) {
-  const { sizes, viewport, isWhole, pathIds } = treeProps;
-  const [startX] = useState(() =>
-    openingX(
-      links.find(({ id }) => id === focusId),
-      sizes,
-      viewport,
-    ),
-  );
-  const [firstColumn, setFirstColumn] = useState(columnAt(startX, sizes));
-  const places = useMemo(() => layOutBracket(links, firstColumn), [links, firstColumn]);
+export function Canvas({ links, focus, ...treeProps }) {
+  const { sizes, viewport, isWhole, path } = treeProps;
+  const [start, setStart] = useState();
+  const [firstColumn, setFirstColumn] = useState(0);
+  const places = useMemo(() => layOutBracket(links, firstColumn, path.ids), [links, firstColumn, path]);
   const across = useRef(null);
   const down = useRef(null);
   // What stays in view when the tree's height changes: a match, or else the same share of the way down.
-  const anchor = useRef({ id: focusId, share: 0 });
+  const anchor = useRef({ share: 0 });
   const range = Math.max(0, treeHeight(places, sizes) - viewport.height);
+
+  if (start?.focus !== focus) {
+    const x = openingX(
+      links.find(({ id }) => id === focus.id),
+      sizes,
+      viewport,
+    );
+    setStart({ focus, x });
+    setFirstColumn(columnAt(x, sizes));
+  }
 
   function scrollToAnchor() {
     const place = places.find(({ id }) => id === anchor.current.id);
@@ -46,7 +50,7 @@ export function Canvas({ links, focusId, ...treeProps }) {
   function followAcross({ nativeEvent: { contentOffset } }) {
     const column = columnAt(withinBoard(contentOffset.x, sizes, viewport), sizes);
     if (column === firstColumn) return;
-    anchor.current.id = links.find(({ id, stage }) => stage === COLUMNS[column] && pathIds.includes(id))?.id;
+    anchor.current.id = links.find(({ id, stage }) => stage === COLUMNS[column] && path.ids.includes(id))?.id;
     setFirstColumn(column);
   }
 
@@ -54,15 +58,20 @@ export function Canvas({ links, focusId, ...treeProps }) {
     if (range > 0) anchor.current.share = Math.min(1, contentOffset.y / range);
   }
 
-  // Only a phone honours `contentOffset`.
-  useLayoutEffect(() => across.current.scrollTo({ x: startX, animated: false }), [startX]);
+  // Only a phone honours `contentOffset`, and only when it changes.
+  const showFocus = useEffectEvent(() => {
+    anchor.current.id = focus.id;
+    across.current.scrollTo({ x: start.x, animated: false });
+    scrollToAnchor();
+  });
+  useLayoutEffect(() => showFocus(), [focus]);
 
   return (
     <ScrollView
       ref={across}
       horizontal
       testID="bracket"
-      contentOffset={{ x: startX, y: 0 }}
+      contentOffset={{ x: start?.x ?? 0, y: 0 }}
       onScroll={followAcross}
       scrollEventThrottle={32}
     >
@@ -76,7 +85,7 @@ export function Canvas({ links, focusId, ...treeProps }) {
           onContentSizeChange={scrollToAnchor}
           style={styles.fill}
         >
-          <Tree places={places} {...treeProps} />
+          <Tree places={places} focusId={focus.id} {...treeProps} />
         </ScrollView>
       </View>
     </ScrollView>

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { isInPlay, SIDES, winningSide } from '../../../../contract';
+import { isUnderWay, SIDES, winningSide } from '../../../../contract';
 import { Icon, Tappable, Text, useCalendar, useWording } from '../../../components/common';
-import { Crest, LiveDot } from '../../../components/football';
-import { showsScore } from '../../../i18n';
+import { Crest, LiveDot, ProvisionalCrest, ProvisionalName } from '../../../components/football';
+import { provisionalTeamId, showsScore } from '../../../i18n';
 import { themedStyles } from '../../../theme';
 
 /** A match at full size: its state, which opens it, and its teams, which show their paths. */
-export const CloseUp = memo(function CloseUp({ match, pathTeamId, onTeamPress }) {
+export const CloseUp = memo(function CloseUp({ match, pathTeamId, isAhead, onPathChange }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const wording = useWording();
@@ -25,25 +25,37 @@ export const CloseUp = memo(function CloseUp({ match, pathTeamId, onTeamPress })
   function renderSide(side) {
     const teamId = match[`${side}TeamId`];
     const name = wording.side(match, side);
-    const Line = teamId ? Tappable : View;
+    const provisionalId = provisionalTeamId(match, side);
+    const tappedId = teamId ?? provisionalId;
+    const Line = tappedId ? Tappable : View;
+    const label = [
+      provisionalId && name,
+      wording.provisional(match, side),
+      tappedId && wording.t('bracket.showPath', { team: wording.team(tappedId) }),
+    ];
     return (
       <Line
         key={side}
-        label={teamId && wording.t('bracket.showPath', { team: name })}
-        onPress={() => onTeamPress(teamId)}
-        style={[styles.line, styles.team, teamId && teamId === pathTeamId && styles.followed]}
+        label={label.filter(Boolean).join(', ')}
+        onPress={() => onPathChange(tappedId === pathTeamId ? null : tappedId)}
+        style={[styles.line, styles.team, tappedId && tappedId === pathTeamId && styles.followed]}
       >
         {teamId && <Crest teamId={teamId} size={22} />}
-        <Text
-          variant={winningSide(match) === side ? 'label' : 'figure'}
-          tone={teamId && (winningSide(match) ?? side) === side ? 'text' : 'muted'}
-          numberOfLines={2}
-          style={styles.name}
-        >
-          {name}
-        </Text>
+        {provisionalId && <ProvisionalCrest teamId={provisionalId} size={22} />}
+        {provisionalId ? (
+          <ProvisionalName match={match} side={side} />
+        ) : (
+          <Text
+            variant={winningSide(match) === side ? 'label' : 'figure'}
+            tone={teamId && (winningSide(match) ?? side) === side ? 'text' : 'muted'}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+        )}
         {showsScore(match) && (
-          <Text variant="title" tone={isInPlay(match) ? 'live' : 'text'}>
+          <Text variant="title" tone={isUnderWay(match) ? 'live' : 'text'}>
             {match[`${side}Score`]}
           </Text>
         )}
@@ -54,14 +66,14 @@ export const CloseUp = memo(function CloseUp({ match, pathTeamId, onTeamPress })
   return (
     <>
       <Tappable
-        label={`${wording.round(match)}, ${wording.matchLine(match)}, ${state}`}
+        label={`${wording.round(match)}, ${wording.matchLine(match)}, ${state}${isAhead ? `, ${wording.t('bracket.ahead')}` : ''}`}
         onPress={() => navigation.navigate('Match', { id: match.id })}
         style={styles.line}
       >
-        {isInPlay(match) && <LiveDot />}
+        {isUnderWay(match) && <LiveDot />}
         <Text
           variant="caption"
-          tone={isInPlay(match) ? 'live' : 'muted'}
+          tone={isUnderWay(match) ? 'live' : 'muted'}
           numberOfLines={2}
           style={styles.name}
         >

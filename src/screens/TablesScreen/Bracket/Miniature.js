@@ -1,31 +1,48 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isInPlay, SIDES, winningSide } from '../../../../contract';
+import { isUnderWay, parseSlot, SIDES, winningSide } from '../../../../contract';
 import { Tappable, Text, useWording } from '../../../components/common';
 import { LiveDot } from '../../../components/football';
-import { showsScore } from '../../../i18n';
+import { provisionalTeamId, showsScore } from '../../../i18n';
 
-const shortSlot = (slot) => slot?.match(/^[12][A-L]|^3/)?.[0] ?? '–';
+/** `1A` or `2B` as they are. A third's slot names five groups, and a bare 3 would read as a score. */
+function shortSlot(name, t) {
+  const place = parseSlot(name)?.place;
+  if (!place) return '–';
+  return place === 3 ? t('bracket.short.THIRD') : name;
+}
 
 /** A match in the whole bracket: codes and goals, with a shoot-out's in brackets. */
-export const Miniature = memo(function Miniature({ match, onZoom }) {
+export const Miniature = memo(function Miniature({ match, isAhead, onZoom }) {
   const wording = useWording();
-  const label = [wording.round(match), wording.matchLine(match), wording.status(match)].join(', ');
+  const label = [
+    wording.round(match),
+    wording.matchLine(match),
+    wording.status(match),
+    ...SIDES.map((side) => wording.provisional(match, side)),
+    isAhead && wording.t('bracket.ahead'),
+  ];
 
   function renderSide(side) {
     const [teamId, kicks] = [match[`${side}TeamId`], match[`${side}Pens`]];
+    const provisionalId = provisionalTeamId(match, side);
     const text = {
       variant: winningSide(match) === side ? 'label' : 'figure',
-      tone: isInPlay(match) ? 'live' : 'text',
+      tone: isUnderWay(match) ? 'live' : 'text',
       allowFontScaling: false,
     };
     return (
       <View key={side} style={styles.line}>
         <Text {...text} style={styles.tiny}>
-          {teamId ? wording.code(teamId) : shortSlot(match[`${side}Slot`])}
+          {teamId ? wording.code(teamId) : shortSlot(match[`${side}Slot`], wording.t)}
         </Text>
+        {provisionalId && (
+          <Text {...text} tone="muted" style={[styles.tiny, styles.tinier]}>
+            {`${wording.code(provisionalId)}?`}
+          </Text>
+        )}
         {showsScore(match) && (
-          <Text {...text} style={[styles.tiny, kicks != null && styles.withKicks]}>
+          <Text {...text} style={[styles.tiny, kicks != null && styles.tinier]}>
             {`${match[`${side}Score`]}${kicks == null ? '' : `(${kicks})`}`}
           </Text>
         )}
@@ -34,9 +51,9 @@ export const Miniature = memo(function Miniature({ match, onZoom }) {
   }
 
   return (
-    <Tappable label={label} onPress={() => onZoom(match.id)} style={styles.card}>
+    <Tappable label={label.filter(Boolean).join(', ')} onPress={() => onZoom(match.id)} style={styles.card}>
       {SIDES.map(renderSide)}
-      {isInPlay(match) && <LiveDot testID="live-mark" style={styles.dot} />}
+      {isUnderWay(match) && <LiveDot testID="live-mark" style={styles.dot} />}
     </Tappable>
   );
 });
@@ -45,6 +62,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'space-evenly', paddingHorizontal: 3 },
   line: { flexDirection: 'row', justifyContent: 'space-between' },
   tiny: { fontSize: 11, lineHeight: 11 },
-  withKicks: { fontSize: 10, letterSpacing: 0.2 },
+  tinier: { fontSize: 10, letterSpacing: 0.2 },
   dot: { position: 'absolute', left: -6, top: '50%', marginTop: -3.5 },
 });

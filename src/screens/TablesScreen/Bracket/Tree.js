@@ -6,25 +6,28 @@ import { BracketMatch } from './BracketMatch';
 import { elbowBetween, frameOf, treeHeight } from './geometry';
 import { Veil } from './Veil';
 
-/** The matches at their places, joined to their feeders. `pathTeamId` is undefined until a path has been asked for. */
-export const Tree = memo(function Tree({ places, sizes, viewport, pathIds, ...matchProps }) {
+/** The matches at their places, joined to their feeders. `path.teamId` is undefined until a path has been asked for. */
+export const Tree = memo(function Tree({ places, focusId, sizes, viewport, path, ...matchProps }) {
   const styles = useStyles();
   const { t } = useWording();
-  const { pathTeamId, isWhole } = matchProps;
+  const { isWhole } = matchProps;
   const frames = useMemo(
     () => Object.fromEntries(places.map((place) => [place.id, frameOf(place, sizes)])),
     [places, sizes],
   );
   const screenfuls = useFirstScreenful(1);
+  const centre = frames[focusId] ?? { left: 0, top: 0 };
   const drawn = places.filter(
     ({ id }) =>
-      frames[id].left < viewport.width * screenfuls && frames[id].top < viewport.height * screenfuls,
+      Math.abs(frames[id].left - centre.left) < viewport.width * screenfuls &&
+      Math.abs(frames[id].top - centre.top) < viewport.height * screenfuls,
   );
 
   const strokes = drawn.flatMap(({ id, feederIds }) =>
     feederIds.flatMap((feederId) => {
-      const isOnPath = pathIds.includes(id) && pathIds.includes(feederId);
-      return elbowBetween(frames[feederId], frames[id], isOnPath ? 3 : 1).map((stroke, index) => (
+      const isOnPath = path.ids.includes(id) && path.ids.includes(feederId);
+      const thickness = isOnPath && !path.aheadIds.includes(id) ? 3 : 1;
+      return elbowBetween(frames[feederId], frames[id], thickness).map((stroke, index) => (
         <View key={`${feederId} ${index}`} style={[styles.stroke, isOnPath && styles.pathStroke, stroke]} />
       ));
     }),
@@ -54,10 +57,11 @@ export const Tree = memo(function Tree({ places, sizes, viewport, pathIds, ...ma
           id={id}
           frame={frames[id]}
           {...matchProps}
-          pathTeamId={pathIds.includes(id) ? pathTeamId : undefined}
+          pathTeamId={path.ids.includes(id) ? path.teamId : undefined}
+          isAhead={path.aheadIds.includes(id)}
         />
       ))}
-      {pathTeamId !== undefined && <Veil isDrawn={pathTeamId !== null} />}
+      {path.teamId !== undefined && <Veil isDrawn={path.teamId !== null} />}
     </View>
   );
 });

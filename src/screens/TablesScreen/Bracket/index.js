@@ -7,10 +7,14 @@ import { selectHasMatches } from '../../../redux/feed';
 import { selectKnockoutLinks } from '../../../redux/tournament';
 import { Board } from './Board';
 
-export const Bracket = memo(function Bracket() {
+export const Bracket = memo(function Bracket({ opening }) {
   const { t } = useWording();
   const hasMatches = useSelector(selectHasMatches);
   const links = useSelector(selectKnockoutLinks);
   if (!hasMatches) return <Awaiting path={paths.matches} />;
-  return links.length > 0 ? <Board links={links} /> : <MessageCard title={t('bracket.none')} />;
+  return links.length > 0 ? (
+    <Board links={links} openingId={opening?.id} />
+  ) : (
+    <MessageCard title={t('bracket.none')} />
+  );
 });

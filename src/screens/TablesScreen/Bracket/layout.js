@@ -2,6 +2,23 @@ import { hasTeam, parseSlot } from '../../../../contract';
 
 export const COLUMNS = ['R32', 'R16', 'QF', 'SF', 'FINAL'];
 
+/**
+ * A team's way through the bracket: `ids` are its own matches and then `aheadIds`, those that it may still
+ * reach, which include a place that it holds only as the tables stand.
+ */
+export function pathOf(teamId, matches) {
+  const own = matches.filter((match) => teamId && hasTeam(match, teamId));
+  const ahead = own.length > 0 ? [] : matches.filter(({ provisionalIds }) => provisionalIds.includes(teamId));
+  const nextAfter = (match) => !match?.isDecided && matches.find(({ id }) => id === match?.nextMatchId);
+  // A feed's links could run in a circle.
+  for (let next = nextAfter(own.at(-1) ?? ahead[0]); next && !ahead.includes(next); next = nextAfter(next)) {
+    ahead.push(next);
+  }
+  const idsOf = (list) => list.map(({ id }) => id);
+  const latestId = (own.at(-1) ?? ahead[0])?.id;
+  return { teamId, latestId, ids: idsOf([...own, ...ahead]), aheadIds: idsOf(ahead) };
+}
+
 /** The matches whose winners meet in `match`, the home side's first. */
 function feedersOf(match, matches) {
   const feedsHome = (feeder) =>
@@ -17,10 +34,13 @@ function feedersOf(match, matches) {
 
 /**
  * Places each knockout match at `{id, column, row, feederIds}`, midway between its feeders.
- * A row is the height of one match of `firstColumn`. The rounds before that are left out, which closes up the rest.
+ * A row is the height of one match of `firstColumn`. The rounds before that are left out, which closes up the rest,
+ * except for the matches of `keptIds`.
  */
-export function layOutBracket(allMatches, firstColumn = 0) {
-  const matches = allMatches.filter(({ stage }) => COLUMNS.indexOf(stage) >= firstColumn);
+export function layOutBracket(allMatches, firstColumn, keptIds) {
+  const matches = allMatches.filter(
+    ({ id, stage }) => COLUMNS.indexOf(stage) >= (keptIds.includes(id) ? 0 : firstColumn),
+  );
   const places = new Map();
   let rows = 0;
 
