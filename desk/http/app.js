@@ -1,6 +1,7 @@
 import Fastify from 'fastify';
 import { withoutKey } from '../access/links.js';
 import { Refusal } from '../refusal.js';
+import { editorialRoutes } from './editorialRoutes.js';
 import { addGuards } from './guards.js';
 import { matchRoutes } from './matchRoutes.js';
 import { importMapOf, readPageFiles } from './pageFiles.js';
@@ -32,6 +33,7 @@ export async function createApp({ newsroom, stateFolder, printedKey, origin, onD
   for (const [address, { type, bytes }] of pageFiles)
     app.get(`/${address}`, (request, reply) => reply.type(type).send(bytes));
   app.register(matchRoutes, { newsroom });
+  app.register(editorialRoutes, { newsroom });
 
   return app;
 }

@@ -1,11 +1,13 @@
 import path from 'node:path';
 
-/** A file's name without its ending, in plain lower case: `Crónica final.md` is `cronica-final`. */
-export const idOfFile = (file) =>
-  path
-    .parse(file)
-    .name.normalize('NFD')
+/** Text in plain lower case, with hyphens for all but letters and digits. */
+export const slugOf = (text) =>
+  text
+    .normalize('NFD')
     .replace(/\p{M}/gu, '')
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, '-')
     .replace(/^-|-$/g, '');
+
+/** `Crónica final.md` is `cronica-final`. */
+export const idOfFile = (file) => slugOf(path.parse(file).name);

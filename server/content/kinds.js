@@ -17,7 +17,7 @@ const flag = field.scalar((typed, refuse) => {
   return /^[a-z_-]+$/.test(name) && existsSync(flagFile(name)) ? name : refuse('unknownFlag');
 });
 
-const teamFields = field.fields({
+const teamFields = {
   name: field.text(),
   coach: field.text(),
   group: field.oneOf(GROUPS),
@@ -25,9 +25,9 @@ const teamFields = field.fields({
   order: field.whole(99).optional(),
   worldRanking: field.whole(999, 1).optional(),
   squad: field.each(POSITIONS, field.mapping(field.text(), field.text())).optional(),
-});
+};
 
-const articleFields = field.fields({
+const articleFields = {
   title: field.text(200),
   author: field.text(),
   publishedAt: field.instant,
@@ -35,9 +35,9 @@ const articleFields = field.fields({
   image: field.text(300).optional(),
   important: field.yesOrNo.default(false),
   sample,
-});
+};
 
-const availabilityFields = field.fields({
+const availabilityFields = {
   team: field.reference,
   player: field.whole(99, 1),
   playerName: field.text().optional(),
@@ -47,9 +47,9 @@ const availabilityFields = field.fields({
   updatedAt: field.instant,
   until: field.instant.optional(),
   sample,
-});
+};
 
-const transferFields = field.fields({
+const transferFields = {
   playerName: field.text(),
   playerId: field.reference.optional(),
   fromClub: field.text(),
@@ -58,23 +58,23 @@ const transferFields = field.fields({
   status: field.oneOf(['RUMOUR', 'AGREED', 'OFFICIAL']),
   date: field.dayOrInstant,
   sample,
-});
+};
 
-const jackpotFields = field.fields({
+const jackpotFields = {
   amount: field.amount,
   currency: field.currency,
   howToEnter: field.text(300).optional(),
   rules: field.text(10_000).optional(),
   updatedAt: field.instant,
   sample,
-});
+};
 
-const publisherFields = field.fields({
+const publisherFields = {
   name: field.text(60),
   website: field.website.optional(),
   contact: field.text().optional(),
   sample,
-});
+};
 
 function toTeam({ squad = {}, ...team }, id) {
   if (!/^[a-z]{3}$/.test(id)) throw new ContentError({ part: 'name', code: 'notTeamCode' });
@@ -92,9 +92,11 @@ function toTeam({ squad = {}, ...team }, id) {
   return { ...team, id, squad: [...players.values()] };
 }
 
+const articleSchema = field.fields(articleFields);
+
 function readArticle(bytes, id) {
   const { frontMatter, body } = splitFrontMatter(decode(bytes));
-  const { fields, faults } = readFields(frontMatter, articleFields);
+  const { fields, faults } = readFields(frontMatter, articleSchema);
   if (!body) throw new ContentError({ part: 'body', code: 'empty' });
   // Without the copy, the title, being a slice of the file's text, would keep all of that in memory.
   return structuredClone({
@@ -103,14 +105,18 @@ function readArticle(bytes, id) {
   });
 }
 
-const yamlKind = (schema, toRecord = (fields) => fields) => ({
-  endings: ['.yaml', '.yml'],
-  maxBytes: 64 * KB,
-  read(bytes, id) {
-    const { fields, faults } = readFields(decode(bytes), schema);
-    return { record: toRecord(fields, id), faults };
-  },
-});
+function yamlKind(shape, toRecord = (fields) => fields) {
+  const schema = field.fields(shape);
+  return {
+    endings: ['.yaml', '.yml'],
+    maxBytes: 64 * KB,
+    shape,
+    read(bytes, id) {
+      const { fields, faults } = readFields(decode(bytes), schema);
+      return { record: toRecord(fields, id), faults };
+    },
+  };
+}
 
 const toNote = ({ team, player, ...note }, id) => ({
   id,
@@ -122,6 +128,7 @@ const toNote = ({ team, player, ...note }, id) => ({
 /**
  * Each kind after those that it may refer to. It is a folder, or with `isSingle` one file at the top.
  * `read(bytes, id, ending)` gives the `record` with the `faults` that do not hold it back, or throws a ContentError.
+ * `shape` has the schema of each field.
  */
 export const KINDS = {
   teams: { ...yamlKind(teamFields, toTeam), maxFiles: 64 },
@@ -139,6 +146,7 @@ export const KINDS = {
     maxBytes: 32 * KB,
     maxFiles: 10_000,
     isArchive: true,
+    shape: articleFields,
     read: readArticle,
   },
   availability: { ...yamlKind(availabilityFields, toNote), maxFiles: 500 },

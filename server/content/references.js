@@ -9,9 +9,10 @@ function* unknownPlayer(field, id, { teams, ids }) {
   yield { field, code: 'unknownPlayer', values: { id } };
 }
 
-function* availability({ teamId, playerId, expectedReturnMatchId: matchId }, known) {
-  if (known.ids.teams.has(teamId)) yield* unknownPlayer('player', playerId, known);
-  else yield { field: 'team', code: 'unknownTeam', values: { id: teamId } };
+function* availability({ teamId, playerId, playerName, expectedReturnMatchId: matchId }, known) {
+  if (!known.ids.teams.has(teamId)) yield { field: 'team', code: 'unknownTeam', values: { id: teamId } };
+  // A note with a name outlives its player's place in the squad.
+  else if (!playerName) yield* unknownPlayer('player', playerId, known);
   if (matchId && !known.ids.matches.has(matchId)) {
     yield { field: 'expectedReturnMatchId', code: 'unknownMatch', values: { id: matchId } };
   }

@@ -29,8 +29,9 @@ export function createContentStore(
   folder,
   { kinds = Object.keys(KINDS), lastGood = NO_COPIES, now = Date.now, onChange = () => {} } = {},
 ) {
+  const referenceFaultsOf = (kind, record) => referenceFaults(kind, record, tournament());
   const collections = byKind((kind) => {
-    const check = (record) => referenceFaults(kind, record, tournament());
+    const check = (record) => referenceFaultsOf(kind, record);
     return createCollection({ folder, kind, lastGood, check, onChange });
   });
   const faultIn = (kind, id, fault) => ({ file: collections[kind].fileOf(id), kind, id, ...fault });
@@ -103,6 +104,8 @@ export function createContentStore(
     collections,
     shelves: collections,
     snapshot,
+    /** The faults that would hold a record back, given the teams and matches last read. */
+    referenceFaultsOf,
     /** Reads what has changed, and gives the snapshot. Calls run one at a time. */
     load: () => (loading = loading.then(readAll, readAll)),
     /** The file that is read for an id, even while it is broken. */

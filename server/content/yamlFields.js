@@ -74,7 +74,7 @@ function parseYaml(text) {
       }
     },
   });
-  return document.toJS();
+  return document;
 }
 
 const fieldName = (path) => path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' ');
@@ -88,10 +88,15 @@ const faultOf = (issue) => ({
 const withPlainSpaces = (text) =>
   text.replaceAll('\u00A0', ' ').replace(/^\t+/gm, (tabs) => '    '.repeat(tabs.length));
 
-/** The `fields`, and the `faults` that do not hold them back. */
-export function readFields(yaml, schema) {
+/** The YAML `document`, with its values still text, and the `faults` that do not hold it back. */
+export function readDocument(yaml) {
   const faults = [];
-  const { data, error } = schema.safeParse(parseYaml(quoteSentences(withPlainSpaces(yaml), faults)));
+  return { document: parseYaml(quoteSentences(withPlainSpaces(yaml), faults)), faults };
+}
+
+export function readFields(yaml, schema) {
+  const { document, faults } = readDocument(yaml);
+  const { data, error } = schema.safeParse(document.toJS());
   if (error) throw new ContentError(...error.issues.map(faultOf));
   return { fields: data, faults };
 }
