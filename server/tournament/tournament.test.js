@@ -4,6 +4,8 @@ import { test } from 'node:test';
 import { QUALIFYING_THIRDS } from '../../contract/index.js';
 import { editionOf } from '../feed/edition.js';
 import { loadTournament } from '../test/folders.js';
+import { tiesLeftToTheDraw } from './standings.js';
+import { deriveTournament } from './tournament.js';
 
 const { content, faults } = await loadTournament();
 const end = editionOf(content, { now: Date.parse('2026-08-01T00:00Z'), isReplay: true });
@@ -92,4 +94,34 @@ test('a team’s figures agree with its players’, during a match too, and leav
       );
     }
   }
+});
+
+test('the world ranking orders a group of six 0–0 draws; without it, the draw’s part is found', () => {
+  const matches = content.matches
+    .filter(({ stage }) => stage === 'GROUP')
+    .map((match) => ({ ...match, homeScore: 0, awayScore: 0, events: [] }));
+  const unranked = content.teams.map(({ worldRanking, ...team }) => team);
+  const derive = (changes) => deriveTournament({ ...content, ...changes }, { now: Date.parse('2026-08-01') });
+  const groupA = ({ standings }) => standings.slice(0, 4).map(({ teamId }) => teamId);
+
+  assert.equal(new Set(content.teams.map(({ worldRanking }) => worldRanking).filter(Boolean)).size, 48);
+  assert.deepEqual(groupA(derive({ matches })), ['mex', 'kor', 'cze', 'rsa']);
+  assert.deepEqual(tiesLeftToTheDraw(derive({ matches })), []);
+
+  const ties = tiesLeftToTheDraw(derive({ matches, teams: unranked }));
+  assert.deepEqual([ties.length, ties[0]], [13, { group: 'A', teamIds: ['mex', 'rsa', 'kor', 'cze'] }]);
+  assert.equal(ties.at(-1).group, undefined);
+
+  const unfinished = matches.filter(({ matchday }) => matchday < 3);
+  assert.deepEqual(tiesLeftToTheDraw(derive({ matches: unfinished, teams: unranked })), []);
+  assert.deepEqual(tiesLeftToTheDraw(derive({ teams: unranked })), []);
+});
+
+test('a team’s cards are those of its matches, less its officials’', () => {
+  const yellows = end
+    .matches()
+    .flatMap(({ id }) => end.match(id).events)
+    .filter(({ type, teamId }) => type === 'YELLOW' && teamId === 'ger');
+  const officials = yellows.filter(({ playerId }) => playerId === null);
+  assert.deepEqual([yellows.length, officials.length, end.team('ger').stats.yellow], [5, 2, 3]);
 });
