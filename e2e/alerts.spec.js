@@ -3,26 +3,42 @@ import { expect, test } from './support/test.js';
 import { pass, POLL_INTERVAL } from './support/time.js';
 import { open } from './support/tour.js';
 import { MOROCCAN_GOAL, MOROCCO_HAITI } from './support/tournament.js';
+import { installed, stored } from './support/waiting.js';
 
 const NOTICE = 'Notifications are off in system settings';
 
-/** The system's tray is out of reach, so this lists what the page gives it. */
-function recordNotifications() {
-  window.notifications = [];
-  window.Notification = class extends Notification {
-    constructor(...content) {
-      super(...content);
-      window.notifications.push(this);
-    }
-  };
+/** As in Chrome on Android. */
+function forbidPageNotifications() {
+  window.Notification = new Proxy(Notification, {
+    construct() {
+      throw new TypeError('Illegal constructor');
+    },
+  });
 }
 
 const notificationsOf = (page) =>
-  page.evaluate(() => window.notifications.map(({ title, body }) => ({ title, body })));
+  page.evaluate(async () => {
+    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    return shown.map(({ title, body }) => ({ title, body }));
+  });
+
+/** The system's tray is out of reach, and only a real tap may raise a window. Gives what the worker asked for. */
+function tapNotification(context) {
+  return context.serviceWorkers()[0].evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    const asked = new Promise((resolve) => {
+      self.WindowClient.prototype.focus = () => resolve('focus');
+      self.clients.openWindow = resolve;
+    });
+    const tap = new self.NotificationEvent('notificationclick', { notification });
+    self.dispatchEvent(Object.assign(tap, { waitUntil() {} }));
+    return asked;
+  });
+}
 
 async function openAllowingAlerts(page, feed, name) {
   await page.context().grantPermissions(['notifications']);
-  await page.addInitScript(recordNotifications);
+  await page.addInitScript(forbidPageNotifications);
   await page.clock.install({ time: feed.now() });
   await open(page, name);
 }
@@ -45,6 +61,7 @@ test('acceptance 10: a favourite team’s goal gives one alert, which opens its 
   feed,
 }) => {
   await openAllowingAlerts(page, feed, 'Settings');
+  await installed(page);
   await addFavourite(page, 'Morocco');
   await goBack(page);
   await expect(row(page, 'Favourite teams')).toContainText('Morocco');
@@ -57,17 +74,75 @@ test('acceptance 10: a favourite team’s goal gives one alert, which opens its 
     .poll(() => notificationsOf(page))
     .toEqual([{ title: 'Goal for Morocco!', body: 'Morocco 1–1 Haiti · Ayoub El Kaabi 38′' }]);
 
-  await page.evaluate(() => window.notifications[0].dispatchEvent(new Event('click')));
+  expect(await tapNotification(page.context())).toBe('focus');
   await expect(page.getByTestId('match-header')).toContainText(/Morocco.*1–1.*Haiti/);
   await expect(screen(page, 'Match').getByLabel('38′, Goal, Ayoub El Kaabi, Morocco')).toBeVisible();
 });
 
 test('a match’s bell gives an alert for its result', async ({ page, feed }) => {
   await openAllowingAlerts(page, feed, 'Match');
+  await installed(page);
   await button(page, 'Turn on alerts for this match').tap();
   await expect(button(page, 'Turn off alerts for this match')).toBeVisible();
 
   await feed.changeMatch(MOROCCO_HAITI.id, { status: 'FINISHED' });
   await pass(POLL_INTERVAL, feed, page);
+  await expect.poll(() => notificationsOf(page)).toEqual([{ title: 'Full time', body: 'Morocco 0–1 Haiti' }]);
+});
+
+/** Turns reminders on, and lets two minutes pass. */
+async function awaitReminder(page, feed) {
+  await control(page, 'switch', 'Remind me to predict').tap();
+  await expect(control(page, 'switch', 'Remind me to predict')).toBeChecked();
+  await pass(4 * POLL_INTERVAL, feed, page);
+}
+
+const BEFORE_REMINDER = '2026-06-24T23:58:30Z';
+const REMINDER = {
+  title: 'Kickoff at 21:00',
+  body: 'You have no prediction for Czech Republic vs Mexico or for South Africa vs South Korea.',
+};
+
+test('a reminder is shown, and its tap opens the Pool after the page has been closed', async ({
+  page,
+  feed,
+  context,
+}) => {
+  await feed.moveTo(BEFORE_REMINDER);
+  await openAllowingAlerts(page, feed, 'Settings');
+  await installed(page);
+  await awaitReminder(page, feed);
+  await expect.poll(() => notificationsOf(page)).toEqual([REMINDER]);
+
+  // The policy's page has the same origin, and is not the app.
+  await page.goto('/privacy');
+  const address = await tapNotification(context);
+  const opened = await context.newPage();
+  await opened.goto(address);
+  await expect(screen(opened, 'Pool')).toBeVisible();
+});
+
+test('with no service worker, a reminder is shown in the app', async ({ newPhone, feed }) => {
+  await feed.moveTo(BEFORE_REMINDER);
+  const page = await newPhone({ serviceWorkers: 'block' });
+  await openAllowingAlerts(page, feed, 'Settings');
+  const shown = page.getByText(REMINDER.body).waitFor();
+  await awaitReminder(page, feed);
+  await shown;
+});
+
+test('alerts arrive when the app starts on Settings and the browser is never idle', async ({
+  page,
+  feed,
+}) => {
+  await openAllowingAlerts(page, feed, 'Settings');
+  await control(page, 'switch', 'Final results').tap();
+  await Promise.all([installed(page), stored(page, 'settings', '"alertResults":"true"')]);
+  await page.addInitScript(() => void (window.requestIdleCallback = () => {}));
+  await open(page, 'Settings');
+  await goBack(page);
+  await expect(page.getByTestId(`match-${MOROCCO_HAITI.id}`)).toBeVisible();
+  await pass(POLL_INTERVAL, feed, page);
+  await feed.changeMatch(MOROCCO_HAITI.id, { status: 'FINISHED' });
   await expect.poll(() => notificationsOf(page)).toEqual([{ title: 'Full time', body: 'Morocco 0–1 Haiti' }]);
 });

@@ -90,10 +90,10 @@ test('offline after a restart, articles have their text and pictures, and Privac
   await page.context().setOffline(true);
 
   const live = await open(page, 'Live');
-  await expect(live.getByTestId('image').first()).toHaveJSProperty('naturalWidth', 96);
+  await expect(live.locator('img').first()).toHaveJSProperty('naturalWidth', 96);
   await tab(page, 'News').tap();
   const newest = screen(page, 'News').getByTestId('article').first();
-  await expect(newest.getByTestId('image')).toHaveJSProperty('naturalWidth', 256);
+  await expect(newest.locator('img')).toHaveJSProperty('naturalWidth', 256);
   await openFromMore(page, 'Privacy');
   const images = (await keptFiles(page)).length - listed.length;
   await expect(page.getByLabel(`Images: ${images}`, { exact: true })).toBeVisible();

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { SECOND } from '../../src/time';
 import {
   back,
@@ -220,20 +221,26 @@ describe('a body', () => {
     expectText(typed);
   });
 
-  test('gives italics a face of their own', async () => {
-    await readBody('Un gol *de antología*.');
-    expect(article().getByText('de antología')).toHaveStyle({
-      fontFamily: 'BarlowItalic',
-      fontStyle: 'normal',
-    });
+  test.each([
+    ['*de antología*', 'BarlowItalic'],
+    ['***de antología***', 'BarlowSemiBoldItalic'],
+    ['## *de antología*', 'BarlowSemiBoldItalic'],
+  ])('gives %s an italic face of its own', async (typed, fontFamily) => {
+    await readBody(typed);
+    expect(article().getByText('de antología')).toHaveStyle({ fontFamily, fontStyle: 'normal' });
+  });
+
+  test('shows an indented paragraph as a paragraph', async () => {
+    await readBody('\tUn **golazo**.\n\n    Y *otro*.');
+    expect(article().getByText('golazo')).toHaveStyle({ fontFamily: 'BarlowSemiBold' });
+    expect(article().getByText('otro')).toHaveStyle({ fontFamily: 'BarlowItalic' });
   });
 
   test('gives a picture its own proportions', async () => {
     await readBody('![La copa](/pictures/tall.webp)');
     const picture = () => article().getByLabelText('La copa');
-    await perform(() =>
-      fireEvent(picture(), 'load', { nativeEvent: { source: { width: 900, height: 1400 } } }),
-    );
+    jest.spyOn(Image, 'getSize').mockImplementationOnce((uri, onSize) => onSize(900, 1400));
+    await perform(() => fireEvent(picture(), 'load'));
     expect(picture()).toHaveStyle({ width: '100%', aspectRatio: 900 / 1400 });
   });
 
@@ -263,6 +270,7 @@ describe('a body', () => {
 test('a shared article is readable text with the newspaper’s name, in a file with a plain name', async () => {
   const bodyMarkdown = [
     'A **bold** move, says [the coach](https://paper.example/a) in [a note](/nota).',
+    'Asistieron ~~80.000~~ 68.239 ~~[o más](https://paper.example/c)~~.',
     '![A chart](/pictures/chart.webp)',
     '## The table',
     '| Team | Pts |\n| --- | --- |\n| Brazil | 7 |',
@@ -276,6 +284,7 @@ test('a shared article is readable text with the newspaper’s name, in a file w
   const text = [
     'Story 0\nBy Sports desk · 24 June 2026',
     'A bold move, says the coach (https://paper.example/a) in a note.',
+    'Asistieron 68.239.',
     'The table',
     'Team · Pts\nBrazil · 7',
     '1. First\n  • inner\n2. Second',
@@ -283,6 +292,15 @@ test('a shared article is readable text with the newspaper’s name, in a file w
     'Diario de Ejemplo · https://example.com',
   ].join('\n\n');
   expect(files.shared).toEqual([{ uri: 'file:///cache/outgoing/-x.txt', mimeType: 'text/plain', text }]);
+});
+
+test('an article with no picture has no box in the list, and one whose picture fails has', async () => {
+  openNewsroom([story(0, { imageUrl: null, thumbnailUrl: null }), story(1)]);
+  network.meddle = (path) => (path.startsWith('/pictures/') ? NOT_FOUND : undefined);
+  await launch();
+  await tapTab('News');
+  const boxesIn = (row) => within(row).queryAllByTestId('image-placeholder', { includeHiddenElements: true });
+  expect(screen.getAllByTestId('article').map((row) => boxesIn(row).length)).toEqual([0, 1]);
 });
 
 test('More names the newspaper, offline too, unless the feed names none', async () => {

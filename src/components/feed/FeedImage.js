@@ -8,11 +8,9 @@ export function FeedImage({ kind, address, style, label, isWhole, children }) {
   const { uri, onError } = useKeptImage(kind, address);
   const [shape, setShape] = useState(null);
   if (!uri) return children;
-  function takeShape({ nativeEvent }) {
-    // A browser passes its own load event, whose target is the image.
-    const { width, height } = nativeEvent.source ?? nativeEvent.target;
-    setShape({ aspectRatio: width / height });
-  }
+  // A browser's load event does not give the size.
+  // eslint-disable-next-line no-restricted-syntax -- `uri` is a file on the phone.
+  const takeShape = () => Image.getSize(uri, (width, height) => setShape({ aspectRatio: width / height }));
   return (
     <Image
       testID="image"

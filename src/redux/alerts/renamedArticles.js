@@ -5,9 +5,13 @@ import { selectAnswer } from '../feed';
 
 const findListed = (state, matches) => selectAnswer(state, paths.articles)?.find(matches);
 
+/** Undefined if another listed article has the same key, and could be taken for this one. */
 export function selectStoryKey(state, id) {
   const article = findListed(state, (listed) => listed.id === id);
-  return article && storyKeyOf(article);
+  const storyKey = article && storyKeyOf(article);
+  return findListed(state, (listed) => listed !== article && storyKeyOf(listed) === storyKey)
+    ? undefined
+    : storyKey;
 }
 
 export const selectCurrentArticleId = (state, { id, storyKey }) =>
