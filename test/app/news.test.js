@@ -1,5 +1,4 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Image } from 'react-native';
 import { SECOND } from '../../src/time';
 import {
   back,
@@ -239,8 +238,9 @@ describe('a body', () => {
   test('gives a picture its own proportions', async () => {
     await readBody('![La copa](/pictures/tall.webp)');
     const picture = () => article().getByLabelText('La copa');
-    jest.spyOn(Image, 'getSize').mockImplementationOnce((uri, onSize) => onSize(900, 1400));
-    await perform(() => fireEvent(picture(), 'load'));
+    await perform(() =>
+      fireEvent(picture(), 'load', { nativeEvent: { source: { width: 900, height: 1400 } } }),
+    );
     expect(picture()).toHaveStyle({ width: '100%', aspectRatio: 900 / 1400 });
   });
 

@@ -3,14 +3,21 @@ import { useState } from 'react';
 import { Image } from 'react-native';
 import { useKeptImage } from './useKeptImage';
 
+// A browser's load event does not give the image's size.
+const measureInBrowser = (uri) =>
+  new Promise((resolve) => {
+    const image = Object.assign(new window.Image(), { src: uri, onload: () => resolve(image) });
+  });
+
 /** Shows its children until the phone has the image. With `isWhole`, it takes the image's own proportions. */
 export function FeedImage({ kind, address, style, label, isWhole, children }) {
   const { uri, onError } = useKeptImage(kind, address);
   const [shape, setShape] = useState(null);
   if (!uri) return children;
-  // A browser's load event does not give the size.
-  // eslint-disable-next-line no-restricted-syntax -- `uri` is a file on the phone.
-  const takeShape = () => Image.getSize(uri, (width, height) => setShape({ aspectRatio: width / height }));
+  async function takeShape({ nativeEvent }) {
+    const { width, height } = nativeEvent.source ?? (await measureInBrowser(uri));
+    setShape({ aspectRatio: width / height });
+  }
   return (
     <Image
       testID="image"
