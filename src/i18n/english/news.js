@@ -8,11 +8,4 @@ export const news = {
     byline: 'By {{author}}',
   },
   publisher: { heading: 'Published by', contact: 'Contact: {{contact}}' },
-  more: {
-    Pool: 'Predict scores and earn points',
-    Injuries: 'Who is out or in doubt',
-    Transfers: 'World Cup players on the move',
-    Settings: 'Theme, language, alerts and backup',
-    Privacy: 'Nothing about you leaves this phone',
-  },
 };

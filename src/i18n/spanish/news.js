@@ -8,11 +8,4 @@ export const news = {
     byline: 'Por {{author}}',
   },
   publisher: { heading: 'Publicado por', contact: 'Contacto: {{contact}}' },
-  more: {
-    Pool: 'Pronostica marcadores y suma puntos',
-    Injuries: 'Quién es baja o está en duda',
-    Transfers: 'Mundialistas que cambian de club',
-    Settings: 'Tema, idioma, alertas y respaldo',
-    Privacy: 'Nada sobre ti sale de este teléfono',
-  },
 };

@@ -1,7 +1,7 @@
 // Turns what the feed says into alerts.
 import { createAction } from '@reduxjs/toolkit';
-import { minuteText } from '../../../contract';
 import { paths } from '../../feed';
+import { minuteMark } from '../../i18n';
 import { MINUTE } from '../../time';
 import { answerReceived, matchesReceived, selectAnswer } from '../feed';
 import { noticeRaised } from '../notice';
@@ -18,7 +18,7 @@ export const shownInApp = ({ title, body }) => noticeRaised('alerts.inApp', { va
 
 function scorerOf({ type, playerName, ...goal }, { t }) {
   const kind = type === 'GOAL' ? '' : ` (${t(`events.${type}`).toLowerCase()})`;
-  return `${playerName} ${minuteText(goal)}′${kind}`;
+  return `${playerName} ${minuteMark(goal)}${kind}`;
 }
 
 function messageOf({ kind, match, teamId, event, article }, wording) {
