@@ -139,7 +139,7 @@ export const english = {
     finishedWithoutScore: 'is FINISHED with no score; list the goals, or give homeScore and awayScore',
     finishedWithoutWinner:
       'is FINISHED at {{score}} with no winner; a knockout match needs a goal or a shoot-out',
-    awardedWithoutResult: 'needs status: FINISHED, with homeScore and awayScore',
+    awardedWithoutResult: 'needs the score that was given, as homeScore and awayScore',
     shootoutUndecided: 'is FINISHED, but the kicks have not decided the shoot-out',
     needlessShootout: 'belongs to a drawn knockout match only',
     kickOutOfTurn: '“{{team}}” took the kick before it too',
@@ -161,7 +161,7 @@ export const english = {
     wrongGroup: '“{{team}}” is in group {{actual}}, not {{group}}',
     playsTwice: '“{{team}}” also plays {{match}}, in the same round',
     drawDecides:
-      'is missing, so the order of the draw decides the final places of {{teams}}, who are level on everything else',
+      'only the order of the draw decides the final places of {{teams}}; give each its world ranking',
 
     // Time
     noExtraTimeInGroup: 'a group match has no extra time',
@@ -175,7 +175,7 @@ export const english = {
       'is still SCHEDULED over {{minutes}} minutes after its kickoff; start the match, postpone it or move its kickoff',
     suspensionNotListed: 'needs an entry with the start of this one, for the minute to stand still',
     startedTooEarly: 'is {{status}}, but the kickoff is not until {{kickoff}}',
-    neverFinished: 'has been {{status}} for over {{hours}} hours; is the match FINISHED?',
+    neverFinished: 'is still {{status}}, hours after its last time stamp; is the match FINISHED?',
     stampInFuture: 'has a time that is still to come; check its date and its zone',
     periodOverrun: 'has run {{minutes}} minutes over; give it its end',
   },

@@ -141,7 +141,7 @@ export const spanish = {
     finishedWithoutScore: 'es FINISHED sin marcador; anota los goles, o pon homeScore y awayScore',
     finishedWithoutWinner:
       'es FINISHED con {{score}} y sin ganador; una eliminatoria necesita un gol o una tanda de penales',
-    awardedWithoutResult: 'necesita status: FINISHED, con homeScore y awayScore',
+    awardedWithoutResult: 'necesita el marcador concedido, en homeScore y awayScore',
     shootoutUndecided: 'es FINISHED, pero la tanda no está decidida',
     needlessShootout: 'solo va en una eliminatoria empatada',
     kickOutOfTurn: '“{{team}}” también cobró el penal anterior',
@@ -163,7 +163,7 @@ export const spanish = {
     wrongGroup: '“{{team}}” está en el grupo {{actual}}, no en el {{group}}',
     playsTwice: '“{{team}}” también juega el {{match}}, en la misma ronda',
     drawDecides:
-      'falta, así que el orden del sorteo decide los puestos finales de {{teams}}, que empatan en todo lo demás',
+      'solo el orden del sorteo decide los puestos finales de {{teams}}; pon a cada una su puesto en el ranking mundial',
 
     // Time
     noExtraTimeInGroup: 'en la fase de grupos no hay prórroga',
@@ -178,7 +178,7 @@ export const spanish = {
       'sigue en SCHEDULED más de {{minutes}} minutos después de su hora; inicia el partido, aplázalo o cambia su hora',
     suspensionNotListed: 'necesita la hora de inicio de esta interrupción, para que el minuto se detenga',
     startedTooEarly: 'es {{status}}, pero el partido no empieza hasta {{kickoff}}',
-    neverFinished: 'lleva en {{status}} más de {{hours}} horas; ¿ya terminó el partido?',
+    neverFinished: 'sigue en {{status}} horas después de su última anotación; ¿ya terminó el partido?',
     stampInFuture: 'tiene una hora que aún no llega; revisa su fecha y su zona',
     periodOverrun: 'lleva {{minutes}} minutos de añadido; termínalo',
   },

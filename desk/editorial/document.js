@@ -41,7 +41,8 @@ function partsOf(bytes, hasBody) {
 
 /** No `bytes` open a new file. With `hasBody`, the text under the front matter is the field `body`. */
 export function openDocument(bytes, { hasBody = false } = {}) {
-  let { document, body } = partsOf(bytes, hasBody);
+  const { document, body: openedBody } = partsOf(bytes, hasBody);
+  let body = openedBody;
   const root = document.contents;
 
   return {

@@ -16,7 +16,16 @@ export const FORMS = {
     filledIn: ({ publishedAt }, { time }) => ({ publishedAt: publishedAt || time }),
   },
   availability: {
-    fields: ['team', 'player', 'playerName', 'status', 'reason', 'expectedReturnMatchId', 'sample', 'updatedAt'],
+    fields: [
+      'team',
+      'player',
+      'playerName',
+      'status',
+      'reason',
+      'expectedReturnMatchId',
+      'sample',
+      'updatedAt',
+    ],
     listed: ['teamId', 'playerId', 'playerName', 'status', 'reason', 'updatedAt'],
     nameOf: ({ team, player }) => `${team} ${player}`,
     filledIn({ team, player, playerName }, { changes, time, teams }) {

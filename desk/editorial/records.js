@@ -90,7 +90,10 @@ export async function saveRecord({ store, journal, now }, kind, sent, editor) {
   }
 
   const entry = { do: sent.id ? 'correct' : 'add', values: changes };
-  return journal.save({ request: sent.request, editor, kind, id, file: fileOf(store, kind, id), entry }, change);
+  return journal.save(
+    { request: sent.request, editor, kind, id, file: fileOf(store, kind, id), entry },
+    change,
+  );
 }
 
 /** Only what the editor has seen is withdrawn, and the journal keeps its text. */

@@ -4,9 +4,9 @@ import * as z from 'zod';
 import { POSITIONS } from '../../contract/index.js';
 import * as field from '../../server/content/fields.js';
 import { KINDS } from '../../server/content/kinds.js';
+import { deriveTournament } from '../../server/tournament/index.js';
 import { replaceFile } from '../files/replaceFile.js';
 import { Refusal } from '../refusal.js';
-import { publishedAt } from '../view/published.js';
 import { checkFile, invalid, orRefuse } from './checks.js';
 import { openDocument } from './document.js';
 import { cleanText } from './forms.js';
@@ -26,7 +26,8 @@ const replacementSchema = z.object({
 function readReplacement(values) {
   const given = Object.entries(values).map(([name, typed]) => [name, cleanText(typed) || undefined]);
   const { data, error } = replacementSchema.safeParse(Object.fromEntries(given));
-  if (error) throw invalid(...error.issues.map((issue) => ({ field: issue.path[0], ...field.causeOf(issue) })));
+  if (error)
+    throw invalid(...error.issues.map((issue) => ({ field: issue.path[0], ...field.causeOf(issue) })));
   return data;
 }
 
@@ -53,10 +54,11 @@ export async function replacePlayer(newsroom, { request, values }, editor) {
   const { content } = await store.load();
   const file = store.fileOf('teams', id);
   if (!file) throw invalid({ field: 'team', code: 'unknownTeam', values: { id } });
-  const outgoingIn = (squad = []) => squad.find((one) => one.number === player && cleanText(one.name) === playerName);
+  const outgoingIn = (squad = []) =>
+    squad.find((one) => one.number === player && cleanText(one.name) === playerName);
   const playerId = `${id}-${player}`;
   // His past matches need him in the squad, under his own shirt.
-  const staysInSquad = hasPlayed(playerId, publishedAt(now(), content));
+  const staysInSquad = hasPlayed(playerId, deriveTournament(content, { now: now() }).matches);
 
   function change(before) {
     const { squad } = orRefuse('unreadable', () => KINDS.teams.read(before ?? Buffer.alloc(0), id)).record;

@@ -12,7 +12,12 @@ const ENVELOPE_BYTES = 10_000;
 
 const id = z.string().regex(/^[a-z0-9-]{1,120}$/);
 const values = z.record(z.string(), z.string()).default({});
-const saveSchema = z.object({ request: z.string().regex(/^[a-z0-9]{6,20}$/), id: id.optional(), was: values, values });
+const saveSchema = z.object({
+  request: z.string().regex(/^[a-z0-9]{6,20}$/),
+  id: id.optional(),
+  was: values,
+  values,
+});
 const withdrawalSchema = saveSchema.extend({ id });
 
 function parsed(schema, body) {
@@ -44,11 +49,15 @@ export async function editorialRoutes(app, { newsroom }) {
 
   for (const kind of Object.keys(FORMS)) {
     app.get(`/editorial/${kind}`, ({ query }) => openRecord(newsroom, kind, parsed(id, query.id)));
-    app.post(`/editorial/${kind}`, ({ body, editor }) => saveRecord(newsroom, kind, parsed(saveSchema, body), editor));
+    app.post(`/editorial/${kind}`, ({ body, editor }) =>
+      saveRecord(newsroom, kind, parsed(saveSchema, body), editor),
+    );
     app.post(`/editorial/${kind}/withdraw`, ({ body, editor }) =>
       withdrawRecord(newsroom, kind, parsed(withdrawalSchema, body), editor),
     );
   }
 
-  app.post('/editorial/teams', ({ body, editor }) => replacePlayer(newsroom, parsed(saveSchema, body), editor));
+  app.post('/editorial/teams', ({ body, editor }) =>
+    replacePlayer(newsroom, parsed(saveSchema, body), editor),
+  );
 }

@@ -2,6 +2,7 @@
 import { DateTime } from 'luxon';
 import * as z from 'zod';
 import { describeCause } from '../../contract/faults/index.js';
+import { parseMinute } from '../../contract/index.js';
 
 export const isBlank = (value) => value == null || value === '';
 /** Whether a parsed YAML scalar stands for no value. In quotes, `null` and `~` are text. */
@@ -118,13 +119,9 @@ export const dayOrInstant = scalar((typed, refuse) => {
 });
 
 /** `67` or `45+2`, as `{ minute, addedMinute }`. */
-export const matchMinute = scalar((typed, refuse) => {
-  const [, minute, added] = /^(\d{1,3})['′’]?(?: *\+ *(\d\d?)['′’]?)?$/.exec(typed) ?? [];
-  if (!minute || Number(minute) > 120 || (added && ![45, 90, 105, 120].includes(Number(minute)))) {
-    return refuse('notMinute');
-  }
-  return { minute: Number(minute), addedMinute: Number(added) || undefined };
-});
+export const matchMinute = scalar(
+  (typed, refuse) => parseMinute(typed.replace(/['′’]/g, '')) ?? refuse('notMinute'),
+);
 
 /** Money, in either convention. A lone separator before three digits means different sums in the two. */
 export const amount = scalar((typed, refuse) => {

@@ -1,7 +1,7 @@
 // Each kind of content file: where it lives, its limits, and how its bytes become a record.
 import { existsSync } from 'node:fs';
 import { GROUPS, POSITIONS } from '../../contract/index.js';
-import { playerIdOf } from '../tournament/events.js';
+import { playerIdOf } from '../tournament/index.js';
 import { deadLinks, packBody } from './articleBody.js';
 import * as field from './fields.js';
 import { flagFile, renderPicture } from './images.js';

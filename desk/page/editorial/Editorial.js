@@ -13,7 +13,10 @@ const PLACE = 'editorial.place';
 
 function placeBeforeReload() {
   const [{ kind, key } = {}] = keptUnder(PLACE);
-  return { kind: FORMS[kind]?.hasList ? kind : undefined, draft: keptDrafts().find((one) => one.key === key) };
+  return {
+    kind: FORMS[kind]?.hasList ? kind : undefined,
+    draft: keptDrafts().find((one) => one.key === key),
+  };
 }
 
 const MenuRow = ({ title, detail, onClick }) => html`
@@ -78,7 +81,11 @@ export function Editorial({ board, isShown }) {
     const kept = keptDrafts().find((one) => one.kind === wanted && (one.id ?? one.kind) === id);
     if (kept) return goTo({ kind, draft: kept });
     const { answer, refusal, silence } = await ask(`editorial/${wanted}?${new URLSearchParams({ id })}`);
-    if (answer) return goTo({ kind, draft: { ...newDraft(wanted, { id, was: answer.values }), faults: answer.faults } });
+    if (answer)
+      return goTo({
+        kind,
+        draft: { ...newDraft(wanted, { id, was: answer.values }), faults: answer.faults },
+      });
     if (refusal?.reason === 'withdrawn' && !FORMS[wanted].hasList) return add(wanted);
     return goTo({ kind, notice: silence ? 'notOpened' : 'alreadyWithdrawn' });
   }
@@ -95,7 +102,14 @@ export function Editorial({ board, isShown }) {
   }
 
   function page() {
-    if (draft) return html`<${Form} key=${draft.key} opened=${draft} board=${board} lists=${lists} onClose=${close} />`;
+    if (draft)
+      return html`<${Form}
+        key=${draft.key}
+        opened=${draft}
+        board=${board}
+        lists=${lists}
+        onClose=${close}
+      />`;
     if (!kind) return html`<${Menu} onKind=${choose} onDraft=${(kept) => goTo({ draft: kept })} />`;
     return html`
       <${RecordList}
@@ -112,7 +126,9 @@ export function Editorial({ board, isShown }) {
   const isGood = notice === 'saved' || notice === 'withdrawn';
   return html`
     <div ref=${top} class="editorial" tabindex="-1" hidden=${!isShown}>
-      <div role="status">${notice && html`<p class="notice ${isGood ? 'done' : ''}">${words.notices[notice]}</p>`}</div>
+      <div role="status">
+        ${notice && html`<p class="notice ${isGood ? 'done' : ''}">${words.notices[notice]}</p>`}
+      </div>
       ${page()}
     </div>
   `;

@@ -10,7 +10,13 @@ import { useEditorialWords, useTeamName } from './words/index.js';
 const typing = (onChange) => ({ onInput: ({ target }) => onChange(target.value) });
 
 const Text = ({ input, field, value, onChange }) =>
-  html`<input ...${input} ...${typing(onChange)} autocomplete="off" inputmode=${field.inputMode} value=${value} />`;
+  html`<input
+    ...${input}
+    ...${typing(onChange)}
+    autocomplete="off"
+    inputmode=${field.inputMode}
+    value=${value}
+  />`;
 
 const textArea = (rows) =>
   function TextArea({ input, value, onChange }) {
@@ -23,18 +29,31 @@ function Category({ input, lists, ...rest }) {
   const list = `${input.id}-list`;
   return html`
     <${Text} ...${rest} input=${{ ...input, list }} />
-    <datalist id=${list}>${[...new Set([...words.categories, ...used])].map((name) => html`<option value=${name} />`)}</datalist>
+    <datalist id=${list}>
+      ${[...new Set([...words.categories, ...used])].map((name) => html`<option value=${name} />`)}
+    </datalist>
   `;
 }
 
 function Time({ input, value, onChange }) {
   const local = value && DateTime.fromISO(value).toFormat("yyyy-MM-dd'T'HH:mm");
   const withZone = (typed) => onChange(typed && (DateTime.fromISO(typed).toISO() ?? typed));
-  return html`<input ...${input} ...${typing(withZone)} type="datetime-local" max="9999-12-31T00:00" defaultValue=${local} />`;
+  return html`<input
+    ...${input}
+    ...${typing(withZone)}
+    type="datetime-local"
+    max="9999-12-31T00:00"
+    defaultValue=${local}
+  />`;
 }
 
 const Tick = ({ input, value, onChange }) =>
-  html`<input ...${input} type="checkbox" checked=${value === 'true'} onChange=${({ target }) => onChange(target.checked ? 'true' : '')} />`;
+  html`<input
+    ...${input}
+    type="checkbox"
+    checked=${value === 'true'}
+    onChange=${({ target }) => onChange(target.checked ? 'true' : '')}
+  />`;
 
 function Options({ field, label, value, onChange }) {
   const words = useEditorialWords();
@@ -45,8 +64,10 @@ function Options({ field, label, value, onChange }) {
 /** `options` are `{ value, label, item }`. A value that is not among them, as a hand may have typed, is kept. */
 function Select({ input, field, options, value, onChange }) {
   const words = useEditorialWords();
-  const unlisted = value && !options.some((option) => option.value === value) ? [{ value, label: value }] : [];
-  const choose = ({ target }) => onChange(target.value, options.find((one) => one.value === target.value)?.item);
+  const unlisted =
+    value && !options.some((option) => option.value === value) ? [{ value, label: value }] : [];
+  const choose = ({ target }) =>
+    onChange(target.value, options.find((one) => one.value === target.value)?.item);
   return html`
     <select ...${input} value=${value} onChange=${choose}>
       <option value="">${field.isRequired ? words.choose : words.none}</option>
@@ -91,7 +112,12 @@ function Match({ board, draft, ...rest }) {
     return matches.find(({ id }) => id === rest.value) ?? matches.at(-1) ?? [];
   });
   const options = [
-    ...own.filter(isOffered).map((match) => ({ value: match.id, label: `${say.pairing(match)}, ${say.kickoff(match.kickoffUtc)}` })),
+    ...own
+      .filter(isOffered)
+      .map((match) => ({
+        value: match.id,
+        label: `${say.pairing(match)}, ${say.kickoff(match.kickoffUtc)}`,
+      })),
     ...(own.length > 0 ? rounds : []).map((match) => ({ value: match.id, label: say.round(match) })),
   ];
   return html`<${Select} ...${rest} options=${options} />`;
@@ -117,13 +143,14 @@ function Clash({ field, mine, theirs, onSettle }) {
   const { say } = useWords();
   const { clash, options } = useEditorialWords();
   const shown = field.control === 'time' && theirs ? say.kickoff(theirs) : theirs;
-  const choice = (label, chosen) => html`<button type="button" class="quiet" onClick=${() => onSettle(chosen)}>${label}</button>`;
+  const choice = (label, chosen) =>
+    html`<button type="button" class="quiet" onClick=${() => onSettle(chosen)}>${label}</button>`;
   return html`
     <div class="notice clash" role="group" aria-label=${clash.title}>
       <strong>${clash.title}</strong>
       <blockquote tabindex="0">${(field.options ? options[theirs] : shown) || clash.nothing}</blockquote>
-      ${field.control === 'longText' && choice(clash.both, `${theirs}\n\n${mine}`)} ${choice(clash.theirs, theirs)}
-      ${choice(clash.mine, mine)}
+      ${field.control === 'longText' && choice(clash.both, `${theirs}\n\n${mine}`)}
+      ${choice(clash.theirs, theirs)} ${choice(clash.mine, mine)}
     </div>
   `;
 }
@@ -134,13 +161,21 @@ export function Field({ field, error, theirs, onEdit, onSettle, ...context }) {
   const { kind, was, values } = context.draft;
   const [label, hint] = words.kinds[kind].fields[field.name] ?? words.fields[field.name];
   const value = values[field.name] ?? '';
-  const input = { id, 'aria-describedby': `${id}-about`, 'aria-invalid': Boolean(error), 'aria-required': field.isRequired };
+  const input = {
+    id,
+    'aria-describedby': `${id}-about`,
+    'aria-invalid': Boolean(error),
+    'aria-required': field.isRequired,
+  };
   const onChange = (chosen, item) => onEdit({ [field.name]: chosen, ...field.alsoSets?.(item) });
 
   return html`
     <div class="entry ${field.control} ${error || theirs !== undefined ? 'refused' : ''}">
       <label for=${id}>${label}</label>
-      <${CONTROLS[field.control]} key=${was[field.name]} ...${{ ...context, input, field, label, value, onChange }} />
+      <${CONTROLS[field.control]}
+        key=${was[field.name]}
+        ...${{ ...context, input, field, label, value, onChange }}
+      />
       <div id="${id}-about">
         ${error ? html`<small class="error">${error}</small>` : hint && html`<small>${hint}</small>`}
       </div>

@@ -109,11 +109,13 @@ export function Form({ opened, board, lists, onClose }) {
 
   const actions = { withdraw: withdrawRecord, discard: () => finish() };
   const offer = (action) =>
-    html`<button type="button" class="quiet" onClick=${() => setQuestion(action)}>${words[action].offer}</button>`;
+    html`<button type="button" class="quiet" onClick=${() => setQuestion(action)}>
+      ${words[action].offer}
+    </button>`;
   const title = id || !FORMS[kind].hasList ? words.kinds[kind].one : words.kinds[kind].add;
 
   return html`
-    <form ref=${form} class="card" aria-label=${title} noValidate onSubmit=${save}>
+    <form ref=${form} class="card" aria-label=${title} novalidate onSubmit=${save}>
       <${Heading} title=${title} onBack=${() => onClose()} />
       ${general && html`<div class="notice failed" role="alert">${general.map((line) => html`<p>${line}</p>`)}</div>`}
       <fieldset class="entries" inert=${busyWith === 'request'}>
@@ -134,17 +136,22 @@ export function Form({ opened, board, lists, onClose }) {
           `,
         )}
       </fieldset>
-      <button class="primary" disabled=${Boolean(busyWith)}>${busyWith === 'request' ? words.saving : words.save}</button>
+      <button class="primary" disabled=${Boolean(busyWith)}>
+        ${busyWith === 'request' ? words.saving : words.save}
+      </button>
       ${
         question
           ? html`
               <div class="notice question" role="alert">
                 <p>${words[question].question}</p>
-                <button type="button" class="danger" onClick=${actions[question]}>${words[question].confirm}</button>
+                <button type="button" class="danger" onClick=${actions[question]}>
+                  ${words[question].confirm}
+                </button>
                 <button type="button" class="quiet" onClick=${() => setQuestion()}>${words.cancel}</button>
               </div>
             `
-          : !busyWith && html`<div class="tools">${isEdited && offer('discard')} ${id && offer('withdraw')}</div>`
+          : !busyWith &&
+            html`<div class="tools">${isEdited && offer('discard')} ${id && offer('withdraw')}</div>`
       }
     </form>
   `;

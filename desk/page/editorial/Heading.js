@@ -6,7 +6,9 @@ export function Heading({ title, onBack }) {
   const words = useEditorialWords();
   return html`
     <header>
-      <button type="button" class="quiet" aria-label=${words.back} onClick=${onBack}><${Icon} name="left" /></button>
+      <button type="button" class="quiet" aria-label=${words.back} onClick=${onBack}>
+        <${Icon} name="left" />
+      </button>
       <h2>${title}</h2>
     </header>
   `;

@@ -41,7 +41,9 @@ export function Photo({ input, value, onChange, onBusy }) {
     if (result.name) onChange(result.name);
   }
 
-  const error = faults ? describeFault(faults[0], language) : (photo[reason] ?? refusals[reason] ?? photo.notSent);
+  const error = faults
+    ? describeFault(faults[0], language)
+    : (photo[reason] ?? refusals[reason] ?? photo.notSent);
   return html`
     ${value && html`<img src="editorial/pictures?${new URLSearchParams({ name: value })}" alt=${photo.chosen} />`}
     <div class="choice">

@@ -23,7 +23,12 @@ export function RecordList({ kind, records, teams, onAdd, onOpen, onBack }) {
     teams.get(teamId)?.squad.find(({ number }) => `${teamId}-${number}` === playerId)?.name;
   const linesOf = {
     articles: (article) => [article.title, article.category, say.kickoff(article.publishedAt)],
-    availability: (note) => [note.playerName ?? holderOf(note), teamName(note.teamId), words.options[note.status], note.reason],
+    availability: (note) => [
+      note.playerName ?? holderOf(note),
+      teamName(note.teamId),
+      words.options[note.status],
+      note.reason,
+    ],
     transfers: (move) => [move.playerName, `${move.fromClub} → ${move.toClub}`, words.options[move.status]],
   }[kind];
 
@@ -40,7 +45,9 @@ export function RecordList({ kind, records, teams, onAdd, onOpen, onBack }) {
       <button class="row" onClick=${() => onOpen(id)}>
         <span>
           <strong>${name}</strong>
-          <small>${[...details, editor && words.savedBy(editor), sample && words.sample].filter(Boolean).join(' · ')}</small>
+          <small
+            >${[...details, editor && words.savedBy(editor), sample && words.sample].filter(Boolean).join(' · ')}</small
+          >
           ${hasFaults && html`<small class="error">${words.hasFaults}</small>`}
         </span>
         <${Icon} name="right" tone="muted" />
@@ -59,9 +66,21 @@ export function RecordList({ kind, records, teams, onAdd, onOpen, onBack }) {
       <button class="primary" onClick=${onAdd}>${add}</button>
       ${
         records?.length > MOST_ROWS / 3 &&
-        html`<input type="search" aria-label=${words.search} placeholder=${words.search} value=${search} onInput=${({ target }) => setSearch(target.value)} />`
+        html`<input
+          type="search"
+          aria-label=${words.search}
+          placeholder=${words.search}
+          value=${search}
+          onInput=${({ target }) => setSearch(target.value)}
+        />`
       }
-      ${rows.length > 0 ? html`<ul class="rows">${rows.map(row)}</ul>` : html`<p class="empty">${whyEmpty()}</p>`}
+      ${
+        rows.length > 0
+          ? html`<ul class="rows">
+              ${rows.map(row)}
+            </ul>`
+          : html`<p class="empty">${whyEmpty()}</p>`
+      }
       ${rows.length === MOST_ROWS && html`<p class="hint">${words.searchForMore}</p>`}
     </section>
   `;

@@ -12,7 +12,13 @@ export const keptDrafts = () => keptUnder(PREFIX);
 export const keepDraft = (draft) => keep(PREFIX + draft.key, draft);
 export const forgetDraft = (draft) => forget(PREFIX + draft.key);
 
-export const newDraft = (kind, { id, was = {}, values = was }) => ({ key: newRequestId(), kind, id, was, values });
+export const newDraft = (kind, { id, was = {}, values = was }) => ({
+  key: newRequestId(),
+  kind,
+  id,
+  was,
+  values,
+});
 
 const areSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -27,9 +33,13 @@ export async function saveDraft(draft, update) {
   const result = await ask(`editorial/${kind}`, save);
   if (result.silence) return result;
 
-  const progress = { unanswered: undefined, ...(result.answer && { id: result.answer.id, was: save.values }) };
+  const progress = {
+    unanswered: undefined,
+    ...(result.answer && { id: result.answer.id, was: save.values }),
+  };
   update(progress);
   return areSame(save.values, values) ? result : saveDraft({ ...draft, ...progress }, update);
 }
 
-export const withdraw = ({ kind, id, was }) => ask(`editorial/${kind}/withdraw`, { request: newRequestId(), id, was });
+export const withdraw = ({ kind, id, was }) =>
+  ask(`editorial/${kind}/withdraw`, { request: newRequestId(), id, was });

@@ -1,13 +1,10 @@
 // Minutes and time stamps that cannot be so, by themselves or at the present time.
-import { PERIODS } from '../../../contract/index.js';
-import { isPastNormalTime, MINUTE_MS, MOST_ADDED_MINUTES } from '../../tournament/periods.js';
-import { isUnderWay } from '../../tournament/phase.js';
+import { isPastNormalTime, isUnderWay, PERIODS } from '../../../contract/index.js';
+import { MINUTE_MS, MOST_ADDED_MINUTES } from '../../tournament/index.js';
 
 const HOUR_MS = 60 * MINUTE_MS;
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MOST_HOURS_EARLY = 2;
-const MOST_HOURS_IN_PLAY = 4;
-const MOST_HOURS_SUSPENDED = 36;
 const MOST_MINUTES_LATE = 30;
 // Past this the folder is taken for a rehearsal or an archive, in which nobody awaits a kickoff.
 const OVERDUE_REPORTED_MS = 7 * 24 * HOUR_MS;
@@ -56,12 +53,12 @@ export function* stampFaults(file, match) {
     if (end < start) yield { field: `suspensions #${entry + 1}`, code: 'endsBeforeStart' };
   }
 
-  const hasBegun = stamped.some((name) => stamps[name].start !== undefined);
-  if (status === 'SCHEDULED' && hasBegun) yield { field: 'status', code: 'scheduledButStarted' };
+  const hasPeriod = stamped.some((name) => stamps[name].start !== undefined);
+  if (status === 'SCHEDULED' && hasPeriod) yield { field: 'status', code: 'scheduledButStarted' };
   const isOpen = suspensions.some(({ end }) => end === undefined);
   if (
     status === 'SUSPENDED' &&
-    hasBegun &&
+    hasPeriod &&
     !isOpen &&
     match.minute === undefined &&
     match.period !== 'PENALTIES'
@@ -72,7 +69,7 @@ export function* stampFaults(file, match) {
 
 /** Events in a minute that the match has not reached. Those past 90 have a fault of their own. */
 export function* earlyEvents(file, match) {
-  if (!isUnderWay(file) || match.minute === undefined) return;
+  if (!isUnderWay(match) || match.minute === undefined) return;
   const periodEnd = file.periods.find(({ name }) => name === match.period)?.to ?? Infinity;
   // A change made in the break is given the next period's first minute.
   const latest = Math.min(match.minute + MOST_MINUTES_AHEAD, periodEnd + (match.status === 'LIVE' ? 0 : 1));
@@ -86,7 +83,7 @@ export function* earlyEvents(file, match) {
 
 // No value here is the present time, so that each fault is reported once.
 export function* clockFaults(file, match, { now }) {
-  if (now === undefined) return;
+  if (now === undefined || match.awarded) return;
   const kickoff = Date.parse(file.kickoffUtc);
   const isOverdue = now - kickoff > MOST_MINUTES_LATE * MINUTE_MS && now - kickoff < OVERDUE_REPORTED_MS;
   if (file.status === 'SCHEDULED' && isOverdue) {
@@ -97,8 +94,6 @@ export function* clockFaults(file, match, { now }) {
   const stamps = [...Object.values(file.stamps), ...file.suspensions]
     .flatMap(({ start, end }) => [start, end])
     .filter((instant) => instant !== undefined);
-  const latest = stamps.length > 0 ? Math.max(...stamps) : kickoff;
-  const hours = match.interruption ? MOST_HOURS_SUSPENDED : MOST_HOURS_IN_PLAY;
 
   if (kickoff - now > MOST_HOURS_EARLY * HOUR_MS) {
     yield {
@@ -106,9 +101,9 @@ export function* clockFaults(file, match, { now }) {
       code: 'startedTooEarly',
       values: { status: file.status, kickoff: file.kickoffUtc },
     };
-  } else if (now - latest > hours * HOUR_MS) {
-    yield { field: 'status', code: 'neverFinished', values: { status: file.status, hours } };
-  } else if (stamps.length > 0 && latest - now > CLOCK_SKEW_MS && file.minute === undefined) {
+  } else if (match.inDoubt) {
+    yield { field: 'status', code: 'neverFinished', values: { status: file.status } };
+  } else if (Math.max(...stamps) - now > CLOCK_SKEW_MS && file.minute === undefined) {
     yield { field: 'periods', code: 'stampInFuture' };
   } else if (
     file.minute === undefined &&

@@ -1,8 +1,6 @@
 // Who does what in a match, and whether they can have.
-import { hasTeam, isGoal } from '../../../contract/index.js';
-import { byMinute } from '../../tournament/events.js';
-import { pitchAfter } from '../../tournament/pitch.js';
-import { isUnknownPlayer } from '../../tournament/settle.js';
+import { byMinute, hasTeam, isGoal } from '../../../contract/index.js';
+import { isCard, isUnknownPlayer, lineupAfter } from '../../tournament/index.js';
 
 const RELATED_FIELDS = { GOAL: 'assist', SUB: 'off' };
 
@@ -15,7 +13,7 @@ const unknownPlayer = (field, id, outcome) => ({
 });
 
 function outcomeFor(entry) {
-  if (entry.type === 'YELLOW' || entry.type === 'RED') return 'cardLeftOut';
+  if (isCard(entry)) return 'cardLeftOut';
   return isGoal(entry) ? 'goalCounts' : undefined;
 }
 
@@ -46,7 +44,7 @@ function* unknownTeamsAndPlayers(list, entries, match, { teamsById }) {
 
 /** Why a player cannot be on the pitch. Within a minute the order of events is not known, so any will do. */
 function whyNotOnPitch(playerId, starterIds, before, upTo = before) {
-  if (pitchAfter([], before).gone.has(playerId)) return about(playerId, 'alreadyOff');
+  if (lineupAfter([], before).gone.has(playerId)) return about(playerId, 'alreadyOff');
   const hasComeOn = upTo.some(
     (event) => event.type === 'SUB' && [playerId, undefined].includes(event.playerId),
   );
@@ -75,7 +73,7 @@ function causesIn(event, own, starterIds) {
     return { player: absence(playerId, before), assist: absence(relatedPlayerId, before) };
   }
   if (type === 'SUB') {
-    const { onPitch, gone } = pitchAfter(starterIds, earlier);
+    const { onPitch, gone } = lineupAfter(starterIds, earlier);
     if (onPitch.has(playerId)) return { player: about(playerId, 'alreadyOn') };
     return {
       player: gone.has(playerId) && about(playerId, 'alreadyOff'),

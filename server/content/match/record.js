@@ -1,7 +1,6 @@
 // From a match file's checked fields to the record that the tournament is derived from.
-import { isGoal, SIDES } from '../../../contract/index.js';
-import { byMinute, playerIdOf } from '../../tournament/events.js';
-import { completePeriods } from '../../tournament/periods.js';
+import { byMinute, isGoal, SIDES } from '../../../contract/index.js';
+import { completePeriods, playerIdOf } from '../../tournament/index.js';
 
 // An id comes from the team and the minute, so it survives a corrected scorer and edits to other lines.
 function toEvents(lines, matchId) {

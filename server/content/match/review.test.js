@@ -89,7 +89,7 @@ test('the clock shows up a match that is live too early or for too long', () => 
   const faultsAt = (now, ...lines) => publish(inGroup('status: LIVE', ...lines), { now }).faults.join();
   const running = halves('22:00', '22:47', '23:03');
   assert.match(faultsAt('2026-06-23T22:00Z'), /status: is LIVE, but the kickoff is not until 2026-06-24T22/);
-  assert.match(faultsAt('2026-06-26T22:00Z'), /status: has been LIVE for over 4 hours/);
+  assert.match(faultsAt('2026-06-26T22:00Z'), /status: is still LIVE, hours after its last time stamp/);
   assert.match(faultsAt('2026-06-25T00:30Z', running), /periods SECOND_HALF: has run 30 minutes over/);
   assert.match(faultsAt('2026-06-24T22:10Z', running), /periods: has a time that is still to come/);
   assert.equal(faultsAt('2026-06-24T21:50Z') + faultsAt('2026-06-24T23:50Z', running), '');
@@ -122,7 +122,32 @@ test('an awarded score need not agree with the goals, but must be stated', () =>
     publish(inGroup('status: FINISHED\nawarded: yes', listOf('events', GOAL), ...lines));
   const { edition, faults } = awarded('homeScore: 0\nawayScore: 3');
   assert.deepEqual([scoreOf(edition.match('m1').match), faults], ['0–3', []]);
-  assert.match(awarded().faults.join(), /awarded: needs status: FINISHED, with homeScore and awayScore/);
+  assert.match(awarded().faults.join(), /awarded: needs the score that was given/);
+});
+
+test('a banned player in a lineup is reported, unless his ban was lifted', () => {
+  const m81 = shippedMatch('m81');
+  assert.deepEqual(publish({ m81 }, { among: real.matches }).faults, []);
+  assert.deepEqual(publish({ m81: m81.replace(/, ban: 0/, '') }, { among: real.matches }).faults, [
+    'm94: lineups: “usa-20” is banned from this match by a card in m81; if the ban was lifted, give that card ban: 0',
+  ]);
+});
+
+test('a final place that only the draw decides is reported, and the world ranking settles it', () => {
+  const goalless = ({ id, homeTeamId, awayTeamId }) => [
+    id,
+    matchFile('status: FINISHED\nhomeScore: 0\nawayScore: 0').replace(
+      'mar\nawayTeamId: hai',
+      `${homeTeamId}\nawayTeamId: ${awayTeamId}`,
+    ),
+  ];
+  const texts = Object.fromEntries(real.matches.filter(({ group }) => group === 'C').map(goalless));
+  const teams = real.teams.map(({ worldRanking, ...team }) => team);
+  assert.match(
+    publish(texts, { teams }).faults.join(),
+    /^bra: worldRanking: only the order of the draw .*bra, mar, hai, sco;/,
+  );
+  assert.deepEqual(publish(texts).faults, []);
 });
 
 test('without one squad line, every match and result stays, and the player is reported', () => {

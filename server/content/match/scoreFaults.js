@@ -1,8 +1,17 @@
 // Figures that cannot be so in football.
-import { hasResult, hasScore, hasTeam, isGoal, SIDES, winningSide } from '../../../contract/index.js';
-import { byMinute, hasKickedOff, scoreFrom } from '../../tournament/events.js';
-import { goalsOf } from '../../tournament/settle.js';
-import { isShootoutDecided, tallyOf } from '../../tournament/shootout.js';
+import {
+  byMinute,
+  hasBegun,
+  hasResult,
+  hasScore,
+  hasTeam,
+  isGoal,
+  scoreFrom,
+  scoreText,
+  SIDES,
+  winningSide,
+} from '../../../contract/index.js';
+import { goalsOf, isShootoutDecided, tallyOf } from '../../tournament/index.js';
 
 // Shares that were rounded one by one may miss 100 by this much.
 const ROUNDING = 1;
@@ -12,8 +21,8 @@ function* disagreement(file, count, counted, code) {
   const stated = SIDES.map((side) => file[side + count]);
   const wrong = SIDES.find((side, index) => stated[index] !== undefined && stated[index] !== counted[index]);
   if (!wrong) return;
-  const published = stated.map((figure, index) => figure ?? counted[index]).join('–');
-  yield { field: wrong + count, code, values: { stated: published, counted: counted.join('–') } };
+  const published = scoreText(...stated.map((figure, index) => figure ?? counted[index]));
+  yield { field: wrong + count, code, values: { stated: published, counted: scoreText(...counted) } };
 }
 
 function* shootoutFaults(file, match) {
@@ -66,16 +75,16 @@ export function* scoreFaults(file, match) {
   if (hasTeams && !file.awarded && file.events.length + goals.length > 0) {
     yield* disagreement(file, 'Score', Object.values(scoreFrom(match, goals)), 'goalsDisagree');
   }
-  if (!hasKickedOff(file) && goals.length > 0)
+  if (!hasBegun(match) && goals.length > 0)
     yield { field: 'status', code: 'goalBeforeKickoff', values: { status: file.status } };
   if (file.status === 'FINISHED' && hasTeams && !hasScore(match)) {
     yield { field: 'status', code: 'finishedWithoutScore' };
   }
   if (file.stage !== 'GROUP' && hasResult(match) && !winningSide(match)) {
-    const score = `${match.homeScore}–${match.awayScore}`;
+    const score = scoreText(match.homeScore, match.awayScore);
     yield { field: 'status', code: 'finishedWithoutWinner', values: { score } };
   }
-  if (file.awarded && (file.status !== 'FINISHED' || !hasScore(file))) {
+  if (file.awarded && !hasScore(file)) {
     yield { field: 'awarded', code: 'awardedWithoutResult' };
   }
   yield* repeatedGoals(match);

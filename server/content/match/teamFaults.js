@@ -1,7 +1,6 @@
 // Who plays a match, and where they come from.
-import { hasResult, hasTeam, parseSlot, SIDES } from '../../../contract/index.js';
-import { teamInSlot } from '../../tournament/bracket.js';
-import { hasKickedOff } from '../../tournament/events.js';
+import { hasBegun, hasResult, hasTeam, parseSlot, SIDES } from '../../../contract/index.js';
+import { teamInSlot } from '../../tournament/index.js';
 
 const groupsIn = (slot, { groups }) => groups.filter(({ group }) => slot.groups?.includes(group));
 
@@ -28,12 +27,13 @@ function* slotFaults(file, match, side, { bracket, teamsById, ids }) {
   }
   if (match[`${side}TeamId`]) return;
 
-  const isStalled = ({ isWhole, matches }) => !isWhole && matches.length > 0 && matches.every(hasResult);
+  const isStalled = ({ isComplete, matches }) =>
+    !isComplete && matches.length > 0 && matches.every(hasResult);
   const stalled =
     slot?.groups && (slot.place === 3 ? bracket.groups : groupsIn(slot, bracket)).find(isStalled);
   if (stalled) {
     yield { field: `${side}Slot`, code: 'groupIncomplete', values: { group: stalled.group } };
-  } else if (hasKickedOff(file) || file.events.length > 0) {
+  } else if (hasBegun(file) || file.events.length > 0) {
     yield { field: `${side}TeamId`, code: slot ? 'slotUndecided' : 'noSlot', values: { slot: slotName } };
   }
 }

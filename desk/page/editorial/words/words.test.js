@@ -5,7 +5,9 @@ import { english } from './english.js';
 import { spanish } from './spanish.js';
 
 const shapeOf = (words) =>
-  typeof words === 'object' ? Object.entries(words).map(([key, inner]) => [key, shapeOf(inner)]) : typeof words;
+  typeof words === 'object'
+    ? Object.entries(words).map(([key, inner]) => [key, shapeOf(inner)])
+    : typeof words;
 
 test('both languages have the same words, with a label for every field and option', () => {
   assert.deepEqual(shapeOf(english), shapeOf(spanish));
