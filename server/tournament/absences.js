@@ -30,18 +30,18 @@ function isSameName(a, b) {
 function withPlayer(note, { teamsById }) {
   const squad = teamsById.get(note.teamId)?.squad ?? [];
   const wearer = squad.find(({ id }) => id === note.playerId);
-  if (!note.playerName) return { ...note, playerName: wearer?.name };
+  const isNamed = ({ name }) => isSameName(name, note.playerName);
+  if (!note.playerName || (wearer && isNamed(wearer))) return { ...note, playerName: wearer?.name };
 
-  const namesakes = squad.filter(({ name }) => isSameName(name, note.playerName));
-  const player = namesakes.includes(wearer) ? wearer : namesakes.length === 1 && namesakes[0];
-  if (player) return { ...note, playerId: player.id, playerName: player.name };
+  const [player, namesake] = squad.filter(isNamed);
+  if (player && !namesake) return { ...note, playerId: player.id, playerName: player.name };
   return { ...note, playerId: [note.teamId, ...wordsOf(note.playerName)].join('-').slice(0, 120) };
 }
 
 /** The team's own match in the round of the one that a note names, or else that one. */
 function returnMatchOf({ teamId, expectedReturnMatchId }, { matches, bracket }) {
   const named = bracket.played.get(expectedReturnMatchId);
-  if (!named || hasTeam(named, teamId)) return named;
+  if (!named || hasTeam(named, teamId) || (named.stage === 'GROUP' && !named.matchday)) return named;
   const isSameRound = ({ stage, matchday }) => stage === named.stage && matchday === named.matchday;
   return matches.find((match) => isSameRound(match) && hasTeam(match, teamId)) ?? named;
 }

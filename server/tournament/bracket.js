@@ -16,7 +16,10 @@ const PLACE_NAMES = { 1: 'Winner', 2: 'Runner-up' };
 const placeholderFor = (slot) =>
   PLACE_NAMES[slot?.place] ? `${PLACE_NAMES[slot.place]} Group ${slot.groups[0]}` : 'TBD';
 
-/** `played` holds the earlier rounds' matches by id. In a replay, `announced` is the third that the file names. */
+/**
+ * The team that a slot has been decided for. `played` holds the matches by id. In a replay, `announced` is the
+ * third that the file names, which wins over Annex C.
+ */
 export function teamInSlot(slotName, { groups, standings, played }, announced) {
   const slot = parseSlot(slotName);
   if (!slot) return undefined;

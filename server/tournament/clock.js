@@ -1,5 +1,5 @@
 // A match's clock, from its time stamps: its status, period and minute, and whether they can be trusted.
-import { isAbandoned, isUnderWay, stateOf, statusFields } from '../../contract/index.js';
+import { isAbandoned, isUnderWay, statusFields } from '../../contract/index.js';
 import { instantAfter, isoOf, MINUTE_MS, mostMinutesOf, scoreboardMinute } from './periods.js';
 
 const HOUR_MS = 60 * MINUTE_MS;
@@ -63,7 +63,7 @@ function positionOf(file, { periods, suspensions }, time) {
 
 function isInDoubt(file, state, { periods, suspensions }, time) {
   const instants = [...periods, ...suspensions].map(({ start, end }) => end ?? start);
-  const latest = instants.length > 0 ? Math.max(...instants) : Date.parse(file.kickoffUtc);
+  const latest = Math.max(Date.parse(file.kickoffUtc), ...instants);
   const isRunning = state === 'LIVE' && periods.length > 0 && file.minute === undefined && !file.period;
   const situation = state === 'SUSPENDED' ? 'suspended' : isRunning ? 'runningClock' : 'otherwise';
   return time.hasReached(latest + HOURS_BELIEVED[situation] * HOUR_MS);
@@ -79,7 +79,7 @@ function resumedUtcOf(file, { periods, suspensions }) {
 /** The fields that replace the file's own. A minute or a period that the file states stays. */
 export function clockOf(file, time) {
   const isUnfinished = isUnderWay(file) || isAbandoned(file);
-  const wasSuspended = stateOf(file) === 'FINISHED' && file.suspensions.length > 0;
+  const wasSuspended = file.status === 'FINISHED' && file.suspensions.length > 0;
   if (!isUnfinished && !wasSuspended) return isAwarded(file) ? { status: 'FINISHED' } : {};
 
   const stamps = stampsSoFar(file, time);

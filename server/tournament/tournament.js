@@ -1,4 +1,4 @@
-// From the teams' and matches' files to the tournament as it is published.
+// Turns the teams' and matches' files into the tournament that the feed publishes.
 import { isDeepStrictEqual } from 'node:util';
 import { byId, byKickoff, isUnderWay, STAGES } from '../../contract/index.js';
 import { withLinks, withTeams, withTeamsAsItStands } from './bracket.js';
@@ -27,7 +27,7 @@ export function deriveTournament(content, { now, moment, isReplay, amend = (matc
   const played = new Map(groupMatches.map((match) => [match.id, match]));
   const bracket = { groups: groupsOf(teams, groupMatches), standings, played };
   for (const file of files.filter(({ stage }) => stage !== 'GROUP')) {
-    // The slots are filled before publishing, since a score needs its teams, and after, since `amend` may clear one.
+    // The slots are filled first because a score needs its teams, and again because `amend` may clear one.
     played.set(file.id, withTeams(publish(withTeams(file, bracket)), bracket));
   }
   const matches = withTeamsAsItStands(withLinks([...played.values()]), bracket, liveStandings).sort(
