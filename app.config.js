@@ -59,7 +59,7 @@ module.exports = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: BLUE },
   plugins: [
     // Expo applies the first plugin last, so these undo what the libraries' plugins add.
-    './plugins/anonymous-http',
+    './plugins/http-client',
     './plugins/https-only-release',
     './plugins/no-backup',
     './plugins/no-emoji-download',
@@ -67,6 +67,8 @@ module.exports = {
     './plugins/no-unused-permissions',
     // iOS 27 ends an app at launch unless it has the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The app bar is dark in both themes, and iOS 27 may ignore the style that React Native sets as it runs.
+    ['expo-status-bar', { style: 'light' }],
     ['expo-localization', { supportedLocales: Object.keys(LAUNCHER_NAMES) }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
     [

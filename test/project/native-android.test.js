@@ -162,10 +162,39 @@ test('a release allows no cleartext, and a debug build does', async () => {
   assert.match(debug['tools:replace'], /android:usesCleartextTraffic/);
 });
 
+const mainApplication = readText(...filesUnder(app, /MainApplication\.kt$/));
+
 test('the HTTP client loses cookies, redirects and its disk cache before React Native loads', () => {
-  const source = readText(...filesUnder(app, /MainApplication\.kt$/));
-  assert.match(source, /createClientBuilder\(\)\.cookieJar\(NoCookies\)\.followRedirects\(false\)/);
-  assert.match(source, /fun onCreate\(\)[^}]*^ +makeHttpAnonymous\(\)$[^]*loadReactNative\(this\)/m);
+  assert.match(
+    mainApplication,
+    /createClientBuilder\(\)\s+\.cookieJar\(NoCookies\)\s+\.followRedirects\(false\)/,
+  );
+  assert.match(mainApplication, /fun onCreate\(\)[^}]*^ +setUpHttpClient\(\)$[^]*loadReactNative\(this\)/m);
+});
+
+test('a request that is given up on closes its connection and the idle ones, so a retry opens a new one', () => {
+  assert.match(mainApplication, /^ +\.protocols\(listOf\(Protocol\.HTTP_1_1\)\)$/m);
+  assert.match(
+    mainApplication,
+    /\.connectionPool\(pool\)\s+\.eventListener\(CloseIdleConnectionsOnFailure\(pool\)\)/,
+  );
+  assert.match(mainApplication, /override fun callFailed\(.*\) = pool\.evictAll\(\)/);
+
+  const expoFetch = filesUnder(
+    path.join(ROOT, 'node_modules/expo/android/src/main/java/expo/modules/fetch'),
+    /\.kt$/,
+  )
+    .map((file) => readText(file))
+    .join('\n');
+  assert.match(expoFetch, /task\.cancel\(\)/);
+  assert.doesNotMatch(
+    expoFetch,
+    /\.(protocols|connectionPool|eventListener\w*)\(|OkHttpClient(\.Builder)?\(\)/,
+  );
+});
+
+test('Kotlin’s imports all come before the first declaration', () => {
+  assert.doesNotMatch(mainApplication, /^(private|class) [^]*^import /m);
 });
 
 test('fetch and images still take their client from the provider that the app configures', () => {

@@ -54,6 +54,14 @@ test('the app has the scene life cycle, without which iOS 27 ends it at launch',
   assert.doesNotMatch(appDelegate, /startReactNative|UIWindow\(frame/);
 });
 
+test('the status bar is light from the plist, whether or not iOS heeds React Native’s call', () => {
+  const { UIStatusBarStyle, UIViewControllerBasedStatusBarAppearance } = infoPlist('Release');
+  assert.deepEqual(
+    [UIStatusBarStyle, UIViewControllerBasedStatusBarAppearance],
+    ['UIStatusBarStyleLightContent', false],
+  );
+});
+
 test('the app has no entitlement: no push, no iCloud', () => {
   assert.deepEqual(readPlist(ios, buildSetting('Release', 'CODE_SIGN_ENTITLEMENTS')), {});
 });
@@ -115,7 +123,7 @@ test('the folders that iOS would back up are excluded at launch', () => {
 });
 
 test('fetch and images use a session with no cache, no cookies and fixed headers', () => {
-  assertCalledAtLaunch('makeHttpAnonymous');
+  assertCalledAtLaunch('setUpHttpClient');
   for (const setting of [
     /urlCache = nil/,
     /httpCookieStorage = nil/,

@@ -18,6 +18,9 @@ function temporaryCopy(names) {
 
 function generateProject(platform, settings = {}) {
   const folder = temporaryCopy(['app.config.js', 'package.json', 'assets', 'plugins']);
+  // Prebuild spends most of its time scaling the icons, so each is replaced by the smallest.
+  for (const icon of filesUnder(path.join(folder, 'assets'), /\.png$/))
+    fs.copyFileSync(path.join(ROOT, 'assets/favicon.png'), icon);
   execFileSync(process.execPath, [path.join(ROOT, 'scripts/native-projects.js'), '--platform', platform], {
     cwd: folder,
     env: { ...process.env, ...settings },
