@@ -87,6 +87,9 @@ export async function addGuards(app, { stateFolder, printedKey, origin, importMa
     return lacksSlash ? reply.redirect(`${request.originalUrl}/`) : undefined;
   });
 
+  // Fastify's own answer quotes the address, which may be a mangled link.
+  app.setNotFoundHandler((request, reply) => reply.code(404).send({ reason: 'invalid' }));
+
   app.get(SIGN_IN_PATH, (request, reply) => reply.type(HTML).send(SIGN_IN_PAGE));
 
   app.post(SIGN_IN_PATH, { bodyLimit: 200 }, (request, reply) => {

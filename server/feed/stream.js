@@ -1,4 +1,4 @@
-// Tells every listener of each new edition, in the same bytes. With no listener it does nothing.
+// Sends every listener each new edition's changes, in the same bytes. With no listener it does nothing.
 import { changesBetween, messageBytes, openingOf, snapshotOf } from './messages.js';
 
 export const DEFAULT_MAX_LISTENERS = 10_000;
@@ -12,36 +12,36 @@ const SHORTEST_WAIT_MS = 100;
 export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS, onDefect }) {
   const listeners = new Set();
   let isStopped = false;
-  // The snapshot that the listeners hold and, once a newcomer has needed it, the opening that leads to it.
-  let told, opening;
+  // What the listeners have been sent, and the opening message for it, which is made when first needed.
+  let snapshot, opening;
   let heartbeat, nextEdition;
   let messageCount = 0;
 
   function takeSnapshot(now) {
-    told = snapshotOf(feed, now, told);
+    snapshot = snapshotOf(feed, now, snapshot);
     opening = undefined;
   }
 
   function broadcast(now, changes) {
     const bytes = messageBytes(now, changes);
     messageCount += 1;
-    awaitSilence();
+    restartHeartbeat();
     for (const listener of listeners) listener.write(bytes);
   }
 
-  function awaitSilence() {
+  function restartHeartbeat() {
     clearTimeout(heartbeat);
     heartbeat = setTimeout(tellTime, HEARTBEAT_MS);
   }
 
-  function awaitNextEdition() {
-    const wait = Math.max(clock.msUntil(told.edition.validUntil), SHORTEST_WAIT_MS);
+  function scheduleNextEdition() {
+    const wait = Math.max(clock.msUntil(snapshot.edition.validUntil), SHORTEST_WAIT_MS);
     clearTimeout(nextEdition);
     if (wait <= HEARTBEAT_MS) nextEdition = setTimeout(catchUp, wait);
   }
 
   // Listeners who missed a change would stay wrong, so they are sent back to polling.
-  const orEndAll =
+  const endingAllOnError =
     (work) =>
     (...args) => {
       try {
@@ -52,18 +52,18 @@ export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS
       }
     };
 
-  const tellOf = orEndAll((now) => {
-    const before = told;
+  const sendChanges = endingAllOnError((now) => {
+    const before = snapshot;
     takeSnapshot(now);
-    const changes = changesBetween(before, told);
-    awaitNextEdition();
+    const changes = changesBetween(before, snapshot);
+    scheduleNextEdition();
     if (changes) broadcast(now, changes);
   });
 
-  /** Brings in the edition that the clock has reached, of which the feed then tells. */
-  const catchUp = orEndAll((now = clock.now()) => {
+  /** Moves the feed to the edition that the clock has reached. The feed then calls `sendChanges`. */
+  const catchUp = endingAllOnError((now = clock.now()) => {
     feed.currentEdition(now);
-    if (listeners.size > 0) awaitNextEdition();
+    if (listeners.size > 0) scheduleNextEdition();
   });
 
   /** Sends one message now: what the clock has changed, or else the time alone. */
@@ -75,14 +75,14 @@ export function createStream({ feed, clock, maxListeners = DEFAULT_MAX_LISTENERS
 
   function join(listener) {
     const now = clock.now();
-    // Those already listening hear of a new edition here, before the newcomer is among them.
+    // If this makes a new edition, its changes go to the present listeners only.
     const edition = feed.currentEdition(now);
-    if (told?.edition !== edition) takeSnapshot(now);
-    opening ??= openingOf(told, { isReplay: clock.isReplay() });
+    if (snapshot?.edition !== edition) takeSnapshot(now);
+    opening ??= openingOf(snapshot, { isReplay: clock.isReplay() });
     if (listeners.size === 0) {
-      feed.follow(tellOf);
-      awaitSilence();
-      awaitNextEdition();
+      feed.follow(sendChanges);
+      restartHeartbeat();
+      scheduleNextEdition();
     }
     listeners.add(listener);
     listener.write(messageBytes(now, opening));

@@ -6,7 +6,7 @@ import { stateHome } from './folders.js';
 import { startProgram } from './program.js';
 import { startStandInFrom } from './standInClient.js';
 
-export { ask, startProgram } from './program.js';
+export { ask, open, startProgram } from './program.js';
 export { REPLAY_START } from './standInClient.js';
 
 // Every feed that a test starts inherits this, and so keeps its copies out of the real home folder.

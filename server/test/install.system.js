@@ -15,7 +15,7 @@ const NAME = 'world-cup-live-scores';
 
 const run = (program, args, cwd) => promisify(execFile)(program, args, { cwd, maxBuffer: 50e6 });
 
-/** A newsroom's first steps: a new folder, checked, served and opened at the desk. */
+/** A newsroom's first steps: a new folder, checked, served, and opened at the desk by an editor's link. */
 async function assertSubcommandsRun(t, command, home) {
   await run(command, ['new-content', 'newsroom'], home);
   assert.match((await run(command, ['check-content', 'newsroom'], home)).stdout, /0 faults/);
@@ -32,6 +32,9 @@ async function assertSubcommandsRun(t, command, home) {
   assert.equal((await feed.get('/matches')).filter(({ status }) => status === 'SCHEDULED').length, 104);
   const page = await ask(desk.url);
   assert.deepEqual([page.status, page.headers['content-type'].split(';')[0]], [200, 'text/html']);
+
+  const { stdout } = await run(command, ['editor', 'add', 'Ana', '--port', new URL(desk.url).port], home);
+  assert.equal((await ask(`${stdout.trim()}matches`)).json().editor, 'Ana');
 }
 
 async function assertInstallServes(t, source, ...flags) {
@@ -44,6 +47,9 @@ async function assertInstallServes(t, source, ...flags) {
   assert.doesNotMatch(stderr, /EBADENGINE/);
   const installed = (name) => path.join(home, 'node_modules', name);
   assert.equal(existsSync(installed('expo')), false, 'the app’s libraries are not needed to serve it');
+
+  for (const file of ['nginx.conf', 'nginx-desk.conf', 'world-cup-desk.service'])
+    assert.ok(existsSync(installed(`${NAME}/deploy/${file}`)), file);
 
   const server = await startProgram(installed(`.bin/${NAME}`), ['--port', '0', '--speed', '0'], {
     cwd: home,

@@ -1,9 +1,9 @@
-// The shipped site inside Debian's own nginx.conf, set up as the docs say, with only its paths and ports changed.
+// The shipped sites inside Debian's own nginx.conf, set up as the docs say, with only its paths and ports changed.
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { X509Certificate, createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
 import { inPackage } from '../cli/options.js';
@@ -11,9 +11,12 @@ import { eventually } from './feedProcess.js';
 import { folderWith, writeFiles } from './folders.js';
 import { ask } from './program.js';
 
-const CERTIFICATE = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=feed -addext subjectAltName=IP:127.0.0.1';
+// Browsers take any name under `localhost` for the loopback address.
+export const DESK_NAME = 'desk.localhost';
 
-async function freePort() {
+const CERTIFICATE = `req -x509 -newkey rsa:2048 -nodes -subj /CN=feed -addext subjectAltName=IP:127.0.0.1,DNS:${DESK_NAME}`;
+
+export async function freePort() {
   const probe = net.createServer();
   await once(probe.listen(0, '127.0.0.1'), 'listening');
   const { port } = probe.address();
@@ -27,7 +30,7 @@ const rewritten = (original, replacements) =>
     return text.replace(from, to);
   }, String(original));
 
-function configure(home, port, feedUrl) {
+function configure(home, port, { feedUrls, deskPort }) {
   const inHome = (name) => path.join(home, name);
   const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
     (name) => `${name}_temp_path ${inHome(name)};`,
@@ -37,13 +40,27 @@ function configure(home, port, feedUrl) {
     inPackage('deploy/nginx-connections.sed'),
     '/etc/nginx/nginx.conf',
   ]);
-  writeFiles(home, {
-    'site.conf': rewritten(readFileSync(inPackage('deploy/nginx.conf')), [
-      [/127\.0\.0\.1:8080/, new URL(feedUrl).host],
+  const site = (file, replacements) =>
+    rewritten(readFileSync(inPackage(`deploy/${file}`)), [
       [/listen 443/, `listen 127.0.0.1:${port}`],
       [/listen \[::\].*/, ''],
-      [/\/(etc\/ssl|var\/lib\/nginx)\//g, `${home}/`],
-      [/world-cup\/(?=\w+\.pem)/g, ''],
+      [/\/etc\/ssl\/world-cup\/(desk-)?/g, `${home}/`],
+      ...replacements,
+    ]);
+  const forEachCopy = (line) =>
+    feedUrls.map((url) => line.replace('127.0.0.1:8080', new URL(url).host)).join('\n');
+  if (deskPort) {
+    writeFiles(home, {
+      'sites/world-cup-desk': site('nginx-desk.conf', [
+        [/desk\.example\.com/g, DESK_NAME],
+        [/:8090/, `:${deskPort}`],
+      ]),
+    });
+  }
+  writeFiles(home, {
+    'sites/world-cup': site('nginx.conf', [
+      [/server 127\.0\.0\.1:8080.*/g, forEachCopy],
+      [/\/var\/lib\/nginx/, home],
     ]),
     'nginx.conf': rewritten(main, [
       [/^user .*/m, process.getuid() === 0 ? 'user root;' : ''],
@@ -52,7 +69,7 @@ function configure(home, port, feedUrl) {
       // The most talkative level that a newsroom might choose.
       [/error\.log[^;]*/, 'error.log info'],
       [/include \/etc\/nginx\/conf\.d.*/, temporaryPaths.join('\n')],
-      [/\/etc\/nginx\/sites-enabled\/\*/, inHome('site.conf')],
+      [/\/etc\/nginx\/sites-enabled\/\*/, inHome('sites/*')],
     ]),
   });
   execFileSync('openssl', `${CERTIFICATE} -keyout privkey.pem -out fullchain.pem`.split(' '), {
@@ -67,12 +84,12 @@ function chromiumFlagFor(certificate) {
 }
 
 /**
- * Resolves once the site answers for the feed at `feedUrl`. `ca` is its self-signed certificate, and
- * `chromiumFlag` makes a browser trust that one alone.
+ * Resolves once the site answers for the feed at `feedUrl`, which may be a list of copies. With a `deskPort`, the
+ * desk's site is enabled too. `ca` is the self-signed certificate, and `chromiumFlag` makes a browser trust it.
  */
-export async function startNginx(feedUrl) {
+export async function startNginx(feedUrl, { deskPort } = {}) {
   const [home, port] = [folderWith({ 'logs/error.log': '' }), await freePort()];
-  configure(home, port, feedUrl);
+  configure(home, port, { feedUrls: [feedUrl].flat(), deskPort });
 
   const args = ['-c', path.join(home, 'nginx.conf'), '-e', 'stderr', '-g', 'daemon off;'];
   const nginx = spawn('/usr/sbin/nginx', args);
@@ -90,5 +107,20 @@ export async function startNginx(feedUrl) {
     await stop();
     throw new Error(`nginx did not start:\n${output}`, { cause });
   });
-  return { url, ca, chromiumFlag: chromiumFlagFor(ca), home, pid: nginx.pid, output: () => output, stop };
+  const read = (file) => readFileSync(path.resolve(home, file), 'latin1');
+  return {
+    url,
+    ca,
+    chromiumFlag: chromiumFlagFor(ca),
+    pid: nginx.pid,
+    errorLog: () => output + read('logs/error.log'),
+    accessLog: () => read('logs/access.log'),
+    /** Every file in nginx's folder, its cache and logs among them, as one text. */
+    allFiles: () =>
+      readdirSync(home, { recursive: true, withFileTypes: true })
+        .filter((entry) => entry.isFile())
+        .map(({ parentPath, name }) => read(path.join(parentPath, name)))
+        .join('\n'),
+    stop,
+  };
 }
