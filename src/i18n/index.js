@@ -6,6 +6,7 @@ export {
   penaltiesText,
   provisionalTeamId,
   showsScore,
+  unbroken,
   wentToExtraTime,
 } from './wording';
 export { scoreText } from '../../contract';

@@ -18,6 +18,9 @@ export const minuteMark = (timed) => `${minuteText(timed)}′`;
 export const penaltiesText = ({ homePens, awayPens }) =>
   homePens == null || awayPens == null ? '' : ` (${scoreText(homePens, awayPens)} p)`;
 
+/** Keeps “Winner Group E” from leaving its letter alone on a line. */
+export const unbroken = (placeholder) => placeholder.replace(/ ([A-L])$/, '\u00a0$1');
+
 const mayHaveBegun = (match) => hasBegun(match) || match.status === 'UNCONFIRMED';
 
 /** A match that has not begun shows no score, whatever numbers it carries. */

@@ -29,6 +29,7 @@ export function InjuriesScreen() {
         path={paths.availability}
         data={items}
         renderItem={renderItem}
+        initialNumToRender={10}
         empty={{ icon: 'activity', title: wording.t('injuries.none') }}
       />
     </Screen>

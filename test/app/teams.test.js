@@ -3,6 +3,8 @@ import {
   button,
   currentRoute,
   goOffline,
+  inside,
+  labelOf,
   launch,
   open,
   openFromMore,
@@ -10,10 +12,13 @@ import {
   pullToRefresh,
   rewriteAnswers,
   settle,
+  showWholeList,
   tap,
+  tapTab,
 } from './support/app';
 import { network } from './support/native/network';
-import { feed, travelTo, withoutStream, withStandIn } from './support/standIn';
+import { system } from './support/native/system';
+import { feed, TOURNAMENT_OVER, travelTo, withoutStream, withStandIn } from './support/standIn';
 
 withStandIn();
 
@@ -66,26 +71,75 @@ describe('Team and Player', () => {
   });
 });
 
+test('More lists the 48 teams by name in the fan’s language, and each opens its Team', async () => {
+  system.locale = 'es-VE';
+  await launch();
+  await tapTab('Más');
+  await press(screen.getByLabelText(/^Selecciones, /));
+  await showWholeList('team-list');
+  const rows = screen.getAllByTestId('team');
+  expect(rows).toHaveLength(48);
+  expect([rows[0], rows.at(-1)].map(labelOf)).toEqual(['Alemania, Grupo E', 'Uzbekistán, Grupo K']);
+  await press(rows[0]);
+  expect(currentRoute()).toMatchObject({ name: 'Team', params: { id: 'ger' } });
+});
+
+describe('a team’s place', () => {
+  async function standingOf(id) {
+    await open('Team', { id });
+    return labelOf(screen.getByTestId('team-standing')).replace(/, Group . table$/, '');
+  }
+
+  test('comes with its fate and whom it would meet, and leads to the table', async () => {
+    await launch();
+    expect(await standingOf('qat')).toBe('4th in Group B, Eliminated');
+    expect(screen.queryByText(/would meet/)).toBeNull();
+    expect(await standingOf('bra')).toMatch(/^1st in Group C, .* · As it stands$/);
+    expect(await standingOf('ger')).toBe('1st in Group E, Through');
+    await press(screen.getByTestId('team-standing'));
+    expect(inside('table-E').getAllByTestId('standing')).toHaveLength(4);
+    await press(screen.getByLabelText(/^As it stands, would meet Paraguay, Round of 32/));
+    expect(currentRoute()).toMatchObject({ name: 'Match', params: { id: 'm74' } });
+  });
+
+  test('is not given before its first match', async () => {
+    travelTo('2026-06-10T12:00:00Z');
+    await launch();
+    expect(await standingOf('ger')).toBe('Group E table');
+  });
+
+  test('after the final, says how it ended, and why Germany has 3 yellows where its matches show 5', async () => {
+    travelTo(TOURNAMENT_OVER);
+    await launch();
+    expect(await standingOf('esp')).toMatch(/, World champions$/);
+    expect(await standingOf('arg')).toMatch(/, Runners-up$/);
+    expect(await standingOf('eng')).toMatch(/, Eliminated · Semifinals$/);
+    expect(await standingOf('ger')).toMatch(/, Eliminated · Round of 32$/);
+    expectFigures('Yellow cards: 3');
+    expect(screen.getByText(/^Cards shown to team officials count only/)).toBeOnTheScreen();
+  });
+});
+
 describe('absences', () => {
   test('a row in Injuries opens its player, who shows the absence, as the team does', async () => {
     await launch();
     await openFromMore('Injuries');
     expect(screen.getAllByTestId('absence')).toHaveLength((await feed.get('/availability')).length);
-    await tap(/^Themba Zwane, Out, /);
-    expect(currentRoute()).toMatchObject({ name: 'Player', params: { teamId: 'rsa', id: 'rsa-11' } });
-    expect(screen.getByTestId('absence')).toHaveTextContent(/^Suspendido por su expulsión.*Out$/);
-    await tap('Themba Zwane, South Africa');
-    expect(button('11, Themba Zwane, Out')).toBeOnTheScreen();
+    await tap(/^Teboho Mokoena, Out, /);
+    expect(currentRoute()).toMatchObject({ name: 'Player', params: { teamId: 'rsa', id: 'rsa-4' } });
+    expect(screen.getByTestId('absence')).toHaveTextContent(/^Suspended for two yellow cards.*Out$/);
+    await tap('Teboho Mokoena, South Africa');
+    expect(button('4, Teboho Mokoena, Out')).toBeOnTheScreen();
   });
 
   test('refreshing Team marks a new absence', async () => {
     const restore = rewriteAnswers(/^\/availability$/, () => []);
     await launch();
     await open('Team', { id: 'rsa' });
-    expect(button('11, Themba Zwane')).toBeOnTheScreen();
+    expect(button('4, Teboho Mokoena')).toBeOnTheScreen();
     restore();
     await pullToRefresh();
-    expect(button('11, Themba Zwane, Out')).toBeOnTheScreen();
+    expect(button('4, Teboho Mokoena, Out')).toBeOnTheScreen();
   });
 
   test('Team says when they could not be loaded', async () => {
@@ -96,17 +150,43 @@ describe('absences', () => {
     expect(screen.getByText('Absences could not be loaded.')).toBeOnTheScreen();
   });
 
-  test('the return match is named by its teams or else its round, and ends the absence once it starts', async () => {
+  test('the return match is named by its teams if they include his, or else by its round, and ends the absence once it starts', async () => {
     rewriteAnswers(/^\/availability$/, ([absence]) =>
-      ['m53', 'm93', 'm49'].map((id) => ({ ...absence, id, status: 'DOUBTFUL', expectedReturnMatchId: id })),
+      ['m53', 'm93', 'm55', 'm49'].map((id) => ({
+        ...absence,
+        id,
+        teamId: 'mex',
+        status: 'DOUBTFUL',
+        expectedReturnMatchId: id,
+      })),
     );
     await launch();
     await openFromMore('Injuries');
-    const [decided, undecided, ...others] = screen.getAllByTestId('absence');
+    const [decided, undecided, ofOtherTeams, ...others] = screen.getAllByTestId('absence');
     expect(decided).toHaveTextContent(/Expected back: Czech Republic vs Mexico, 24 Jun.*Doubtful/);
     expect(undecided).toHaveTextContent(/Expected back: Round of 16, 6 Jul/);
+    expect(ofOtherTeams).toHaveTextContent(/Expected back: Group E, 25 Jun/);
     expect(others).toEqual([]);
   });
+
+  test.each([
+    ['his team’s next match', 'm61', 'Back', 0],
+    ['a later match', 'm77', 'Out', 1],
+  ])(
+    'expected back for %s, a player has one answer in the squad and the preview',
+    async (_, id, marker, missing) => {
+      const mbappe = { teamId: 'fra', playerId: 'fra-10', playerName: 'Kylian Mbappé', status: 'OUT' };
+      rewriteAnswers(/^\/availability$/, ([absence]) => [
+        { ...absence, ...mbappe, ban: null, expectedReturnMatchId: id },
+      ]);
+      await launch();
+      await open('Team', { id: 'fra' });
+      expect(screen.getByLabelText(`10, Kylian Mbappé, ${marker}`)).toBeOnTheScreen();
+      await open('Match', { id: 'm61' });
+      expect(screen.queryAllByTestId('absence')).toHaveLength(missing);
+      expect(screen.queryAllByText('No absences reported')).toHaveLength(1 - missing);
+    },
+  );
 });
 
 test('Transfers lists each move on its own date, and opens a player who is in a squad', async () => {

@@ -1,5 +1,6 @@
 // How a team shows in a slot that it holds only as the tables stand.
 import { View } from 'react-native';
+import { unbroken } from '../../i18n';
 import { themedStyles } from '../../theme';
 import { Text } from '../common/Text';
 import { useWording } from '../common/useWording';
@@ -21,7 +22,7 @@ export function ProvisionalName({ match, side, isNarrow, style }) {
   return (
     <View style={styles.lines}>
       <Text tone="muted" {...line} numberOfLines={isNarrow ? 2 : 1}>
-        {wording.side(match, side)}
+        {unbroken(wording.side(match, side))}
       </Text>
       <Text variant="label" {...line}>
         {wording.provisional(match, side, isNarrow ? wording.code : wording.team)}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { winningSide } from '../../../contract';
-import { provisionalTeamId } from '../../i18n';
+import { provisionalTeamId, unbroken } from '../../i18n';
 import { STRONG, useTextScale } from '../../theme';
 import { KickoffTime } from './KickoffTime';
 import { ProvisionalName } from './Provisional';
@@ -43,7 +43,7 @@ export function Scoreline({ match }) {
             numberOfLines={isStacked ? 1 : 2}
             style={[styles.name, alignment, winner === side && styles.winner]}
           >
-            {wording.side(match, side)}
+            {unbroken(wording.side(match, side))}
           </Text>
         )}
       </View>

@@ -5,7 +5,7 @@ import { DAY, HOUR, kickoffOf } from '../../time';
 import { createStableSelector } from '../createStableSelector';
 import { selectMatches } from '../feed';
 import { selectCalendar, selectToday } from '../settings';
-import { selectMinute, selectScoresAge, shownMatch } from './shownMatch';
+import { selectMinute } from './shownMatch';
 
 // From any evening, this reaches the night's matches and the next morning's.
 const HOURS_AHEAD = 12 * HOUR;
@@ -43,10 +43,11 @@ export const selectUpcomingMatches = createSelector(
 
 /** Where the tournament is: a match being played, or else the next one, or else the last. */
 export function selectCurrentMatch(state) {
-  const [matches, now, scoresAge] = [selectMatches(state), selectMinute(state), selectScoresAge(state)];
+  const matches = selectMatches(state);
+  const earliest = selectMinute(state) - LONGEST_LATE_START;
   return (
-    matches.find((match) => isUnderWay(shownMatch(match, now, scoresAge)) && !match.interruption) ??
-    matches.find((match) => isAhead(match, now - LONGEST_LATE_START)) ??
+    matches.find((match) => isUnderWay(match) && !match.inDoubt && !match.interruption) ??
+    matches.find((match) => isAhead(match, earliest)) ??
     matches.find(({ status }) => status !== 'FINISHED') ??
     matches.at(-1)
   );

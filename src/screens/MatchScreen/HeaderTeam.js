@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { winningSide } from '../../../contract';
 import { Tappable, Text, useWording } from '../../components/common';
 import { SideCrest } from '../../components/football';
+import { unbroken } from '../../i18n';
 import { REGULAR } from '../../theme';
-
-// “Winner Group E” must not leave its letter alone on a line.
-const LAST_LETTER = / ([A-L])$/;
 
 export function HeaderTeam({ match, side, isStacked }) {
   const navigation = useNavigation();
@@ -28,7 +26,7 @@ export function HeaderTeam({ match, side, isStacked }) {
         tone={id && !hasLost ? 'text' : 'muted'}
         style={[styles.name, hasLost && styles.loser]}
       >
-        {id ? name : name.replace(LAST_LETTER, '\u00a0$1')}
+        {unbroken(name)}
       </Text>
       {provisional && (
         <Text variant="label" style={styles.provisional}>

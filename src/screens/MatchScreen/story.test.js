@@ -18,8 +18,8 @@ const state = fc.record({
   afterExtraTime: fc.option(fc.boolean()),
 });
 
-function detailOf(fields, happenings) {
-  const events = happenings.map((happening, index) => ({ ...happening, id: `e${index}` }));
+function detailOf(fields, drawn) {
+  const events = drawn.map((one, index) => ({ ...one, id: `e${index}` }));
   const count = (teamId, ...types) =>
     events.filter((one) => one.teamId === teamId && types.includes(one.type)).length;
   const goals = (own, other) => count(own, 'GOAL', 'PENALTY_GOAL') + count(other, 'OWN_GOAL');
@@ -33,16 +33,16 @@ function detailOf(fields, happenings) {
   return { match, events };
 }
 
-test('in any state of a match, every event is told once, latest first, and the goals end at the score', () => {
+test('in any state of a match, every event is listed once, latest first, and the goals end at the score', () => {
   fc.assert(
-    fc.property(state, fc.array(event, { maxLength: 20 }), (fields, happenings) => {
-      const detail = detailOf(fields, happenings);
+    fc.property(state, fc.array(event, { maxLength: 20 }), (fields, drawn) => {
+      const detail = detailOf(fields, drawn);
       const { homeScore, awayScore } = detail.match;
       const items = timelineOf(detail);
-      const told = items.filter((item) => item.event).map((item) => item.event);
-      const minutes = told.map(({ minute }) => minute);
+      const listed = items.filter((item) => item.event).map((item) => item.event);
+      const minutes = listed.map(({ minute }) => minute);
 
-      expect(told.map(({ id }) => id).sort()).toEqual(detail.events.map(({ id }) => id).sort());
+      expect(listed.map(({ id }) => id).sort()).toEqual(detail.events.map(({ id }) => id).sort());
       expect(minutes).toEqual([...minutes].sort((a, b) => b - a));
       expect(new Set(items.map(({ key }) => key)).size).toBe(items.length);
       expect(items.find(({ score }) => score)?.score ?? '0–0').toBe(`${homeScore}–${awayScore}`);

@@ -1,36 +1,29 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { selectHasMatches } from '../../redux/feed';
+import { paths } from '../../feed';
+import { selectUpdatedAt } from '../../redux/feed';
 import { selectCurrentMatch } from '../../redux/tournament';
+import { MINUTE } from '../../time';
+
+const MINUTES_BETWEEN_VISITS = 10;
+
+const selectUpdatedMinute = (state) => Math.floor((selectUpdatedAt(state, paths.matches) ?? 0) / MINUTE);
 
 const roundOf = (match) => match?.group ?? match?.stage;
 
 /**
- * The match that Tables opens on: where the tournament was when the fan came to this tab. It changes only on a
- * return from another tab, and only to another group or round, so that a whistle moves nothing under a finger.
+ * The match that Tables opens on. It moves on to another group or round only when the scores come after a gap,
+ * as they do on a return to this tab or to the app. So a final whistle moves nothing under the fan's finger.
  */
 export function useOpeningMatch() {
-  const navigation = useNavigation();
-  const { key } = useRoute();
   const store = useStore();
-  const hasMatches = useSelector(selectHasMatches);
-  const [opening, setOpening] = useState(() => selectCurrentMatch(store.getState()));
-  if (hasMatches && !opening) setOpening(selectCurrentMatch(store.getState()));
-
-  useEffect(() => {
-    const isOnAnotherTab = ({ routes, index } = navigation.getState()) => routes[index].key !== key;
-    let wasAway = isOnAnotherTab();
-    function catchUp() {
-      const current = selectCurrentMatch(store.getState());
-      if (wasAway) setOpening((shown) => (roundOf(shown) === roundOf(current) ? shown : current));
-    }
-    const stops = [
-      navigation.addListener('blur', () => (wasAway = isOnAnotherTab())),
-      navigation.addListener('focus', catchUp),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [navigation, key, store]);
-
-  return opening;
+  const minute = useSelector(selectUpdatedMinute);
+  const [last, setLast] = useState(() => ({ minute, opening: selectCurrentMatch(store.getState()) }));
+  if (minute !== last.minute) {
+    const current = selectCurrentMatch(store.getState());
+    const isNewVisit = !last.opening || Math.abs(minute - last.minute) > MINUTES_BETWEEN_VISITS;
+    const hasMovedOn = isNewVisit && roundOf(current) !== roundOf(last.opening);
+    setLast({ minute, opening: hasMovedOn ? current : last.opening });
+  }
+  return last.opening;
 }
