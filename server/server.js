@@ -34,7 +34,7 @@ export async function startServer({
   const standIn = isStandIn ? createStandIn() : undefined;
   const feed = createFeed({ clock, amend: standIn?.amend });
   const onDefect = defectReporter(report);
-  const journal = contentJournal({ report, confirm });
+  const log = contentJournal({ report, confirm });
   let health, published;
 
   const lastGood = stateFolder
@@ -43,14 +43,14 @@ export async function startServer({
   const store = createContentStore(contentFolder, {
     lastGood,
     now: () => (clock.isReplay() ? undefined : clock.now()),
-    onChange: journal.note,
+    onChange: log.note,
   });
   const stopWatching = await followContent(store, {
     onLoad({ content, faults }) {
       if (Object.keys(content).some((kind) => content[kind] !== published?.[kind])) feed.publish(content);
       published = content;
       health = healthAnswer(content.matches, faults, lastGood.isWhole());
-      journal.write(faults);
+      log.write(faults);
     },
     onError: onDefect,
   });
@@ -60,17 +60,17 @@ export async function startServer({
     stopWatching();
     throw error;
   });
-  // The replay starts when it can first be seen.
+  // Start the replay now, so that the time taken to load is not played unseen.
   clock.reset();
 
   async function stop() {
-    const impatience = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
     // A kept-alive connection would otherwise linger after its last answer.
-    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    const idleCheck = setInterval(() => app.server.closeIdleConnections(), 50);
     stopWatching();
     await app.close();
-    clearInterval(sweep);
-    clearTimeout(impatience);
+    clearInterval(idleCheck);
+    clearTimeout(deadline);
   }
 
   return { port: app.server.address().port, stop };

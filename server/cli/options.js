@@ -63,7 +63,7 @@ function homeFolder() {
   try {
     return homedir();
   } catch {
-    // A service's user may have none. The feed then says that it cannot write there, and serves.
+    // A service's user may have no home. The feed then reports that it cannot keep its state, and still serves.
     return '/nonexistent';
   }
 }

@@ -87,7 +87,7 @@ test('a running clock brings the next goal with no poll', async (t) => {
   assert.ok((await next(scoreIn)).at > START);
 });
 
-test('on the real clock, saved files and an embargo’s end are told', async (t) => {
+test('on the real clock, saved files and an embargo’s end are streamed', async (t) => {
   const live = (homeScore) => matchFile(`status: LIVE\nminute: 9\nhomeScore: ${homeScore}\nawayScore: 0`);
   const folder = groupFolderWith({ 'matches/m50.yaml': live(0) });
   const server = await during(t, startCommand('feed', '--content', folder));

@@ -46,6 +46,13 @@ test('it serves the app and the feed over HTTPS, in the encoding asked for', asy
   assert.equal((await ask(`${url}/matches`, { ...reader, method: 'DELETE' })).status, 405);
 });
 
+test('the privacy policy passes with its own content security policy', async () => {
+  const [{ status, headers }, direct] = [await get('/privacy'), await feed.ask('/privacy')];
+  assert.deepEqual([status, headers['content-type']], [200, 'text/html; charset=utf-8']);
+  assert.match(headers['content-security-policy'], /default-src 'none'/);
+  assert.equal(headers.etag, direct.headers.etag);
+});
+
 test('revalidations are answered from its cache, whatever the browser says about caching', async () => {
   const { etag } = (await get('/teams')).headers;
   const headers = { 'if-none-match': etag, 'cache-control': 'no-cache', pragma: 'no-cache' };
