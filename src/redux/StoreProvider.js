@@ -4,8 +4,6 @@ import { Provider } from 'react-redux';
 import { noticeRaised } from './notice';
 import { openStore } from './store';
 
-export { usePrivacy } from '../components/shell/usePrivacy';
-
 const LaunchContext = createContext(null);
 
 /**

@@ -2,14 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 
 export function RowText({ title, description, tone }) {
+  if (!description)
+    return (
+      <Text tone={tone} style={styles.rowText}>
+        {title}
+      </Text>
+    );
   return (
     <View style={styles.rowText}>
       <Text tone={tone}>{title}</Text>
-      {description ? (
-        <Text variant="figure" tone="muted">
-          {description}
-        </Text>
-      ) : null}
+      <Text variant="figure" tone="muted">
+        {description}
+      </Text>
     </View>
   );
 }
