@@ -4,6 +4,7 @@ import { expect, test } from './support/test.js';
 import { MINUTE, pass, POLL_INTERVAL, stopClock } from './support/time.js';
 import { open } from './support/tour.js';
 import { AFTER_THE_FINAL, MOROCCAN_GOAL, MOROCCO_HAITI } from './support/tournament.js';
+import { atRest } from './support/waiting.js';
 
 test('acceptance 1: a fresh install loads Live, with an empty pool and no favourites', async ({ page }) => {
   const live = await open(page, 'Live');
@@ -38,6 +39,14 @@ test('acceptance 2: 30 s after a goal, the score and the timeline have it', asyn
   await expect(match.getByLabel('38′, Goal, Ayoub El Kaabi, Morocco')).toBeVisible();
   await goBack(page);
   await expect(row(page, 'Morocco 1–1 Haiti')).toBeVisible();
+});
+
+test('a goal is put in a live region, for a screen reader', async ({ page, feed }) => {
+  await open(page, 'Live');
+  await expect(row(page, 'Morocco 0–1 Haiti')).toBeVisible();
+  await atRest(page);
+  await feed.addGoal(MOROCCO_HAITI.id, MOROCCAN_GOAL);
+  await expect(page.locator('body > [aria-live]')).toHaveText([/^Goal for Morocco! Morocco 1–1 Haiti/]);
 });
 
 test('a goal that the feed removes leaves the score and the timeline', async ({ page, feed }) => {

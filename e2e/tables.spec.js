@@ -20,6 +20,9 @@ async function openBracket(page) {
   await expect(page.getByTestId('bracket')).toBeInViewport({ ratio: 1 });
 }
 
+const scrollToFirstRound = (page) =>
+  page.getByTestId('bracket').evaluate((element) => element.scrollTo(0, 0));
+
 async function expectPath(page, team, lines) {
   await button(page, `Show the path of ${team}`).first().tap();
   await expect(page.getByText(`Path: ${team}`)).toBeVisible();
@@ -34,6 +37,8 @@ async function expectPath(page, team, lines) {
 
 test('acceptance 3: in all 12 groups, GD is GF − GA and points are 3W + D', async ({ page }) => {
   await open(page, 'Tables');
+  await expect(page.getByTestId('table-C')).toBeVisible();
+  await page.getByTestId('groups').evaluate((element) => element.scrollTo(0, 0));
   for (const group of 'ABCDEFGHIJKL') {
     const card = await scrollTo(page.getByTestId('groups'), page.getByTestId(`table-${group}`));
     await expect(card).toContainText(`Group ${group}PWDLGFGAGDPts`);
@@ -48,6 +53,27 @@ test('acceptance 3: in all 12 groups, GD is GF − GA and points are 3W + D', as
       });
     }
   }
+});
+
+test('Tables opens with the group in play whole on the screen, and the thirds in reach', async ({
+  page,
+  feed,
+}) => {
+  for (const [instant, group] of [
+    ['2026-06-24T22:38:30Z', 'C'],
+    ['2026-06-27T21:30:00Z', 'L'],
+  ]) {
+    await feed.moveTo(instant);
+    await open(page, 'Tables');
+    await expect(page.getByTestId(`table-${group}`)).toBeInViewport({ ratio: 1 });
+    await expect(button(page, 'Third-placed teams')).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('in the round of 16, Tables opens on the match to come', async ({ page, feed }) => {
+  await feed.moveTo('2026-07-07T12:00:00Z');
+  await open(page, 'Tables');
+  await expect(page.getByTestId('bracket-m95')).toBeInViewport({ ratio: 0.95 });
 });
 
 test('acceptance 12: a tap on Spain highlights its path through five rounds', async ({ page, feed }) => {
@@ -88,7 +114,7 @@ test('the top scorer opens his statistics, and his team’s name opens the team'
 
 test('a swipe moves between the segments', async ({ page }) => {
   await open(page, 'Tables');
-  await expect(page.getByTestId('table-A')).toBeVisible();
+  await expect(page.getByTestId('table-C')).toBeVisible();
   await swipe(page, LEFTWARDS);
   await expect(selectedSegment(page)).toHaveText('Scorers');
   await expect(page.getByTestId('scorer').first()).toBeInViewport({ ratio: 0.9 });
@@ -116,12 +142,13 @@ test('a swipe on the bracket scrolls it, and leaves the segment alone', async ({
 test('scrolled across to the final, the close-up shows the last matches', async ({ page, feed }) => {
   await feed.moveTo(AFTER_THE_FINAL);
   await openBracket(page);
+  await scrollToFirstRound(page);
   for (let swipes = 0; swipes < 4; swipes += 1) await swipe(page, LEFTWARDS);
   for (const id of ['m104', 'm103'])
     await expect(page.getByTestId(`bracket-${id}`)).toBeInViewport({ ratio: 0.95 });
 });
 
-test('from the whole bracket, the close-up returns to the team whose path is shown', async ({
+test('a path’s last match comes into view, and again on a return from the whole bracket', async ({
   page,
   feed,
 }) => {
@@ -131,8 +158,9 @@ test('from the whole bracket, the close-up returns to the team whose path is sho
     ['Brazil', 'm91'],
     ['Spain', 'm104'],
   ]) {
-    await page.getByTestId('bracket').evaluate((element) => element.scrollTo(0, 0));
+    await scrollToFirstRound(page);
     await button(page, `Show the path of ${team}`).first().tap();
+    await expect(page.getByTestId(`bracket-${lastMatch}`)).toBeInViewport({ ratio: 0.95 });
     await expect(page.getByTestId('veil')).toHaveCSS('opacity', '0.4');
     await button(page, 'Whole bracket').tap();
     await button(page, 'Close up').tap();

@@ -5,9 +5,12 @@ export const DAY = 24 * HOUR;
 
 export const kickoffOf = (match) => Date.parse(match.kickoffUtc);
 
-const once = (make, made) => () => (made ??= make());
+function once(make) {
+  let made;
+  return () => (made ??= make());
+}
 
-function remembering(find) {
+function memoized(find) {
   const found = new Map();
   return (key) => found.get(key) ?? found.set(key, find(key)).get(key);
 }
@@ -28,14 +31,14 @@ const DATE_ONLY = /^\d{4}-\d\d-\d\d$/;
 const DIGITS = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
 
 /**
- * Words instants, given as ISO text or milliseconds, for one time zone and locale.
+ * Formats instants, given as ISO text or milliseconds, for one time zone and locale.
  * `halfDays` are the words for morning and afternoon on a 12-hour clock; a 24-hour clock has none.
  */
 export function createCalendar(timeZone, locale, halfDays) {
   const digits = once(() => createFormat('en-US', timeZone, { ...DIGITS, hour12: false }));
 
-  // Intl is slow on a phone, and the same kickoffs are worded again and again.
-  const readMinute = remembering((minutes) => {
+  // Intl is slow on a phone, and the same kickoffs are formatted again and again.
+  const readMinute = memoized((minutes) => {
     const [month, date, year, hour, minute] = digits()
       .format(minutes * MINUTE)
       .match(/\d+/g);
@@ -44,13 +47,13 @@ export function createCalendar(timeZone, locale, halfDays) {
   });
   const read = (instant) => readMinute(Math.floor(new Date(instant) / MINUTE));
 
-  // A date with no time is that very day in every zone.
+  // A date with no time is the same day in every zone.
   const day = (instant) => (DATE_ONLY.test(instant) ? instant : read(instant).day);
 
   function dayIn(fields) {
     const format = once(() => createFormat(locale, 'UTC', fields));
-    const word = remembering((date) => format().format(Date.parse(date)));
-    return (instant) => word(day(instant));
+    const formatDay = memoized((date) => format().format(Date.parse(date)));
+    return (instant) => formatDay(day(instant));
   }
 
   function time(instant) {

@@ -2,7 +2,6 @@ export { i18n, translatorFor } from './instance';
 export {
   createWording,
   minuteMark,
-  minuteMark as minuteText,
   penaltiesText,
   provisionalTeamId,
   showsScore,

@@ -92,6 +92,19 @@ test.each([
   expect(sections().yesterday).toEqual(['m51', 'm52', 'm49', 'm50', 'm53', 'm54']);
 });
 
+test.each(['2026-07-19T23:00:00Z', '2026-08-01T12:00:00Z'])(
+  'at %s, the champions lead, and the final is listed',
+  async (instant) => {
+    await openAt(instant);
+    expect(selectLiveItems(phone.getState())[0].championId).toBe('esp');
+    expect(
+      Object.values(sections())
+        .flat()
+        .filter((id) => id === 'm104'),
+    ).toHaveLength(1);
+  },
+);
+
 test('each favourite’s next match is listed once, wherever it falls, and none for a team that has none', async () => {
   await openAt(TWO_IN_PLAY);
   for (const teamId of ['arg', 'jor', 'ger', 'mex', 'qat']) phone.dispatch(favouriteToggled(teamId));

@@ -41,14 +41,14 @@ function tableOf(rows, ranking, playingIds, isProvisional) {
   const lines = rows.map((row) => lineOf(row, ranking, playingIds)).sort((a, b) => a.rank - b.rank);
   if (isProvisional) return { lines, caveat: 'asItStands' };
   if (!lines.some((line) => line.isPlaying)) return { lines };
-  // The feed does not say how it stands, so nobody is known to hold a place.
-  const unheld = (line) => (line.mark === 'held' ? { ...line, mark: null } : line);
-  return { lines: lines.map(unheld), caveat: 'notCounted' };
+  // This feed's table leaves out the matches in play, so nobody is known to hold a place.
+  const withoutHold = (line) => (line.mark === 'held' ? { ...line, mark: null } : line);
+  return { lines: lines.map(withoutHold), caveat: 'notCounted' };
 }
 
 /**
- * `{groups, thirds, marks}`, or undefined before the standings arrive. A table is `{group, lines, caveat}`,
- * as it stands if the feed says how; `marks` are those that any line has.
+ * `{groups, thirds, marks}`, or undefined before the standings arrive. A table is `{group, lines, caveat}`, and
+ * counts the matches in play if the feed does. `marks` are the kinds of mark in use, for the legend.
  */
 export const selectTables = createSelector(
   [(state) => selectAnswer(state, paths.standings), selectPlayingTeamIds],

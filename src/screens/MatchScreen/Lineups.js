@@ -5,7 +5,7 @@ import { PlayerRow } from '../../components/football';
 import { paths } from '../../feed';
 import { minuteMark } from '../../i18n';
 import { EventMark, eventName } from './EventMark';
-import { eventsOfPlayer, substitutesOf } from './story';
+import { eventsOfPlayer, substitutesOf } from './events';
 
 const CHANGES = {
   on: { name: 'arrow-up', tone: 'accentText', key: 'match.cameOn' },

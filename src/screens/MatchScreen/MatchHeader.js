@@ -6,7 +6,7 @@ import { GroupTable, Score, Status } from '../../components/football';
 import { TARGET, useTextScale } from '../../theme';
 import { HeaderTeam } from './HeaderTeam';
 import { SideSummary } from './SideSummary';
-import { hadExtraTime } from './story';
+import { hadExtraTime } from './events';
 
 export function MatchHeader({ match, detail }) {
   const wording = useWording();

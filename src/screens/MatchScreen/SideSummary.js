@@ -3,7 +3,7 @@ import { scoringSide } from '../../../contract';
 import { Text, useWording } from '../../components/common';
 import { minuteMark } from '../../i18n';
 import { KickMark } from './EventMark';
-import { scorersOf } from './story';
+import { scorersOf } from './events';
 
 /** Under the score: one side's scorers, and its kicks in a shoot-out. */
 export function SideSummary({ detail, side, isStacked }) {

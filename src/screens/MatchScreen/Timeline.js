@@ -4,7 +4,7 @@ import { hasScore, isGoal } from '../../../contract';
 import { Note, Text, useFirstScreenful, useWording } from '../../components/common';
 import { minuteMark } from '../../i18n';
 import { EventMark, eventName, KickMark } from './EventMark';
-import { lacksGoals, timelineOf } from './story';
+import { lacksGoals, timelineOf } from './events';
 import { TimelineRow } from './TimelineRow';
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
@@ -30,7 +30,7 @@ const describeKick = ({ playerName, scored }, t) => ({
   caption: t(scored ? 'timeline.scored' : 'timeline.missed'),
 });
 
-/** With no score, an empty timeline does not show that nothing has happened. */
+/** While the score is unknown, an empty timeline is no proof that nothing has happened. */
 function emptyKeyOf(match) {
   if (!hasScore(match)) return 'match.detailsToFollow';
   return match.status === 'FINISHED' ? 'match.noEventsReported' : 'match.noEvents';

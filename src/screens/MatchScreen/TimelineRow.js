@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '../../components/common';
 import { Crest } from '../../components/football';
 
-/** One happening, on its own side: the home team's reads from the left, and the away team's from the right. */
+/** An event or a kick, on its own side: the home team's reads from the left, and the away team's from the right. */
 export function TimelineRow({ side, teamId, when, mark, title, caption, score, isMajor, ...props }) {
   const isAway = side === 'away';
   return (

@@ -25,7 +25,7 @@ const usePinch = (onPinched) =>
 export function Board({ links, openingId }) {
   const { t, team } = useWording();
   const { width, height, fontScale } = useWindowDimensions();
-  const [viewport, setViewport] = useState({ width, height });
+  const [viewport, setViewport] = useState({ width, height, isMeasured: false });
   const [pathTeamId, setPathTeamId] = useState();
   const [isWhole, setIsWhole] = useState(false);
   // The match to bring into view. It is a new object at each request, so that asking twice works.
@@ -74,7 +74,7 @@ export function Board({ links, openingId }) {
           collapsable={false}
           style={styles.fill}
           onLayout={({ nativeEvent: { layout } }) =>
-            setViewport({ width: layout.width, height: layout.height - TITLES_HEIGHT })
+            setViewport({ width: layout.width, height: layout.height - TITLES_HEIGHT, isMeasured: true })
           }
         >
           <Canvas

@@ -64,7 +64,7 @@ export function Canvas({ links, focus, ...treeProps }) {
     across.current.scrollTo({ x: start.x, animated: false });
     scrollToAnchor();
   });
-  useLayoutEffect(() => showFocus(), [focus]);
+  useLayoutEffect(() => showFocus(), [focus, viewport.isMeasured]);
 
   return (
     <ScrollView

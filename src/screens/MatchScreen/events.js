@@ -1,4 +1,4 @@
-// A match's events as a fan reads them: by side, with the running score and the breaks.
+// A match's events arranged for the screen: by side, with the running score and the breaks.
 import {
   byMinute,
   endOfPeriod,

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { EVENT_TYPES, PERIODS } from '../../../contract';
-import { scorersOf, timelineOf } from './story';
+import { scorersOf, timelineOf } from './events';
 
 const event = fc.record({
   type: fc.constantFrom(...EVENT_TYPES),
