@@ -1,9 +1,9 @@
 // Lists, opens, saves and withdraws articles, absences, transfers, the jackpot and the publisher.
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { slugOf } from '../../server/content/fileNames.js';
 import { KINDS } from '../../server/content/kinds.js';
 import { ContentError } from '../../server/content/text.js';
-import { bytesOf } from '../files/replaceFile.js';
 import { Refusal } from '../refusal.js';
 import { checkFile, checkRoomFor, orRefuse } from './checks.js';
 import { openDocument } from './document.js';
@@ -46,9 +46,8 @@ export async function listRecords({ store, journal }) {
 export async function openRecord({ store, folder }, kind, id) {
   await store.load();
   const file = store.fileOf(kind, id);
-  const bytes = file && bytesOf(path.join(folder, file));
-  if (!bytes) throw new Refusal('withdrawn');
-  return readValues(kind, bytes);
+  if (!file) throw new Refusal('withdrawn');
+  return readValues(kind, await readFile(path.join(folder, file)));
 }
 
 /** The request's id in the name keeps two records apart, and never hands a withdrawn article's id to another. */

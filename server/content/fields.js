@@ -39,10 +39,14 @@ export const whole = (limit, least = 0) =>
       : refuse('notWhole', { least, limit }),
   );
 
+// A phone's keyboard adds a full stop after two spaces, and no keyword or id ends in one.
+const withoutStop = (typed) => typed.replace(/(?<=\w)[.,;]+$/, '');
+
 export const oneOf = (words) =>
   scalar(
     (typed, refuse) =>
-      words.find((word) => simplified(word) === simplified(typed)) ?? refuse('notOneOf', { words }),
+      words.find((word) => simplified(word) === simplified(withoutStop(typed))) ??
+      refuse('notOneOf', { words }),
   );
 
 export const yesOrNo = scalar((typed, refuse) => {
@@ -52,11 +56,11 @@ export const yesOrNo = scalar((typed, refuse) => {
 
 export const identifier = text().transform((typed) => typed.toLowerCase());
 
-/** The id of another file. None ends in punctuation, so a full stop after it is passed over. */
-export const reference = identifier.transform((typed) => typed.replace(/(?<=\w)[.,;]+$/, ''));
+/** The id of another file. */
+export const reference = identifier.transform(withoutStop);
 
 export const currency = scalar((typed, refuse) =>
-  /^[a-z]{3}$/i.test(typed) ? typed.toUpperCase() : refuse('notCurrency'),
+  /^[a-z]{3}$/i.test(withoutStop(typed)) ? withoutStop(typed).toUpperCase() : refuse('notCurrency'),
 );
 
 /** A site's address. The app opens only `https:`, which is taken as meant when no scheme is typed. */

@@ -45,7 +45,8 @@ for (const [how, resave] of Object.entries({
   'no-break spaces': (text) => text.replaceAll(': ', ':\u00A0'),
   'tabs for indentation': (text) => text.replace(/^( {2})+/gm, (spaces) => '\t'.repeat(spaces.length / 2)),
   'a pasted Markdown fence': (text) => `\`\`\`yaml\n${text}\`\`\`\n`,
-  'a full stop after a team': (text) => text.replace(/^(homeTeamId|team): \w+/m, '$&.'),
+  'a full stop after a team or a keyword': (text) =>
+    text.replace(/^(homeTeamId|team|status|currency): \w+/gm, '$&.'),
   'dates with slashes': (text) => text.replace(/(20\d\d)-(\d\d)-/g, '$1/$2/'),
   'dates as 10 Jun 2026': (text) => text.replace(/2026-06-(\d\d)T?/g, '$1 Jun 2026 '),
   'dates as Jun 10, 2026': (text) => text.replace(/^(\w+: )2026-06-(\d\d)T?/gm, '$1June $2, 2026 '),

@@ -38,6 +38,7 @@ export function decode(bytes) {
 export function splitFrontMatter(text) {
   const [head, frontMatter] = /^(\s*---[ \t]*\n[^]*?)^---[ \t]*$/my.exec(text) ?? [];
   if (head) return { frontMatter, body: text.slice(head.length).trim() };
+  if (!text.trim()) throw new ContentError({ part: 'file', code: 'empty' });
   const fence = FENCE.exec(text.split(/^title:/im)[0]);
   throw new ContentError(
     fence
