@@ -165,7 +165,7 @@ test('a goal leaves the archive and the pictures as the same objects, so nothing
   );
 });
 
-test('a file that is missing for the moment of its save does not yield to a stray twin', async () => {
+test('a file that is missing for the moment of its save does not yield to a second file with the same id', async () => {
   const folder = folderAt(1, { 'matches/M1.yaml': winBy(9) });
   const store = createContentStore(folder);
   await store.load();

@@ -90,7 +90,7 @@ test('the server and check-content report a fault in the same words', async (t) 
   await eventually(() => assert.ok(feed.output().endsWith(stderr)));
 });
 
-test('a slip in one line is reported while the goal after it is published, from JSON too', async (t) => {
+test('a typo in one line is reported while the goal after it is published, from JSON too', async (t) => {
   const { folder, feed, scoreBecomes } = await newsroom(t);
   const card = 'events:\n  - { minute: 1, type: YELLOW, team: hai, player: 77 }';
   writeFiles(folder, { [MATCH]: winBy(2).replace('events:', card) });

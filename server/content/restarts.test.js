@@ -1,4 +1,4 @@
-// What a feed serves after it is killed and started again on a folder with faults.
+// What a feed serves after it is killed and started again on a folder with broken files.
 import assert from 'node:assert/strict';
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -96,7 +96,7 @@ test('a spoiled copy is passed over, and made again', async () => {
   assert.deepEqual(goalsIn(await restart({ [MATCH]: BROKEN })), [1]);
 });
 
-test('a stray twin is reported, and loses before a restart and after it', async () => {
+test('a second file with the same id is reported, and loses before a restart and after it', async () => {
   const [folder, state] = [
     groupFolderWith({ [MATCH]: winBy(1), 'jackpot.yaml': jackpotOf(5) }),
     folderWith(),

@@ -112,12 +112,10 @@ function Match({ board, draft, ...rest }) {
     return matches.find(({ id }) => id === rest.value) ?? matches.at(-1) ?? [];
   });
   const options = [
-    ...own
-      .filter(isOffered)
-      .map((match) => ({
-        value: match.id,
-        label: `${say.pairing(match)}, ${say.kickoff(match.kickoffUtc)}`,
-      })),
+    ...own.filter(isOffered).map((match) => ({
+      value: match.id,
+      label: `${say.pairing(match)}, ${say.kickoff(match.kickoffUtc)}`,
+    })),
     ...(own.length > 0 ? rounds : []).map((match) => ({ value: match.id, label: say.round(match) })),
   ];
   return html`<${Select} ...${rest} options=${options} />`;

@@ -151,7 +151,9 @@ export function Form({ opened, board, lists, onClose }) {
               </div>
             `
           : !busyWith &&
-            html`<div class="tools">${isEdited && offer('discard')} ${id && offer('withdraw')}</div>`
+            html`<div class="tools">
+              ${isEdited && offer('discard')} ${id && kind !== 'teams' && offer('withdraw')}
+            </div>`
       }
     </form>
   `;
