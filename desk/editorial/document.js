@@ -9,9 +9,10 @@ const LAYOUT = { lineWidth: 0, doubleQuotedAsJSON: true };
 const pairIn = (map, name) =>
   isMap(map) ? map.items.find(({ key }) => simplified(String(key)) === simplified(name)) : undefined;
 
+/** The printer adds quotes where YAML needs them. The feed needs them also for `null` and a leading sign. */
 function styleOf(text) {
-  if (/^[\p{L}\p{N}].*\n/u.test(text) && !/\s\n\s*[ \t]|\n[ \t]/.test(text)) return Scalar.BLOCK_LITERAL;
-  return /^[\p{L}\p{N}].*$/u.test(text) && text !== 'null' ? Scalar.PLAIN : Scalar.QUOTE_DOUBLE;
+  if (text === 'null' || !/^[\p{L}\p{N}]/u.test(text)) return Scalar.QUOTE_DOUBLE;
+  return text.includes('\n') ? Scalar.BLOCK_LITERAL : Scalar.PLAIN;
 }
 
 function setIn(map, [name, ...rest], text, place) {
