@@ -39,8 +39,12 @@ export async function shareFile({ name, text, mimeType, title }) {
   }
 }
 
-/** Resolves to 'shared', or to 'copied' where the clipboard stands in for the share sheet. */
-export const shareText = (message) => Share.share({ message }).then(() => 'shared');
+/**
+ * Resolves to 'shared', to 'dismissed', or to 'copied' where the clipboard stands in for the share sheet.
+ * Android never reports a dismissal.
+ */
+export const shareText = (message) =>
+  Share.share({ message }).then(({ action }) => (action === Share.dismissedAction ? 'dismissed' : 'shared'));
 
 /** Lets the fan choose a file and gives `{size, text()}` to `read`. Resolves to its result, or null if they cancel. */
 export async function withPickedFile(read) {

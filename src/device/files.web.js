@@ -15,10 +15,13 @@ export async function shareFile({ name, text, mimeType }) {
 
 export async function shareText(text) {
   if (!navigator.share) return navigator.clipboard.writeText(text).then(() => 'copied');
-  await navigator.share({ text }).catch((error) => {
-    if (error.name !== 'AbortError') throw error;
-  });
-  return 'shared';
+  try {
+    await navigator.share({ text });
+    return 'shared';
+  } catch (error) {
+    if (error.name === 'AbortError') return 'dismissed';
+    throw error;
+  }
 }
 
 export async function withPickedFile(read) {

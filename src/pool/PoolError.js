@@ -6,3 +6,8 @@ export class PoolError extends Error {
     this.details = details;
   }
 }
+
+/** For a promise's `catch`: turns any other error into a refusal with this reason. */
+export const refusingAs = (reason) => (error) => {
+  throw error instanceof PoolError ? error : new PoolError(reason);
+};

@@ -1,22 +1,25 @@
-// A backup is { entries, family }. Its file has only gained optional fields, so release 1.0.0 still reads it.
+// A backup is { predictions, deletions, family }, where the predictions have no points and no copy of their match.
 import { SECOND } from '../time';
-import { entryFault } from './checks';
+import { entryFault, isDeletion } from './checks';
+import { deletionOf, editsOf, editTimeOf } from './edits';
 import { NO_FAMILY, packFamily, playerIdFrom, unpackFamily } from './family';
-import { facing, hasTeams, isSamePick, pickKey } from './pairing';
+import { alignedTo, byPickKey, hasTeams, isSamePick, pickKey } from './pick';
 import { PoolError } from './PoolError';
 import { entryOf, isSetAside } from './prediction';
-import { parseJson } from './storedFormat';
+import { isListOf, parseJson } from './storedFormat';
 
 const FORMAT = 'world-cup-live-scores/predictions';
-const VERSION = 1;
+// Version 1 had no deletions, and its family is in the first stored format.
+const VERSION = 2;
 export const MAX_BACKUP_BYTES = 1_000_000;
 
-export const writeBackup = (predictions, family) =>
+export const writeBackup = ({ predictions, deletions }, family) =>
   JSON.stringify({
     format: FORMAT,
     version: VERSION,
     predictions: predictions.filter((prediction) => !isSetAside(prediction)).map(entryOf),
     setAside: predictions.filter(isSetAside).map(entryOf),
+    deletions,
     family: packFamily(family),
   });
 
@@ -44,61 +47,101 @@ function readEntries(records) {
 
 /** The backup in a file's text. Any fault refuses the whole file. */
 export function readBackup(text) {
-  const { format, version, predictions, setAside = [], family: packed } = parseFile(text) ?? {};
+  const {
+    format,
+    version,
+    predictions,
+    setAside = [],
+    deletions = [],
+    family: packed,
+  } = parseFile(text) ?? {};
   if (format !== FORMAT) throw new PoolError('fileWrong');
   if (version > VERSION) throw new PoolError('fileNewer');
-  if (version !== VERSION || ![predictions, setAside].every(Array.isArray))
-    throw new PoolError('fileDamaged');
-  const family = packed === undefined ? NO_FAMILY : unpackFamily(packed);
+  const hasLists = [predictions, setAside].every(Array.isArray) && isListOf(deletions, isDeletion);
+  if (![1, VERSION].includes(version) || !hasLists) throw new PoolError('fileDamaged');
+  const family = packed === undefined ? NO_FAMILY : unpackFamily(packed, version);
   if (!family) throw new PoolError('fileFamily');
-  return { entries: readEntries([...predictions, ...setAside]), family };
+  return {
+    predictions: readEntries([...predictions, ...setAside]),
+    deletions: deletions.map((deletion) => deletionOf(deletion, deletion.deletedAt)),
+    family,
+  };
 }
 
-/** Whether a backup seems to be the fan's own, and not a relative's. On a phone with nothing yet, it does. */
-export function seemsOwn({ entries, family }, predictions, me) {
-  if (me && me.id === family.me?.id) return true;
-  if (predictions.length === 0 && !me?.name) return true;
+const lastEditOf = (backup) => editsOf(backup).reduce((last, edit) => Math.max(last, editTimeOf(edit)), 0);
+
+/** Whether a backup seems to be the fan's own and not a relative's, by the surest sign that there is. */
+export function seemsOwn(backup, predictions, me) {
+  const { me: owner, players } = backup.family;
+  if (me && me.id === owner?.id) return true;
+  if (players.some(({ id }) => id === me?.id)) return false;
+  if (me?.name && owner?.name) return me.name.toLowerCase() === owner.name.toLowerCase();
   const made = new Set(predictions.map(({ matchId, createdAt }) => matchId + createdAt));
-  return entries.some(({ matchId, createdAt }) => made.has(matchId + createdAt));
+  if (backup.predictions.some(({ matchId, createdAt }) => made.has(matchId + createdAt))) return true;
+  // A fan starts on a new phone after they stop on the old one. Relatives predict side by side.
+  const lastEdit = lastEditOf(backup);
+  return predictions.every(({ createdAt }) => Date.parse(createdAt) >= lastEdit);
 }
 
-const facingKnown = (entry, match) => (match && facing(entry, match)) || entry;
+const alignedIfKnown = (entry, match) => (match && alignedTo(entry, match)) || entry;
 
 /** A relative's backup as the message that they would have sent. */
-export function messageFrom({ entries, family: { me } }, name, matchOf) {
-  const timesOf = (field) => entries.map((entry) => Date.parse(entry[field]));
-  const sentAt = Math.max(0, ...timesOf('updatedAt'));
-  // A file that names no player is known again by the instant of its first prediction.
-  const first = Math.max(0, Math.min(sentAt, ...timesOf('createdAt')));
+export function messageFrom(backup, name, matchOf) {
+  const { me } = backup.family;
+  const lastEdit = lastEditOf(backup);
+  const serial = Math.max(me?.serial ?? 0, Math.floor(lastEdit / SECOND));
+  // A file that names no player is known again by the time of its first prediction.
+  const firstMade = backup.predictions.reduce(
+    (first, { createdAt }) => Math.min(first, Math.abs(Date.parse(createdAt))),
+    lastEdit,
+  );
   return {
-    id: me?.id ?? playerIdFrom((first % 2 ** 40) / 2 ** 40),
+    id: me?.id ?? playerIdFrom((firstMade % 2 ** 40) / 2 ** 40),
     name,
-    serial: Math.max(me?.serial ?? 0, Math.floor(sentAt / SECOND)),
-    sentAt,
-    picks: entries
-      .map((entry) => facingKnown(entry, matchOf(entry.matchId)))
+    serial,
+    sentAt: serial * SECOND,
+    picks: backup.predictions
+      .map((entry) => alignedIfKnown(entry, matchOf(entry.matchId)))
       .filter(hasTeams)
       .map(({ createdAt, updatedAt, ...pick }) => pick),
   };
 }
 
-export const IMPORT_FATES = ['added', 'replaced', 'same', 'older', 'locked', 'unknown'];
+/** What an import can do with one of the file's edits, in the order that the preview lists them. */
+export const IMPORT_ACTIONS = [
+  'add',
+  'replace',
+  'delete',
+  'same',
+  'older',
+  'deletedHere',
+  'locked',
+  'unknown',
+];
 
-// The kickoff plays no part: the app that made the entry had the match open, whatever its time says now.
-function fateOf(entry, existing, { matchOf, lockOf }) {
-  if (!matchOf(entry.matchId)) return 'unknown';
-  if (!existing) return 'added';
-  if (isSamePick(existing, entry)) return 'same';
-  if (lockOf(entry.matchId)) return 'locked';
-  return Date.parse(entry.updatedAt) > Date.parse(existing.updatedAt) ? 'replaced' : 'older';
+// A locked match can still gain a prediction: the phone that made it had the match open.
+function actionFor(edit, held, { matchOf, lockOf }) {
+  if (!matchOf(edit.matchId)) return edit.deletedAt ? 'ignore' : 'unknown';
+  const isLater = !held || editTimeOf(edit) > editTimeOf(held);
+  if (!held || held.deletedAt) {
+    if (edit.deletedAt) return isLater ? 'remember' : 'ignore';
+    return isLater ? 'add' : 'deletedHere';
+  }
+  if (!edit.deletedAt && isSamePick(held, edit)) return 'same';
+  if (lockOf(edit.matchId)) return 'locked';
+  if (!isLater) return 'older';
+  return edit.deletedAt ? 'delete' : 'replace';
 }
 
-/** Sorts a backup's entries by what importing does with each. `held` is this phone's, by `pickKey`. */
-export function planImport(entries, held, moment) {
-  const plan = Object.fromEntries(IMPORT_FATES.map((fate) => [fate, []]));
-  for (const given of entries) {
-    const entry = facingKnown(given, moment.matchOf(given.matchId));
-    plan[fateOf(entry, held.get(pickKey(entry)), moment)].push(entry);
+/** `{edits, counts}`: the backup's edits that an import applies to the fan's record, and a count of each action. */
+export function planImport(backup, record, context) {
+  const held = byPickKey(editsOf(record));
+  const plan = { edits: [], counts: {} };
+  for (const given of editsOf(backup)) {
+    const edit = given.deletedAt ? given : alignedIfKnown(given, context.matchOf(given.matchId));
+    const action = actionFor(edit, held.get(pickKey(edit)), context);
+    plan.counts[action] = (plan.counts[action] ?? 0) + 1;
+    if (['add', 'replace', 'delete', 'remember'].includes(action)) plan.edits.push(edit);
   }
   return plan;
 }

@@ -1,4 +1,4 @@
-// Plain checks and not schemas, since every launch runs them before the first score.
+// These run at every launch before the first score shows, so they are plain functions and not schemas.
 import { MAX_GOALS } from './prediction';
 
 // Ids become object keys, so the names that every object inherits are refused.
@@ -9,7 +9,7 @@ export const isCount = (value) => Number.isSafeInteger(value) && value >= 0;
 
 export const isGoals = (value) => isCount(value) && value <= MAX_GOALS;
 
-// With a zone, or its meaning would depend on the phone's.
+// It must have a zone, or its meaning would depend on the phone's.
 const isInstant = (value) =>
   typeof value === 'string' &&
   /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/.test(value) &&
@@ -27,8 +27,11 @@ export function entryFault(entry) {
   return isInstant(entry.createdAt) && isInstant(entry.updatedAt) ? null : 'date';
 }
 
+export const isDeletion = (edit) =>
+  [edit?.matchId, edit?.homeTeamId, edit?.awayTeamId].every(isId) && isInstant(edit.deletedAt);
+
 /** The status may be any text, so that one which the feed gains later cannot make the predictions unreadable. */
-export const isKeptMatch = (match) =>
+export const isMatchCopy = (match) =>
   isId(match?.id) &&
   hasTeamIds(match) &&
   isInstant(match.kickoffUtc) &&

@@ -1,8 +1,10 @@
-// The backup and the family pool have doors of their own, since a launch needs neither.
+// The backup and the family pool are imported by their own paths, since a launch needs neither.
 export { isDraft } from './checks';
+export { NO_PREDICTIONS, withEdits, withPicksSaved, withPredictionDeleted } from './edits';
+export { guardedKey } from './guardedKey';
 export { isTooLate, lockReason, withPostponement } from './lock';
-export { byPickKey, facing, isSamePick, isSameScore, pickKey, teamsOf } from './pairing';
-export { PoolError } from './PoolError';
-export { entryOf, isPending, isSetAside, isUpToDate, MAX_GOALS, settle, step } from './prediction';
+export { alignedTo, byPickKey, isSamePick, isSameScore, pickKey, teamsOf } from './pick';
+export { PoolError, refusingAs } from './PoolError';
+export { entryOf, isSetAside, isUpToDate, MAX_GOALS, settle, step } from './prediction';
 export { isSettled, POINTS, roundOrder, settledPoints, tally, verdictOn } from './scoring';
-export { decodeStored, encodeStored } from './storedFormat';
+export { decodePredictions, encodePredictions } from './storedFormat';

@@ -1,25 +1,26 @@
-import { kickoffOf } from '../time';
-import { hasTeams } from './pairing';
+import { hasScore, isAbandoned, isUnderWay, stateOf } from '../../contract';
+import { kickoffOf, SECOND } from '../time';
+import { hasTeams } from './pick';
 
-// An abandoned match is served as POSTPONED, but it was played in part: only a new kickoff opens it.
-const isAbandoned = (match) => match.interruption === 'ABANDONED';
+// The stream speaks more often than this, so a listening phone marks a postponed match before its kickoff passes.
+const POSTPONEMENT_MARGIN = 30 * SECOND;
 
-/** Marks a match that the feed still calls POSTPONED once its kickoff has passed: no new time is set. */
+/** Marks a match that the feed still calls postponed when its kickoff comes: no new time is set. */
 export const withPostponement = (match, feedTime) =>
-  match.status === 'POSTPONED' && !isAbandoned(match) && feedTime >= kickoffOf(match)
+  stateOf(match) === 'POSTPONED' && feedTime >= kickoffOf(match) - POSTPONEMENT_MARGIN
     ? { ...match, awaitingNewTime: true }
     : match;
 
-const isUpcoming = (match, now) =>
-  (match.status === 'SCHEDULED' || match.status === 'POSTPONED') &&
-  (Boolean(match.awaitingNewTime) || now < kickoffOf(match));
-
 /** Why a match takes no prediction at `now`, or null while it is open. */
 export function lockReason(match, now) {
-  if (isUpcoming(match, now)) return hasTeams(match) ? null : 'undecided';
   if (match.status === 'FINISHED') return 'finished';
-  if (isAbandoned(match)) return 'abandoned';
-  return match.status === 'POSTPONED' || match.status === 'UNKNOWN' ? 'unconfirmed' : 'started';
+  if (isUnderWay(match)) return 'started';
+  if (match.status !== 'SCHEDULED' && match.status !== 'POSTPONED') return 'unconfirmed';
+  const isDue = !match.awaitingNewTime && now >= kickoffOf(match);
+  // An abandoned match keeps its score if it is to be resumed, and loses it if it is replayed from 0–0.
+  if (isAbandoned(match) && (hasScore(match) || isDue)) return 'abandoned';
+  if (isDue) return 'kickoffPassed';
+  return hasTeams(match) ? null : 'undecided';
 }
 
 /** Whether a `lockReason` means that the time to predict has passed, and not that it is yet to come. */

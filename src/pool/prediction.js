@@ -1,10 +1,10 @@
-import { facing, teamsOf } from './pairing';
-import { isSettled, settledPoints } from './scoring';
+import { alignedTo, teamsOf } from './pick';
+import { settledPoints } from './scoring';
 
 export const MAX_GOALS = 20;
 
 // Enough of the match to lock, score and show a prediction without the feed's cache.
-const KEPT_FIELDS = [
+const COPIED_FIELDS = [
   'id',
   'stage',
   'group',
@@ -20,6 +20,7 @@ const KEPT_FIELDS = [
   'homePens',
   'awayPens',
   'afterExtraTime',
+  'awarded',
 ];
 
 /** What the fan entered, for which teams, and when. */
@@ -32,23 +33,21 @@ export const entryOf = (prediction) => ({
   updatedAt: prediction.updatedAt,
 });
 
-/** An entry turned to face its match, with what is known of that match and its points worked out afresh. */
+/** A prediction: the entry with its sides as the match has them, its points, and a copy of the match. */
 export const settle = (entry, match) => ({
-  ...entryOf(facing(entry, match) ?? entry),
+  ...entryOf(alignedTo(entry, match) ?? entry),
   points: settledPoints(entry, match),
   match: Object.fromEntries(
-    KEPT_FIELDS.filter((field) => match[field] != null).map((field) => [field, match[field]]),
+    COPIED_FIELDS.filter((field) => match[field] != null).map((field) => [field, match[field]]),
   ),
 });
 
 /** Whether settling a prediction by this match would leave it as it is. */
 export const isUpToDate = (prediction, match) =>
-  KEPT_FIELDS.every((field) => prediction.match[field] === (match[field] ?? undefined));
+  COPIED_FIELDS.every((field) => prediction.match[field] === (match[field] ?? undefined));
 
 /** Whether another team has taken a place in the prediction's match. */
-export const isSetAside = (prediction) => !facing(prediction, prediction.match);
-
-export const isPending = (prediction) => !isSettled(prediction) && !isSetAside(prediction);
+export const isSetAside = (prediction) => !alignedTo(prediction, prediction.match);
 
 /** One tap on a stepper. The first tap on an untouched pair starts from 0–0. */
 export function step(score, side, change) {

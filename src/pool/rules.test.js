@@ -12,7 +12,7 @@ import {
   step,
   withPostponement,
   byPickKey,
-  facing,
+  alignedTo,
   isSetAside,
 } from '.';
 import { planImport, readBackup, writeBackup } from './backup';
@@ -139,7 +139,7 @@ test('a prediction earns the same whichever side its teams are on, nothing for o
     const prediction = settle({ ...one, home: one.home % 4, away: one.away % 4 }, match);
     expect(settle(prediction, swapped)).toMatchObject({ home: prediction.away, points: prediction.points });
     const setAside = settle(prediction, { ...match, awayTeamId: other });
-    expect([isSetAside(setAside), setAside.points, facing(setAside, setAside.match)]).toEqual([
+    expect([isSetAside(setAside), setAside.points, alignedTo(setAside, setAside.match)]).toEqual([
       true,
       null,
       null,

@@ -1,5 +1,5 @@
-import { hasResult, hasScore, isInPlay, STAGES } from '../../contract';
-import { facing } from './pairing';
+import { hasResult, hasScore, playCounts, STAGES } from '../../contract';
+import { alignedTo } from './pick';
 
 export const POINTS = { exact: 3, outcome: 1, missed: 0 };
 
@@ -8,7 +8,7 @@ export const POINTS = { exact: 3, outcome: 1, missed: 0 };
  * Null if there is no such score, or if the pick is for other teams.
  */
 export function verdictOn(pick, match) {
-  const score = hasScore(match) && (isInPlay(match) || hasResult(match)) && facing(pick, match);
+  const score = hasScore(match) && playCounts(match) && alignedTo(pick, match);
   if (!score) return null;
   const { home, away } = score;
   if (home === match.homeScore && away === match.awayScore) return 'exact';

@@ -1,10 +1,13 @@
-import { entryFault, isKeptMatch } from './checks';
+import { entryFault, isDeletion, isMatchCopy } from './checks';
+import { NO_PREDICTIONS } from './edits';
 import { PoolError } from './PoolError';
 import { settle } from './prediction';
 
-const VERSION = 2;
+// Version 1 named no teams, and versions 1 and 2 had no deletions.
+const VERSION = 3;
 
-export const encodeStored = (predictions) => JSON.stringify({ version: VERSION, predictions });
+export const encodePredictions = ({ predictions, deletions }) =>
+  JSON.stringify({ version: VERSION, predictions, deletions });
 
 /** The JSON in `text`, or undefined if it is none. */
 export function parseJson(text) {
@@ -15,16 +18,17 @@ export function parseJson(text) {
   }
 }
 
-const isPrediction = (record) => !entryFault(record) && isKeptMatch(record.match);
+export const isListOf = (list, test) => Array.isArray(list) && list.every(test);
 
-/** The predictions in the stored text; null means that none were ever stored. */
-export function decodeStored(text) {
-  if (text === null) return [];
-  const { version, predictions } = parseJson(text) ?? {};
+const isPrediction = (record) => !entryFault(record) && isMatchCopy(record.match);
+
+/** The fan's record in the stored text, which is null if nothing was ever stored. */
+export function decodePredictions(text) {
+  if (text === null) return NO_PREDICTIONS;
+  const { version, predictions, deletions = [] } = parseJson(text) ?? {};
   if (version > VERSION) throw new PoolError('storageNewer');
-  const isWhole =
-    [1, VERSION].includes(version) && Array.isArray(predictions) && predictions.every(isPrediction);
-  if (!isWhole) throw new PoolError('storageDamaged');
-  // Version 1 named no teams. Settling gives each prediction those in its copy of the match.
-  return predictions.map((prediction) => settle(prediction, prediction.match));
+  if (!(version >= 1 && isListOf(predictions, isPrediction) && isListOf(deletions, isDeletion)))
+    throw new PoolError('storageDamaged');
+  // Settling also gives a version 1 prediction the teams in its copy of the match.
+  return { predictions: predictions.map((prediction) => settle(prediction, prediction.match)), deletions };
 }

@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 import { useWording } from './useWording';
 
-/** Render it while it should show. With `confirm` (`{title, tone, onPress}`) it asks; without, it tells. */
+/** Render it while it should show. With `confirm` (`{title, tone, disabled, onPress}`) it asks; without, it tells. */
 export function Dialog({ title, body, confirm, onClose, children }) {
   const { t } = useWording();
   const styles = useStyles();
@@ -35,7 +35,15 @@ export function Dialog({ title, body, confirm, onClose, children }) {
         </ScrollView>
         <PaperDialog.Actions style={styles.actions}>
           <Button kind="plain" title={t(confirm ? 'common.cancel' : 'common.close')} onPress={onClose} />
-          {confirm && <Button kind="plain" title={confirm.title} tone={confirm.tone} onPress={accept} />}
+          {confirm && (
+            <Button
+              kind="plain"
+              title={confirm.title}
+              tone={confirm.tone}
+              disabled={confirm.disabled}
+              onPress={accept}
+            />
+          )}
         </PaperDialog.Actions>
       </Modal>
     </Portal>

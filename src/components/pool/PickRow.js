@@ -1,44 +1,58 @@
 import { StyleSheet, View } from 'react-native';
-import { isInPlay } from '../../../contract';
-import { scoreText } from '../../i18n';
+import { useSelector } from 'react-redux';
+import { isUnderWay } from '../../../contract';
+import { pickScore } from '../../i18n/poolWording';
 import { POINTS, verdictOn } from '../../pool';
-import { isCounted, isLate } from '../../pool/family';
+import { selectPoolMatch } from '../../redux/pool';
+import { selectPicksForMatch } from '../../redux/pool/family';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
-import { usePoolName } from './usePoolName';
 import { useWording } from '../common/useWording';
+import { usePoolName } from './useFamily';
 
-/** One player's pick for a locked match, or that they have none, with what it earns. */
-export function PickRow({ playerId, pick, match }) {
+/** A pick for a locked match, or that there is none, with what it earns. `title` says whose it is, or for what. */
+export function PickRow({ title, pick, match, style }) {
   const { t } = useWording();
-  const name = usePoolName(playerId);
-  const count = pick && isCounted(pick, match) ? POINTS[verdictOn(pick, match)] : undefined;
+  const count = pick && POINTS[verdictOn(pick, match)];
   const points = count !== undefined && t('pool.points', { count });
-  const earned = points && (isInPlay(match) ? t('pool.provisional', { points }) : points);
-  const late =
-    pick && isLate(pick, match) && t(pick.late.isAccepted ? 'family.lateAccepted' : 'family.lateUncounted');
-  const score = pick ? scoreText(pick.home, pick.away) : t('family.noPick');
+  const earned = points && (isUnderWay(match) ? t('pool.provisional', { points }) : points);
+  const score = pick ? pickScore(pick) : t('family.noPick');
   return (
-    <Row accessible aria-label={[name, score, earned, late].filter(Boolean).join(', ')} style={styles.row}>
-      <View style={styles.player}>
-        <Text>{name}</Text>
-        {late && <Tag kind="warning" title={late} />}
-      </View>
-      {points && (
-        <Tag
-          kind={count > 0 && !isInPlay(match) ? 'good' : 'plain'}
-          title={t('pool.shortPoints', { count })}
-        />
-      )}
+    <Row
+      accessible
+      aria-label={[title, score, earned].filter(Boolean).join(', ')}
+      style={[styles.row, style]}
+    >
+      <Text variant="name" style={styles.title}>
+        {title}
+      </Text>
       <Text variant={pick ? 'title' : 'figure'} tone={pick ? 'text' : 'muted'}>
         {score}
       </Text>
+      {points && (
+        <View style={styles.points}>
+          <Tag
+            kind={count > 0 && !isUnderWay(match) ? 'good' : 'plain'}
+            title={t('pool.shortPoints', { count })}
+          />
+        </View>
+      )}
     </Row>
   );
 }
 
+const PlayersPick = ({ id, ...props }) => <PickRow title={usePoolName(id)} {...props} />;
+
+/** Everyone's picks for a match, once it is locked. */
+export function MatchPicks({ id }) {
+  const match = useSelector((state) => selectPoolMatch(state, id));
+  const picks = useSelector((state) => selectPicksForMatch(state, id));
+  return picks.map((player) => <PlayersPick key={player.id} {...player} match={match} />);
+}
+
 const styles = StyleSheet.create({
-  row: { paddingVertical: 6 },
-  player: { flex: 1, alignItems: 'flex-start' },
+  row: { minHeight: 40, gap: 8, paddingVertical: 4 },
+  title: { flex: 1 },
+  points: { minWidth: 44, alignItems: 'flex-end' },
 });

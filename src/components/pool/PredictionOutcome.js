@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { scoreText } from '../../i18n';
-import { pickLine } from '../../i18n/poolWording';
+import { pickLine, pickScore } from '../../i18n/poolWording';
 import { isSetAside, isSettled, POINTS, verdictOn } from '../../pool';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
@@ -14,7 +13,7 @@ export function describeOutcome(prediction, wording) {
       yours: t('pool.yours', { score: pickLine(prediction, wording) }),
       points: t('pool.setAsideTag'),
     };
-  const yours = t('pool.yours', { score: scoreText(prediction.home, prediction.away) });
+  const yours = t('pool.yours', { score: pickScore(prediction) });
   const verdict = verdictOn(prediction, prediction.match);
   if (!verdict) return { yours };
   const points = t('pool.points', { count: POINTS[verdict] });

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { loadPredictions, selectPredictionsProblem, startPredictionsAfresh } from '../../redux/pool';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { MessageCard } from '../common/MessageCard';
@@ -23,5 +25,21 @@ export function StorageProblem({ title, problem, onRetry, onStartAfresh }) {
         />
       )}
     </MessageCard>
+  );
+}
+
+export function PredictionsProblem() {
+  const dispatch = useDispatch();
+  const { t } = useWording();
+  const problem = useSelector(selectPredictionsProblem);
+  return (
+    problem && (
+      <StorageProblem
+        title={t('pool.problem')}
+        problem={problem}
+        onRetry={() => dispatch(loadPredictions())}
+        onStartAfresh={() => dispatch(startPredictionsAfresh())}
+      />
+    )
   );
 }

@@ -1,12 +1,9 @@
-export { ChangeCounts } from './ChangeCounts';
-export { GoalSteppers } from './GoalSteppers';
-export { PickRows } from './PickRows';
+export { MatchLine, matchLineHeight } from './MatchLine';
+export { MessageReport } from './MessageReport';
+export { MatchPicks, PickRow } from './PickRow';
 export { PoolPrompt } from './PoolPrompt';
 export { PoolRulesAction } from './PoolRulesAction';
 export { describeOutcome, PredictionOutcome } from './PredictionOutcome';
-export { PredictionsProblem } from './PredictionsProblem';
-export { SaveState } from './SaveState';
 export { ScoreInputs } from './ScoreInputs';
-export { StorageProblem } from './StorageProblem';
-export { useFamily } from './useFamily';
-export { usePoolName } from './usePoolName';
+export { PredictionsProblem, StorageProblem } from './StorageProblem';
+export { useFamily, usePoolName } from './useFamily';

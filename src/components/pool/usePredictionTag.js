@@ -1,11 +1,11 @@
 import { shallowEqual, useSelector } from 'react-redux';
-import { scoreText } from '../../i18n';
+import { pickScore } from '../../i18n/poolWording';
 import { isSettled } from '../../pool';
 import { selectPrediction, selectSetAside } from '../../redux/pool';
 import { useWording } from '../common/useWording';
 
 function tagFor(prediction, t) {
-  const score = scoreText(prediction.home, prediction.away);
+  const score = pickScore(prediction);
   const label = t('pool.yours', { score });
   if (!isSettled(prediction)) return { title: score, label, kind: 'good', icon: 'edit-2' };
   const count = prediction.points;

@@ -2,7 +2,7 @@
 import { byId } from '../../../contract';
 import { SECOND } from '../../time';
 import { isId } from '../checks';
-import { hasTeams } from '../pairing';
+import { hasTeams } from '../pick';
 import { MAX_GOALS } from '../prediction';
 import { BASE, checksumOf, createReader, writeNumber, writeWord } from './digits';
 import { cleanName, ID_LENGTH, MAX_PICKS } from './player';
@@ -66,7 +66,7 @@ function readPicks(reader) {
     const score = { home: Math.floor(value / GOAL_COUNTS), away: value % GOAL_COUNTS };
     const [homeTeamId, awayTeamId] = [readTeam(), readTeam()];
     if (picks.length === MAX_PICKS || ![matchId, homeTeamId, awayTeamId].every(isId))
-      throw new RangeError('No app writes this');
+      throw new RangeError('Too many picks, or an invalid id');
     picks.push({ matchId, homeTeamId, awayTeamId, ...score });
     matchId = `m${numberOf(matchId) + 1}`;
   }
@@ -90,7 +90,7 @@ export function readCode(text, hasEndMark) {
   try {
     const version = reader.number(1);
     const word = reader.word();
-    // A word that ran on past a cut is no name.
+    // In a code that was cut, the name may run on into whatever follows.
     if (cleanName(word) === word) name = word;
     if (!hasEndMark) return { fault, name };
 
@@ -101,7 +101,8 @@ export function readCode(text, hasEndMark) {
     reader.take(CHECKSUM_LENGTH);
 
     fault = 'altered';
-    if (!isIntact || version !== VERSION || !name || !reader.isAtEnd()) return { fault, name };
+    const isWellFormed = version === VERSION && name && reader.isAtEnd() && !text.includes('Q');
+    if (!isIntact || !isWellFormed) return { fault, name };
     const [id, serial, sentAt] = [body.take(ID_LENGTH), body.number(6), body.number(6) * SECOND];
     return { message: { id, name, serial, sentAt, picks: readPicks(body) } };
   } catch {

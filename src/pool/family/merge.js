@@ -1,122 +1,140 @@
-// How others' picks join the family pool. `world` is what this phone knows as they arrive:
-// `{now, matchOf(id), hasStarted(id), isTeam(id)}`.
+// A player is their latest message. When it is pasted, and in what order, makes no difference.
+import { byId, byKickoff } from '../../../contract';
 import { kickoffOf } from '../../time';
-import { byPickKey, isSamePick, pickKey } from '../pairing';
-import { isCounted, MAX_PICKS, MAX_PLAYERS } from './player';
+import { isTooLate } from '../lock';
+import { alignedTo, byPickKey, isSamePick } from '../pick';
+import { writeCode } from './code';
+import { MAX_PICKS, MAX_PLAYERS } from './player';
 
-const isKnown = (pick, { matchOf, isTeam }) =>
-  Boolean(matchOf(pick.matchId)) && isTeam(pick.homeTeamId) && isTeam(pick.awayTeamId);
+const MAX_REMOVED = 200;
 
-const hasRoom = (players) => players.length < MAX_PLAYERS - 1;
+const compareTexts = (a, b) => Number(a > b) - Number(a < b);
 
-const withPlayer = (players, player) =>
-  players.some(({ id }) => id === player.id)
-    ? players.map((other) => (other.id === player.id ? player : other))
-    : [...players, player];
+/** Positive if `a` is the later. Two phones with one id can share a serial, and every phone must part them alike. */
+const compareMessages = (a, b) =>
+  a.serial - b.serial ||
+  Boolean(b.isMigrated) - Boolean(a.isMigrated) ||
+  compareTexts(writeCode(a), writeCode(b));
 
-/** Of two late messages, the one to offer is the last sent before kickoff, or else the first sent after it. */
-function isBetterLate(sentAt, heldSentAt, kickoff) {
-  if (sentAt < kickoff) return heldSentAt >= kickoff || sentAt > heldSentAt;
-  return sentAt < heldSentAt;
+/** Each sender's latest message, in the order that the senders first appear. */
+function latestOfEach(messages) {
+  const latest = new Map();
+  for (const given of messages) {
+    const message = { ...given, picks: [...byPickKey(given.picks).values()].slice(0, MAX_PICKS) };
+    const other = latest.get(message.id);
+    if (!other || compareMessages(message, other) > 0) latest.set(message.id, message);
+  }
+  return [...latest.values()];
 }
 
-function withMessage(player, message, world) {
-  const isLatest = message.serial >= player.serial;
-  // The latest message is the whole truth about matches still to come, deleted picks included.
-  const picks = byPickKey(player.picks.filter(({ matchId }) => !isLatest || world.hasStarted(matchId)));
-  for (const pick of message.picks.filter((one) => isKnown(one, world))) {
-    const held = picks.get(pickKey(pick));
-    const match = world.matchOf(pick.matchId);
-    const kickoff = kickoffOf(match);
-    if (!held && picks.size >= MAX_PICKS) continue;
-    if (!world.hasStarted(pick.matchId)) {
-      if (isLatest) picks.set(pickKey(pick), pick);
-    } else if (
-      !held ||
-      (!isCounted(held, match) && isBetterLate(message.sentAt, held.late.sentAt, kickoff))
-    ) {
-      const late = { sentAt: message.sentAt, until: Math.max(world.now, kickoff), isAccepted: false };
-      picks.set(pickKey(pick), { ...pick, late });
-    }
+/** The family with each of these messages in place of its sender's earlier one, as far as there is room. */
+export function takeMessages(family, messages) {
+  const players = new Map(family.players.map((player) => [player.id, player]));
+  for (const message of latestOfEach(messages)) {
+    const held = players.get(message.id);
+    if (message.id === family.me?.id || (!held && players.size >= MAX_PLAYERS - 1)) continue;
+    const latest = held && compareMessages(message, held) <= 0 ? held : message;
+    players.set(message.id, { ...latest, alias: held?.alias || message.alias || '' });
   }
-  const latest = isLatest ? message : player;
-  const inOrder = [...picks.keys()].sort().map((key) => picks.get(key));
-  return { ...player, name: latest.name, serial: latest.serial, picks: inOrder };
+  return {
+    ...family,
+    players: [...players.values()].sort(byId),
+    removedIds: family.removedIds.filter((id) => !players.has(id)),
+  };
 }
 
-export const CHANGES = ['added', 'changed', 'removed', 'late', 'kept', 'unknown'];
+export const withoutPlayer = (family, id) => ({
+  ...family,
+  players: family.players.filter((player) => player.id !== id),
+  removedIds: [...new Set([...family.removedIds, id])].slice(-MAX_REMOVED),
+});
 
-function changesBetween(before, after, message, world) {
-  const [held, holding] = [byPickKey(before?.picks ?? []), byPickKey(after.picks)];
-  const counts = Object.fromEntries(CHANGES.map((change) => [change, 0]));
-  for (const [key, pick] of holding) {
-    const old = held.get(key);
-    if (old && isSamePick(old, pick) && Boolean(old.late) === Boolean(pick.late)) continue;
-    counts[pick.late ? 'late' : old ? 'changed' : 'added'] += 1;
-  }
-  counts.removed = [...held.keys()].filter((key) => !holding.has(key)).length;
-  for (const pick of message.picks) {
-    const standing = holding.get(pickKey(pick));
-    if (!isKnown(pick, world)) counts.unknown += 1;
-    else if (standing && world.hasStarted(pick.matchId) && !isSamePick(pick, standing)) counts.kept += 1;
-  }
-  return counts;
+/** `{before, after}` for each pick that is added, changed or dropped. One of the two may be undefined. */
+export function differencesBetween(earlierPicks, laterPicks) {
+  const [earlier, later] = [byPickKey(earlierPicks), byPickKey(laterPicks)];
+  return [...new Set([...earlier.keys(), ...later.keys()])]
+    .map((key) => ({ before: earlier.get(key), after: later.get(key) }))
+    .filter(({ before, after }) => !before || !after || !isSamePick(before, after));
+}
+
+/** The differences for matches that are locked, in kickoff order, each with its `match` and the sides as it has them. */
+function lockedDifferences(differences, { matchOf, lockOf }) {
+  return differences
+    .map((difference) => ({ ...difference, match: matchOf((difference.before ?? difference.after).matchId) }))
+    .filter(
+      ({ before, after, match }) => match && isTooLate(lockOf(match.id)) && alignedTo(before ?? after, match),
+    )
+    .map(({ before, after, match }) => ({
+      match,
+      before: before && alignedTo(before, match),
+      after: after && alignedTo(after, match),
+    }))
+    .sort((a, b) => byKickoff(a.match, b.match));
+}
+
+function compareWithHeld(message, held, context) {
+  const differences = differencesBetween(held?.picks ?? [], message.picks);
+  const count = (test) => differences.filter(test).length;
+  const locked = held && !held.isMigrated ? lockedDifferences(differences, context) : [];
+  const wasLockedAt = (instant, { match }) => kickoffOf(match) <= instant;
+  return {
+    counts: {
+      added: count(({ before }) => !before),
+      changed: count(({ before, after }) => before && after),
+      dropped: count(({ after }) => !after),
+    },
+    rewritten: locked.filter((one) => wasLockedAt(held.sentAt, one)),
+    changedAfterKickoff: locked.filter(
+      (one) => one.before && one.after && wasLockedAt(message.sentAt, one) && !wasLockedAt(held.sentAt, one),
+    ),
+  };
 }
 
 /**
- * The family with these messages taken in, and a report on each sender: `{id, name, standing, counts}`.
- * `standing` is 'new', 'known', 'older' (than what the phone has), 'own' or 'full'.
+ * What a family would want to check before taking these messages: a report on each sender's latest.
+ *   status               'own', 'older', 'same' or 'full' if there is nothing to take; else 'new', 'removed' or 'newer'
+ *   counts               how many picks are added, changed and dropped; only a message that can be taken has these
+ *   changedAfterKickoff  changed picks whose match had kicked off when this message was sent
+ *   rewritten            differences for matches that had kicked off when the message in hand was sent
+ *   isSuggested          whether the sender starts ticked
  */
-export function takeMessages(family, messages, world) {
-  const bySender = new Map(messages.map(({ id }) => [id, []]));
-  for (const message of [...messages].sort((a, b) => a.serial - b.serial))
-    bySender.get(message.id).push(message);
+export function reviewMessages(family, messages, context) {
+  let room = MAX_PLAYERS - 1 - family.players.length;
+  return latestOfEach(messages).map((message) => {
+    const held = family.players.find(({ id }) => id === message.id);
+    if (message.id === family.me?.id) return { message, status: 'own' };
+    const order = held ? compareMessages(message, held) : 1;
+    if (order <= 0) return { message, status: order < 0 ? 'older' : 'same' };
+    if (!held && room <= 0) return { message, status: 'full' };
 
-  let { players } = family;
-  const reports = [...bySender].map(([id, sent]) => {
-    const latest = sent.at(-1);
-    const before = players.find((player) => player.id === id);
-    if (id === family.me?.id) return { id, name: latest.name, standing: 'own' };
-    if (!before && !hasRoom(players)) return { id, name: latest.name, standing: 'full' };
-
-    const newcomer = { id, name: latest.name, alias: '', serial: 0, picks: [] };
-    const after = sent.reduce((player, message) => withMessage(player, message, world), before ?? newcomer);
-    players = withPlayer(players, after);
-    const standing = before ? (latest.serial < before.serial ? 'older' : 'known') : 'new';
-    return { id, name: after.name, standing, counts: changesBetween(before, after, latest, world) };
+    const status = held ? 'newer' : family.removedIds.includes(message.id) ? 'removed' : 'new';
+    if (status === 'new') room -= 1;
+    const comparison = compareWithHeld(message, held, context);
+    const isSuggested = status !== 'removed' && comparison.rewritten.length === 0;
+    return { message, status, ...comparison, isSuggested };
   });
-  return { family: { ...family, players }, reports };
 }
 
-function restoredPlayer(here, saved, world) {
-  const latest = saved.serial > here.serial ? saved : here;
-  const hasStarted = ({ matchId }) => world.hasStarted(matchId);
-  const counts = (pick) => hasStarted(pick) && isCounted(pick, world.matchOf(pick.matchId));
-  // Of those with one key, the last stands.
-  const picks = byPickKey([
-    ...latest.picks.filter((pick) => !hasStarted(pick)),
-    ...[...saved.picks, ...here.picks].filter(hasStarted),
-    ...[...saved.picks, ...here.picks].filter(counts),
-  ]);
-  return { ...latest, alias: here.alias || saved.alias, picks: [...picks.values()].slice(0, MAX_PICKS) };
-}
-
-/** The family with that of the fan's own backup taken in. A pick that counted on either phone counts. */
-export function restoreFamily(family, saved, world) {
-  // The relatives know the fan by the id under which they have been sending.
-  const known = saved.me && (saved.me.name || !family.me?.name) ? saved.me : family.me;
-  const me = known && {
-    id: known.id,
-    name: family.me?.name || known.name,
-    serial: Math.max(known.serial, family.me?.serial ?? 0),
+// The relatives know the fan by the id under which they have been sending.
+function restoredMe(here, saved) {
+  if (!here || !saved) return here ?? saved;
+  const isSavedKept = saved.id === here.id ? saved.serial > here.serial : saved.name || !here.name;
+  return {
+    ...(isSavedKept ? saved : here),
+    name: here.name || saved.name,
+    serial: Math.max(here.serial, saved.serial),
   };
-  let players = family.players.filter(({ id }) => id !== me?.id);
-  let leftOut = 0;
-  for (const player of saved.players.filter(({ id }) => id !== me?.id)) {
-    const here = players.find(({ id }) => id === player.id);
-    if (here || hasRoom(players))
-      players = withPlayer(players, here ? restoredPlayer(here, player, world) : player);
-    else leftOut += 1;
-  }
-  return { family: { me, players }, leftOut };
+}
+
+/** The family with that of the fan's own backup taken in. A player who was removed on this phone stays out. */
+export function restoreFamily(family, saved) {
+  const me = restoredMe(family.me, saved.me);
+  const isOther = ({ id }) => id !== me?.id;
+  const incoming = saved.players.filter(
+    (player) => isOther(player) && !family.removedIds.includes(player.id),
+  );
+  const removedIds = [...new Set([...saved.removedIds, ...family.removedIds])].slice(-MAX_REMOVED);
+  const restored = takeMessages({ me, players: family.players.filter(isOther), removedIds }, incoming);
+  const leftOut = incoming.filter(({ id }) => !restored.players.some((player) => player.id === id)).length;
+  return { family: restored, leftOut };
 }

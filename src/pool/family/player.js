@@ -1,8 +1,10 @@
-// The family pool is { me, players }.
-//   me       null, or the fan's { id, name, serial }; the name is '' until they choose one
-//   players  the others, each { id, name, alias, serial, picks }; `alias` is the fan's own name for them, or ''
-// `serial` orders one player's messages. A pick that arrived after its kickoff has `late`: { sentAt, until, isAccepted }.
-import { kickoffOf } from '../../time';
+// The family pool is { me, players, removedIds }.
+//   me          null, or the fan's { id, name, serial, picks }: their last message. The name is '' until they choose one.
+//   players     each other player's latest message, { id, name, serial, sentAt, picks }, with the fan's `alias` for
+//               them or ''. `isMigrated` marks one whose picks release 1.1.0 gathered from several messages.
+//   removedIds  the players whom the fan removed
+// `serial` orders one player's messages.
+import { byId } from '../../../contract';
 import { BASE, writeNumber } from './digits';
 
 export const MAX_PLAYERS = 50;
@@ -11,32 +13,33 @@ export const MAX_NAME_LENGTH = 20;
 export const MAX_PICKS = 312;
 export const ID_LENGTH = 7;
 
-export const NO_FAMILY = { me: null, players: [] };
+export const NO_FAMILY = { me: null, players: [], removedIds: [] };
 
-/** `chance` is from 0 to 1. */
-export const playerIdFrom = (chance) => writeNumber(Math.floor(chance * BASE ** ID_LENGTH), ID_LENGTH);
+/** `fraction` is from 0 to 1. */
+export const playerIdFrom = (fraction) => writeNumber(Math.floor(fraction * BASE ** ID_LENGTH), ID_LENGTH);
 
 // Controls, and the marks that hide text or turn it round. The joiner inside an emoji stays.
-const UNSEEN = /[\0-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+const INVISIBLE = /[\0-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** A name as one short line of plain text, which may be empty. */
 export const cleanName = (text) =>
   text
     .replace(/\s+/g, ' ')
-    .replace(UNSEEN, '')
+    .replace(INVISIBLE, '')
     .replace(/ +/g, ' ')
     .trim()
     .slice(0, MAX_NAME_LENGTH)
     .replace(/[\ud800-\udbff]+$/, '')
     .trim();
 
-const nameOf = (player) => player.alias || player.name;
-
-/** Everyone's name by id. Those who share one are numbered in the order that they joined, the fan first. */
-export function distinctNames({ me, players }) {
+/**
+ * The players' names by id, as `nameOf` gives them. Those who share one are numbered in the order of their ids,
+ * which is the same on every phone.
+ */
+export function distinctNames(players, nameOf = (player) => player.alias || player.name) {
   const taken = new Set();
   const names = new Map();
-  for (const player of me?.name ? [me, ...players] : players) {
+  for (const player of players.filter(nameOf).sort(byId)) {
     let name = nameOf(player);
     for (let copy = 2; taken.has(name.toLowerCase()); copy += 1) name = `${nameOf(player)} (${copy})`;
     taken.add(name.toLowerCase());
@@ -44,8 +47,3 @@ export function distinctNames({ me, players }) {
   }
   return names;
 }
-
-/** A late pick was in time after all if its match has since been given a later kickoff than its arrival. */
-export const isLate = (pick, match) => Boolean(pick.late) && kickoffOf(match) <= pick.late.until;
-
-export const isCounted = (pick, match) => !isLate(pick, match) || pick.late.isAccepted;

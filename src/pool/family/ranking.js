@@ -1,33 +1,38 @@
-import { isInPlay } from '../../../contract';
+import { hasResult, isUnderWay } from '../../../contract';
+import { kickoffOf } from '../../time';
 import { POINTS, verdictOn } from '../scoring';
-import { isCounted } from './player';
 
-const FIGURES = ['points', 'provisional', 'exact'];
+const FIGURES = ['points', 'provisional', 'exact', 'missing'];
 
-/** A player's `{id, points, provisional, exact}` from a Map of matches by id, as if those in play ended now. */
-export function scoreOf({ id, picks }, matches) {
-  const score = { id, points: 0, provisional: 0, exact: 0 };
+/**
+ * A player's `{id, points, provisional, exact, missing}` from a Map of matches by id, as if those in play ended now.
+ * `missing` counts the results that came after their message and have no pick in it: a later message may have one.
+ */
+export function scoreOf({ id, picks, sentAt = Infinity }, matches) {
+  const score = { id, points: 0, provisional: 0, exact: 0, missing: 0 };
+  const unpicked = new Set(matches.values());
   for (const pick of picks) {
     const match = matches.get(pick.matchId);
     const verdict = match && verdictOn(pick, match);
-    if (!verdict || !isCounted(pick, match)) continue;
+    if (!verdict) continue;
+    unpicked.delete(match);
     score.points += POINTS[verdict];
-    if (isInPlay(match)) score.provisional += POINTS[verdict];
+    if (isUnderWay(match)) score.provisional += POINTS[verdict];
     if (verdict === 'exact') score.exact += 1;
   }
+  for (const match of unpicked) if (hasResult(match) && kickoffOf(match) > sentAt) score.missing += 1;
   return score;
 }
 
 const byMerit = (a, b) => b.points - a.points || b.exact - a.exact;
 
-/** Adds up each player's scores, and gives them in order, each with its `rank`. Equal rows share one. */
-export function rank(scores) {
-  const totals = new Map();
-  for (const score of scores) {
-    const total = totals.get(score.id);
-    if (total) FIGURES.forEach((figure) => (total[figure] += score[figure]));
-    else totals.set(score.id, { ...score });
-  }
+/**
+ * Adds up each player's scores, and gives them in order, each with its `rank`. Equal rows share a rank, and stay
+ * in the order of `ids`.
+ */
+export function rank(ids, scores) {
+  const totals = new Map(ids.map((id) => [id, { id, points: 0, provisional: 0, exact: 0, missing: 0 }]));
+  for (const score of scores) FIGURES.forEach((figure) => (totals.get(score.id)[figure] += score[figure]));
   const rows = [...totals.values()].sort(byMerit);
   return rows.map((row) => ({ ...row, rank: rows.findIndex((other) => byMerit(other, row) === 0) + 1 }));
 }

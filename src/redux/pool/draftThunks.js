@@ -1,5 +1,5 @@
 import { pickLine } from '../../i18n/poolWording';
-import { facing, isSameScore, isTooLate, step, teamsOf } from '../../pool';
+import { alignedTo, isSameScore, isTooLate, step, teamsOf } from '../../pool';
 import { selectSureTime } from '../clock';
 import { isInForeground } from '../device';
 import { noticeRaised } from '../notice';
@@ -22,30 +22,28 @@ export const stepDraft = (matchId, side, change) => (dispatch, getState) => {
 };
 
 /**
- * Turns each draft to face its match, and tells the fan once of those that can no longer be saved. One that
- * only the phone's clock has locked is kept until the feed agrees, in case that clock is wrong.
+ * Keeps each draft's sides as its match has them. One that can no longer be saved is dropped, and the fan is told.
+ * That takes the feed's word, since the phone's clock may be wrong.
  */
 export const reviewDrafts = () => (dispatch, getState) => {
+  // A notice raised in the background would never be seen.
+  if (!isInForeground()) return;
   const state = getState();
-  const missed = [];
+  const dropped = [];
   for (const [matchId, stored] of Object.entries(selectDrafts(state))) {
     const match = selectPoolMatch(state, matchId);
     if (!match) continue;
-    const draft = facing(stored, match);
-    const isLost = !draft || isTooLate(selectLockReason(state, matchId));
-    // A notice raised in the background would never be seen.
-    if (draft && isLost && !isInForeground()) continue;
-    if (isLost && !stored.isMissed) missed.push({ draft: draft ?? stored, isLocked: Boolean(draft) });
-
-    if (!draft || (isLost && isTooLate(selectLockReason(state, matchId, selectSureTime(state))))) {
+    const draft = alignedTo(stored, match);
+    if (!draft || isTooLate(selectLockReason(state, matchId, selectSureTime(state)))) {
+      dropped.push({ draft: draft ?? stored, isLocked: Boolean(draft) });
       dispatch(draftDropped(matchId));
-    } else if (draft !== stored || isLost !== Boolean(stored.isMissed)) {
-      dispatch(draftChanged({ matchId, score: { ...draft, isMissed: isLost } }));
+    } else if (draft !== stored) {
+      dispatch(draftChanged({ matchId, score: draft }));
     }
   }
-  if (missed.length === 0) return;
-  const picks = missed.map(({ draft }) => pickLine(draft, selectWording(state))).slice(0, 3);
-  const values = { picks: picks.join('; ') + (missed.length > picks.length ? '…' : '') };
-  const key = missed.some(({ isLocked }) => isLocked) ? 'pool.draftMissed' : 'pool.draftOutdated';
+  if (dropped.length === 0) return;
+  const picks = dropped.slice(0, 3).map(({ draft }) => pickLine(draft, selectWording(state)));
+  const values = { picks: picks.join('; ') + (dropped.length > picks.length ? '…' : '') };
+  const key = dropped.some(({ isLocked }) => isLocked) ? 'pool.draftMissed' : 'pool.draftOutdated';
   dispatch(noticeRaised(key, { values }));
 };

@@ -1,5 +1,4 @@
-// { scores: { [matchId]: { home, away, homeTeamId, awayTeamId, isMissed } } }: scores entered and not yet saved.
-// `isMissed` marks one whose match has locked, of which the fan has been told.
+// { scores: { [matchId]: { home, away, homeTeamId, awayTeamId } } }: scores entered and not yet saved.
 import { createSlice } from '@reduxjs/toolkit';
 import { isDraft } from '../../pool';
 

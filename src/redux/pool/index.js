@@ -1,4 +1,4 @@
-// The backup and the family pool have doors of their own, since a launch needs neither.
+// The backup and the family pool are imported by their own paths, since a launch needs neither.
 export { draftChanged, draftDropped, selectDraft, selectDrafts } from './draftsSlice';
 export { enterScore, stepDraft } from './draftThunks';
 export {
@@ -12,7 +12,7 @@ export {
   selectPredictionsById,
   selectSetAside,
   selectUnpredictedCount,
-  selectUnpredictedTodayCount,
+  selectUnpredictedSoonCount,
   selectUnsavedIds,
 } from './poolSelectors';
 export {

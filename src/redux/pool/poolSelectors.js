@@ -1,48 +1,52 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { facing, isSettled, isTooLate, lockReason } from '../../pool';
-import { HOUR, kickoffOf } from '../../time';
+import { alignedTo, isSettled, isTooLate, lockReason } from '../../pool';
+import { kickoffOf } from '../../time';
 import { selectNow } from '../clock';
 import { createStableSelector } from '../createStableSelector';
 import { selectHeardMatch, selectMatch, selectMatches, selectMatchesById } from '../feed';
-import { selectCalendar, selectToday } from '../settings';
+import { selectUpcomingMatches } from '../tournament';
 import { selectDrafts } from './draftsSlice';
 import { selectPredictions } from './predictionsSlice';
 
 /** The predictions' own copies of their matches, by id. */
-export const keptMatchesOf = (predictions) =>
+export const matchCopiesOf = (predictions) =>
   Object.fromEntries(predictions.map(({ matchId, match }) => [matchId, match]));
 
-export const selectKeptMatches = createSelector([selectPredictions], keptMatchesOf);
+export const selectMatchCopies = createSelector([selectPredictions], matchCopiesOf);
 
 /** The feed's match, or the prediction's copy of it when the cache is gone. */
 export const selectPoolMatch = (state, matchId) =>
-  selectMatch(state, matchId) ?? selectKeptMatches(state)[matchId];
+  selectMatch(state, matchId) ?? selectMatchCopies(state)[matchId];
 
-// Against the match that the screens show, which after a restart may be a step from the prediction's copy.
-const selectSorted = createSelector([selectPredictions, selectMatchesById], (predictions, matches) => {
-  const standing = {};
-  const setAside = {};
-  for (const prediction of predictions) {
-    const { matchId, match } = prediction;
-    const faced = facing(prediction, matches[matchId] ?? match);
-    if (faced) standing[matchId] = faced;
-    else if (!(setAside[matchId]?.updatedAt > prediction.updatedAt)) setAside[matchId] = prediction;
-  }
-  return { standing, setAside };
-});
+// This goes by the match that the screens show. After a restart, the prediction's own copy may differ from it.
+const selectGroupedPredictions = createSelector(
+  [selectPredictions, selectMatchesById],
+  (predictions, matches) => {
+    const standing = {};
+    const setAside = {};
+    for (const prediction of predictions) {
+      const { matchId, match } = prediction;
+      const aligned = alignedTo(prediction, matches[matchId] ?? match);
+      if (aligned) standing[matchId] = aligned;
+      else if (!(setAside[matchId]?.updatedAt > prediction.updatedAt)) setAside[matchId] = prediction;
+    }
+    return { standing, setAside };
+  },
+);
 
 /** By match id, the predictions that are for their match's two teams, with the sides as it has them. */
-export const selectPredictionsById = (state) => selectSorted(state).standing;
+export const selectPredictionsById = (state) => selectGroupedPredictions(state).standing;
 export const selectPrediction = (state, matchId) => selectPredictionsById(state)[matchId];
 
 /** The latest prediction for a match that was for other teams than it now has. */
-export const selectSetAside = (state, matchId) => selectSorted(state).setAside[matchId];
+export const selectSetAside = (state, matchId) => selectGroupedPredictions(state).setAside[matchId];
 
 /** Why a match is locked, or null while it is open. */
-export function selectLockReason(state, matchId, now = selectNow(state), kept = selectKeptMatches(state)) {
-  const heard = selectHeardMatch(state, matchId);
-  // Either stored copy may be the newer one, so until the feed speaks, a lock in either holds.
-  const copies = heard ? [heard] : [selectMatch(state, matchId), kept[matchId]].filter(Boolean);
+export function selectLockReason(state, matchId, now = selectNow(state)) {
+  const current = selectHeardMatch(state, matchId);
+  if (current) return lockReason(current, now);
+  // Either stored copy may be the newer one, so until the feed answers, a lock in either holds.
+  const copies = [selectMatch(state, matchId), selectMatchCopies(state)[matchId]].filter(Boolean);
   if (copies.length === 0) return 'unknown';
   const reasons = copies.map((match) => lockReason(match, now));
   return reasons.find(isTooLate) ?? reasons.find(Boolean) ?? null;
@@ -65,23 +69,9 @@ export const selectUnpredictedCount = createSelector(
   (openIds, predictions) => openIds.filter((id) => !predictions[id]).length,
 );
 
-// Live asks at every tick, so the slow work of days and locks is kept to the few matches that are near.
-const selectTodaysMatches = createSelector(
-  [selectMatches, selectCalendar, selectToday],
-  (matches, calendar, today) => {
-    const noon = Date.parse(`${today}T12:00:00Z`);
-    return matches.filter(
-      (match) =>
-        (match.status === 'SCHEDULED' || match.status === 'POSTPONED') &&
-        !match.awaitingNewTime &&
-        Math.abs(kickoffOf(match) - noon) <= 26 * HOUR &&
-        calendar.day(match.kickoffUtc) === today,
-    );
-  },
-);
-
-export const selectUnpredictedTodayCount = createSelector(
-  [selectTodaysMatches, selectLockState],
+/** How many of the matches that Live lists as coming up are open and have no prediction. */
+export const selectUnpredictedSoonCount = createSelector(
+  [selectUpcomingMatches, selectLockState],
   (matches, state) =>
     matches.filter(({ id }) => !selectPrediction(state, id) && !selectLockReason(state, id)).length,
 );

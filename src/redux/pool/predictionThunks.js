@@ -1,13 +1,63 @@
 import { shallowEqual } from 'react-redux';
-import { isInPlay } from '../../../contract';
+import { isUnderWay } from '../../../contract';
 import { pickLine } from '../../i18n/poolWording';
-import { facing, isDraft, isSamePick, isSetAside, pickKey, PoolError, teamsOf } from '../../pool';
+import {
+  alignedTo,
+  byPickKey,
+  decodePredictions,
+  encodePredictions,
+  guardedKey,
+  isDraft,
+  isSamePick,
+  isSetAside,
+  isUpToDate,
+  NO_PREDICTIONS,
+  pickKey,
+  PoolError,
+  settle,
+  withPicksSaved,
+  withPredictionDeleted,
+} from '../../pool';
 import { SECOND } from '../../time';
+import { selectHeardMatch, selectMatch } from '../feed';
 import { noticeRaised } from '../notice';
 import { selectWording } from '../settings';
-import { commit, explainingRefusal, predictionsKey, resettled } from './commit';
 import { draftDropped, draftsCleared, selectDraft } from './draftsSlice';
-import { predictionsSettled, selectPredictionByKey, selectPredictions } from './predictionsSlice';
+import { matchCopiesOf, selectMatchCopies } from './poolSelectors';
+import {
+  predictionsSettled,
+  predictionsStored,
+  predictionsUnreadable,
+  selectPredictionByKey,
+  selectPredictions,
+} from './predictionsSlice';
+import { explainingRefusal, storedRecord } from './storedRecord';
+
+/** Entries settled by the newest that is known of their matches. All those of one match share one copy of it. */
+function resettled(entries, state) {
+  const copies = matchCopiesOf(entries.filter(({ match }) => match));
+  const matchOf = (id) =>
+    selectHeardMatch(state, id) ?? copies[id] ?? selectMatchCopies(state)[id] ?? selectMatch(state, id);
+  const settled = entries.map((entry) => {
+    const match = matchOf(entry.matchId);
+    return entry.match && isUpToDate(entry, match) ? entry : settle(entry, match);
+  });
+  // An entry that named no teams may now have those of another.
+  return [...byPickKey(settled).values()];
+}
+
+export const storedPredictions = storedRecord(
+  guardedKey('predictions', {
+    reasonPrefix: 'storage',
+    decode: decodePredictions,
+    encode: encodePredictions,
+  }),
+  {
+    loaded: ({ predictions }) => predictionsStored(predictions),
+    unreadable: predictionsUnreadable,
+    refreshed: (record, state) => ({ ...record, predictions: resettled(record.predictions, state) }),
+  },
+);
 
 /** The match, if it still takes predictions. */
 function requireOpen(matchId, { lockOf, matchOf }) {
@@ -16,33 +66,33 @@ function requireOpen(matchId, { lockOf, matchOf }) {
   return matchOf(matchId);
 }
 
-/** Brings the store and the stored copy up to date with each other and with the feed. */
-export const loadPredictions = () =>
-  explainingRefusal(async (dispatch) => {
-    await dispatch(commit(() => {}));
-    return true;
-  });
+export const loadPredictions = () => explainingRefusal(storedPredictions.read());
 
-/** Follows the feed. The points show even if they cannot be written: any later commit writes them. */
+export const startPredictionsAfresh = storedPredictions.startAfresh;
+
+/** Follows the feed. The points show even if they cannot be written, since any later change writes them. */
 export const settlePredictions = () => async (dispatch, getState) => {
   const state = getState();
   const before = selectPredictions(state);
-  const after = resettled(state, before);
+  const after = resettled(before, state);
   if (shallowEqual(before, after)) return;
   dispatch(predictionsSettled(after));
 
-  const stood = (prediction) => !isSetAside(selectPredictionByKey(state, pickKey(prediction)));
-  const fallen = after.filter(isSetAside).filter(stood);
-  if (fallen.length > 0) {
-    const values = { count: fallen.length, pick: pickLine(fallen[0], selectWording(state)) };
+  const wasSetAside = (prediction) => {
+    const earlier = selectPredictionByKey(state, pickKey(prediction));
+    return earlier && isSetAside(earlier);
+  };
+  const newlySetAside = after.filter((prediction) => isSetAside(prediction) && !wasSetAside(prediction));
+  if (newlySetAside.length > 0) {
+    const values = { count: newlySetAside.length, pick: pickLine(newlySetAside[0], selectWording(state)) };
     dispatch(noticeRaised('pool.setAsideNotice', { values }));
   }
   // A goal changes no lock and no settled point, so it is drawn before it is written.
   const isOnlyGoals = after.every(
-    (next, index) => next === before[index] || [next, before[index]].every(({ match }) => isInPlay(match)),
+    (next, index) => next === before[index] || [next, before[index]].every(({ match }) => isUnderWay(match)),
   );
-  if (isOnlyGoals && fallen.length === 0) await new Promise((resolve) => setTimeout(resolve, SECOND));
-  await dispatch(commit(() => {})).catch(() => {});
+  if (isOnlyGoals && newlySetAside.length === 0) await new Promise((resolve) => setTimeout(resolve, SECOND));
+  await dispatch(storedPredictions.update((settled) => settled)).catch(() => {});
 };
 
 /** Saves the drafts of these matches, all or none. Resolves to whether they are written. */
@@ -54,14 +104,10 @@ export const saveDrafts = (matchIds) =>
     if (drafts.length === 0) return false;
 
     await dispatch(
-      commit((entries, moment) => {
-        const updatedAt = new Date(moment.now).toISOString();
-        for (const draft of drafts) {
-          const pick = facing(draft, requireOpen(draft.matchId, moment));
-          if (!pick) throw new PoolError('teamsChanged');
-          const createdAt = entries.get(pickKey(pick))?.createdAt ?? updatedAt;
-          entries.set(pickKey(pick), { ...pick, createdAt, updatedAt });
-        }
+      storedPredictions.update((record, context) => {
+        const picks = drafts.map((draft) => alignedTo(draft, requireOpen(draft.matchId, context)));
+        if (picks.includes(null)) throw new PoolError('teamsChanged');
+        return withPicksSaved(record, picks, context.now);
       }),
     );
     for (const draft of drafts) {
@@ -75,42 +121,34 @@ export const saveDrafts = (matchIds) =>
 
 export const deletePrediction = (matchId) =>
   explainingRefusal(async (dispatch) => {
-    const undo = await dispatch(
-      commit((entries, moment) => {
-        const key = pickKey({ matchId, ...teamsOf(requireOpen(matchId, moment)) });
-        const deleted = entries.get(key);
-        entries.delete(key);
-        return deleted;
+    let deleted;
+    await dispatch(
+      storedPredictions.update((record, context) => {
+        deleted = byPickKey(record.predictions).get(pickKey({ ...requireOpen(matchId, context), matchId }));
+        return deleted ? withPredictionDeleted(record, deleted, context.now) : record;
       }),
     );
     dispatch(draftDropped(matchId));
-    if (undo) dispatch(noticeRaised('pool.deleted', { undo }));
-    return true;
+    if (deleted) dispatch(noticeRaised('pool.deleted', { undo: deleted }));
   });
 
+/** Undoes a deletion, unless the fan has predicted that match again. */
 export const restorePrediction = (prediction) =>
   explainingRefusal(async (dispatch) => {
     await dispatch(
-      commit((entries, moment) => {
-        requireOpen(prediction.matchId, moment);
-        if (!entries.has(pickKey(prediction))) entries.set(pickKey(prediction), prediction);
+      storedPredictions.update((record, context) => {
+        requireOpen(prediction.matchId, context);
+        const isReplaced = byPickKey(record.predictions).has(pickKey(prediction));
+        return isReplaced ? record : withPicksSaved(record, [prediction], context.now);
       }),
     );
     dispatch(noticeRaised('pool.restored'));
-    return true;
   });
 
+/** It remembers no deletion, so a backup restores everything afterwards. */
 export const clearPredictions = () =>
   explainingRefusal(async (dispatch) => {
-    await dispatch(commit((entries) => entries.clear()));
+    await dispatch(storedPredictions.update(() => NO_PREDICTIONS));
     dispatch(draftsCleared());
     dispatch(noticeRaised('pool.cleared'));
-    return true;
-  });
-
-export const startPredictionsAfresh = () =>
-  explainingRefusal(async (dispatch, getState, { predictionWrites }) => {
-    await predictionWrites(predictionsKey.setAsideDamaged);
-    await dispatch(commit(() => {}));
-    dispatch(noticeRaised('pool.startedAfresh'));
   });

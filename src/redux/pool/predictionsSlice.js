@@ -7,7 +7,7 @@ import { pickKey, tally } from '../../pool';
 import { sameJson } from '../../sameJson';
 
 /** Those that have not changed stay the same objects, so that their rows are not drawn again. */
-function holding(state, predictions, problem) {
+function withPredictions(state, predictions, problem) {
   const before = original(state);
   const ids = [];
   const entities = {};
@@ -26,8 +26,8 @@ export const predictionsSlice = createSlice({
   name: 'predictions',
   initialState: { ids: [], entities: {}, problem: null },
   reducers: {
-    predictionsStored: (state, { payload }) => holding(state, payload, null),
-    predictionsSettled: (state, { payload }) => holding(state, payload, state.problem),
+    predictionsStored: (state, { payload }) => withPredictions(state, payload, null),
+    predictionsSettled: (state, { payload }) => withPredictions(state, payload, state.problem),
     predictionsUnreadable(state, { payload: problem }) {
       state.problem = problem;
     },
@@ -36,7 +36,7 @@ export const predictionsSlice = createSlice({
 
 export const { predictionsStored, predictionsSettled, predictionsUnreadable } = predictionsSlice.actions;
 
-// These take in the predictions that are set aside.
+// These include the predictions that are set aside.
 export const selectPredictions = createSelector([(state) => state.predictions], ({ ids, entities }) =>
   ids.map((key) => entities[key]),
 );

@@ -15,7 +15,7 @@ export const poolSubject = {
   listeners: [
     {
       matcher: isAnyOf(matchesReceived, clockTicked),
-      // Once the store is closing, nobody is there to be told.
+      // A store that is closing could not show the notice.
       effect: (action, { dispatch, extra }) => extra.ended.aborted || dispatch(reviewDrafts()),
     },
     { actionCreator: matchesReceived, effect: (action, { dispatch }) => dispatch(settlePredictions()) },

@@ -8,7 +8,6 @@ import { isTooLate } from '../../pool';
 import { selectHasMatches } from '../../redux/feed';
 import { selectLockReason, selectPoolMatch } from '../../redux/pool';
 import { Entry } from './Entry';
-import { EveryonesPicks } from './EveryonesPicks';
 
 export function PoolEntryScreen({ route: { params } }) {
   const { t } = useWording();
@@ -25,7 +24,6 @@ export function PoolEntryScreen({ route: { params } }) {
       <Page>
         <PredictionsProblem />
         {match ? <Entry key={match.id} match={match} /> : missing}
-        {hasStarted && <EveryonesPicks id={params.id} />}
         {match && !hasStarted && <ResultsSoFar match={match} />}
         <Note>{t('pool.staysHere')}</Note>
       </Page>

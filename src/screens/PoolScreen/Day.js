@@ -1,20 +1,39 @@
-import { useSelector, useStore } from 'react-redux';
-import { IconButton, useCalendar, useWording } from '../../components/common';
-import { DayHeading } from '../../components/football';
-import { dayLines, selectPredictionsOn } from './dayLines';
-import { usePoolShare } from './usePoolShare';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Text, useCalendar, useWording } from '../../components/common';
+import { selectToday } from '../../redux/settings';
+import { GUTTER } from '../../theme';
 
-/** A day's heading, which shares all of that day's predictions: open, locked and settled. */
-export function Day({ instant }) {
-  const store = useStore();
+export const DAY_HEIGHT = 32;
+
+/** Heads the matches of the local day that `instant` falls on, in less room than a list's usual heading. */
+export const Day = memo(function Day({ instant }) {
   const { t } = useWording();
-  const day = useCalendar().longDay(instant);
-  const share = usePoolShare();
-  const hasPredictions = useSelector((state) => selectPredictionsOn(state, instant).length > 0);
-  const shareDay = () => share([t('pool.sharedDay', { day }), ...dayLines(store.getState(), instant)]);
+  const calendar = useCalendar();
+  const isToday = useSelector(selectToday) === calendar.day(instant);
+  const day = calendar.longDay(instant);
   return (
-    <DayHeading instant={instant} lines={1}>
-      {hasPredictions && <IconButton icon="share-2" label={t('pool.shareDay', { day })} onPress={shareDay} />}
-    </DayHeading>
+    <Text
+      role="heading"
+      variant="label"
+      tone={isToday ? 'primary' : 'muted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={styles.day}
+    >
+      {isToday ? `${t('common.today')} · ${day}` : day}
+    </Text>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  day: {
+    height: DAY_HEIGHT,
+    paddingTop: 8,
+    paddingHorizontal: GUTTER,
+    fontSize: 13,
+    textTransform: 'uppercase',
+    letterSpacing: 0.5,
+  },
+});

@@ -1,93 +1,119 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import {
-  Button,
-  Icon,
-  IconButton,
-  Row,
-  Tappable,
-  Text,
-  useCalendar,
-  useWording,
-} from '../../components/common';
-import { SaveState, ScoreInputs } from '../../components/pool';
-import { pickLine } from '../../i18n/poolWording';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { Icon, Tappable, Text, useCalendar, useWording } from '../../components/common';
+import { MatchLine, matchLineHeight, ScoreInputs } from '../../components/pool';
+import { pickScore } from '../../i18n/poolWording';
 import { selectMatch } from '../../redux/feed';
-import { draftDropped, saveDrafts, selectDraft, selectPrediction } from '../../redux/pool';
-import { TARGET, useTextScale } from '../../theme';
+import { draftDropped, selectDraft, selectPrediction } from '../../redux/pool';
+import { GUTTER, TARGET, themedStyles, useTextScale } from '../../theme';
 
-/** An open match with its inputs. It subscribes to its own draft, so a tap redraws this row alone. */
-export const EntryRow = memo(function EntryRow({ id }) {
+const TONES = { empty: 'muted', unsaved: 'warningText', saved: 'accentText' };
+
+function Inputs({ match, draft, saved, when, onUsualScore }) {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const wording = useWording();
-  const { t, round, matchLine } = wording;
-  const calendar = useCalendar();
-  const { fontScale, isLargeText } = useTextScale();
-  const match = useSelector((state) => selectMatch(state, id));
-  const saved = useSelector((state) => selectPrediction(state, id));
-  const draft = useSelector((state) => selectDraft(state, id));
-  if (!match) return null;
-
+  const { t, round, matchLine } = useWording();
   const named = { match: matchLine(match, t('match.versus')) };
-  const when = [!match.awaitingNewTime && calendar.time(match.kickoffUtc), round(match)]
-    .filter(Boolean)
-    .join(' · ');
-  const height = Math.max(TARGET, 42 * fontScale);
-  // The line and the buttons keep their room in every state, so that a second tap on Save meets nothing else.
   return (
-    <Row testID={`entry-${id}`} style={styles.row}>
-      <View style={!isLargeText && styles.sideBySide}>
+    <View style={styles.inputs}>
+      <ScoreInputs match={match} score={draft ?? saved} onUsualScore={onUsualScore} />
+      <View style={styles.links}>
         <Tappable
           label={t('pool.open', named)}
-          onPress={() => navigation.navigate('PoolEntry', { id })}
-          style={[styles.link, !isLargeText && styles.fill, { height }]}
+          onPress={() => navigation.navigate('PoolEntry', { id: match.id })}
+          style={[styles.link, styles.shrinking]}
         >
-          <View style={styles.line}>
-            <Text variant="label" tone="muted" numberOfLines={1} style={styles.when}>
-              {when}
-            </Text>
-            <Icon name="chevron-right" size={16} />
-          </View>
-          <SaveState draft={draft} saved={saved} />
+          <Text variant="label" tone="primary" style={styles.shrinking}>
+            {`${round(match)} · ${when}`}
+          </Text>
+          <Icon name="chevron-right" size={16} tone="primary" />
         </Tappable>
-        <View
-          style={[
-            styles.line,
-            styles.buttons,
-            isLargeText ? { height } : { width: TARGET + 32 + 58 * fontScale },
-          ]}
-        >
-          {draft && (
-            <>
-              <IconButton
-                icon="x"
-                tone="muted"
-                label={t('pool.discardLabel', named)}
-                onPress={() => dispatch(draftDropped(id))}
-              />
-              <Button
-                title={t('pool.save')}
-                label={t('pool.saveLabel', { match: pickLine({ ...match, ...draft }, wording) })}
-                onPress={() => dispatch(saveDrafts([id]))}
-              />
-            </>
-          )}
-        </View>
+        {draft && (
+          <Tappable
+            label={t('pool.discardLabel', named)}
+            onPress={() => dispatch(draftDropped(match.id))}
+            style={styles.link}
+          >
+            <Text variant="label" tone="primary">
+              {t('pool.discardShort')}
+            </Text>
+          </Tappable>
+        )}
       </View>
-      <ScoreInputs match={match} score={draft ?? saved} />
-    </Row>
+    </View>
+  );
+}
+
+/** An open match on one line, with its inputs below while `isOpen`. A tap redraws this row alone. */
+export const EntryRow = memo(function EntryRow({ id, isOpen, onToggle, onUsualScore }) {
+  const styles = useStyles();
+  const { t, matchLine } = useWording();
+  const calendar = useCalendar();
+  const scale = useTextScale();
+  const [match, saved, draft] = useSelector(
+    (state) => [selectMatch(state, id), selectPrediction(state, id), selectDraft(state, id)],
+    shallowEqual,
+  );
+  if (!match) return null;
+
+  const state = draft ? 'unsaved' : saved ? 'saved' : 'empty';
+  const score = (draft || saved) && pickScore(draft ?? saved);
+  const when = match.awaitingNewTime ? t('pool.postponed') : calendar.time(match.kickoffUtc);
+  const caption = score ? t(`pool.${state}`) : when;
+  return (
+    <>
+      <Tappable
+        testID={`entry-${id}`}
+        label={`${matchLine(match, score ?? t('match.versus'))}, ${caption}`}
+        aria-expanded={isOpen}
+        onPress={() => onToggle(id)}
+        style={[styles.line, isOpen && styles.openLine, { height: matchLineHeight(scale) }]}
+      >
+        <MatchLine match={match}>
+          <View style={{ width: 62 * scale.fontScale }}>
+            <Text variant="title" tone={TONES[state]} style={[styles.score, styles[state]]}>
+              {score ?? '? – ?'}
+            </Text>
+            <Text variant="caption" tone={TONES[state]} numberOfLines={1} style={styles.caption}>
+              {caption}
+            </Text>
+          </View>
+        </MatchLine>
+      </Tappable>
+      {isOpen && <Inputs match={match} draft={draft} saved={saved} when={when} onUsualScore={onUsualScore} />}
+    </>
   );
 });
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingTop: 4, paddingBottom: 2 },
-  sideBySide: { flexDirection: 'row' },
-  fill: { flex: 1 },
-  link: { alignItems: 'flex-start', justifyContent: 'center', gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  buttons: { justifyContent: 'flex-end' },
-  when: { flexShrink: 1 },
-});
+const useStyles = themedStyles((roles) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 8,
+    backgroundColor: roles.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: roles.divider,
+  },
+  openLine: { backgroundColor: roles.primarySoft, borderColor: roles.primarySoft },
+  score: {
+    marginHorizontal: 3,
+    paddingVertical: 1,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+    borderRadius: 6,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  empty: { fontSize: 14, borderColor: roles.outline, backgroundColor: roles.surface },
+  unsaved: { borderColor: roles.warningText, backgroundColor: roles.warningSoft },
+  saved: { borderColor: roles.accentSoft, backgroundColor: roles.accentSoft },
+  caption: { fontSize: 12, lineHeight: 15, textAlign: 'center' },
+  inputs: { paddingHorizontal: GUTTER - 3, backgroundColor: roles.primarySoft },
+  links: { flexDirection: 'row', justifyContent: 'space-between', gap: GUTTER },
+  link: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, paddingHorizontal: 3 },
+  shrinking: { flexShrink: 1 },
+}));

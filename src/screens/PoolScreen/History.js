@@ -4,46 +4,38 @@ import { useWording } from '../../components/common';
 import { FeedList } from '../../components/feed';
 import { itemsByDay } from '../../components/football';
 import { paths } from '../../feed';
-import { isPending, isSettled, pickKey } from '../../pool';
+import { isSettled, pickKey } from '../../pool';
 import { createStableSelector } from '../../redux/createStableSelector';
-import { selectClosedPredictions } from '../../redux/pool';
+import { selectClosedPredictions, selectPredictions } from '../../redux/pool';
 import { selectCalendar } from '../../redux/settings';
 import { Day } from './Day';
 import { PredictionRow } from './PredictionRow';
 import { Totals } from './Totals';
 
-/** Those that await their result, then the totals, then the rest, each the latest first. */
-const selectItems = createStableSelector(
-  [selectClosedPredictions, selectCalendar],
-  (predictions, calendar) => {
-    function section(name, test) {
-      const rows = predictions
-        .filter(test)
-        .map((one) => ({ id: pickKey(one), kickoffUtc: one.match.kickoffUtc }));
-      return itemsByDay(rows.reverse(), calendar).map((item) => ({ ...item, key: `${name} ${item.key}` }));
-    }
-    return [
-      ...section('pending', isPending),
-      ...(predictions.some(isSettled) ? [{ key: 'totals' }] : []),
-      ...section('past', (prediction) => !isPending(prediction)),
-    ];
-  },
+/** The latest first, so those that await their result are at the top. */
+const selectItems = createStableSelector([selectClosedPredictions, selectCalendar], (predictions, calendar) =>
+  itemsByDay(
+    predictions.map((one) => ({ id: pickKey(one), kickoffUtc: one.match.kickoffUtc })).reverse(),
+    calendar,
+  ),
 );
 
-function renderItem({ item }) {
-  if (item.id) return <PredictionRow predictionKey={item.id} />;
-  return item.instant ? <Day instant={item.instant} /> : <Totals />;
-}
+const renderItem = ({ item }) =>
+  item.id ? <PredictionRow predictionKey={item.id} /> : <Day instant={item.instant} />;
 
 export const History = memo(function History() {
   const { t } = useWording();
+  const hasPoints = useSelector((state) => selectPredictions(state).some(isSettled));
   return (
     <FeedList
       testID="history"
       path={paths.matches}
       data={useSelector(selectItems)}
       renderItem={renderItem}
-      initialNumToRender={6}
+      ListHeaderComponent={hasPoints ? Totals : null}
+      initialNumToRender={8}
+      maxToRenderPerBatch={8}
+      windowSize={2}
       empty={{ icon: 'clock', title: t('pool.noHistory'), body: t('pool.noHistoryHint') }}
     />
   );

@@ -1,14 +1,15 @@
 import { useSelector } from 'react-redux';
-import { MessageCard, useWording } from '../../components/common';
+import { Button, MessageCard, useWording } from '../../components/common';
 import { Awaiting } from '../../components/feed';
 import { paths } from '../../feed';
 import { selectHasMatches } from '../../redux/feed';
 import { selectIsPoolOver, selectPredictionCount, selectTally } from '../../redux/pool';
-import { ShareScore } from './ShareScore';
+import { useShareScore } from './usePoolShare';
 
 /** Stands in for the open matches: before the fixtures arrive, between rounds, and after the final. */
 export function NoneOpen() {
   const { t } = useWording();
+  const shareScore = useShareScore();
   const hasMatches = useSelector(selectHasMatches);
   const isOver = useSelector(selectIsPoolOver);
   const hasPlayed = useSelector(selectPredictionCount) > 0;
@@ -18,7 +19,9 @@ export function NoneOpen() {
   const closing = t('pool.closingScore', { ...counts, points: t('pool.points', { count: total }) });
   return (
     <MessageCard icon="award" title={t('pool.over')} body={hasPlayed && closing}>
-      {hasPlayed && <ShareScore />}
+      {hasPlayed && (
+        <Button kind="outlined" icon="share-2" title={t('pool.shareScore')} onPress={shareScore} />
+      )}
     </MessageCard>
   );
 }

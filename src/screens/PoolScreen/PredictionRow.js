@@ -1,44 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { isUnderWay } from '../../../contract';
 import { Row, Text, useWording } from '../../components/common';
-import { Scoreline } from '../../components/football';
-import { describeOutcome, PredictionOutcome } from '../../components/pool';
-import { isPending, isSetAside, isSettled } from '../../pool';
+import { describeOutcome, MatchLine, PredictionOutcome } from '../../components/pool';
+import { isSetAside, isSettled } from '../../pool';
 import { selectHeardMatch } from '../../redux/feed';
 import { selectPredictionByKey } from '../../redux/pool';
 import { selectShownMatch } from '../../redux/tournament';
 
-/** A locked, settled or set-aside prediction beside its match. */
+function selectRow(state, key) {
+  const prediction = selectPredictionByKey(state, key);
+  if (!prediction) return [];
+  // The feed's match adds the minute to the prediction's own copy.
+  const isFollowed = !isSettled(prediction) && selectHeardMatch(state, prediction.matchId);
+  return [prediction, isFollowed ? selectShownMatch(state, prediction.matchId) : prediction.match];
+}
+
+/** A locked, settled or set-aside prediction under its match. */
 export const PredictionRow = memo(function PredictionRow({ predictionKey }) {
   const navigation = useNavigation();
   const wording = useWording();
-  const prediction = useSelector((state) => selectPredictionByKey(state, predictionKey));
-  const id = prediction?.matchId;
-  // The feed's copy adds the minute and the red cards.
-  const heard = useSelector(
-    (state) => id && !isSettled(prediction) && selectHeardMatch(state, id) && selectShownMatch(state, id),
-  );
+  const [prediction, match] = useSelector((state) => selectRow(state, predictionKey), shallowEqual);
   if (!prediction) return null;
 
-  const match = heard || prediction.match;
+  const tone = isUnderWay(match) ? 'live' : 'text';
+  const status = (match.status !== 'FINISHED' || match.awarded) && wording.status(match);
+  const label = [wording.matchLine(match), status, ...Object.values(describeOutcome(prediction, wording))];
   return (
     <Row
-      testID={`${isSetAside(prediction) ? 'set-aside' : 'prediction'}-${id}`}
-      label={[wording.matchLine(match), ...Object.values(describeOutcome(prediction, wording))].join(', ')}
-      onPress={() => navigation.navigate('PoolEntry', { id })}
+      testID={`${isSetAside(prediction) ? 'set-aside' : 'prediction'}-${match.id}`}
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('PoolEntry', { id: match.id })}
       style={styles.row}
     >
-      <Text variant="caption" tone="muted">
-        {[wording.round(match), isPending(prediction) && wording.t('pool.pending')]
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
-      <Scoreline match={match} />
+      <View style={styles.line}>
+        <MatchLine match={match}>
+          <Text variant="title" tone={tone} style={styles.result}>
+            {wording.result(match).replace(' ', '\n')}
+            {status && <Text variant="caption" tone={tone}>{`\n${status}`}</Text>}
+          </Text>
+        </MatchLine>
+      </View>
       <PredictionOutcome prediction={prediction} />
     </Row>
   );
 });
 
-const styles = StyleSheet.create({ row: { flexDirection: 'column', alignItems: 'stretch', gap: 4 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'column', alignItems: 'stretch', gap: 4, paddingVertical: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  result: { minWidth: 48, maxWidth: '40%', fontVariant: ['tabular-nums'], textAlign: 'center' },
+});

@@ -1,28 +1,57 @@
-import { StyleSheet } from 'react-native';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FactRow, Heading, useWording } from '../../components/common';
+import { Disclosure, FactRow, IconButton, Text, useWording } from '../../components/common';
 import { roundTitle } from '../../i18n/poolWording';
 import { selectTally } from '../../redux/pool';
-import { GUTTER } from '../../theme';
-import { ShareScore } from './ShareScore';
+import { GUTTER, themedStyles } from '../../theme';
+import { useShareScore } from './usePoolShare';
 
-export function Totals() {
+export const Totals = memo(function Totals() {
+  const styles = useStyles();
   const wording = useWording();
   const { t } = wording;
+  const shareScore = useShareScore();
   const { total, counts, rounds } = useSelector(selectTally);
-  return (
-    <>
-      <Heading title={`${t('pool.yourPoints')}: ${total}`} tone="accentText" />
-      {Object.entries(counts).map(([verdict, count]) => (
-        <FactRow key={verdict} title={t(`pool.verdicts.${verdict}`)} value={count} />
-      ))}
-      <ShareScore style={styles.share} />
-      <Heading title={t('pool.byRound')} />
-      {rounds.map((round) => (
-        <FactRow key={roundTitle(round, wording)} title={roundTitle(round, wording)} value={round.points} />
-      ))}
-    </>
+  const [showsRounds, setShowsRounds] = useState(false);
+  const figure = (title, value, tone) => (
+    <View key={title} accessible aria-label={`${title}: ${value}`} style={styles.figure}>
+      <Text variant="score" tone={tone}>
+        {value}
+      </Text>
+      <Text variant="caption" tone={tone ?? 'muted'} maxFontSizeMultiplier={1.15} style={styles.title}>
+        {title}
+      </Text>
+    </View>
   );
-}
+  return (
+    <View style={styles.totals}>
+      <View style={styles.figures}>
+        {figure(t('pool.pointsTitle'), total, 'accentText')}
+        {Object.entries(counts).map(([verdict, count]) => figure(t(`pool.verdicts.${verdict}`), count))}
+      </View>
+      <View style={styles.actions}>
+        <Disclosure
+          title={t('pool.byRound')}
+          isOpen={showsRounds}
+          onToggle={setShowsRounds}
+          style={styles.fill}
+        />
+        <IconButton icon="share-2" label={t('pool.shareScore')} onPress={shareScore} />
+      </View>
+      {showsRounds &&
+        rounds.map((round) => (
+          <FactRow key={roundTitle(round, wording)} title={roundTitle(round, wording)} value={round.points} />
+        ))}
+    </View>
+  );
+});
 
-const styles = StyleSheet.create({ share: { marginHorizontal: GUTTER, marginTop: GUTTER } });
+const useStyles = themedStyles((roles) => ({
+  totals: { backgroundColor: roles.surface },
+  figures: { flexDirection: 'row', paddingTop: 10, paddingHorizontal: 4 },
+  figure: { flex: 1, alignItems: 'center' },
+  title: { textAlign: 'center' },
+  actions: { flexDirection: 'row', paddingLeft: GUTTER },
+  fill: { flex: 1 },
+}));

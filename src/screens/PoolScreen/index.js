@@ -7,13 +7,17 @@ import { Family } from './Family';
 import { History } from './History';
 import { OpenMatches } from './OpenMatches';
 
+// Naming a page only as it is drawn keeps its modules from running until its segment is opened.
+const HistoryPage = () => <History />;
+const FamilyPage = () => <Family />;
+
 export function PoolScreen({ navigation }) {
   const { t } = useWording();
   const [index, setIndex] = useState(0);
   const segments = [
     { key: 'matches', title: t('pool.matches'), Page: OpenMatches },
-    { key: 'history', title: t('pool.history'), Page: History },
-    { key: 'family', title: t('family.title'), Page: Family },
+    { key: 'history', title: t('pool.history'), Page: HistoryPage },
+    { key: 'family', title: t('family.title'), Page: FamilyPage },
   ];
   const actions = (
     <>

@@ -2,8 +2,12 @@ import { useStore } from 'react-redux';
 import { useShare, useWording } from '../../components/common';
 import { shareText } from '../../device';
 import { selectPublisher } from '../../redux/news';
+import { selectTally } from '../../redux/pool';
 
-/** Gives `share(lines, ...after)`, which signs the lines with the app's name and the newspaper's. */
+/**
+ * Gives `share(lines, ...after)`, which signs the lines with the app's name and the newspaper's, and resolves to
+ * whether they went out.
+ */
 export function usePoolShare() {
   const store = useStore();
   const share = useShare();
@@ -13,5 +17,15 @@ export function usePoolShare() {
       .filter(Boolean)
       .join(' · ');
     return share(shareText([...lines, '', signature, ...after].join('\n')));
+  };
+}
+
+export function useShareScore() {
+  const store = useStore();
+  const share = usePoolShare();
+  const { t } = useWording();
+  return () => {
+    const { total, counts } = selectTally(store.getState());
+    return share([t('pool.sharedScore', { ...counts, points: t('pool.points', { count: total }) })]);
   };
 }

@@ -1,45 +1,62 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Chip, Dialog, Text, useWording } from '../../components/common';
-import { ChangeCounts } from '../../components/pool';
-import { IMPORT_FATES } from '../../pool/backup';
-import { importAsOther, importAsOwn } from '../../redux/pool/backup';
+import { MessageReport } from '../../components/pool';
+import { IMPORT_ACTIONS } from '../../pool/backup';
+import { importAsOwn } from '../../redux/pool/backup';
+import { addMessages, selectMyName } from '../../redux/pool/family';
 
-/** Asks whose a backup is, and shows what importing it as theirs will do. */
-export function ImportDialog({ preview: { backup, own, other, seemsOwn }, onClose }) {
-  const dispatch = useDispatch();
+/** What importing a backup as the fan's own will do, under a warning if it seems to be someone else's. */
+function OwnImport({ preview: { backup, own, seemsOwn } }) {
   const { t } = useWording();
-  const [isOwn, setOwn] = useState(seemsOwn || !other);
   const { me, players } = backup.family;
-
-  const { hasChanges } = isOwn ? own : other;
-  const confirm = isOwn
-    ? { title: t('backup.confirm'), onPress: () => dispatch(importAsOwn(backup)) }
-    : { title: t('family.confirm'), onPress: () => dispatch(importAsOther(backup)) };
-  const ownLines = [
+  const myName = useSelector(selectMyName);
+  const names = { owner: me?.name, name: myName };
+  const warning = names.owner && myName ? 'backup.notYoursNamed' : 'backup.notYours';
+  const lines = [
     !own.hasChanges && t('backup.nothing'),
-    ...IMPORT_FATES.map(
-      (fate) => own.plan[fate].length > 0 && t(`backup.fates.${fate}`, { count: own.plan[fate].length }),
+    ...IMPORT_ACTIONS.map(
+      (action) => own.counts[action] > 0 && t(`backup.actions.${action}`, { count: own.counts[action] }),
     ),
     players.length > 0 && t('backup.players', { count: players.length }),
   ];
   return (
+    <>
+      {!seemsOwn && (
+        <Text role="alert" tone="danger">
+          {t(warning, names)}
+        </Text>
+      )}
+      {lines.filter(Boolean).map((line) => (
+        <Text key={line}>{line}</Text>
+      ))}
+    </>
+  );
+}
+
+/** Asks whose a backup is, and shows what importing it as theirs will do. */
+export function ImportDialog({ preview, onClose }) {
+  const dispatch = useDispatch();
+  const { t } = useWording();
+  const { backup, own, other, seemsOwn } = preview;
+  const [isOwn, setOwn] = useState(seemsOwn || !other);
+  const name = backup.family.me?.name;
+  const confirm = isOwn
+    ? own.hasChanges && { title: t('backup.confirm'), onPress: () => dispatch(importAsOwn(backup)) }
+    : other.counts && { title: t('family.confirm'), onPress: () => dispatch(addMessages([other.message])) };
+  return (
     <Dialog
       title={t('backup.import')}
-      body={me?.name ? t('backup.whoseNamed', { name: me.name }) : t('backup.whose')}
-      confirm={hasChanges ? confirm : undefined}
+      body={name ? t('backup.whoseNamed', { name }) : t('backup.whose')}
+      confirm={confirm}
       onClose={onClose}
     >
       <View style={styles.choices}>
         <Chip title={t('backup.mine')} isSelected={isOwn} onPress={() => setOwn(true)} />
         {other && <Chip title={t('backup.theirs')} isSelected={!isOwn} onPress={() => setOwn(false)} />}
       </View>
-      {isOwn ? (
-        ownLines.filter(Boolean).map((line) => <Text key={line}>{line}</Text>)
-      ) : (
-        <ChangeCounts report={other.reports[0]} />
-      )}
+      {isOwn ? <OwnImport preview={preview} /> : <MessageReport report={other} />}
     </Dialog>
   );
 }

@@ -27,7 +27,10 @@ export function NameForm({ id, action, onSaved, onClose }) {
       error={isRefused && t('pool.refusal.noName')}
       action={action ?? t('pool.save')}
       value={text}
-      onChangeText={setText}
+      onChangeText={(typed) => {
+        setText(typed);
+        setRefused(false);
+      }}
       maxLength={MAX_NAME_LENGTH}
       autoCapitalize="words"
       onSubmit={save}

@@ -40,7 +40,7 @@ export function PasteForm({ onClose }) {
       {preview && !preview.refusal && (
         <PastePreview
           preview={preview}
-          onConfirm={async () => (await dispatch(addMessages(preview.messages))) && onClose()}
+          onConfirm={async (messages) => (await dispatch(addMessages(messages))) && onClose()}
           onClose={() => setPreview(null)}
         />
       )}

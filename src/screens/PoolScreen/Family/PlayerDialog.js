@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { Button, Dialog, Text, useWording } from '../../../components/common';
-import { usePoolName } from '../../../components/pool';
-import { pickKey } from '../../../pool';
-import { acceptLate, removePlayer, selectLatePicks } from '../../../redux/pool/family';
-import { LatePick } from './LatePick';
+import { useSelector } from 'react-redux';
+import { Button, Dialog, Text, useFirstScreenful, useWhen, useWording } from '../../../components/common';
+import { PickRow, usePoolName } from '../../../components/pool';
+import { ME, selectLockedPicks, selectRanking, selectSentAt } from '../../../redux/pool/family';
 
-/** Another player: renaming them, removing them, and deciding on their late picks. */
-export function PlayerDialog({ id, onRename, onClose }) {
-  const dispatch = useDispatch();
-  const { t } = useWording();
+/** A player's locked picks and the points for each, with the buttons that rename and remove them. */
+export function PlayerDialog({ id, round, onRename, onRemove, onClose }) {
+  const { t, matchLine } = useWording();
+  const when = useWhen();
   const name = usePoolName(id);
-  const latePicks = useSelector((state) => selectLatePicks(state, id));
+  const sentAt = useSelector((state) => selectSentAt(state, id));
+  const missing = useSelector((state) => selectRanking(state, round).find((row) => row.id === id)?.missing);
+  const picks = useSelector((state) => selectLockedPicks(state, id, round));
+  const shownCount = useFirstScreenful(10);
   const [isAskingToRemove, setAskingToRemove] = useState(false);
 
   if (isAskingToRemove) {
@@ -20,38 +21,46 @@ export function PlayerDialog({ id, onRename, onClose }) {
       <Dialog
         title={t('family.removeTitle', { name })}
         body={t('family.removeBody')}
-        confirm={{ title: t('family.remove'), tone: 'danger', onPress: () => dispatch(removePlayer(id)) }}
+        confirm={{ title: t('family.remove'), tone: 'danger', onPress: onRemove }}
         onClose={onClose}
       />
     );
   }
   return (
     <Dialog title={name} onClose={onClose}>
+      {sentAt !== undefined && (
+        <Text variant="figure" tone={missing > 0 ? 'warningText' : 'muted'}>
+          {t('family.sentAt', { when: when(sentAt) })}
+          {missing > 0 && `\n${t('family.missingHint', { count: missing })}`}
+        </Text>
+      )}
       <View style={styles.pair}>
         <Button kind="outlined" title={t('family.rename')} onPress={onRename} style={styles.grow} />
-        <Button
-          kind="outlined"
-          tone="danger"
-          title={t('family.remove')}
-          onPress={() => setAskingToRemove(true)}
-          style={styles.grow}
-        />
+        {id !== ME && (
+          <Button
+            kind="outlined"
+            tone="danger"
+            title={t('family.remove')}
+            onPress={() => setAskingToRemove(true)}
+            style={styles.grow}
+          />
+        )}
       </View>
-      {latePicks.length > 0 && <Text variant="figure">{t('family.lateHint')}</Text>}
-      {latePicks.length > 1 && (
-        <Button
-          title={t('family.acceptAll')}
-          disabled={latePicks.every(({ late }) => late.isAccepted)}
-          onPress={() => dispatch(acceptLate(id, latePicks.map(pickKey), true))}
-        />
-      )}
-      {latePicks.map((pick) => (
-        <LatePick
-          key={pickKey(pick)}
-          pick={pick}
-          onPress={() => dispatch(acceptLate(id, [pickKey(pick)], !pick.late.isAccepted))}
-        />
-      ))}
+      <View style={styles.columns}>
+        <Text variant="label" tone="muted" style={styles.shrink}>
+          {t(picks.length > 0 ? 'family.resultColumn' : 'family.noLockedPicks')}
+        </Text>
+        {picks.length > 0 && (
+          <Text variant="label" tone="muted">
+            {t('family.pickColumn')}
+          </Text>
+        )}
+      </View>
+      <View>
+        {picks.slice(0, shownCount).map(({ match, pick }) => (
+          <PickRow key={match.id} title={matchLine(match)} pick={pick} match={match} style={styles.pick} />
+        ))}
+      </View>
     </Dialog>
   );
 }
@@ -59,4 +68,7 @@ export function PlayerDialog({ id, onRename, onClose }) {
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  columns: { flexDirection: 'row', justifyContent: 'space-between', gap: 8, paddingTop: 8 },
+  pick: { paddingHorizontal: 0 },
 });

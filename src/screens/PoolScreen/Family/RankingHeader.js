@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
-import { Chip, Heading, IconButton, useWording } from '../../../components/common';
+import { Chip, Heading, IconButton, useCalendar, useWording } from '../../../components/common';
 import { roundTitle } from '../../../i18n/poolWording';
-import { selectPlayerName, selectRanking, selectRounds } from '../../../redux/pool/family';
+import { selectOwnName, selectRanking, selectRounds, selectSentAt } from '../../../redux/pool/family';
 import { GUTTER } from '../../../theme';
 import { usePoolShare } from '../usePoolShare';
 
@@ -10,6 +10,7 @@ export function RankingHeader({ round, onChooseRound }) {
   const store = useStore();
   const wording = useWording();
   const { t } = wording;
+  const calendar = useCalendar();
   const share = usePoolShare();
   const rounds = useSelector(selectRounds);
   const choices = [
@@ -20,14 +21,13 @@ export function RankingHeader({ round, onChooseRound }) {
   function shareRanking() {
     const state = store.getState();
     const rows = selectRanking(state, round);
-    const lines = rows.map(({ id, rank, points, exact }) =>
-      t('family.sharedRow', {
-        rank,
-        name: selectPlayerName(state, id) || t('family.me'),
-        points: t('pool.points', { count: points }),
-        exact,
-      }),
-    );
+    const lines = rows.map(({ id, rank, points, exact, missing }) => {
+      const name = selectOwnName(state, id) || t('family.me');
+      const line = t('family.sharedRow', { rank, name, points: t('pool.points', { count: points }), exact });
+      if (missing === 0) return line;
+      const day = calendar.shortDay(selectSentAt(state, id));
+      return `${line} · ${t('family.sharedMissing', { count: missing, day })}`;
+    });
     const title = t('family.sharedRanking', { round: choices.find(({ order }) => order === round)?.title });
     share([
       title,

@@ -1,32 +1,30 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Row, Tag, Text, useWording } from '../../../components/common';
+import { Row, Tag, Text, useWhen, useWording } from '../../../components/common';
 import { usePoolName } from '../../../components/pool';
-import { ME, selectRanking, selectUnacceptedCount } from '../../../redux/pool/family';
+import { ME, selectRanking, selectSentAt } from '../../../redux/pool/family';
 import { themedStyles } from '../../../theme';
-
-// A goal rewords every row with the same few counts, and each look-up is slow on a cheap phone.
-const counted = weakMapMemoize((t, key, count) => t(key, { count }));
 
 export const RankingRow = memo(function RankingRow({ place, round, onPress }) {
   const styles = useStyles();
   const { t } = useWording();
   const row = useSelector((state) => selectRanking(state, round)[place], shallowEqual);
-  const { id, rank, points, provisional, exact } = row ?? {};
+  const { id, rank, points, provisional, exact, missing } = row ?? {};
   const name = usePoolName(id);
-  const lateCount = useSelector((state) => selectUnacceptedCount(state, id));
-  // The last place may hear that a player is gone before the list does.
+  const when = useWhen();
+  const sentAt = useSelector((state) => selectSentAt(state, id));
+  // When a player is removed, the last row is updated before the list drops it.
   if (!row) return null;
 
-  const exacts = counted(t, 'family.exacts', exact);
-  const inPlay = provisional > 0 && counted(t, 'family.inPlay', provisional);
-  const late = lateCount > 0 && counted(t, 'family.lateCount', lateCount);
+  const exacts = t('family.exacts', { count: exact });
+  const inPlay = provisional > 0 && t('family.inPlay', { count: provisional });
+  const sent = sentAt !== undefined && t('family.sentAt', { when: when(sentAt) });
+  const outdated = missing > 0 && t('family.missing', { count: missing });
   return (
     <Row
       testID={`rank-${id}`}
-      label={[`${rank}. ${name}`, counted(t, 'pool.points', points), exacts, inPlay, late]
+      label={[`${rank}. ${name}`, t('pool.points', { count: points }), exacts, inPlay, outdated, sent]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(id)}
@@ -38,9 +36,9 @@ export const RankingRow = memo(function RankingRow({ place, round, onPress }) {
       <View style={styles.player}>
         <Text variant="title">{name}</Text>
         <Text variant="caption" tone="muted">
-          {inPlay ? `${exacts} · ${inPlay}` : exacts}
+          {[exacts, inPlay, sent].filter(Boolean).join(' · ')}
         </Text>
-        {late && <Tag kind="warning" title={late} />}
+        {outdated && <Tag kind="warning" icon="clock" title={outdated} />}
       </View>
       <Text variant="score" tone={inPlay ? 'live' : 'text'}>
         {points}

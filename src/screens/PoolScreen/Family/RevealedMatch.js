@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon, Row, Text, useCalendar, useWording } from '../../../components/common';
 import { Scoreline } from '../../../components/football';
-import { PickRows } from '../../../components/pool';
+import { MatchPicks } from '../../../components/pool';
+import { selectPoolMatch } from '../../../redux/pool';
 import { selectShownMatch } from '../../../redux/tournament';
 
 /** A locked match, which a tap opens to show everyone's picks. */
 export const RevealedMatch = memo(function RevealedMatch({ id }) {
   const { t, matchLine, round } = useWording();
   const calendar = useCalendar();
-  const match = useSelector((state) => selectShownMatch(state, id));
+  const match = useSelector((state) => selectShownMatch(state, id) ?? selectPoolMatch(state, id));
   const [isOpen, setOpen] = useState(false);
   if (!match) return null;
   return (
@@ -29,7 +30,7 @@ export const RevealedMatch = memo(function RevealedMatch({ id }) {
         </View>
         <Scoreline match={match} />
       </Row>
-      {isOpen && <PickRows id={id} />}
+      {isOpen && <MatchPicks id={id} />}
     </>
   );
 });

@@ -6,7 +6,7 @@ import { StorageProblem, useFamily } from '../../../components/pool';
 import { paths } from '../../../feed';
 import {
   loadFamily,
-  ME,
+  removePlayer,
   selectFamilyProblem,
   selectOtherPlayerCount,
   selectRevealedIds,
@@ -45,20 +45,23 @@ export const Family = memo(function Family() {
   );
 
   // The form is at the top, where the keyboard cannot cover it.
-  const rename = useCallback((id) => {
+  function rename(id) {
     setOpenId(null);
     setRenamedId(id);
     list.current.scrollToOffset({ offset: 0 });
-  }, []);
+  }
 
-  const openPlayer = useCallback((id) => (id === ME ? rename(id) : setOpenId(id)), [rename]);
+  function remove(id) {
+    if (renamedId === id) setRenamedId(null);
+    dispatch(removePlayer(id));
+  }
 
   const renderItem = useCallback(
     ({ item: { place, matchId } }) => {
-      if (place !== undefined) return <RankingRow place={place} round={round} onPress={openPlayer} />;
+      if (place !== undefined) return <RankingRow place={place} round={round} onPress={setOpenId} />;
       return matchId ? <RevealedMatch id={matchId} /> : <Heading title={t('family.everyonesPicks')} />;
     },
-    [openPlayer, round, t],
+    [round, t],
   );
 
   const header = useMemo(
@@ -96,7 +99,15 @@ export const Family = memo(function Family() {
         windowSize={2}
         empty={{ icon: 'users', title: t('family.empty'), body: t('family.emptyHint') }}
       />
-      {openId && <PlayerDialog id={openId} onRename={() => rename(openId)} onClose={() => setOpenId(null)} />}
+      {openId && (
+        <PlayerDialog
+          id={openId}
+          round={round}
+          onRename={() => rename(openId)}
+          onRemove={() => remove(openId)}
+          onClose={() => setOpenId(null)}
+        />
+      )}
     </>
   );
 });

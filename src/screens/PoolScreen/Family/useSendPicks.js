@@ -1,34 +1,43 @@
 import { useDispatch, useStore } from 'react-redux';
 import { useCalendar, useWording } from '../../../components/common';
-import { isSetAside } from '../../../pool';
+import { pickLine } from '../../../i18n/poolWording';
+import { isSetAside, isSettled } from '../../../pool';
+import { writeCode } from '../../../pool/family';
 import { selectOpenIds, selectPredictions } from '../../../redux/pool';
-import { issueCode, selectMyName } from '../../../redux/pool/family';
-import { dayLines } from '../dayLines';
+import { sendPicks } from '../../../redux/pool/family';
 import { usePoolShare } from '../usePoolShare';
 
-/** A kickoff on the day that the chat is talking about: that of the next prediction to lock, or else the last. */
-function kickoffToShow(state) {
+/** The predictions of the day that the chat is talking about: that of the next one to lock, or else the last. */
+function predictionsToList(state, calendar) {
   const standing = selectPredictions(state).filter((prediction) => !isSetAside(prediction));
   const isNext = ({ matchId, match }) => !match.awaitingNewTime && selectOpenIds(state).includes(matchId);
-  return (standing.find(isNext) ?? standing.at(-1))?.match.kickoffUtc;
+  const dayOf = ({ match }) => calendar.day(match.kickoffUtc);
+  const next = standing.find(isNext) ?? standing.at(-1);
+  return standing.filter((prediction) => dayOf(prediction) === dayOf(next));
 }
 
 /** Gives the function that hands the fan's message to the share sheet. */
 export function useSendPicks() {
   const dispatch = useDispatch();
   const store = useStore();
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const calendar = useCalendar();
   const share = usePoolShare();
-  return async () => {
-    const code = await dispatch(issueCode());
-    if (!code) return;
-    const state = store.getState();
-    const name = selectMyName(state);
-    const kickoff = kickoffToShow(state);
-    const lines = kickoff
-      ? [t('family.messageDay', { name, day: calendar.longDay(kickoff) }), ...dayLines(state, kickoff)]
-      : [t('family.messageEmpty', { name })];
-    await share(lines, t('family.messageHint'), code);
-  };
+
+  const lineOf = (prediction) =>
+    pickLine(prediction, wording) +
+    (isSettled(prediction) ? ` (${t('pool.points', { count: prediction.points })})` : '');
+
+  function send(message) {
+    const { name } = message;
+    const listed = predictionsToList(store.getState(), calendar);
+    const title =
+      listed.length > 0
+        ? t('family.messageDay', { name, day: calendar.longDay(listed[0].match.kickoffUtc) })
+        : t('family.messageEmpty', { name });
+    const way = [t('screens.More'), t('screens.Pool'), t('family.title'), t('family.paste')].join(' → ');
+    return share([title, ...listed.map(lineOf)], t('family.messageHint', { way }), writeCode(message));
+  }
+  return () => dispatch(sendPicks(send));
 }

@@ -7,9 +7,9 @@ export const teamsOf = ({ homeTeamId, awayTeamId }) =>
 
 /**
  * The pick with its sides as the match has them, or null if it is for other teams.
- * One that names no teams, as release 1.0.0 kept them, takes the first that its match has.
+ * Release 1.0.0 stored no teams, so a pick without them takes the match's.
  */
-export function facing(pick, match) {
+export function alignedTo(pick, match) {
   if (!hasTeams(pick)) return hasTeams(match) ? { ...pick, ...teamsOf(match) } : pick;
   if (pick.homeTeamId === match.homeTeamId && pick.awayTeamId === match.awayTeamId) return pick;
   if (pick.homeTeamId !== match.awayTeamId || pick.awayTeamId !== match.homeTeamId) return null;
@@ -25,4 +25,4 @@ export const byPickKey = (picks) => new Map(picks.map((pick) => [pickKey(pick), 
 export const isSameScore = (a, b) => a?.home === b?.home && a?.away === b?.away;
 
 /** Whether two picks give the same teams the same goals. */
-export const isSamePick = (a, b) => isSameScore(facing(a, b), b);
+export const isSamePick = (a, b) => isSameScore(alignedTo(a, b), b);
