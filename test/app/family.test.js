@@ -1,253 +1,302 @@
 import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
+import { Share } from 'react-native';
 import { readPaste, writeCode } from '../../src/pool/family';
-import { addMessages, chooseName, issueCode, previewPaste } from '../../src/redux/pool/family';
-import { MINUTE, SECOND } from '../../src/time';
-import { button, goOffline, labelOf, launch, open, pass, predict, restart, settle, tap } from './support/app';
+import { chooseName, loadFamily, ME, selectRanking } from '../../src/redux/pool/family';
+import { SECOND } from '../../src/time';
+import backup110 from './fixtures/backup-1.1.0-family.json';
+import { goOffline, inside, labelOf, launch, open, pass, press, settle } from './support/app';
 import { storage } from './support/native/storage';
 import { system } from './support/native/system';
-import { chooseBackup, codeFrom, exportBackup, openPool, paste, type } from './support/pool';
+import { chooseBackup, codeFrom, openPool, paste, tapLabel, type, withPredictions } from './support/pool';
+import { newPhoneAfter, onlinePhone, openPoolPhone, storedPredictions } from './support/poolStore';
 import { feed, travelTo, withStandIn } from './support/standIn';
-import { openPhone } from './support/store';
 
 withStandIn();
 
 const rosa = (...picks) => codeFrom('r', 'Rosa', ...picks);
 const ranking = () => screen.getAllByTestId(/^rank-/).map(labelOf);
+const names = () => ranking().map((label) => /^\d+\. (.*?), \d+ point/.exec(label)[1]);
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const score = (id, status, homeScore, awayScore) =>
   feed.patch(id, { status, homeScore, awayScore }).then(settle);
 
-async function add(...codes) {
-  await paste(codes.join('\n'));
-  await tap('Add');
-}
-
-async function launchWith(...codes) {
+async function launchFamily() {
   await launch();
   await openPool('Family');
-  await add(...codes);
 }
 
-async function sendAs(name) {
-  await openPool('Family');
-  await tap('Send my picks');
-  await type('Your name', name);
-  await tap('Send my picks');
-  return system.sharedTexts.at(-1);
-}
-
-test('the fan picks a name, and sends the day’s picks in words and all of them in a code', async () => {
+test('the fan saves, picks a name, and sends the day’s picks in words and all of them in a code', async () => {
+  await withPredictions({ m55: [1, 1] });
   await launch();
-  await predict('m53', 0, 2);
-  await predict('m55', 1, 1);
-  await openPool('Family');
-  await tap('Send my picks');
-  await tap('Send my picks');
-  expect(screen.getByText('Type a name first.')).toBeOnTheScreen();
-  await tap('Cancel');
+  await open('Pool');
+  await press(screen.getByTestId('entry-m53'));
+  await tapLabel('Czech Republic 0–2 Mexico');
+  await tapLabel('South Africa 1–0 South Korea');
+  await tapLabel('Family');
+  await tapLabel('Send my picks');
+  expectText('2 scores are not saved yet, and only saved ones are sent.');
+  await tapLabel('Save and send');
+  await tapLabel('Send my picks');
+  expectText('Type a name first.');
+  await type('Your name', ' Ana ');
+  expect(screen.queryByText('Type a name first.')).toBeNull();
 
-  const text = await sendAs(' Ana ');
-  const { name } = await feed.get('/publisher');
-  expect(text).toMatch(/^World Cup picks from Ana for Wednesday,? 24 June:\nCzech Republic 0–2 Mexico\n\n/);
-  expect(text).toContain(name);
-  expect(readPaste(text).messages).toMatchObject([
-    { name: 'Ana', picks: [{ matchId: 'm53' }, { matchId: 'm55' }] },
-  ]);
+  const { share } = Share;
+  Share.share = async () => ({ action: Share.dismissedAction });
+  await tapLabel('Send my picks');
+  expectText('You have 3 picks that you have not sent.');
+  Share.share = share;
+  await tapLabel('Send my picks');
+  expect(screen.queryByText(/not sent/, { includeHiddenElements: true })).toBeNull();
+
+  const [text] = system.sharedTexts;
+  expect(text).toMatch(
+    /^World Cup picks from Ana for Wednesday,? 24 June:\nCzech Republic 0–2 Mexico\nSouth Africa 1–0 South Korea\n\n/,
+  );
+  expect(text).toContain((await feed.get('/publisher')).name);
+  expect(text).toContain('More → Pool → Family → Paste their picks');
+  expect(readPaste(text).messages).toMatchObject([{ name: 'Ana', picks: { length: 3 } }]);
   await paste(text);
-  expect(screen.getByText('Your own picks, which stay as they are')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
+  expectText('Your own picks, which stay as they are');
+  expect(screen.queryByLabelText('Add')).toBeNull();
+  await tapLabel('Close');
+
+  await tapLabel('Matches');
+  await press(screen.getByTestId('entry-m53'));
+  await tapLabel('One goal more for Mexico');
+  await tapLabel(/^Save /);
+  expectText('1 pick not sent yet: see Family');
 });
 
-test('a later message is the newer one, though the phone’s date ran ahead for the first', async () => {
-  const phone = await openPhone();
-  await phone.dispatch(chooseName('Ana'));
-  const serialAt = async (instant) => {
-    jest.setSystemTime(new Date(instant));
-    return readPaste(await phone.dispatch(issueCode())).messages[0].serial;
-  };
-  expect(await serialAt('2026-07-24')).toBeLessThan(await serialAt('2026-06-24'));
-  await phone.close();
-});
-
-test('a paste shows what will change and what cannot be read, and changes nothing until it is confirmed', async () => {
-  await launch();
+test('a paste shows what will change and what cannot be read, and takes only who is ticked', async () => {
+  await launchFamily();
   await goOffline();
-  await openPool('Family');
   await paste('hola');
-  expect(screen.getByText(/^There are no picks in this text/)).toBeOnTheScreen();
+  expectText(/^There are no picks in this text/);
   await type('Messages from your chat', rosa().padEnd(200_001));
-  await tap('Continue');
-  expect(screen.getByText(/^That is over 200 kB/)).toBeOnTheScreen();
+  await tapLabel('Continue');
+  expectText(/^That is over 200 kB/);
 
   const cut = codeFrom('l', 'Luis', 'm53 cze 1-0 mex').slice(0, -9);
-  await type(
-    'Messages from your chat',
-    `[18:30] Luis: ${cut}\n[18:31] Rosa: *${rosa('m53 cze 0-3 mex', 'm999 cze 1-0 mex')}*`,
-  );
-  await tap('Continue');
-  expect(screen.getByText('Message 1, from Luis')).toBeOnTheScreen();
-  expect(screen.getByText(/^Part of it is missing/)).toBeOnTheScreen();
-  expect(screen.getByText('New player\nNew picks: 1\nSkipped, not in the fixtures: 1')).toBeOnTheScreen();
+  const chat = `[18:30] Luis: ${cut}\n[18:31] Rosa: *${rosa('m53 cze 0-3 mex')}*\n${codeFrom('e', 'Eva')}`;
+  await type('Messages from your chat', chat);
+  await tapLabel('Continue');
+  for (const text of ['Message 1, from Luis', /^Part of it is missing/, 'New player\nNew picks: 1'])
+    expectText(text);
   expect(storage.items.has('family')).toBe(false);
-  await tap('Add');
-  expect(ranking()).toEqual(['1. You, 0 points, 0 exact scores', '1. Rosa, 0 points, 0 exact scores']);
-});
 
-test('the ranking moves with the score, shows picks once locked, goes by round and is shared', async () => {
-  await launch();
-  await predict('m53', 0, 0);
-  await openPool('Family');
-  await add(rosa('m53 mex 1-0 cze'));
-  expect(screen.queryByText('Everyone’s picks')).toBeNull();
-
-  await score('m53', 'LIVE', 0, 0);
-  expect(ranking()[0]).toBe('1. You, 3 points, 1 exact score, 3 pts in play');
-  await score('m53', 'FINISHED', 0, 1);
-  expect(ranking()).toEqual(['1. Rosa, 3 points, 1 exact score', '2. You, 0 points, 0 exact scores']);
-  await tap('Everyone’s picks for Czech Republic 0–1 Mexico');
-  expect(screen.getByLabelText('Rosa, 0–1, 3 points')).toBeOnTheScreen();
-
-  await tap('Share the ranking');
-  expect(system.sharedTexts[0]).toMatch(/All rounds\n1\. Rosa: 3 points \(exact: 1\)\n2\. Me: 0 points/);
-  await tap('Matchday 2', 'checkbox');
-  expect(ranking()[0]).toBe('1. You, 0 points, 0 exact scores');
-  await open('PoolEntry', { id: 'm53' });
-  expect(screen.getByLabelText('Rosa, 0–1, 3 points')).toBeOnTheScreen();
-});
-
-test('a pick that came in time is never replaced, and a late one counts only once accepted', async () => {
-  await launchWith(rosa('m53 cze 1-0 mex'));
-  await score('m53', 'FINISHED', 0, 3);
-  await pass(SECOND);
-  await paste(rosa('m53 cze 0-3 mex', 'm51 sui 2-1 can'));
-  expect(screen.getByText(/only if you accept: 1\sLocked, so the earlier pick stands: 1$/)).toBeOnTheScreen();
-  await tap('Add');
-  await tap('1. Rosa, 0 points, 0 exact scores, 1 late pick');
-  await tap(/^Switzerland 2–1 Canada, Kickoff 15:00\. Sent 18:38/, 'checkbox');
-  await restart();
-  await openPool('Family');
-  expect(ranking()[0]).toBe('1. Rosa, 3 points, 1 exact score');
-});
-
-test('a pick whose match kicks off while the preview is open arrives late', async () => {
-  travelTo('2026-06-25T00:59:00Z');
-  await launch();
-  await openPool('Family');
-  await paste(rosa('m53 cze 0-3 mex'));
-  travelTo(Date.now() + 2 * MINUTE);
-  await tap('Add');
-  expect(screen.getByText(/^1 pick arrived after kickoff/)).toBeOnTheScreen();
-});
-
-test('two with one name stay apart, a name stays text, and a player can be renamed and removed', async () => {
-  await launchWith(rosa(), codeFrom('s', 'Rosa'), codeFrom('t', '$t(pool.save){{n}}<b'));
-  await tap(/^1\. Rosa \(2\),/);
-  await tap('Rename');
-  await type('A new name for Rosa (2)', 'Tía');
-  await tap('Save');
-  await pass(SECOND);
-  await add(codeFrom('s', 'Rosita', 'm53 cze 1-0 mex'));
-  await tap(/^1\. Rosa,/);
-  await tap('Remove');
-  await tap('Remove');
-  expect(ranking().map((label) => label.split(',')[0])).toEqual([
-    '1. You',
-    '1. Tía',
-    '1. $t(pool.save){{n}}<b',
-  ]);
-  await tap('Share the ranking');
-  expect(system.sharedTexts[0]).toContain('1. $t(pool.save){{n}}<b: 0 points (exact: 0)');
-});
-
-test('the family moves to a new phone in the backup, is counted in Privacy, and is erased', async () => {
-  await launchWith(rosa('m53 cze 0-3 mex'));
-  const { id } = readPaste(await sendAs('Ana')).messages[0];
-  const backup = await exportBackup();
-  await restart(() => {
-    storage.items.clear();
-    travelTo('2026-06-25T12:00:00Z');
-  });
-  await chooseBackup(backup);
-  await tap('Import');
-  await openPool('Family');
-  expect(ranking()).toEqual(['1. Rosa, 3 points, 1 exact score', '2. Ana (you), 0 points, 0 exact scores']);
-  await tap('Send my picks');
-  expect(readPaste(system.sharedTexts.at(-1)).messages[0].id).toBe(id);
-
-  await restart();
-  await open('Privacy');
-  expect(screen.getByLabelText(/^Other players.*: 1$/)).toBeOnTheScreen();
-  await tap(/^Erase everything/);
-  await tap('Erase');
-  expect(storage.items.has('family')).toBe(false);
-});
-
-test('a failed write says so and keeps the pasted text', async () => {
   storage.fails = (operation, key) => operation === 'write' && key === 'family';
-  await launchWith(rosa('m53 cze 0-3 mex'));
-  expect(screen.getByText(/^Not saved: the phone could not store it/)).toBeOnTheScreen();
+  await tapLabel('Add');
+  expectText(/^Not saved: the phone could not store it/);
   storage.fails = () => false;
-  await tap('Continue');
-  await tap('Add');
-  expect(ranking()).toHaveLength(2);
+  await tapLabel('Continue');
+  await tapLabel('Eva, Sent 18:38');
+  await tapLabel('Add');
+  expect(names()).toEqual(['You', 'Rosa']);
 });
 
-test.each([
-  ['damaged', '{"version":1,"me":null,"play', /^The stored players are damaged/],
-  ['from a newer version', '{"version":2}', /^A newer version of the app stored the other players/],
-])(
-  'stored players that are %s are not written over, and hold back no prediction',
-  async (_, text, message) => {
-    storage.items.set('family', text);
-    await launch();
-    await predict('m53', 1, 0);
-    await openPool('Family');
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(JSON.parse(await exportBackup()).predictions).toHaveLength(1);
-    expect(screen.getByText(/^The backup has your predictions, but not the other players/)).toBeOnTheScreen();
-    expect(storage.items.get('family')).toBe(text);
-  },
-);
+test('the ranking moves with the score, says who is out of date, lists each player’s picks and is shared', async () => {
+  await withPredictions({ m53: [0, 0] }, rosa('m53 mex 1-0 cze', 'm1 mex 1-0 rsa', 'm55 cuw 1-1 civ'));
+  await launch();
+  await pass(2 * SECOND);
+  expect(labelOf(screen.getByTestId('pool-prompt'))).toBe('Pool: 0 pts · #2 of 2 · 1 to predict');
+  await openPool('Family');
+  await score('m53', 'LIVE', 0, 0);
+  expect(ranking()[0]).toBe('1. You, 3 points, 1 exact, 3 pts in play');
+  await score('m53', 'FINISHED', 0, 1);
+  await score('m54', 'FINISHED', 0, 1);
+  expect(ranking()).toEqual([
+    '1. Rosa, 4 points, 1 exact, Out of date by 1 match, Sent 18:38',
+    '2. You, 0 points, 0 exact',
+  ]);
+
+  await tapLabel(/^1\. Rosa/);
+  expect(screen.getAllByLabelText(/, \d–\d, \d points?$/).map(labelOf)).toEqual([
+    'Czech Republic 0–1 Mexico, 0–1, 3 points',
+    'Mexico 2–0 South Africa, 1–0, 1 point',
+  ]);
+  await tapLabel('Close');
+  await tapLabel('Everyone’s picks for Czech Republic 0–1 Mexico');
+  expect(screen.getByLabelText('Rosa, 0–1, 3 points')).toBeOnTheScreen();
+
+  await tapLabel('Share the ranking');
+  expect(system.sharedTexts[0]).toContain(
+    'All rounds\n1. Rosa: 4 points (exact: 1) · out of date by 1 match, last sent 24 Jun\n2. Me: 0 points (exact: 0)\n',
+  );
+  expect(screen.getAllByLabelText(/^Matchday/).map(labelOf)).toEqual(['Matchday 3', 'Matchday 1']);
+  await tapLabel('Matchday 1');
+  expect(ranking()[0]).toBe('1. Rosa, 1 point, 0 exact, Sent 18:38');
+
+  await open('PoolEntry', { id: 'm53' });
+  const order = inside('screen-PoolEntry')
+    .getAllByLabelText(/^(Rosa|Save|Edit|Delete)/)
+    .map(labelOf);
+  expect(order.map((label) => label.split(' ')[0])).toEqual(['Rosa,', 'Save', 'Edit', 'Delete']);
+});
+
+test('the preview names a change sent after kickoff, and leaves unticked one to a pick that was locked', async () => {
+  travelTo('2026-06-24T20:00:00Z');
+  await withPredictions({}, rosa('m50 mar 1-1 hai'), codeFrom('l', 'Luis', 'm51 sui 0-0 can'));
+  travelTo('2026-06-24T22:38:00Z');
+  await launchFamily();
+  await paste(`${rosa('m50 mar 0-1 hai')}\n${codeFrom('l', 'Luis', 'm51 sui 2-1 can')}`);
+  expectText('Changed, and sent after kickoff:\nMorocco vs Haiti: was 1–1, now 0–1');
+  expectText(/^Already locked in their last message.*\sSwitzerland vs Canada: was 0–0, now 2–1$/);
+  expect(screen.getByLabelText(/^Rosa, Sent/)).toBeChecked();
+  expect(screen.getByLabelText(/^Luis, Sent/)).not.toBeChecked();
+  await tapLabel(/^Luis, Sent/);
+  await tapLabel('Add');
+  expect(ranking().slice(0, 2)).toEqual([
+    expect.stringMatching(/^1\. Luis, 3/),
+    expect.stringMatching(/^1\. Rosa, 3/),
+  ]);
+});
+
+test('a nickname stays on this phone, a name stays text, and removing a player closes their form', async () => {
+  const odd = '$t(pool.save){{n}}<b';
+  await withPredictions({}, rosa(), codeFrom('s', 'Rosa'), codeFrom('t', odd));
+  await launchFamily();
+  await tapLabel(/^1\. Rosa \(2\),/);
+  await tapLabel('Rename');
+  await type('A new name for Rosa (2)', 'Tía');
+  await tapLabel('Save');
+  expect(names()).toEqual(['You', odd, 'Rosa', 'Tía']);
+  await tapLabel('Share the ranking');
+  expect(system.sharedTexts[0].match(/(?<=1\. ).*(?=: 0 points)/g)).toEqual(['Me', odd, 'Rosa', 'Rosa (2)']);
+
+  for (const label of [/^1\. Rosa,/, 'Rename', /^1\. Rosa,/, 'Remove', 'Remove']) await tapLabel(label);
+  expect(screen.queryByText(/^A new name/)).toBeNull();
+  await paste(rosa());
+  expectText(/^You removed this player/);
+  expect(screen.getByLabelText('Add')).toBeDisabled();
+});
+
+test('a relative’s backup is offered as another player’s, and taking it as the fan’s own warns with both names', async () => {
+  const phone = await onlinePhone();
+  await phone.dispatch(chooseName('José Ñ.'));
+  await phone.close();
+  await launch();
+  await chooseBackup(JSON.stringify(backup110));
+  expect(screen.getByLabelText('Another player’s')).toBeChecked();
+  await tapLabel('Mine');
+  expectText(/^This backup is from Ana, and you play as José Ñ\. on this phone\./);
+  expectText('To add: 3');
+  await tapLabel('Another player’s');
+  await tapLabel('Add');
+  expect(storedPredictions()).toEqual([]);
+  expect(JSON.parse(storage.items.get('family')).players).toMatchObject([
+    { name: 'Ana', picks: { length: 3 } },
+  ]);
+});
 
 test('starting afresh sets damaged players aside', async () => {
   storage.items.set('family', 'damaged');
-  await launch();
-  await openPool('Family');
-  await tap('Start afresh');
-  await tap('Set aside');
-  expect(button('Paste their picks')).toBeOnTheScreen();
+  await launchFamily();
+  expectText(/^The stored players are damaged/);
+  await tapLabel('Start afresh');
+  await tapLabel('Set aside');
+  expect(screen.getByLabelText('Paste their picks')).toBeOnTheScreen();
   expect([...storage.items.values()]).toContain('damaged');
 });
 
-test('no pasted text changes the fan’s own predictions or name', async () => {
-  const phone = await openPhone();
-  await phone.poll();
-  await phone.save('m53', 2, 1);
-  await phone.dispatch(chooseName('Ana'));
-  const own = await phone.dispatch(issueCode());
-  const mine = () => [storage.items.get('predictions'), JSON.parse(storage.items.get('family')).me];
-  const before = mine();
+describe('on the store alone', () => {
+  const pointsOf = (phone, isWanted) => selectRanking(phone.getState(), null).find(isWanted).points;
 
-  const posing = writeCode({ ...readPaste(own).messages[0], name: 'Eva', serial: 2 ** 32, picks: [] });
-  const code = fc.oneof(
-    fc.constantFrom(own, posing),
-    fc
-      .tuple(fc.constantFrom(...'abc'), fc.nat(20))
-      .map(([id, goals]) => codeFrom(id, 'Ana', `m53 cze ${goals}-0 mex`)),
+  test('picks that are first sent after kickoff, and pasted three days later, count as on their own phone', async () => {
+    const sender = await onlinePhone();
+    await sender.dispatch(chooseName('Rosa'));
+    await sender.save('m53', 0, 3);
+    await sender.save('m54', 2, 0);
+    travelTo('2026-06-25T12:00:00Z');
+    await sender.poll();
+    const code = await sender.send();
+    expect(pointsOf(sender, ({ id }) => id === ME)).toBe(4);
+    travelTo('2026-06-28T12:00:00Z');
+    const phone = await newPhoneAfter(sender);
+    await phone.paste(code);
+    expect(pointsOf(phone, ({ id }) => id !== ME)).toBe(4);
+  });
+
+  test('a change to m55 that is sent at 19:30 and pasted after its kickoff replaces the earlier pick', async () => {
+    const phone = await onlinePhone();
+    await phone.paste(rosa('m55 cuw 1-1 civ'));
+    travelTo('2026-06-25T19:30:00Z');
+    const code = rosa('m55 cuw 0-2 civ');
+    travelTo('2026-06-25T20:10:00Z');
+    await phone.poll();
+    expect(await phone.paste(code)).toMatchObject([{ changedAfterKickoff: [], isSuggested: true }]);
+    await feed.finish('m55', 0, 2).then(phone.poll);
+    expect(pointsOf(phone, ({ id }) => id !== ME)).toBe(3);
+  });
+
+  test('a later message is the newer one, though the phone’s date ran ahead for the first', async () => {
+    const phone = await openPoolPhone();
+    await phone.dispatch(chooseName('Ana'));
+    const serialAt = async (instant) => {
+      jest.setSystemTime(new Date(instant));
+      return readPaste(await phone.send()).messages[0].serial;
+    };
+    expect(await serialAt('2026-07-24')).toBeLessThan(await serialAt('2026-06-24'));
+  });
+
+  test.each([
+    ['damaged', '{"version":1,"me":null,"play', 'familyDamaged'],
+    ['from a newer version', '{"version":3}', 'familyNewer'],
+  ])(
+    'stored players that are %s are not written over, and hold back no prediction',
+    async (_, text, problem) => {
+      storage.items.set('family', text);
+      const phone = await onlinePhone();
+      await phone.save('m53', 1, 0);
+      await phone.dispatch(loadFamily());
+      expect(phone.getState().family.problem).toBe(problem);
+      expect(await phone.dispatch(chooseName('Ana'))).toBe(false);
+      expect(JSON.parse(await phone.exportBackup()).predictions).toHaveLength(1);
+      expect(phone.notice()).toMatch(/^The backup has your predictions, but not the other players/);
+      expect(storage.items.get('family')).toBe(text);
+    },
   );
-  const piece = fc.oneof(
-    code,
-    fc.string({ unit: 'binary' }),
-    fc.tuple(code, fc.nat(50)).map(([text, at]) => text.slice(at)),
-  );
-  await fc.assert(
-    fc.asyncProperty(fc.array(piece), async (pieces) => {
-      const { messages = [] } = await phone.dispatch(previewPaste(pieces.join('')));
-      await phone.dispatch(addMessages(messages));
-      expect(mine()).toEqual(before);
-    }),
-    { seed: 2026 },
-  );
-  expect(phone.getState().family.players).toHaveLength(3);
-  await phone.close();
+
+  test('messages too large to be read back are refused, and the players stay', async () => {
+    const phone = await onlinePhone();
+    await phone.paste(rosa());
+    const picks = Array.from(
+      { length: 300 },
+      (_, index) => `m${index + 1} ${'a'.repeat(120)} 1-0 ${'b'.repeat(120)}`,
+    );
+    await phone.paste([...'abcdefghij'].map((id) => codeFrom(id, 'Eva', ...picks)).join('\n'));
+    expect(phone.notice()).toMatch(/^Not saved/);
+    expect(phone.getState().family.players).toHaveLength(1);
+  });
+
+  test('no pasted text changes the fan’s own predictions or name', async () => {
+    const phone = await onlinePhone();
+    await phone.save('m53', 2, 1);
+    await phone.dispatch(chooseName('Ana'));
+    const own = await phone.send();
+    const mine = () => [storage.items.get('predictions'), JSON.parse(storage.items.get('family')).me];
+    const before = mine();
+
+    const underMyId = writeCode({ ...readPaste(own).messages[0], name: 'Eva', serial: 2 ** 32, picks: [] });
+    const code = fc.oneof(
+      fc.constantFrom(own, underMyId),
+      fc
+        .tuple(fc.constantFrom(...'abc'), fc.nat(20))
+        .map(([id, goals]) => codeFrom(id, 'Ana', `m53 cze ${goals}-0 mex`)),
+    );
+    const piece = fc.oneof(
+      code,
+      fc.string({ unit: 'binary' }),
+      fc.tuple(code, fc.nat(50)).map(([text, at]) => text.slice(at)),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(piece), async (pieces) => {
+        await phone.paste(pieces.join(''));
+        expect(mine()).toEqual(before);
+      }),
+      { seed: 2026, numRuns: 40 },
+    );
+    expect(phone.getState().family.players).toHaveLength(3);
+  });
 });

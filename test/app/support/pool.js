@@ -1,40 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { writeCode } from '../../../src/pool/family';
-import { open, perform, tap, tapTab } from './app';
+import { open, perform, press } from './app';
 import { files } from './native/files';
-import { network } from './native/network';
-import { storage } from './native/storage';
-import { withoutStream, worldTime } from './standIn';
+import { onlinePhone } from './poolStore';
+import { worldTime } from './standIn';
 
-/** Each stored prediction as "m53 cze 0-2 mex 3", where the last figure is its points. */
-export const storedPredictions = () =>
-  JSON.parse(storage.items.get('predictions') ?? '{"predictions":[]}')
-    .predictions.map(
-      (one) => `${one.matchId} ${one.homeTeamId} ${one.home}-${one.away} ${one.awayTeamId} ${one.points}`,
-    )
-    .sort();
+export { storedPredictions, withoutFeedTime } from './poolStore';
 
-/** Makes the feed one that has only the specification's routes, and never gives its time. */
-export function withoutFeedTime() {
-  withoutStream();
-  network.meddle = (path, answer) => ({ ...answer, headers: { ...answer.headers, 'feed-time': undefined } });
-}
-
-export async function exportBackup() {
-  await open('Settings');
-  await tap(/^Export predictions/);
-  return files.shared.at(-1).text;
-}
+/** Taps by label, which is much quicker than a search by role. Of several, it takes the one on top. */
+export const tapLabel = (label) => press(screen.getAllByLabelText(label).at(-1));
 
 export async function chooseBackup(contents) {
   files.toPick = contents;
   await open('Settings');
-  await tap(/^Import predictions/);
+  await tapLabel(/^Import predictions/);
 }
 
 export async function openPool(segment) {
   await open('Pool');
-  await tapTab(segment);
+  await tapLabel(segment);
 }
 
 /** The code that another phone sends now. Each pick is written as "m53 cze 0-2 mex". */
@@ -56,7 +40,15 @@ export const type = (label, text) => perform(() => fireEvent.changeText(screen.g
 
 /** From the Family segment, as far as the preview. */
 export async function paste(text) {
-  await tap('Paste their picks');
+  await tapLabel('Paste their picks');
   await type('Messages from your chat', text);
-  await tap('Continue');
+  await tapLabel('Continue');
+}
+
+/** Stores scores by match id before the app is launched, and the messages of these codes. */
+export async function withPredictions(scores, ...codes) {
+  const phone = await onlinePhone();
+  for (const [id, score] of Object.entries(scores)) expect(await phone.save(id, ...score)).toBe(true);
+  if (codes.length > 0) await phone.paste(codes.join('\n'));
+  await phone.close();
 }
