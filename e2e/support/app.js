@@ -24,8 +24,30 @@ export async function openFromMore(page, title) {
 export const stepUp = (within, team) => button(within, `One goal more for ${team}`);
 export const stepDown = (within, team) => button(within, `One goal fewer for ${team}`);
 
+/** Playwright's retries at a moving target scroll the pager sideways, as no finger can. */
+export const scrollingEnded = (list) =>
+  list.evaluate(async (element) => {
+    for (let stillFrames = 0; stillFrames < 4;) {
+      const top = element.scrollTop;
+      await new Promise((resolve) => scheduler.postTask(resolve, { delay: 17 }));
+      stillFrames = element.scrollTop === top ? stillFrames + 1 : 0;
+    }
+  });
+
+/** In the Pool list: opens the inputs of a team's next match, unless they are open. */
+export async function openInputs(page, team) {
+  const line = page
+    .getByTestId(/^entry-/)
+    .filter({ hasText: team })
+    .first();
+  if ((await line.getAttribute('aria-expanded')) === 'false') await line.tap();
+  await scrollingEnded(page.getByTestId('pool'));
+}
+
 /** Enters and saves a score, such as `{'Czech Republic': 2, Mexico: 1}`, in the Pool list or on Pool Entry. */
 export async function predict(page, score) {
+  await page.waitForURL(/\/app\/pool/);
+  if (page.url().endsWith('/pool')) await openInputs(page, Object.keys(score)[0]);
   for (const [team, goals] of Object.entries(score)) {
     for (let goal = 0; goal < goals; goal += 1) await stepUp(page, team).tap();
   }

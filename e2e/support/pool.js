@@ -1,14 +1,10 @@
 import { expect } from '@playwright/test';
-import { button, screen, scrollTo } from './app.js';
+import { button, screen, scrollingEnded } from './app.js';
 
-/** A row of the Pool list shows this score, as saved. */
+/** A line of the Pool list shows this score, as saved. */
 export async function expectListed(page, score) {
-  const pool = screen(page, 'Pool');
-  for (const [team, goals] of Object.entries(score)) {
-    await expect(pool.getByLabel(`Goals for ${team}: ${goals}`)).toHaveText(String(goals));
-  }
-  const entry = pool.getByTestId(/^entry-/).filter({ hasText: Object.keys(score)[0] });
-  await expect(entry.getByText('Saved', { exact: true })).toBeVisible();
+  const line = Object.keys(score).join(` ${Object.values(score).join('–')} `);
+  await expect(button(screen(page, 'Pool'), `${line}, Saved`)).toBeVisible();
 }
 
 /** Stands in for the share sheet, which a browser under test lacks. `sharedText` gives what it was last handed. */
@@ -21,27 +17,42 @@ export async function sharedText(page) {
   return text;
 }
 
-/** Enters a score in the Pool list by the nearest usual score and the steppers. Resolves to the taps that it took. */
+/**
+ * Enters a score in the Pool list as a fan would: by a usual score, or else by the nearest one and the steppers, or
+ * by the steppers alone if that is quicker. Resolves to the taps that it took.
+ */
 export async function enterScore(page, id, score) {
-  const entry = page.getByTestId(`entry-${id}`);
-  await scrollTo(page.getByTestId('pool'), entry);
-  const keys = entry.getByRole('radio');
+  let taps = 0;
+  async function tap(target) {
+    await scrollingEnded(page.getByTestId('pool'));
+    await target.tap();
+    taps += 1;
+  }
+  const line = page.getByTestId(`entry-${id}`);
+  if ((await line.getAttribute('aria-expanded')) === 'false') await tap(line);
+  await expect(line).toHaveAttribute('aria-expanded', 'true');
+
+  const keys = page.getByTestId('pool').getByRole('radio');
   const stepsFrom = (await keys.allTextContents()).map((text) =>
     text.split('–').map((goals, side) => score[side] - goals),
   );
   const distances = stepsFrom.map(([home, away]) => Math.abs(home) + Math.abs(away));
   const nearest = distances.indexOf(Math.min(...distances));
-  await keys.nth(nearest).tap();
-  for (const [side, steps] of stepsFrom[nearest].entries()) {
-    const stepper = entry
-      .getByRole('button', { name: steps > 0 ? /^One goal more/ : /^One goal fewer/ })
-      .nth(side);
-    for (let step = 0; step < Math.abs(steps); step += 1) await stepper.tap();
+  let steps = score;
+  if (distances[nearest] === 0 || distances[nearest] + 2 < score[0] + score[1]) {
+    steps = stepsFrom[nearest];
+    await tap(keys.nth(nearest));
+    await expect(line).toHaveAttribute('aria-expanded', 'false');
+    if (distances[nearest] > 0) await tap(line);
   }
-  return 1 + distances[nearest];
+  for (const [side, count] of steps.entries()) {
+    const stepper = page.getByLabel(count > 0 ? /^One goal more/ : /^One goal fewer/).nth(side);
+    for (let step = 0; step < Math.abs(count); step += 1) await tap(stepper);
+  }
+  return taps;
 }
 
 export async function saveAll(page) {
-  await button(page, 'Save all').tap();
-  await button(page, 'Save all').waitFor({ state: 'detached' });
+  await button(page, /^Save /).tap();
+  await button(page, /^Save /).waitFor({ state: 'detached' });
 }

@@ -141,8 +141,10 @@ test('the preview names a change sent after kickoff, and leaves unticked one to 
   travelTo('2026-06-24T22:38:00Z');
   await launchFamily();
   await paste(`${rosa('m50 mar 0-1 hai')}\n${codeFrom('l', 'Luis', 'm51 sui 2-1 can')}`);
-  expectText('Changed, and sent after kickoff:\nMorocco vs Haiti: was 1–1, now 0–1');
-  expectText(/^Already locked in their last message.*\sSwitzerland vs Canada: was 0–0, now 2–1$/);
+  expectText('Changed, and sent after kickoff:');
+  expectText('Morocco vs Haiti: was 1–1, now 0–1');
+  expectText(/^Already locked in their last message/);
+  expectText('Switzerland vs Canada: was 0–0, now 2–1');
   expect(screen.getByLabelText(/^Rosa, Sent/)).toBeChecked();
   expect(screen.getByLabelText(/^Luis, Sent/)).not.toBeChecked();
   await tapLabel(/^Luis, Sent/);

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { pickScore } from '../../i18n/poolWording';
 import { MAX_PLAYERS } from '../../pool/family';
 import { Text } from '../common/Text';
@@ -22,9 +23,12 @@ export function MessageReport({ report: { status, counts, changedAfterKickoff = 
     });
   const list = (heading, differences, tone) =>
     differences.length > 0 && (
-      <Text variant="figure" tone={tone}>
-        {[heading, ...differences.map(lineOf)].join('\n')}
-      </Text>
+      <View>
+        <Text variant="label" tone={tone}>
+          {heading}
+        </Text>
+        <Text variant="figure">{differences.map(lineOf).join('\n')}</Text>
+      </View>
     );
   return (
     <>

@@ -113,7 +113,7 @@ export const saveDrafts = (matchIds) =>
     for (const draft of drafts) {
       // A tap made during the write is a new draft.
       const latest = selectDraft(getState(), draft.matchId);
-      if (latest && isSamePick(latest, draft)) dispatch(draftDropped(draft.matchId));
+      if (latest && isSamePick(draft, latest)) dispatch(draftDropped(draft.matchId));
     }
     dispatch(noticeRaised('pool.savedNotice', { values: { count: drafts.length } }));
     return true;

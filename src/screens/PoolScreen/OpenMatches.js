@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { FeedList } from '../../components/feed';
 import { itemsByDay } from '../../components/football';
@@ -30,32 +30,39 @@ export const OpenMatches = memo(function OpenMatches() {
   const list = useRef(null);
   const items = useSelector(selectItems);
   const rowHeight = matchLineHeight(useTextScale());
-  const [openId, setOpenId] = useState(null);
+  const [opened, setOpened] = useState(null);
 
-  const toggle = useCallback((id) => setOpenId((current) => (current === id ? null : id)), []);
+  const toggle = useCallback(
+    (id) => setOpened((current) => (current?.id === id ? null : { id, isByTap: true })),
+    [],
+  );
   const moveOn = useCallback(
     (id) => {
       const ids = selectOpenIds(store.getState());
-      setOpenId(ids[ids.indexOf(id) + 1] ?? null);
+      const nextId = ids[ids.indexOf(id) + 1];
+      setOpened(nextId ? { id: nextId, isByTap: false } : null);
     },
     [store],
   );
 
-  // The open row goes second from the top, so that its inputs stay in one place and the last score stays in view.
-  useEffect(() => {
-    if (!openId) return;
+  // The open row goes near the top, under the last score. Moving on jumps there, so the inputs stay under the thumb.
+  useLayoutEffect(() => {
+    if (!opened) return;
     const current = selectItems(store.getState());
     const above = current.slice(
       0,
-      current.findIndex(({ id }) => id === openId),
+      current.findIndex(({ id }) => id === opened.id),
     );
     const top = above.reduce((sum, { id }) => sum + (id ? rowHeight : DAY_HEIGHT), 0);
-    list.current.scrollToOffset({ offset: Math.max(0, top - rowHeight - DAY_HEIGHT) });
-  }, [openId, rowHeight, store]);
+    list.current.scrollToOffset({
+      offset: Math.max(0, top - rowHeight - DAY_HEIGHT),
+      animated: opened.isByTap,
+    });
+  }, [opened, rowHeight, store]);
 
   const renderItem = ({ item: { id, instant } }) =>
     id ? (
-      <EntryRow id={id} isOpen={id === openId} onToggle={toggle} onUsualScore={moveOn} />
+      <EntryRow id={id} isOpen={id === opened?.id} onToggle={toggle} onUsualScore={moveOn} />
     ) : (
       <Day instant={instant} />
     );

@@ -49,7 +49,7 @@ export const PredictionRow = memo(function PredictionRow({ predictionKey }) {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'column', alignItems: 'stretch', gap: 4, paddingVertical: 8 },
+  row: { flexDirection: 'column', alignItems: 'stretch', gap: 6, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   result: { minWidth: 48, maxWidth: '40%', fontVariant: ['tabular-nums'], textAlign: 'center' },
 });

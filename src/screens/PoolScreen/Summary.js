@@ -26,13 +26,13 @@ function JackpotDetails({ jackpot, amount, updated, onClose }) {
         {updated}
       </Text>
       {section(t('pool.howToEnter'), jackpot?.howToEnter)}
-      {section(t('pool.contestRules'), jackpot?.rules)}
       <Text variant="figure" tone="muted" style={styles.section}>
         {t('pool.noSponsor')}
       </Text>
       <Text variant="figure" tone="muted">
         {t('pool.staysHere')}
       </Text>
+      {section(t('pool.contestRules'), jackpot?.rules)}
     </Dialog>
   );
 }

@@ -50,7 +50,7 @@ export const Totals = memo(function Totals() {
 const useStyles = themedStyles((roles) => ({
   totals: { backgroundColor: roles.surface },
   figures: { flexDirection: 'row', paddingTop: 10, paddingHorizontal: 4 },
-  figure: { flex: 1, alignItems: 'center' },
+  figure: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   title: { textAlign: 'center' },
   actions: { flexDirection: 'row', paddingLeft: GUTTER },
   fill: { flex: 1 },

@@ -51,5 +51,5 @@ const useStyles = themedStyles((roles) => ({
   row: { paddingVertical: 6 },
   own: { backgroundColor: roles.primarySoft },
   rank: { minWidth: 22, textAlign: 'center' },
-  player: { flex: 1, alignItems: 'flex-start' },
+  player: { flex: 1, alignItems: 'flex-start', gap: 1 },
 }));
