@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { useWording } from '../../components/common';
+import { MessageCard, useWording } from '../../components/common';
 import { FeedList } from '../../components/feed';
 import { itemsByDay } from '../../components/football';
 import { paths } from '../../feed';
@@ -26,17 +26,19 @@ const renderItem = ({ item }) =>
 export const History = memo(function History() {
   const { t } = useWording();
   const hasPoints = useSelector((state) => selectPredictions(state).some(isSettled));
+  const items = useSelector(selectItems);
+  if (items.length === 0)
+    return <MessageCard icon="clock" title={t('pool.noHistory')} body={t('pool.noHistoryHint')} />;
   return (
     <FeedList
       testID="history"
       path={paths.matches}
-      data={useSelector(selectItems)}
+      data={items}
       renderItem={renderItem}
       ListHeaderComponent={hasPoints ? Totals : null}
-      initialNumToRender={8}
-      maxToRenderPerBatch={8}
+      initialNumToRender={7}
+      maxToRenderPerBatch={10}
       windowSize={2}
-      empty={{ icon: 'clock', title: t('pool.noHistory'), body: t('pool.noHistoryHint') }}
     />
   );
 });

@@ -11,7 +11,7 @@ import { OpenMatches } from './OpenMatches';
 const HistoryPage = () => <History />;
 const FamilyPage = () => <Family />;
 
-export function PoolScreen({ navigation }) {
+function Pages() {
   const { t } = useWording();
   const [index, setIndex] = useState(0);
   const segments = [
@@ -19,6 +19,11 @@ export function PoolScreen({ navigation }) {
     { key: 'history', title: t('pool.history'), Page: HistoryPage },
     { key: 'family', title: t('family.title'), Page: FamilyPage },
   ];
+  return <Segments segments={segments} index={index} onIndexChange={setIndex} />;
+}
+
+export function PoolScreen({ navigation }) {
+  const { t } = useWording();
   const actions = (
     <>
       <PoolRulesAction />
@@ -31,7 +36,7 @@ export function PoolScreen({ navigation }) {
   );
   return (
     <Screen path={paths.matches} actions={actions}>
-      <Segments segments={segments} index={index} onIndexChange={setIndex} />
+      <Pages />
     </Screen>
   );
 }

@@ -1,1 +1,0 @@
-export { createQueue } from '../createQueue';
