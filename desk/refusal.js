@@ -1,19 +1,22 @@
 // Every other refusal is a conflict with what the file holds.
-const STATUS_CODES = { invalid: 422, unwritable: 507 };
+const STATUS_CODES = { invalid: 422, tooLarge: 413, unwritable: 507 };
 
 /**
- * An entry that the desk did not save. The page words `reason` in the editor's language, and adds `detail`.
- * - changed: someone else changed the same thing first
- * - notNow: the match is not at a point where this can happen
- * - otherPeriod, outOfOrder, hasEntries: the clock cannot be corrected so
- * - invalid: the feed would leave the entry out, or refuse the file
- * - unreadable: the match's file must be mended by hand first
- * - unwritable: the disk refused
+ * An entry that the desk did not save. The page words `reason` and its `values` in the editor's language
+ * (see `refusals` in page/words/english.js), and shows it at `field`. `faults` are the feed's own, as codes.
+ * With a `question`, the entry is saved if it comes again with that among its `confirmed`.
  */
 export class Refusal extends Error {
-  constructor(reason, detail) {
-    super([reason, detail].filter(Boolean).join(': '));
-    Object.assign(this, { reason, detail, statusCode: STATUS_CODES[reason] ?? 409 });
-    this.answer = { reason, detail };
+  constructor(reason, { field, values, faults, question } = {}) {
+    super(reason);
+    Object.assign(this, { reason, field, values, faults, question });
+  }
+
+  get statusCode() {
+    return STATUS_CODES[this.reason] ?? 409;
+  }
+
+  get answer() {
+    return { ...this };
   }
 }

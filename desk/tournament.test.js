@@ -6,7 +6,7 @@ import { writeNewContent } from '../server/content/newContent.js';
 import { folderWith, loadTournament } from '../server/test/folders.js';
 import { startDesk } from './server.js';
 import { clientOf, published } from './test/desk.js';
-import { entriesOf } from './view/lists.js';
+import { itemsOf } from './view/fields.js';
 
 const AFTER_THE_FINAL = Date.parse('2026-07-20T12:00:00Z');
 
@@ -15,7 +15,7 @@ function* tapsOf(match) {
   for (const { name: period, from, to, start, end } of match.periods) {
     yield [start, { do: 'start', period }];
     const list = to ? 'events' : 'shootout';
-    for (const { value } of entriesOf(match, list)) {
+    for (const { value } of itemsOf(match, list)) {
       const minute = parseInt(value.minute);
       if (!to || (minute > from && minute <= to)) yield [end, { do: 'add', list, value }];
     }
@@ -38,15 +38,23 @@ test('periods, events and kicks, entered at the desk from new-content, give the 
   const folder = folderWith();
   await writeNewContent(folder, {});
   let now = 0;
-  const { url, stop } = await startDesk({ contentFolder: folder, port: 0, now: () => now });
+  const { url, stop } = await startDesk({
+    contentFolder: folder,
+    stateFolder: folderWith(),
+    port: 0,
+    now: () => now,
+  });
   t.after(stop);
   const desk = clientOf(url);
 
+  const questions = [];
   const { matches } = (await loadTournament()).content;
   for (const match of matches.toSorted(byKickoff)) {
     for (const [instant, entry] of tapsOf(match)) {
       now = instant;
-      await desk.save(entry, match.id);
+      const { status, asked } = await desk.insist(entry, match.id);
+      assert.equal(status, 200, JSON.stringify(entry));
+      questions.push(...asked);
     }
   }
 

@@ -165,11 +165,11 @@ test('a colleague’s change is not written over unseen, and one by hand is show
 
   // As when a card is typed into an old copy of the file.
   editByHand(desk.folder, FILE, /\{.*type: GOAL.*/, '{ minute: 1, type: RED, team: mar, player: 4 }');
-  await expect(match.getByRole('alert')).toContainText('Removed by another editor, or by hand');
+  await expect(match.getByRole('alert')).toContainText('Lost when the file was edited by hand');
   editByHand(desk.folder, FILE, 'fouls: 2', 'fouls: dos');
   await expect(match.getByRole('region', { name: 'To be mended in the file' })).toContainText('“dos”');
   await tap(match, 'Put it back');
-  await expect(match.getByRole('status')).toContainText('Goal: Haiti, Duckens Nazon');
+  await expect(match.getByRole('status')).toContainText(/Put back: .*Goal: Haiti, Duckens Nazon/);
   expect(desk.goals()).toBe(1);
 });
 
@@ -190,7 +190,7 @@ test('an entry whose answer is lost is one entry, and one made while the desk is
   await expect(match.getByRole('alert')).toContainText('Not confirmed yet');
   await expect(match).not.toContainText('Saved at');
   const restarted = await during(startDeskOn(desk.folder, '--port', new URL(desk.url).port));
-  await expect(page.getByText('The desk was restarted')).toBeVisible();
+  await expect(page.getByText('This address no longer opens the desk')).toBeVisible();
   await page.goto(restarted.url);
   await tap(match, 'Send again');
   await expect(match.getByRole('status')).toContainText('Goal: Morocco, Achraf Hakimi');

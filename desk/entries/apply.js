@@ -1,76 +1,124 @@
 // From a match file's bytes and one entry to the file's new bytes.
-import { hasTeam, SIDES } from '../../contract/index.js';
+import { hasBegun, hasTeam } from '../../contract/index.js';
 import { KINDS } from '../../server/content/kinds.js';
 import { readMatch, reviewTournament } from '../../server/content/match/index.js';
 import { ContentError } from '../../server/content/text.js';
-import { openDraft } from '../files/draft.js';
-import { hasBegun } from '../page/states.js';
+import { deriveTournament } from '../../server/tournament/index.js';
+import { isSame, openDraft } from '../files/draft.js';
 import { Refusal } from '../refusal.js';
-import { publishedAt } from '../view/published.js';
 import * as clock from './clock.js';
-import * as details from './details.js';
-import * as lists from './lists.js';
-import { undo } from './undo.js';
+import { lineup, note, stats } from './details.js';
+import { changesBetween, factsOf, itemIn, TEAM_FIELDS } from './facts.js';
+import { historyOf } from './history.js';
+import { add, correct, countGoals, remove, renumberYellows } from './lists.js';
+import { checkNotLost, lostChanges, restore, undo } from './restore.js';
 
-const ACTIONS = { ...clock, ...details, ...lists, undo };
+const ACTIONS = { ...clock, lineup, note, stats, add, correct, remove, countGoals, undo, restore };
 
-/** What the feed would make of these bytes. If it would refuse them, so does the desk, for this `reason`. */
-function read(bytes, { id, ending }, reason) {
+/** A file's `events #3 minute` is the form's `minute`. */
+function invalid(faults) {
+  const field = faults[0].field
+    ?.replace(/^(events|shootout|lineups) \S+ /, '')
+    .replace(/^\w+Score$/, 'score');
+  return new Refusal('invalid', { field, faults });
+}
+
+const unreadable = (faults) => new Refusal('unreadable', { faults });
+
+/** What the feed would make of these bytes. If it would refuse them, so does the desk. */
+function read(bytes, { id, ending }, refusalFor) {
   const { maxBytes } = KINDS.matches;
-  if (bytes.length > maxBytes) throw new Refusal(reason, `size: is over the limit of ${maxBytes} bytes`);
+  if (bytes.length > maxBytes)
+    throw refusalFor([{ part: 'size', code: 'tooLarge', values: { size: bytes.length, limit: maxBytes } }]);
   try {
     return readMatch(bytes, id, ending);
   } catch (error) {
-    throw error instanceof ContentError ? new Refusal(reason, error.message) : error;
+    throw error instanceof ContentError ? refusalFor(error.faults) : error;
   }
 }
 
-/** The match as the feed would serve it. Only a knockout depends on other matches, for its teams. */
-function publish(record, { teams, matches }, instant) {
-  const others = record.stage === 'GROUP' ? [] : matches.filter(({ id }) => id !== record.id);
-  return publishedAt(instant, { teams, matches: [...others, record] }).find(({ id }) => id === record.id);
+/** The match as the feed would serve it. Only a knockout whose file lacks its teams depends on other matches. */
+function publish(file, { teams, matches }, instant) {
+  const others = TEAM_FIELDS.every((field) => file[field]) ? [] : matches.filter(({ id }) => id !== file.id);
+  const tournament = deriveTournament({ teams, matches: [...others, file] }, { now: instant });
+  return tournament.matches.find(({ id }) => id === file.id);
 }
 
-/** What the feed would leave out of a file, as `[field, cause]`: unreadable lines, and unknown players. */
-function omissionsOf({ record, slips }, match, { teams }) {
-  const { faults } = reviewTournament({
+/** What the feed would leave out of a file: unreadable lines, and unknown players. */
+function omissionsOf({ record, faults }, match, { teams }) {
+  const review = reviewTournament({
     teams: teams.filter(({ id }) => hasTeam(match, id)),
     matches: [{ ...record, homeTeamId: match.homeTeamId, awayTeamId: match.awayTeamId }],
   });
-  return [...slips, ...faults.filter(({ isLeftOut }) => isLeftOut).map(({ field, cause }) => [field, cause])];
+  return [...faults, ...review.faults.filter(({ isLeftOut }) => isLeftOut)];
+}
+
+function checkPublishable(before, after, match, content) {
+  const present = omissionsOf(after, match, content);
+  const old = present.length > 0 ? omissionsOf(before, match, content) : [];
+  if (present.length > old.length) {
+    const isOld = ({ code, values }) =>
+      old.some((fault) => fault.code === code && isSame(fault.values, values));
+    const added = present.filter((fault) => !isOld(fault));
+    throw invalid(added.length > 0 ? added : present);
+  }
+  if (hasBegun(match) && !hasBegun(after.record) && after.record.events.length > 0)
+    throw new Refusal('hasEntries');
 }
 
 /**
- * Once the editor has seen a knockout's teams on the pitch, its file names them. Otherwise an earlier match that
- * is reopened, corrected or broken would take a team, and its goals, out of this one.
+ * Once a knockout has begun or has a lineup, its file names its teams. Otherwise an earlier match that is
+ * reopened, corrected or broken would take a team, and its goals, out of this one.
  */
-function nameTeams(draft, match, entry) {
-  const hasSeenThem = hasBegun(match)
-    ? !['undo', 'takeBack'].includes(entry.do)
-    : ['start', 'lineup'].includes(entry.do);
-  if (!hasSeenThem || draft.changes.length === 0) return;
+function nameTeams({ draft, match }, after) {
+  if (!hasBegun(after) && after.lineups.length === 0) return;
   // Each new field goes to the top.
-  for (const field of SIDES.toReversed().map((side) => `${side}TeamId`))
-    if (!draft.get([field])) draft.set([field], match[field]);
+  for (const field of TEAM_FIELDS.toReversed()) if (!after[field]) draft.set([field], match[field]);
 }
 
-/** `content` has the teams and the other matches. Gives the new `bytes`, and the `changes` that an undo needs. */
-export function applyEntry(original, entry, { content, now, ...file }) {
-  const before = read(original, file, 'unreadable');
-  const matchAt = (instant) => publish(before.record, content, instant);
-  const match = matchAt(now);
-  const draft = openDraft(original, file.ending);
-  ACTIONS[entry.do]({ draft, match, matchAt, at: Math.min(entry.at ?? now, now) }, entry);
-  nameTeams(draft, match, entry);
+/** A new item comes after those that are lost too, whenever they are restored. */
+function afterLostItems(change, { losses }) {
+  if (!change.follows || change.was) return change;
+  const lostIds = losses.flatMap(({ group }) => itemIn(group)?.id ?? []);
+  return { ...change, follows: [...change.follows, ...lostIds] };
+}
 
-  const bytes = draft.bytes();
-  const after = read(bytes, file, 'invalid');
-  const [old, present] = [before, after].map((reading) => omissionsOf(reading, match, content));
-  if (present.length > old.length) {
-    const added = present.filter(([, cause]) => !old.some((omission) => omission[1] === cause));
-    throw new Refusal('invalid', new ContentError(added).message);
+/**
+ * `content` has the teams and the other matches, and `records` are this match's in the journal.
+ * Gives the new `bytes`, the `changes` for the journal, and the earlier entries that this one is `about`.
+ */
+export function applyEntry(original, entry, { content, records, editor, now, ...source }) {
+  const before = read(original, source, unreadable);
+  const file = before.record;
+  const facts = factsOf(file);
+  const history = historyOf(records, facts);
+  const about = history.entriesBehind(entry);
+  if (entry.do === 'dismiss') {
+    const changes = lostChanges({ history }, entry).map(({ key, was, value }) => ({
+      key,
+      was: value,
+      value: was,
+    }));
+    return { bytes: original, changes, about };
   }
-  if (hasBegun(match) && !hasBegun({ state: after.record.status }) && after.record.events.length > 0)
-    throw new Refusal('hasEntries');
-  return { bytes, changes: draft.changes };
+
+  const matchAt = (instant) => publish(file, content, instant);
+  const draft = openDraft(original, source.ending);
+  const { at = now, confirmed = [] } = entry;
+  const context = { draft, file, facts, history, editor, confirmed, now, matchAt };
+  Object.assign(context, { match: matchAt(now), at: Math.min(at, now) });
+  ACTIONS[entry.do](context, entry);
+
+  const entered = draft.bytes();
+  if (entered.equals(original)) return { bytes: original, changes: [], about };
+  let after = read(entered, source, invalid);
+  if (entry.do !== 'restore') renumberYellows(context, after.record);
+  nameTeams(context, after.record);
+  const bytes = draft.bytes();
+  if (!bytes.equals(entered)) after = read(bytes, source, invalid);
+  checkPublishable(before, after, context.match, content);
+
+  const changes = changesBetween(facts, factsOf(after.record));
+  if (entry.do !== 'restore') checkNotLost(context, changes);
+  return { bytes, changes: changes.map((change) => afterLostItems(change, history)), about };
 }

@@ -1,22 +1,30 @@
 // Events and kicks. Each is found by its id, never by its place, which a hand edit can change.
-import { isGoal, scoringSide, SIDES } from '../../contract/index.js';
-import { matchMinute } from '../../server/content/fields.js';
-import { byMinute, scoreFrom } from '../../server/tournament/events.js';
-import { goalsOf } from '../../server/tournament/settle.js';
+import {
+  byMinute,
+  hasBegun,
+  hasTeam,
+  isGoal,
+  parseMinute,
+  scoreFrom,
+  scoringSide,
+} from '../../contract/index.js';
+import { goalsOf, isoOf } from '../../server/tournament/index.js';
 import { isSame } from '../files/draft.js';
-import { isCollection } from '../files/render.js';
-import { hasBegun } from '../page/states.js';
 import { Refusal } from '../refusal.js';
-import { entryMinutes, stampOf } from '../view/clock.js';
-import { entriesOf } from '../view/lists.js';
-import { merge } from './merge.js';
+import { entryMinutes } from '../view/clock.js';
+import { itemsOf } from '../view/fields.js';
+import { merge } from './details.js';
+import { itemKey, SCORE_FIELDS, writeIds } from './facts.js';
+import { ask, checkIsNew, minuteMeant } from './questions.js';
+import { checkNotLost } from './restore.js';
 
 const COUNTS = { events: 'Score', shootout: 'Pens' };
+const YELLOWS = ['YELLOW', 'SECOND_YELLOW'];
 
-/** A score that the file states wins over the goals, so it must move with them. */
-function moveStatedScore({ draft, match }, list, entry, step) {
-  if (!(list === 'events' ? isGoal(entry) : entry.scored)) return;
-  const field = scoringSide(match, { type: entry.type, teamId: entry.team }) + COUNTS[list];
+/** A score that the file states wins over the goals, so it must move with them, unless it was awarded. */
+function moveStatedScore({ draft, match, file }, list, value, step) {
+  if (file.awarded || !(list === 'events' ? isGoal(value) : value.scored)) return;
+  const field = scoringSide(match, { type: value.type, teamId: value.team }) + COUNTS[list];
   const stated = Number(draft.get([field]));
   if (Number.isInteger(stated)) draft.set([field], Math.max(0, stated + step));
 }
@@ -25,82 +33,107 @@ function moveStatedScore({ draft, match }, list, entry, step) {
 function isInStatedScore(match, { type, team, minute }) {
   if (!isGoal({ type })) return false;
   const field = `${scoringSide(match, { type, teamId: team })}Score`;
-  const isPast = match.state === 'FINISHED' || (minute && byMinute(matchMinute.parse(minute), match) < 0);
+  const isPast = match.status === 'FINISHED' || (minute && byMinute(parseMinute(minute), match) < 0);
   return isPast && match[field] > scoreFrom(match, goalsOf(match))[field];
 }
 
 /** A stated minute must not stay behind the last event. */
 function moveStatedMinute({ draft, match }, minute) {
   if (match.status !== 'LIVE' || !draft.get(['minute'])) return;
-  if (byMinute(matchMinute.parse(minute), match) <= 0) return;
+  if (byMinute(parseMinute(minute), match) <= 0) return;
   draft.set(['minute'], minute);
   draft.set(['addedMinute'], undefined);
 }
 
-/** An entry typed by hand has an id made from its minute and its place, which a change would give to another. */
-function fixIds({ draft, match }, list, id) {
-  const stem = (full) => full.replace(/_\d+$/, '');
-  const lasting = { isLasting: true };
-  for (const entry of entriesOf(match, list).filter((other) => stem(other.id) === stem(id))) {
-    const path = [list, entry.place];
-    if (isCollection(draft.get(path))) draft.set([...path, 'id'], entry.id, lasting);
-    // The feed made this goal out from a line that is not YAML, so there are no fields to change.
-    else if (entry.id === id) draft.set(path, { ...entry.value, id }, lasting);
-  }
+function find(context, list, id) {
+  checkNotLost(context, [{ key: itemKey(list, id) }]);
+  return itemsOf(context.match, list).find((item) => item.id === id);
 }
-
-const find = (match, list, id) => entriesOf(match, list).find((entry) => entry.id === id);
 
 function checkTeam(match, { team }) {
-  if (!SIDES.some((side) => match[`${side}TeamId`] === team)) throw new Refusal('changed');
+  if (!hasTeam(match, team)) throw new Refusal('changed');
 }
 
-function minuteOfTap({ match, matchAt, at }, { type }) {
-  const kind = type === 'SUB' ? 'change' : 'play';
-  return entryMinutes(matchAt(at))[kind] ?? entryMinutes(match)[kind];
+function minuteOf(context, event) {
+  if (event.minute) return minuteMeant(context, event);
+  const kind = event.type === 'SUB' ? 'change' : 'play';
+  const minute = entryMinutes(context.matchAt(context.at))[kind] ?? entryMinutes(context.match)[kind];
+  if (!minute) throw new Refusal('badMinute', { field: 'minute' });
+  return minute;
 }
 
-/** The entry's id comes from the request's, so a retry finds it there, after a restart too. */
 export function add(context, { request, list, value }) {
   const { draft, match, at } = context;
   const id = `${match.id}-${request}`;
-  if (find(match, list, id)) return;
+  if (find(context, list, id)) return;
   if (!hasBegun(match)) throw new Refusal('notNow');
   checkTeam(match, value);
 
-  const minute = list === 'events' ? (value.minute ?? minuteOfTap(context, value)) : undefined;
+  const minute = list === 'events' ? minuteOf(context, value) : undefined;
+  const { minute: typed, ...fields } = value;
+  checkIsNew(context, list, { minute, ...fields });
   // An entry with its minute typed in was made late, so the time of the tap says nothing about it.
-  draft.insert(list, { minute, ...value, at: value.minute ? undefined : stampOf(at), id });
+  draft.insert(list, { minute, ...fields, at: typed ? undefined : isoOf(at), id });
   if (!isInStatedScore(match, value)) moveStatedScore(context, list, value, 1);
   if (minute) moveStatedMinute(context, minute);
 }
 
 export function correct(context, { list, id, was, value }) {
   const { draft, match } = context;
-  const entry = find(match, list, id);
-  if (!entry) throw new Refusal('changed');
+  const item = find(context, list, id);
+  if (!item) throw new Refusal('changed');
   checkTeam(match, value);
-  fixIds(context, list, id);
+  writeIds(context, list, id);
 
-  const path = [list, entry.place];
-  const merged = merge(draft, path, { present: entry.value, was, value });
-  if (merged.minute !== entry.value.minute) draft.set([...path, 'at'], undefined);
+  const path = [list, item.place];
+  const minute = value.minute === was.minute ? value.minute : value.minute && minuteMeant(context, value);
+  const merged = merge(draft, path, { present: item.value, was, value: { ...value, minute } });
+  if (merged.minute !== item.value.minute) draft.set([...path, 'at'], undefined);
   const counts = ({ team, type, scored }) => [team, isGoal({ type }), type === 'OWN_GOAL', scored];
-  if (isSame(counts(merged), counts(entry.value))) return;
-  moveStatedScore(context, list, entry.value, -1);
+  if (isSame(counts(merged), counts(item.value))) return;
+  moveStatedScore(context, list, item.value, -1);
   moveStatedScore(context, list, merged, 1);
 }
 
 export function remove(context, { list, id, was }) {
-  const entry = find(context.match, list, id);
-  if (!entry) return;
-  if (!isSame(entry.value, was)) throw new Refusal('changed');
-  fixIds(context, list, id);
-  context.draft.set([list, entry.place], undefined);
-  moveStatedScore(context, list, entry.value, -1);
+  const item = find(context, list, id);
+  if (!item) return;
+  if (!isSame(item.value, was)) throw new Refusal('changed');
+  writeIds(context, list, id);
+  context.draft.set([list, item.place], undefined);
+  moveStatedScore(context, list, item.value, -1);
 }
 
 /** Drops a stated score, so that it comes from the goals and the kicks. */
-export function countGoals({ draft }) {
-  for (const side of SIDES) for (const count of Object.values(COUNTS)) draft.set([side + count], undefined);
+export function countGoals({ draft, file }) {
+  if (file.awarded) throw new Refusal('notNow');
+  for (const field of SCORE_FIELDS) draft.set([field], undefined);
+}
+
+const yellowsOf = (file, { team, player }) =>
+  itemsOf(file, 'events').filter(
+    ({ value }) => YELLOWS.includes(value.type) && value.team === team && value.player === player,
+  );
+
+/**
+ * When an entry adds a player's yellow or takes one away, his first is a booking and his second a sending-off.
+ * Either change is asked about. `after` is the file with the entry made.
+ */
+export function renumberYellows(context, after) {
+  const { draft, file: before } = context;
+  const signature = (cards) => cards.map(({ id, value }) => [id, value.type]);
+  for (const { id, place, value } of itemsOf(after, 'events')) {
+    if (!YELLOWS.includes(value.type) || !value.player) continue;
+    const [earlier, cards] = [yellowsOf(before, value), yellowsOf(after, value)];
+    const type = YELLOWS[cards.findIndex((card) => card.id === id)];
+    // The editor may know of a first yellow that nobody has entered yet.
+    const isMeant =
+      cards.length === 1 && !earlier.some((card) => card.id === id && card.value.type === value.type);
+    if (!type || type === value.type || isMeant || isSame(signature(earlier), signature(cards))) continue;
+
+    ask(context, type === 'YELLOW' ? 'becomesFirstYellow' : 'becomesSecondYellow', id, { values: { value } });
+    writeIds({ draft, file: after }, 'events', id);
+    draft.set(['events', place, 'type'], type);
+    draft.set(['events', place, 'ban'], undefined);
+  }
 }

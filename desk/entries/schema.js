@@ -1,16 +1,19 @@
 // The entries that the page can send. What they put in a file is checked again by the feed's own reader.
 import * as z from 'zod';
-import { EVENT_TYPES, PERIODS, SIDES } from '../../contract/index.js';
-import { matchMinute } from '../../server/content/fields.js';
+import { EVENT_TYPES, minuteText, parseMinute, PERIODS, SIDES } from '../../contract/index.js';
 import { STATISTICS } from '../../server/feed/records.js';
-import { bySide } from '../view/details.js';
+import { Refusal } from '../refusal.js';
+import { bySide } from '../view/fields.js';
 
 const instant = z.int().min(0).max(Date.UTC(9999));
 const kickoff = z.iso.datetime({ offset: true });
 const period = z.enum(PERIODS);
 const shirt = z.int().min(1).max(99);
 const team = z.string().regex(/^[a-z]{3}$/);
-const minute = z.string().refine((typed) => matchMinute.safeParse(typed).success, 'must be like 67 or 45+2');
+const minute = z
+  .string()
+  .refine(parseMinute)
+  .transform((typed) => minuteText(parseMinute(typed)));
 const oneLine = z.string().transform((typed) =>
   typed
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -27,24 +30,25 @@ const event = z.strictObject({
   player: shirt.optional(),
   assist: shirt.optional(),
   off: shirt.optional(),
+  ban: z.int().optional(),
 });
 const kick = z.strictObject({ team, player: shirt.optional(), scored: z.boolean() });
 const lineup = z.strictObject({ formation: oneLine.optional(), starters: z.array(shirt).optional() });
 const stats = z.strictObject(bySide(() => z.partialRecord(z.enum(STATISTICS), z.int().optional())));
 const mark = z.object({ kind: z.string(), period: period.optional(), at: instant });
-const change = z.strictObject({
-  path: z.tuple([z.string().regex(/^\w+$/)], z.union([z.string().regex(/^\w+$/), z.int().min(0)])),
-  id: id.optional(),
-  was: z.json().optional(),
-  value: z.json().optional(),
-});
+const request = z.string().regex(/^[a-z0-9]{6,20}$/);
+const losses = z.array(id).max(500);
 
-/** `request` is made up by the page, once for each entry. `at` is the time of the tap, if that was not now. */
+/**
+ * `request` is made up by the page, once for each entry. `at` is the time of the tap, if that was not now.
+ * `confirmed` has the questions about this entry that the editor has said yes to.
+ */
 const entry = (name, shape) =>
   z.strictObject({
     do: z.literal(name),
-    request: z.string().regex(/^[a-z0-9]{6,20}$/),
+    request,
     at: instant.optional(),
+    confirmed: z.array(z.string().max(300)).max(100).optional(),
     ...shape,
   });
 
@@ -54,7 +58,7 @@ const inEitherList = (name, shapeFor) =>
     entry(name, { list: z.literal('shootout'), ...shapeFor(kick) }),
   ]);
 
-export const entrySchema = z.discriminatedUnion('do', [
+const entrySchema = z.discriminatedUnion('do', [
   inEitherList('add', (value) => ({ value })),
   inEitherList('correct', (value) => ({ id, was: value, value })),
   inEitherList('remove', (value) => ({ id, was: value })),
@@ -63,6 +67,8 @@ export const entrySchema = z.discriminatedUnion('do', [
   entry('end', { period }),
   entry('finish'),
   entry('reopen'),
+  entry('award', { homeScore: z.int(), awayScore: z.int(), note }),
+  entry('withdrawAward'),
   entry('suspend', { note }),
   entry('abandon', { note }),
   entry('resume'),
@@ -75,5 +81,14 @@ export const entrySchema = z.discriminatedUnion('do', [
   entry('lineup', { side: z.enum(SIDES), was: lineup, value: lineup }),
   entry('stats', { was: stats, value: stats }),
   entry('note', { was: z.string().optional(), value: note }),
-  entry('undo', { changes: z.array(change).max(100) }),
+  entry('undo', { of: request }),
+  entry('restore', { losses }),
+  entry('dismiss', { losses }),
 ]);
+
+export function parseEntry(body) {
+  const { data, error } = entrySchema.safeParse(body);
+  if (!error) return data;
+  const field = error.issues[0].path.findLast((step) => typeof step === 'string');
+  throw new Refusal(field === 'minute' ? 'badMinute' : 'invalid', { field });
+}

@@ -30,7 +30,7 @@ function dataOf({ value, items, fields, source }) {
 
 const keyIn = (data, step) => Object.keys(data).find((key) => simplified(key) === simplified(String(step)));
 
-export const valueAt = (data, path) =>
+const valueAt = (data, path) =>
   path.reduce((inner, step) => (isCollection(inner) ? inner[keyIn(inner, step)] : undefined), data);
 
 function changed(data, [step, ...rest], value, isInsertion) {
@@ -47,7 +47,6 @@ function changed(data, [step, ...rest], value, isInsertion) {
 
 export function openDraft(original, ending) {
   let text, root, data;
-  const changes = [];
 
   function load(newText) {
     root = outlineOf(newText, ending);
@@ -63,7 +62,8 @@ export function openDraft(original, ending) {
       if (!(error instanceof ContentError)) throw error;
     }
     // YAML has rare forms, such as aliases, in which one change would be two.
-    if (!isSame(data, expected)) throw new Refusal('unreadable', `${path[0]}: is laid out in an unusual way`);
+    if (!isSame(data, expected))
+      throw new Refusal('unreadable', { faults: [{ field: path[0], code: 'unusualLayout' }] });
   }
 
   const get = (path) => asTyped(valueAt(data, path));
@@ -75,40 +75,25 @@ export function openDraft(original, ending) {
     return isOnlyChild ? withEmptiedParents(parent) : path;
   }
 
-  // An entry with an id is remembered by it, since its place can change before an undo.
-  function remember(path, was, value) {
-    const id = valueAt(path.length === 2 ? (was ?? value) : get(path.slice(0, 2)), ['id']);
-    changes.push({ path, id: typeof path[1] === 'number' ? id : undefined, was, value });
-  }
-
-  load(decode(original));
+  const originalText = decode(original);
+  load(originalText);
 
   return {
     get,
-    /** What was done, in order, as `{ path, id, was, value }`. */
-    changes,
 
-    /** An undefined value removes what is there. An undo leaves a change that `isLasting`. */
-    set(path, newValue, { isLasting = false } = {}) {
-      const [was, value] = [get(path), asTyped(newValue)];
-      if (isSame(was, value)) return;
-      if (!isLasting) remember(path, was, value);
-      apply('set', value === undefined ? withEmptiedParents(path) : path, value);
+    /** An undefined value removes what is there. */
+    set(path, newValue) {
+      const value = asTyped(newValue);
+      if (!isSame(get(path), value))
+        apply('set', value === undefined ? withEmptiedParents(path) : path, value);
     },
 
     insert(list, entry, place = Infinity) {
-      const path = [list, Math.min(place, lengthOf(list))];
-      remember(path, undefined, asTyped(entry));
-      apply('insert', path, asTyped(entry));
-    },
-
-    /** What was done may be undone only while this stays as it is now. */
-    dependOn(path) {
-      if (changes.length > 0) remember(path, get(path), get(path));
+      apply('insert', [list, Math.min(place, lengthOf(list))], asTyped(entry));
     },
 
     bytes() {
-      if (text === decode(original)) return original;
+      if (text === originalText) return original;
       const typed = original.toString();
       const start = typed.startsWith(BYTE_ORDER_MARK) ? BYTE_ORDER_MARK : '';
       return Buffer.from(start + text.replaceAll('\n', /\r\n?|\n/.exec(typed)?.[0] ?? '\n'));

@@ -1,6 +1,6 @@
 // How a value is typed into a match file. Every scalar is text, as the feed's reader sees it.
 
-const PLAIN_YAML = /^[\p{L}\p{N}]([\p{L}\p{N}_+.-]|:(?=\d)| (?=\S))*$/u;
+const PLAIN_YAML = /^(?!null$)[\p{L}\p{N}]([\p{L}\p{N}_+.-]|:(?=\d)| (?=\S))*$/u;
 const BARE_JSON = /^(0|[1-9]\d{0,8}|true|false)$/;
 
 export const isCollection = (value) => typeof value === 'object' && value !== null;

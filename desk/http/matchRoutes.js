@@ -1,8 +1,6 @@
 // What the page asks about matches, at addresses relative to wherever this plugin is mounted.
-import * as z from 'zod';
 import { flagFile } from '../../server/content/images.js';
-import { entrySchema } from '../entries/schema.js';
-import { Refusal } from '../refusal.js';
+import { parseEntry } from '../entries/schema.js';
 import { fileAnswer } from './pageFiles.js';
 
 export async function matchRoutes(app, { newsroom }) {
@@ -20,9 +18,11 @@ export async function matchRoutes(app, { newsroom }) {
     editor,
   }));
 
-  app.post('/matches/:id', async ({ params, body, editor }) => {
-    const { data, error } = entrySchema.safeParse(body);
-    if (error) throw new Refusal('invalid', z.prettifyError(error));
-    return newsroom.enter(params.id, data, editor);
-  });
+  app.get('/faults', async () => ({ faults: await newsroom.otherFaults() }));
+
+  app.get('/matches/:id/journal', async ({ params }) => ({ entries: await newsroom.entriesOf(params.id) }));
+
+  app.post('/matches/:id', async ({ params, body, editor }) =>
+    newsroom.enter(params.id, parseEntry(body), editor),
+  );
 }

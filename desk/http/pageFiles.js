@@ -30,14 +30,15 @@ export const fileAnswer = (file, name = file) => ({
   bytes: readFileSync(file),
 });
 
-/** By address, below the key. The addresses follow the package's folders, so that relative imports hold. */
+/** By address. The addresses follow the package's folders, so that relative imports hold. */
 export function readPageFiles() {
-  const own = readdirSync(inPackage('desk/page'), { recursive: true })
-    .filter((file) => /(?<!\.test)\.(js|css|svg)$/.test(file))
-    .map((file) => `desk/page/${file.replaceAll(path.sep, '/')}`);
+  const filesIn = (folder) =>
+    readdirSync(inPackage(folder), { recursive: true })
+      .filter((file) => /(?<!\.test)\.(js|css|svg)$/.test(file))
+      .map((file) => `${folder}/${file.replaceAll(path.sep, '/')}`);
   return new Map([
     ['', fileAnswer(inPackage('desk/page/index.html'))],
-    ...[...own, 'contract/football.js', 'contract/teamNames.js'].map((file) => [
+    ...[...filesIn('desk/page'), ...filesIn('contract'), 'desk/view/steps.js'].map((file) => [
       file,
       fileAnswer(inPackage(file)),
     ]),

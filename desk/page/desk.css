@@ -7,23 +7,48 @@
   background: var(--bar);
   color: var(--on-bar);
 }
-.bar h1 {
+.bar .title {
   flex: 1;
-  font-size: 1.25rem;
+  min-width: 0;
+  padding: 4px 0;
 }
-.bar button {
+.bar h1 {
+  font-size: 1.25rem;
+  line-height: 1.1;
+}
+.bar button,
+.days button {
   background: none;
 }
 .bar :focus-visible {
   outline-color: var(--on-bar);
   outline-offset: -3px;
 }
+.sections {
+  display: flex;
+  flex: 1 0 calc(100% + var(--gutter) + 4px);
+  flex-wrap: wrap;
+  margin: 0 -4px 0 calc(-1 * var(--gutter));
+}
+.sections button {
+  flex: 1;
+  min-width: max-content;
+  border-radius: 0;
+  font-weight: 400;
+}
+.sections [aria-current] {
+  box-shadow: inset 0 -4px var(--accent);
+  font-weight: 600;
+}
 .days {
   display: flex;
   flex-wrap: wrap;
-  flex-basis: calc(100% + 8px);
   align-items: center;
-  margin-left: -8px;
+  padding: 0 4px;
+  background: var(--surface);
+}
+.days button {
+  color: var(--primary);
 }
 .days time {
   flex: 1;
@@ -38,6 +63,11 @@
 }
 .pinned .notice {
   border-radius: 0;
+}
+button.alarm {
+  display: block;
+  width: 100%;
+  text-decoration: underline;
 }
 .strip {
   display: flex;
@@ -76,6 +106,7 @@ main {
   padding: 8px 6px 2rem;
 }
 .empty {
+  grid-column: 1 / -1;
   padding: 3rem 1rem;
   color: var(--muted);
   text-align: center;
@@ -88,8 +119,22 @@ main {
   .bar > button {
     order: 1;
   }
+  .bar .title {
+    flex: none;
+  }
+  .sections {
+    flex: 1;
+    align-self: stretch;
+    margin: 0;
+  }
+  .sections button {
+    flex: 0 1 10rem;
+  }
   .days {
-    flex-basis: 24rem;
+    justify-content: center;
+  }
+  .days time {
+    flex: 0 1 12rem;
   }
   .strip {
     justify-content: center;
@@ -222,7 +267,7 @@ button.clock:not(.go) {
   color: var(--accent-text);
 }
 .receipt button,
-.notice button {
+.notice button.quiet {
   color: inherit;
   text-decoration: underline;
 }
@@ -234,6 +279,38 @@ button.clock:not(.go) {
   border: 2px solid var(--danger);
   background: none;
   color: var(--danger);
+}
+.question {
+  display: grid;
+  gap: 8px;
+  padding: 10px;
+}
+.question button:not(.primary) {
+  border: 1px solid;
+  background: none;
+}
+.losses {
+  padding-top: 10px;
+  scroll-margin-top: 10rem;
+}
+.losses h3 {
+  font-size: 1rem;
+}
+.losses li {
+  display: grid;
+  gap: 4px;
+  margin-top: 6px;
+  padding-top: 8px;
+  border-top: 1px solid var(--outline);
+}
+.answers {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  margin: 4px 0;
+}
+.answers button {
+  flex: 1 1 auto;
 }
 .faults li {
   margin-top: 4px;
@@ -274,6 +351,9 @@ button.clock:not(.go) {
 }
 .row small {
   color: var(--muted);
+}
+.row .signature {
+  font-size: 0.8125rem;
 }
 .finder .rows {
   overflow-y: auto;
@@ -395,8 +475,10 @@ button.clock:not(.go) {
   gap: 4px var(--gutter);
   text-align: center;
 }
-.stats > span {
+.stats > :is(span, .notice) {
   grid-column: 1 / -1;
+}
+.stats > span {
   color: var(--muted);
 }
 .counter {

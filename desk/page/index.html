@@ -8,6 +8,7 @@
     <link rel="icon" href="desk/page/icon.svg" />
     <link rel="stylesheet" href="desk/page/theme.css" />
     <link rel="stylesheet" href="desk/page/desk.css" />
+    <link rel="stylesheet" href="desk/page/editorial/editorial.css" />
     <script type="importmap">
       {
         "imports": {

@@ -37,8 +37,8 @@ test('with no lineup, only those known to be off the pitch are left out', async 
 test('nobody is offered a second kick until all on the pitch have taken one', async (t) => {
   const desk = await deskWith(t, matchFile([IN_PLAY, LINEUP, EVENTS].join('\n')).replace('GROUP', 'R32'));
   const takers = async () => shirts(takersOf(await desk.match(), 'home', SQUAD));
-  for (const player of [1, 3, 4, 5, 6, 7, 8, 10]) await desk.save(kick('mar', true, player));
+  for (const player of [1, 3, 4, 5, 6, 7, 8, 10]) await desk.insist(kick('mar', true, player));
   assert.equal(await takers(), '11 12');
-  for (const player of [11, 12, 1]) await desk.save(kick('mar', true, player));
+  for (const player of [11, 12, 1]) await desk.insist(kick('mar', true, player));
   assert.equal(await takers(), '3 4 5 6 7 8 10 11 12');
 });

@@ -1,7 +1,6 @@
 // Days, in the editor's own time zone, and the order of the matches on the page.
 import { DateTime } from 'luxon';
-import { byKickoff } from '../../contract/football.js';
-import { hasBegun, isUnderWay } from './states.js';
+import { byKickoff, hasBegun, isUnderWay } from '../../contract/football.js';
 
 const STAYS_AFTER_ITS_END_MS = 10 * 60_000;
 const STAYS_UNSTARTED_MS = 2 * 60 * 60_000;

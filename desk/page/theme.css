@@ -68,6 +68,10 @@
   margin: 0;
 }
 
+[hidden] {
+  display: none !important;
+}
+
 body {
   background: var(--background);
   color: var(--text);
@@ -132,7 +136,8 @@ select {
   color: var(--text);
   font-weight: 400;
 }
-input:user-invalid {
+input:user-invalid,
+input[aria-invalid='true'] {
   border: 2px solid var(--danger);
 }
 

@@ -5,7 +5,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createContentStore } from '../../server/content/store.js';
 import { editionOf } from '../../server/feed/edition.js';
-import { groupFolderWith, matchFile, writeFiles } from '../../server/test/folders.js';
+import { folderWith, groupFolderWith, matchFile, writeFiles } from '../../server/test/folders.js';
+import { addEditor } from '../access/editors.js';
 import { startDesk } from '../server.js';
 
 export const MINUTE = 60_000;
@@ -28,7 +29,15 @@ export const correction = ({ id, value }, more, list = 'events') => ({
   was: value,
   value: { ...value, ...more },
 });
-export const undoOf = ({ changes }) => ({ do: 'undo', changes });
+export const undoOf = ({ request }) => ({ do: 'undo', of: request });
+export const statistics = (value, was = { home: {}, away: {} }) => ({ do: 'stats', was, value });
+export const answerTo = (action, ...losses) => ({ do: action, losses: losses.map(({ id }) => id) });
+
+export const ELEVEN = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+
+export const knockoutFile = (lines) => matchFile(lines).replace('group: C\n', '').replace('GROUP', 'R32');
+
+const newRequest = () => randomBytes(6).toString('hex');
 
 export function clientOf(url) {
   /** Resolves to the answer's body, with its `status`. */
@@ -36,21 +45,32 @@ export function clientOf(url) {
     const response = await fetch(`${url}matches/${id}`, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ request: randomBytes(4).toString('hex'), ...entry }),
+      body: JSON.stringify({ request: newRequest(), ...entry }),
     });
     return { status: response.status, ...(await response.json()) };
   }
 
+  /** Says yes to every question, and gives those that were `asked` with the last answer. */
+  async function insist(fields, id, asked = []) {
+    const entry = { request: newRequest(), ...fields };
+    const answer = await enter({ ...entry, confirmed: asked }, id);
+    return answer.question ? insist(entry, id, [...asked, answer.question]) : { ...answer, asked };
+  }
+
   async function save(entry, id) {
     const answer = await enter(entry, id);
-    assert.equal(answer.status, 200, `${JSON.stringify(entry)}: ${answer.reason} ${answer.detail}`);
+    assert.equal(answer.status, 200, JSON.stringify([entry, answer]));
     return answer;
   }
 
-  const board = async (id = 'm50') => (await fetch(`${url}matches?ids=${id}`)).json();
+  const get = async (address) => (await fetch(url + address)).json();
+  const board = (id = 'm50') => get(`matches?ids=${id}`);
   const match = async (id = 'm50') => (await board(id)).matches.find((one) => one.id === id);
-  return { url, enter, save, board, match };
+  return { url, enter, insist, save, get, board, match };
 }
+
+/** The address of a running desk for the editor who has this key. */
+export const urlFor = (key, deskUrl) => new URL(`/${key}/`, deskUrl).href;
 
 /** What a feed that starts now serves from the folder. */
 export async function published(folder, now) {
@@ -61,24 +81,31 @@ export async function published(folder, now) {
 /** A desk in this process, on a clock that the test moves. Its one match is Morocco–Haiti, m50, in `file`. */
 export async function deskWith(t, text = matchFile(IN_PLAY), file = 'matches/m50.yaml') {
   const folder = groupFolderWith({ [file]: text });
+  const stateFolder = folderWith();
+  const keys = ['Ana', 'Luis'].map((name) => addEditor(stateFolder, name));
   let now = KICKOFF + 10.5 * MINUTE;
 
+  /** Ana's client, with Luis's as her `colleague`. */
   async function start() {
-    const { url, stop } = await startDesk({ contentFolder: folder, port: 0, now: () => now });
+    const { url, stop } = await startDesk({ contentFolder: folder, stateFolder, port: 0, now: () => now });
     t.after(stop);
-    return clientOf(url);
+    const [ana, luis] = keys.map((key) => clientOf(urlFor(key, url)));
+    return { ...ana, colleague: luis };
   }
 
   const read = () => readFileSync(path.join(folder, file), 'utf8');
+  const write = (typed) => writeFiles(folder, { [file]: typed });
   return {
     ...(await start()),
     folder,
+    stateFolder,
     read,
-    /** Another desk on the same folder, which knows nothing of this one: as after a restart. */
+    write,
+    /** Another desk on the same folders, as after a restart. */
     another: start,
     now: () => now,
     pass: (minutes) => (now += minutes * MINUTE),
-    editByHand: (from, to) => writeFiles(folder, { [file]: read().replace(from, to) }),
+    editByHand: (from, to) => write(read().replace(from, to)),
     async feed() {
       const { edition, faults } = await published(folder, now);
       const detail = edition.match('m50');

@@ -1,11 +1,15 @@
-// Loaded into a desk before it starts: kills the process at its nth step of writing to the disk.
+// Loaded into a desk before it starts. Once a test writes a number into the file that STEPS_LEFT names, the
+// process is killed at that step of writing to the disk.
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 
-let stepsLeft = Number(process.env.DIE_AT_STEP);
+const { existsSync, readFileSync, writeFileSync } = fs;
+const counter = process.env.STEPS_LEFT;
 
 function step() {
-  stepsLeft -= 1;
+  if (!existsSync(counter)) return;
+  const stepsLeft = Number(readFileSync(counter, 'utf8')) - 1;
+  writeFileSync(counter, String(stepsLeft));
   if (stepsLeft === 0) process.kill(process.pid, 'SIGKILL');
 }
 
@@ -17,8 +21,8 @@ for (const name of ['fsyncSync', 'renameSync']) {
   };
 }
 
-const { writeFileSync } = fs;
-fs.writeFileSync = (descriptor, bytes) => {
+fs.writeFileSync = (descriptor, bytes, options) => {
+  if (typeof descriptor !== 'number') return writeFileSync(descriptor, bytes, options);
   const half = Math.floor(bytes.length / 2);
   for (const part of [bytes.subarray(0, half), bytes.subarray(half)]) {
     step();

@@ -1,16 +1,13 @@
 // Where a match's clock stands, and what can come next.
-import { PERIODS } from '../../contract/index.js';
-import { isShootoutDecided } from '../../server/tournament/shootout.js';
-import { hasBegun } from '../page/states.js';
+import { hasBegun, minuteText, PERIOD_ENDS, PERIODS, stateOf } from '../../contract/index.js';
+import { isShootoutDecided } from '../../server/tournament/index.js';
+import { nextStep } from './steps.js';
 
-export const stampOf = (instant) => new Date(instant).toISOString().replace(/\.\d+/, '');
-
-export const minuteText = ({ minute, addedMinute }) =>
-  addedMinute ? `${minute}+${addedMinute}` : `${minute}`;
+const LAST_MINUTE = PERIOD_ENDS.at(-1);
 
 /** The period in play, or the last one played, with its minutes. A file kept by hand may give only a minute. */
-export function periodOf({ state, period, minute, periods, stamps }) {
-  if (state === 'FINISHED') return periods.at(-1);
+export function periodOf({ status, period, minute, periods, stamps }) {
+  if (status === 'FINISHED') return periods.at(-1);
   return (
     periods.find(({ name }) => name === period) ??
     periods.find(({ to }) => minute <= to) ??
@@ -38,31 +35,26 @@ export function marksOf(match) {
   return marks.filter(({ at }) => at !== undefined).sort((a, b) => a.at - b.at);
 }
 
-function isDecided(match, period) {
-  const isLevel = match.homeScore === match.awayScore;
-  if (period === 'SECOND_HALF') return match.stage === 'GROUP' || !isLevel;
-  return period === 'PENALTIES' ? isShootoutDecided(match.shootout) : period === 'EXTRA_SECOND' && !isLevel;
-}
+/** The fields that `nextStep` needs beside the match's own. */
+export const progressOf = (match) => ({
+  status: stateOf(match),
+  period: hasBegun(match) ? periodOf(match).name : undefined,
+  isShootoutOver: isShootoutDecided(match.shootout),
+});
 
-/** The one entry that the clock's button makes now, if there is one. */
-export function nextStep(match) {
-  const { state } = match;
-  if (!match.homeTeamId || !match.awayTeamId || state === 'FINISHED') return undefined;
-  if (!hasBegun(match)) return { do: 'start', period: PERIODS[0] };
-  if (match.interruption) return { do: 'resume' };
-  const { name } = periodOf(match);
-  if (isDecided(match, name)) return { do: 'finish' };
-  if (name === 'PENALTIES') return undefined;
-  return state === 'LIVE'
-    ? { do: 'end', period: name }
-    : { do: 'start', period: PERIODS[PERIODS.indexOf(name) + 1] };
+export const nextStepOf = (match) => nextStep({ ...match, ...progressOf(match) });
+
+/** A lead in a shoot-out wins nothing until the other side cannot catch up. */
+export function lacksWinner(match) {
+  if (match.stage === 'GROUP' || match.homeScore !== match.awayScore) return false;
+  return match.shootout.length > 0 ? !isShootoutDecided(match.shootout) : match.homePens === match.awayPens;
 }
 
 /** The minute of an entry made now, if the file tells. A change made in a break belongs to the first minute after it. */
 export function entryMinutes(match) {
-  const { to = 120 } = periodOf(match);
-  const last = match.state === 'LIVE' && match.period !== 'PENALTIES' ? undefined : `${to}`;
+  const { to = LAST_MINUTE } = periodOf(match);
+  const last = match.status === 'LIVE' && match.period !== 'PENALTIES' ? undefined : `${to}`;
   const play = match.minute == null ? last : minuteText(match);
-  const isBreak = match.state === 'HALFTIME' && to < 120 && nextStep(match)?.do === 'start';
+  const isBreak = stateOf(match) === 'HALFTIME' && to < LAST_MINUTE && nextStepOf(match)?.do === 'start';
   return { play, change: isBreak ? `${to + 1}` : play };
 }

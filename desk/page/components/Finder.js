@@ -11,7 +11,7 @@ export function Finder({ schedule, onPick, onClose }) {
   const lineOf = (match) => `${say.kickoff(match.kickoffUtc)} · ${say.round(match)} · ${match.id}`;
   const found = schedule.filter((match) => {
     const text = plain(
-      [say.pairing(match, ''), say.round(match), match.id, match.home.team, match.away.team].join(' '),
+      [say.pairing(match, ''), say.round(match), match.id, match.homeTeamId, match.awayTeamId].join(' '),
     );
     return plain(query)
       .split(/\s+/)

@@ -1,17 +1,16 @@
 import { html } from 'htm/preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
-import { newRequestId } from '../state/outbox.js';
-import { isUnderWay } from '../states.js';
+import { isUnderWay } from '../../../contract/football.js';
+import { expectedAfter } from '../state/expected.js';
+import { confirmedEntry, newRequestId } from '../state/outbox.js';
 import { useWords } from '../words/context.js';
 import { Controls } from './Controls.js';
 import { Faults } from './Faults.js';
-import { Problems } from './Problems.js';
-import { Receipt } from './Receipt.js';
+import { Losses, Receipt, TypedNotices, Unsaved } from './Notices.js';
 import { Scoreboard } from './Scoreboard.js';
 import { Timeline } from './Timeline.js';
-import { TypedNotices } from './TypedNotices.js';
 
-/** `panel` is the form that is open: `{ View, props, request, openedAt, refusal }`. */
+/** `panel` is the form that is open: `{ View, props, request, openedAt }`, and its last `entry` and `refusal`. */
 export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
   const { words, say } = useWords();
   const card = useRef();
@@ -19,10 +18,13 @@ export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
   useLayoutEffect(() => {
     panelRef.current = panel;
   });
-  const parcels = outbox.parcelsOf(match.id);
-  const isBusy = parcels.some(({ status }) => status === 'sending');
+  const messages = outbox.messagesOf(match.id);
+  const isBusy = messages.some(({ status }) => status === 'sending');
+  const waiting = messages.filter(({ status }) => status === 'waiting').map(({ entry }) => entry);
+  // The scoreboard and the list show only what is saved. The buttons and forms go on from what is waiting.
+  const expected = expectedAfter(match, waiting, board.now());
 
-  const send = (entry, subject) => outbox.send(match.id, entry, subject);
+  const send = (entry) => outbox.send(match.id, entry);
   const open = (View, props) => onPanel({ View, props, request: newRequestId(), openedAt: board.now() });
 
   function close() {
@@ -33,28 +35,41 @@ export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
   }
 
   /** A refused entry stays in its form, to be mended. Resolves to whether it is on its way. */
-  async function sendFromPanel(entry, { staysOpen = false } = {}) {
+  async function sendFromPanel(fields, { staysOpen = false } = {}) {
     // An event happened when its form was opened, however long the editor then takes to find the player.
-    const parcel = await send(
-      entry.do === 'add' ? { ...entry, request: panel.request, at: panel.openedAt } : entry,
+    const message = await send(
+      fields.do === 'add' ? { ...fields, request: panel.request, at: panel.openedAt } : fields,
     );
+    const { entry, refusal } = message;
     if (panelRef.current?.request !== panel.request) return false;
-    if (parcel.refusal) outbox.discard(parcel);
-    if (parcel.refusal || staysOpen) onPanel({ ...panel, refusal: parcel.refusal });
+    if (refusal) outbox.discard(message);
+    if (refusal || staysOpen) onPanel({ ...panel, entry, refusal });
     else close();
-    return !parcel.refusal;
+    return !refusal;
   }
 
+  const onConfirm = () => sendFromPanel(confirmedEntry(panel.entry, panel.refusal));
   const receipt = outbox.receiptOf(match.id);
   // An earlier entry's confirmation must not pass for that of one which is not saved.
-  const showsReceipt = (receipt || isUnderWay(match)) && parcels.every(({ status }) => status === 'sending');
-  const problems = html`<${Problems}
-    match=${match}
-    parcels=${parcels}
-    board=${board}
-    outbox=${outbox}
-    send=${send}
-  />`;
+  const showsReceipt = (receipt || isUnderWay(match)) && messages.every(({ status }) => status === 'sending');
+  const unsaved = html`<${Unsaved} match=${match} messages=${messages} outbox=${outbox} />`;
+
+  const form = () => html`
+    <${panel.View}
+      key=${panel.request}
+      ...${panel.props}
+      match=${expected}
+      send=${sendFromPanel}
+      open=${open}
+      frame=${{ match, onClose: close, onConfirm, isBusy, refusal: panel.refusal }}
+    />
+  `;
+  const controls = () => html`
+    <${Controls} match=${expected} now=${board.now()} isBusy=${isBusy} send=${send} open=${open}>
+      ${showsReceipt && html`<${Receipt} match=${match} receipt=${receipt} isBusy=${isBusy} send=${send} />`}
+      ${unsaved}
+    <//>
+  `;
 
   return html`
     <section
@@ -65,25 +80,9 @@ export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
       aria-label=${say.pairing(match, words.versus)}
     >
       <${Scoreboard} match=${match} isCompact=${Boolean(panel)} />
-      ${
-        panel
-          ? html`
-              <${panel.View}
-                key=${panel.request}
-                ...${panel.props}
-                match=${match}
-                send=${sendFromPanel}
-                open=${open}
-                frame=${{ onClose: close, isBusy, refusal: panel.refusal }}
-              />
-            `
-          : html`<${Controls} match=${match} now=${board.now()} isBusy=${isBusy} send=${send} open=${open}
-              >${showsReceipt && html`<${Receipt} match=${match} receipt=${receipt} isBusy=${isBusy} send=${send} />`}
-              ${problems}<//
-            >`
-      }
-      ${panel && problems}
-      ${faults.length > 0 && html`<${Faults} title=${words.faults.title} faults=${faults} />`}
+      ${panel ? form() : controls()} ${panel && unsaved}
+      <${Losses} match=${match} isBusy=${isBusy} send=${send} />
+      <${Faults} title=${words.faults.title} faults=${faults} />
       ${!panel && html`<${TypedNotices} match=${match} send=${send} />`}
       ${!panel && html`<${Timeline} match=${match} open=${open} />`}
     </section>

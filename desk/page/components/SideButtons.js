@@ -1,10 +1,10 @@
 import { html } from 'htm/preact';
 import { otherSide, SIDES } from '../../../contract/football.js';
-import { nextKicker } from '../football.js';
 import { CardPanel } from '../panels/CardPanel.js';
 import { ChangePanel } from '../panels/ChangePanel.js';
 import { GoalPanel } from '../panels/GoalPanel.js';
 import { KickPanel } from '../panels/KickPanel.js';
+import { nextKicker } from '../players.js';
 import { useWords } from '../words/context.js';
 
 /** Each team's entries. In a shoot-out, the side that waits for its turn stands back, but can still be tapped. */

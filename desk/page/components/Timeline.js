@@ -35,9 +35,11 @@ export function Timeline({ match, open }) {
       >
         <b>${entry.value.minute && `${entry.value.minute}′`}</b>
         <${Icon} ...${iconOf(entry.value)} />
-        <span
-          ><strong>${say.headOf(match, entry.value)}</strong><small>${say.peopleIn(entry.value)}</small></span
-        >
+        <span>
+          <strong>${say.headOf(match, entry.value)}</strong>
+          <small>${say.peopleIn(entry.value)}</small>
+          <small class="signature">${say.authors(entry)}</small>
+        </span>
         <${Icon} name="right" tone="muted" />
       </button>
       ${lacksScorer(entry) && html`<button class="go" onClick=${() => open(ScorerPanel, { entry })}>${words.timeline.addScorer}</button>`}

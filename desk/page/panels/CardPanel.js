@@ -1,10 +1,10 @@
 import { html } from 'htm/preact';
 import { useState } from 'preact/hooks';
 import { Choice } from '../components/Choice.js';
-import { MinuteField } from '../components/MinuteField.js';
+import { MinuteField } from '../components/Fields.js';
 import { Panel } from '../components/Panel.js';
 import { PlayerButtons } from '../components/PlayerButtons.js';
-import { rolesAt } from '../players.js';
+import { rolesAt, teamOf } from '../players.js';
 import { useWords } from '../words/context.js';
 import { shirtFrom, useMinute } from './hooks.js';
 
@@ -13,7 +13,7 @@ export function CardPanel({ match, side, send, frame }) {
   const { words, say } = useWords();
   const [colour, setColour] = useState('YELLOW');
   const minute = useMinute(match.entryMinutes.play);
-  const { team } = match[side];
+  const team = teamOf(match, side);
   const { playing, canBeBooked, booked } = rolesAt(match, side, say.squadOf(team), { minute: minute.shown });
   const isSecond = (shirt) => colour === 'YELLOW' && booked.some(({ number }) => number === shirt);
 

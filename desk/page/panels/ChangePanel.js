@@ -1,9 +1,9 @@
 import { html } from 'htm/preact';
 import { useState } from 'preact/hooks';
-import { MinuteField } from '../components/MinuteField.js';
+import { MinuteField } from '../components/Fields.js';
 import { Panel } from '../components/Panel.js';
 import { PlayerButtons } from '../components/PlayerButtons.js';
-import { rolesAt } from '../players.js';
+import { rolesAt, teamOf } from '../players.js';
 import { useWords } from '../words/context.js';
 import { shirtFrom, useMinute } from './hooks.js';
 
@@ -12,7 +12,7 @@ export function ChangePanel({ match, side, send, frame }) {
   const { words, say } = useWords();
   const [off, setOff] = useState();
   const minute = useMinute(match.entryMinutes.change);
-  const { team } = match[side];
+  const team = teamOf(match, side);
   const squad = say.squadOf(team);
   const { canLeave, canEnter } = rolesAt(match, side, squad, { minute: minute.shown });
 

@@ -1,28 +1,45 @@
 import { html } from 'htm/preact';
-import { GOAL_TYPES, isGoal, SIDES } from '../../../contract/football.js';
+import { creditedSide, GOAL_TYPES, isGoal, sideOf, SIDES } from '../../../contract/football.js';
 import { Choice } from '../components/Choice.js';
-import { MinuteField } from '../components/MinuteField.js';
+import { MinuteField, PlayerSelect } from '../components/Fields.js';
 import { Panel } from '../components/Panel.js';
-import { PlayerSelect } from '../components/PlayerSelect.js';
-import { across, CARD_TYPES, creditedSide, sideOf } from '../football.js';
-import { rolesAt } from '../players.js';
+import { rolesAt, sideCredited, teamOf } from '../players.js';
 import { useWords } from '../words/context.js';
 import { presentValue, useEdits } from './hooks.js';
 
+const CARD_TYPES = ['YELLOW', 'SECOND_YELLOW', 'RED'];
 const NO_PLAYERS = { player: undefined, assist: undefined, off: undefined };
+const BAN_LENGTHS = Array.from({ length: 21 }, (_, length) => length);
+
+/** With no `value`, the ban follows the rules. */
+function BanSelect({ value, onChange }) {
+  const { words } = useWords();
+  return html`
+    <label class="field">
+      ${words.ban.title}
+      <select
+        value=${String(value ?? '')}
+        onChange=${({ target }) => onChange(target.value ? Number(target.value) : undefined)}
+      >
+        <option value="">${words.ban.byRules}</option>
+        ${BAN_LENGTHS.map((length) => html`<option value=${String(length)}>${words.ban.option(length)}</option>`)}
+      </select>
+    </label>
+  `;
+}
 
 export function CorrectEventPanel({ match, entry, send, frame }) {
   const { words, say } = useWords();
   const [was, value, edit] = useEdits(presentValue(match.events, entry), frame.refusal);
   const types = [GOAL_TYPES, CARD_TYPES].find((family) => family.includes(was.type));
   const ownSide = sideOf(match, value.team);
-  const countsFor = creditedSide(match, value);
+  const countsFor = sideCredited(match, value);
   const squad = say.squadOf(value.team);
   const roles = rolesAt(match, ownSide, squad, { minute: value.minute || was.minute, without: entry.id });
   const target = { list: 'events', id: entry.id, was };
 
   function recast(side, type) {
-    const { team } = match[across(side, type)];
+    const team = teamOf(match, creditedSide(side, type));
     edit({
       type,
       team,
@@ -42,8 +59,7 @@ export function CorrectEventPanel({ match, entry, send, frame }) {
     />
   `;
   const mates = roles.playing.filter(({ number }) => number !== value.player);
-  const save = () =>
-    send({ do: 'correct', ...target, value: { ...value, minute: value.minute.replace(/\s/g, '') } });
+  const save = () => send({ do: 'correct', ...target, value: { ...value, ban: value.player && value.ban } });
 
   return html`
     <${Panel} ...${frame} title=${words.correct.title} onSubmit=${save}>
@@ -62,6 +78,7 @@ export function CorrectEventPanel({ match, entry, send, frame }) {
       ${types === GOAL_TYPES && select('player', words.fields.scorer, roles.playing, words.unknown)}
       ${value.type === 'GOAL' && select('assist', words.fields.assist, mates, words.nobody)}
       ${types === CARD_TYPES && select('player', words.fields.player, roles.canBeBooked, words.official)}
+      ${types === CARD_TYPES && value.player && html`<${BanSelect} value=${value.ban} onChange=${(ban) => edit({ ban })} />`}
       ${!types && select('off', words.fields.off, roles.canLeave, words.unknown)}
       ${!types && select('player', words.fields.on, roles.canEnter, words.unknown)}
       <button class="primary">${words.save}</button>

@@ -1,10 +1,9 @@
 import { html } from 'htm/preact';
-import { SIDES } from '../../../contract/football.js';
+import { sideOf, SIDES } from '../../../contract/football.js';
 import { Choice } from '../components/Choice.js';
 import { Panel } from '../components/Panel.js';
-import { PlayerSelect } from '../components/PlayerSelect.js';
-import { sideOf } from '../football.js';
-import { takersOf } from '../players.js';
+import { PlayerSelect } from '../components/Fields.js';
+import { takersOf, teamOf } from '../players.js';
 import { useWords } from '../words/context.js';
 import { presentValue, useEdits } from './hooks.js';
 
@@ -26,7 +25,7 @@ export function CorrectKickPanel({ match, entry, send, frame }) {
       </button>
       <${Choice}
         label=${words.fields.team}
-        options=${SIDES.map((side) => [match[side].team, say.sideName(match, side)])}
+        options=${SIDES.map((side) => [teamOf(match, side), say.sideName(match, side)])}
         value=${value.team}
         onChange=${(team) => edit({ team, player: undefined })}
       />

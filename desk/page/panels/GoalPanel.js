@@ -1,12 +1,11 @@
 import { html } from 'htm/preact';
 import { useState } from 'preact/hooks';
-import { GOAL_TYPES, isGoal } from '../../../contract/football.js';
+import { creditedSide, GOAL_TYPES } from '../../../contract/football.js';
 import { Choice } from '../components/Choice.js';
-import { MinuteField } from '../components/MinuteField.js';
+import { MinuteField } from '../components/Fields.js';
 import { Panel } from '../components/Panel.js';
 import { PlayerButtons } from '../components/PlayerButtons.js';
-import { across, creditedSide } from '../football.js';
-import { rolesAt } from '../players.js';
+import { rolesAt, teamOf } from '../players.js';
 import { useWords } from '../words/context.js';
 import { shirtFrom, useMinute } from './hooks.js';
 
@@ -15,16 +14,9 @@ export function GoalPanel({ match, side, send, frame }) {
   const { words, say } = useWords();
   const [type, setType] = useState('GOAL');
   const minute = useMinute(match.entryMinutes.play);
-  const { team } = match[across(side, type)];
+  const team = teamOf(match, creditedSide(side, type));
   const squad = say.squadOf(team);
-  const { playing } = rolesAt(match, across(side, type), squad, { minute: minute.shown });
-  // Two editors see the same goal.
-  const twin = match.events.findLast(
-    ({ value }) =>
-      isGoal(value) &&
-      creditedSide(match, value) === side &&
-      Math.abs(parseInt(value.minute) - parseInt(minute.shown)) <= 1,
-  );
+  const { playing } = rolesAt(match, creditedSide(side, type), squad, { minute: minute.shown });
 
   const publish = (shirt) =>
     send({
@@ -40,8 +32,7 @@ export function GoalPanel({ match, side, send, frame }) {
       onSubmit=${publish}
     >
       <button class="big primary">${words.goal.publish}</button>
-      ${twin && !frame.isBusy && html`<p class="notice">${words.goal.already(say.listed(match, twin.value))}</p>`}
-      ${match.state !== 'LIVE' && html`<p class="notice">${words.goal.clockStopped}</p>`}
+      ${match.status !== 'LIVE' && html`<p class="notice">${words.goal.clockStopped}</p>`}
       <${MinuteField} ...${minute.field} />
       <${Choice}
         label=${words.fields.type}

@@ -1,6 +1,6 @@
 import { html } from 'htm/preact';
 import { DateTime } from 'luxon';
-import { NoteField } from '../components/NoteField.js';
+import { Field, NoteField } from '../components/Fields.js';
 import { Panel } from '../components/Panel.js';
 import { useWords } from '../words/context.js';
 import { useEdits } from './hooks.js';
@@ -20,7 +20,11 @@ export function KickoffPanel({ match, action, send, frame }) {
   const earliest = action === 'replay' ? localOf(kickoff.plus({ minutes: 1 })) : undefined;
 
   function save() {
-    const entry = { do: action, kickoff: DateTime.fromISO(local).toUTC().toISO() };
+    // The field shows no seconds, which the kickoff may have.
+    const entry = {
+      do: action,
+      kickoff: local === was.local ? was.kickoffUtc : DateTime.fromISO(local).toUTC().toISO(),
+    };
     send(
       action === 'move'
         ? { ...entry, was: was.kickoffUtc, note: note === was.note ? undefined : note }
@@ -31,17 +35,16 @@ export function KickoffPanel({ match, action, send, frame }) {
   return html`
     <${Panel} ...${frame} title=${words.more[action]} onSubmit=${save}>
       ${words.effects[action] && html`<p>${words.effects[action]}</p>`}
-      <label class="field">
-        ${words.fields.kickoff(kickoff.zoneName)}
-        <input
-          type="datetime-local"
-          required
-          min=${earliest}
-          max="9999-12-31T00:00"
-          defaultValue=${was.local}
-          onInput=${({ target }) => edit({ local: target.value })}
-        />
-      </label>
+      <${Field}
+        name="kickoffUtc"
+        label=${words.fields.kickoff(kickoff.zoneName)}
+        type="datetime-local"
+        required
+        min=${earliest}
+        max="9999-12-31T00:00"
+        defaultValue=${was.local}
+        onInput=${({ target }) => edit({ local: target.value })}
+      />
       <${NoteField} value=${note} onChange=${(typed) => edit({ note: typed })} />
       <button class="primary">${words.more[action]}</button>
     <//>

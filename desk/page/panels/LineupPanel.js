@@ -2,7 +2,9 @@ import { html } from 'htm/preact';
 import { useState } from 'preact/hooks';
 import { SIDES } from '../../../contract/football.js';
 import { Choice } from '../components/Choice.js';
+import { Field } from '../components/Fields.js';
 import { Panel } from '../components/Panel.js';
+import { teamOf } from '../players.js';
 import { useWords } from '../words/context.js';
 import { useEdits } from './hooks.js';
 
@@ -35,7 +37,7 @@ export function LineupPanel({ match, send, frame }) {
     }
   }
 
-  const squad = say.squadOf(match[side].team);
+  const squad = say.squadOf(teamOf(match, side));
   const line = ([position, title]) => html`
     <fieldset key=${side + position} class="players">
       <legend>${title}</legend>
@@ -60,15 +62,14 @@ export function LineupPanel({ match, send, frame }) {
         value=${side}
         onChange=${setSide}
       />
-      <label class="field inline">
-        ${words.fields.formation}
-        <input
-          autocomplete="off"
-          placeholder="4-3-3"
-          value=${formation}
-          onInput=${({ target }) => change({ formation: target.value })}
-        />
-      </label>
+      <${Field}
+        name="formation"
+        label=${words.fields.formation}
+        isInline
+        placeholder="4-3-3"
+        value=${formation}
+        onInput=${({ target }) => change({ formation: target.value })}
+      />
       ${Object.entries(words.lineups.positions).map(line)}
       <div class="foot">
         <strong aria-live="polite">${words.lineups.count(starters.length)}</strong>

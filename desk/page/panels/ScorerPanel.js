@@ -1,10 +1,9 @@
 import { html } from 'htm/preact';
-import { GOAL_TYPES } from '../../../contract/football.js';
+import { creditedSide, GOAL_TYPES } from '../../../contract/football.js';
 import { Choice } from '../components/Choice.js';
 import { Panel } from '../components/Panel.js';
 import { PlayerButtons } from '../components/PlayerButtons.js';
-import { across, creditedSide } from '../football.js';
-import { rolesAt } from '../players.js';
+import { rolesAt, sideCredited, teamOf } from '../players.js';
 import { useWords } from '../words/context.js';
 import { presentValue, shirtFrom, useEdits } from './hooks.js';
 
@@ -12,8 +11,8 @@ import { presentValue, shirtFrom, useEdits } from './hooks.js';
 export function ScorerPanel({ match, entry, send, frame }) {
   const { words, say } = useWords();
   const [was, value, edit] = useEdits(presentValue(match.events, entry), frame.refusal);
-  const side = across(creditedSide(match, was), value.type);
-  const { team } = match[side];
+  const side = creditedSide(sideCredited(match, was), value.type);
+  const team = teamOf(match, side);
   const squad = say.squadOf(team);
   const { playing } = rolesAt(match, side, squad, value);
 

@@ -1,6 +1,6 @@
 import { html } from 'htm/preact';
 import { otherSide, SIDES } from '../../../contract/football.js';
-import { Panel } from '../components/Panel.js';
+import { Panel, RefusalAt } from '../components/Panel.js';
 import { useWords } from '../words/context.js';
 import { useEdits } from './hooks.js';
 
@@ -55,7 +55,7 @@ export function StatsPanel({ match, send, frame }) {
     <${Panel} ...${frame} title=${words.stats.title} onSubmit=${save}>
       <div class="stats">
         ${SIDES.map((side) => html`<strong>${say.sideName(match, side)}</strong>`)}
-        ${Object.entries(words.stats.names).map(([name, title]) => html`<span>${title}</span>${SIDES.map((side) => cell(name, side))}`)}
+        ${Object.entries(words.stats.names).map(([name, title]) => html`<span>${title}</span>${SIDES.map((side) => cell(name, side))}<${RefusalAt} names=${SIDES.map((side) => `stats ${side} ${name}`)} />`)}
       </div>
       <div class="foot"><button class="primary">${words.save}</button></div>
     <//>

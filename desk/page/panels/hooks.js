@@ -18,7 +18,7 @@ export function useMinute(running = '') {
   return {
     field: { value: typed ?? opened, onChange: setTyped },
     shown: typed || opened,
-    typed: typed?.replace(/\s/g, ''),
+    typed,
   };
 }
 

@@ -1,44 +1,31 @@
 // What the desk last said about the tournament, and which matches are on the page.
+import { isUnderWay } from '../../../contract/football.js';
 import { dayOf, firstDayFrom } from '../schedule.js';
-import { isUnderWay } from '../states.js';
 import { ask } from './ask.js';
 
 const POLL_MS = 2000;
+const FAULTS_MS = 5000;
 const SCHEDULE_MS = 30_000;
 
-export function createBoard({ onChange, onHeard }) {
+export function createBoard({ onChange, onAnswer }) {
   const state = {
+    editor: undefined,
     teams: new Map(),
     schedule: [],
     day: undefined,
     /** By id. A match stays until the day is changed, so that none goes from under the editor's hand. */
     matches: new Map(),
     faults: [],
-    /** Entries that left a file without this page asking: `{ matchId, list, id, value }`. */
-    vanished: [],
+    /** Those of articles, absences and the like, which take longer to check. */
+    otherFaults: [],
     silence: undefined,
   };
-  const removedHere = new Set();
   let alsoWanted = [];
   let clockOffset = 0;
   let scheduleAt = -Infinity;
-  let [asked, heard] = [0, 0];
+  let [lastAsked, lastAnswered] = [0, 0];
 
   const now = () => Date.now() + clockOffset;
-
-  function noteVanished(before, after) {
-    for (const list of ['events', 'shootout']) {
-      const isIn = (entries, id) => entries.some((entry) => entry.id === id);
-      state.vanished = state.vanished.filter(({ id }) => !isIn(after[list], id));
-      const added = after[list].filter(({ id }) => !isIn(before[list], id));
-      // An entry typed by hand gets another id when its minute is mended.
-      const isMended = (value) =>
-        added.some((entry) => ['team', 'type', 'player'].every((name) => entry.value[name] === value[name]));
-      for (const { id, value } of before[list].filter((entry) => !isIn(after[list], entry.id)))
-        if (!removedHere.delete(id) && !isMended(value))
-          state.vanished.push({ matchId: after.id, list, id, value });
-    }
-  }
 
   async function readSchedule() {
     const { answer } = await ask('schedule');
@@ -49,30 +36,32 @@ export function createBoard({ onChange, onHeard }) {
     state.day ??= firstDayFrom(answer.matches, answer.now);
   }
 
+  async function readOtherFaults() {
+    const { answer } = await ask('faults');
+    if (!answer) return;
+    state.otherFaults = answer.faults;
+    onChange();
+  }
+
   async function refresh({ withSchedule = false } = {}) {
     if (withSchedule || Date.now() - scheduleAt > SCHEDULE_MS) await readSchedule();
     const ofTheDay = state.schedule.filter((match) => dayOf(match.kickoffUtc) === state.day);
     const ids = new Set([...ofTheDay.map(({ id }) => id), ...state.matches.keys(), ...alsoWanted]);
-    const turn = (asked += 1);
+    const number = (lastAsked += 1);
     const { answer, silence = 'away' } = await ask(`matches?${new URLSearchParams({ ids: [...ids] })}`);
-    if (turn <= heard) return;
-    heard = turn;
+    if (number <= lastAnswered) return;
+    lastAnswered = number;
     state.silence = answer ? undefined : silence;
     if (answer) {
       clockOffset = answer.now - Date.now();
-      state.faults = answer.faults;
-      for (const match of answer.matches) {
-        noteVanished(state.matches.get(match.id) ?? match, match);
-        state.matches.set(match.id, match);
-      }
-      onHeard();
+      Object.assign(state, { faults: answer.faults, editor: answer.editor });
+      for (const match of answer.matches) state.matches.set(match.id, match);
+      onAnswer();
     }
     onChange();
   }
 
-  async function poll() {
-    await refresh().finally(() => setTimeout(poll, POLL_MS));
-  }
+  const poll = (read, pause) => read().finally(() => setTimeout(() => poll(read, pause), pause));
 
   return {
     state,
@@ -82,28 +71,20 @@ export function createBoard({ onChange, onHeard }) {
     start(matchIds) {
       alsoWanted = matchIds;
       document.addEventListener('visibilitychange', () => document.hidden || refresh());
-      poll();
+      poll(refresh, POLL_MS);
+      poll(readOtherFaults, FAULTS_MS);
     },
 
     /** The matches under way stay on the page, as do those of `keptIds`. */
     showDay(day, keptIds) {
       state.day = day;
       alsoWanted = keptIds;
-      heard = asked;
+      lastAnswered = lastAsked;
       state.matches = new Map(
         [...state.matches].filter(([id, match]) => isUnderWay(match) || keptIds.includes(id)),
       );
       onChange();
       return refresh();
-    },
-
-    expectRemoval(ids) {
-      for (const id of ids) removedHere.add(id);
-    },
-
-    forgetVanished(entry) {
-      state.vanished = state.vanished.filter((other) => other !== entry);
-      onChange();
     },
   };
 }

@@ -7,73 +7,81 @@ const PREFIX = 'unsent.';
 export const newRequestId = () =>
   Array.from(crypto.getRandomValues(new Uint8Array(8)), (byte) => (byte % 36).toString(36)).join('');
 
-function idsRemovedBy(entry, match) {
-  if (entry.do === 'replay') return [...match.events, ...match.shootout].map(({ id }) => id);
-  if (entry.do === 'undo')
-    return entry.changes.filter(({ path, was }) => path.length === 2 && !was).map(({ id }) => id);
-  return entry.do === 'remove' ? [entry.id] : [];
-}
+/** The entry again, with a yes to the question that the desk asked about it. */
+export const confirmedEntry = (entry, { question }) => ({
+  ...entry,
+  confirmed: [...(entry.confirmed ?? []), question],
+});
 
 export function createOutbox({ board, onChange }) {
   /**
-   * `{ matchId, entry, subject, status, refusal }`. The status is 'sending'; 'waiting' for the desk to be back;
+   * `{ matchId, entry, status, refusal }`. The status is 'sending'; 'waiting' for the desk to be back;
    * 'refused'; or 'left' by an earlier page, perhaps long ago, so that only the editor may send it again.
    */
-  let parcels = keptUnder(PREFIX)
-    .map((parcel) => ({ ...parcel, status: 'left' }))
+  let messages = keptUnder(PREFIX)
+    .map((message) => ({ ...message, status: 'left' }))
     .sort((a, b) => a.entry.at - b.entry.at);
-  /** By match, the last entry saved from this page: `{ entry, subject, at, changes }`. */
+  /** By match, the last entry saved from this page: `{ entry, at, isChanged }`. */
   const receipts = new Map();
   let queue = Promise.resolve();
 
-  function discard(parcel) {
-    parcels = parcels.filter((other) => other !== parcel);
-    forget(PREFIX + parcel.entry.request);
+  const messagesOf = (matchId) => messages.filter((message) => message.matchId === matchId);
+
+  function discard(message) {
+    messages = messages.filter((other) => other !== message);
+    forget(PREFIX + message.entry.request);
     onChange();
   }
 
-  async function post(parcel) {
-    const { matchId, entry, subject } = parcel;
-    const earlier = parcels.slice(0, parcels.indexOf(parcel));
-    const isHeldUp =
-      board.state.silence || earlier.some((other) => other.matchId === matchId && other.status === 'waiting');
-    board.expectRemoval(idsRemovedBy(entry, board.state.matches.get(matchId)));
-    const { answer, refusal } = isHeldUp ? {} : await ask(`matches/${matchId}`, entry);
-    if (answer || refusal) await board.refresh({ withSchedule: 'kickoff' in entry || entry.do === 'undo' });
-    Object.assign(parcel, { status: refusal ? 'refused' : 'waiting', refusal });
+  // A full time that waited behind a goal must not go ahead while the desk is asking about that goal.
+  const isHeldUp = (message) =>
+    messages
+      .slice(0, messages.indexOf(message))
+      .filter(({ matchId }) => matchId === message.matchId)
+      .some(({ status }) => status === 'waiting' || (status === 'refused' && message.hasWaited));
+
+  async function post(message) {
+    const { matchId, entry } = message;
+    const { answer, refusal } =
+      board.state.silence || isHeldUp(message) ? {} : await ask(`matches/${matchId}`, entry);
+    if (answer || refusal)
+      await board.refresh({ withSchedule: 'kickoff' in entry || Boolean(answer?.about) });
+    Object.assign(message, { status: refusal ? 'refused' : 'waiting', refusal, hasWaited: !refusal });
     if (answer) {
-      receipts.set(matchId, { entry, subject, at: board.now(), changes: answer.changes });
-      discard(parcel);
+      const { about, isChanged } = answer;
+      receipts.set(matchId, { entry: { ...entry, about }, at: board.now(), isChanged });
+      discard(message);
     }
     onChange();
-    return parcel;
+    return message;
   }
 
   /** One at a time, so that they are saved in the order in which they were made. */
-  function deliver(parcel) {
-    Object.assign(parcel, { status: 'sending', refusal: undefined });
+  function deliver(message, entry = message.entry) {
+    Object.assign(message, { entry, status: 'sending', refusal: undefined });
+    keep(PREFIX + entry.request, { matchId: message.matchId, entry });
     onChange();
-    queue = queue.then(() => post(parcel));
+    queue = queue.then(() => post(message));
     return queue;
   }
 
   return {
     receiptOf: (matchId) => receipts.get(matchId),
-    parcelsOf: (matchId) => parcels.filter((parcel) => parcel.matchId === matchId),
-    matchIds: () => parcels.map(({ matchId }) => matchId),
+    messagesOf,
+    matchIds: () => messages.map(({ matchId }) => matchId),
     deliver,
     discard,
 
-    /** `subject` is the entry to name, where that is not the one sent. Resolves to the parcel, once it is tried. */
-    send(matchId, fields, subject) {
-      const parcel = { matchId, entry: { request: newRequestId(), at: board.now(), ...fields }, subject };
-      keep(PREFIX + parcel.entry.request, parcel);
-      parcels.push(parcel);
-      return deliver(parcel);
+    /** Resolves to the message, once it has been tried. */
+    send(matchId, fields) {
+      const message = { matchId, entry: { request: newRequestId(), at: board.now(), ...fields } };
+      messages.push(message);
+      return deliver(message);
     },
 
     flush() {
-      for (const parcel of parcels.filter(({ status }) => status === 'waiting')) deliver(parcel);
+      for (const message of messages)
+        if (message.status === 'waiting' && !isHeldUp(message)) deliver(message);
     },
   };
 }

@@ -5,6 +5,7 @@ const PERIODS = {
   EXTRA_SECOND: 'second half of extra time',
   PENALTIES: 'shoot-out',
 };
+const matches = (count) => (count === 1 ? '1 match' : `${count} matches`);
 
 export const english = {
   code: 'en',
@@ -17,9 +18,10 @@ export const english = {
   silence: {
     away: 'The desk is not answering. What you enter is kept here, and sent as soon as it is back.',
     locked:
-      'The desk was restarted and has a new address. Open that one: what was not sent will be waiting there.',
+      'This address no longer opens the desk. Open its new address, or ask for a new link: what was not sent will be waiting there.',
   },
 
+  sections: { title: 'Sections', matches: 'Matches', newsroom: 'Newsroom' },
   days: { earlier: 'Earlier day', later: 'Later day', today: 'Today', matches: 'Matches on this page' },
   find: {
     open: 'Find a match',
@@ -103,7 +105,6 @@ export const english = {
 
   fields: {
     minute: 'Minute',
-    minuteHint: 'A minute such as 67 or 45+2',
     type: 'Kind',
     team: 'Team',
     player: 'Player',
@@ -128,14 +129,12 @@ export const english = {
     publish: 'Publish now, scorer to follow',
     clockStopped: 'The clock is stopped, so check the minute.',
     orPick: 'Or publish it with its scorer',
-    already: (entry) => `Already entered: ${entry}. Go on only if this is another goal.`,
   },
   publishKick: 'Publish now, taker to follow',
   correct: { title: 'Correct the entry', remove: 'Remove the entry', disallow: 'Disallow the goal' },
   finish: {
     title: 'Is it full time?',
     effect: 'The result goes to the tables and the bracket, settles predictions and alerts the fans.',
-    level: 'This knockout match has no winner yet.',
     confirm: 'Yes, full time',
   },
   early: {
@@ -177,6 +176,8 @@ export const english = {
     replay: 'Replay from 0–0',
     note: 'Note for the fans',
     finish: 'Full time now…',
+    award: 'Award the match',
+    journal: 'Who entered what',
     missed: 'Add an entry that was missed',
   },
   effects: {
@@ -184,6 +185,20 @@ export const english = {
     abandon: 'The score stays on show, but counts for nothing. The match can later be resumed or replayed.',
     postpone: 'Predictions stay open. Move the kickoff once the new time is known.',
     replay: 'The goals, cards, lineups and statistics are removed, and predictions open again.',
+    award:
+      'The organiser’s score counts in the tables and the pool. Goals that were played stay in the timeline.',
+  },
+  award: { state: 'Awarded', confirm: 'Publish this result', withdraw: 'Withdraw the award' },
+  ban: {
+    title: 'Ban',
+    byRules: 'As the rules say',
+    option: (length) => (length === 0 ? 'Lifted' : matches(length)),
+    remark: (length) => (length === 0 ? 'ban lifted' : `banned for ${matches(length)}`),
+  },
+  journal: {
+    empty: 'Nothing has been entered at the desk for this match.',
+    failed: 'The desk did not answer. Close this and try again.',
+    correctedBy: (editor) => `corrected by ${editor}`,
   },
   typed: {
     score: 'The file states the score by hand. Each new goal entered here is added to it.',
@@ -201,6 +216,9 @@ export const english = {
     replay: (when) => `To be replayed on ${when}`,
     setMinute: (minute) => `Clock set to ${minute}′`,
     lineup: 'Lineup',
+    award: (score) => `Awarded ${score}`,
+    restored: (what) => `Put back: ${what}`,
+    dismissed: (what) => `Left out: ${what}`,
     removed: (what) => `Removed: ${what}`,
     undone: (what) => `Undone: ${what}`,
   },
@@ -211,28 +229,49 @@ export const english = {
     undo: 'Undo',
     sending: 'Saving…',
     waiting: 'Not confirmed yet. It is sent when the desk is back.',
+    behind: 'Not confirmed yet. It waits behind the entry above.',
     left: 'Not confirmed when this page was last open.',
     refused: 'Not saved.',
     again: 'Send again',
     discard: 'Discard',
-    vanished: 'Removed by another editor, or by hand',
-    putBack: 'Put it back',
-    dismiss: 'That is right',
   },
+  lost: {
+    title: 'Lost when the file was edited by hand',
+    alarm: (match) => `Entries lost in ${match}`,
+    restore: 'Put it back',
+    dismiss: 'Leave it out',
+    restoreAll: 'Put all back',
+    dismissAll: 'Leave all out',
+    answered: 'Someone else has already seen to this',
+  },
+  question: { yes: 'Yes, publish it', no: 'No, drop it' },
   refusals: {
     changed: 'Someone else changed this first. Check the match, and save again if yours is right.',
     notNow: 'The match is no longer at that point. Check its clock.',
-    otherPeriod: 'That minute is not in the period being played.',
+    duplicate: ({ entry, by }) =>
+      `Already entered: ${entry}${by ? ` (${by})` : ''}. Is yours a different one?`,
+    duplicateOfLost: ({ entry }) => `This was lost, and can be put back: ${entry}. Is yours a different one?`,
+    aheadOfClock: ({ minute, clock }) => `The clock has only reached ${clock}′. Is ${minute}′ right?`,
+    becomesFirstYellow: ({ entry }) =>
+      `This becomes his first yellow, and no sending-off: ${entry}. Is that right?`,
+    becomesSecondYellow: ({ entry }) =>
+      `This becomes his second yellow, and sends him off: ${entry}. Is that right?`,
+    noWinner: 'This knockout match has no winner yet.',
+    needsWinner: 'A knockout match needs a winner.',
+    lostFirst: 'A hand edit has lost part of this. First put it back or leave it out, in the notice below.',
+    badMinute: 'Type a minute up to 120, such as 67 or 45+2.',
+    otherPeriod: ({ from, to }) => `The period being played runs from ${from}′ to ${to}′.`,
     outOfOrder: 'That time is out of order with the clock’s other times.',
     hasEntries: 'Remove the match’s entries first.',
     invalid: 'The feed would not accept this.',
     unreadable: 'The match’s file must be mended by hand first.',
-    unwritable: 'The file could not be written. Check the disk and the folder’s permissions.',
-    defect: 'The desk failed. Its terminal says where.',
+    unwritable: ({ code }) =>
+      `The file could not be written. Check the disk and the folder’s permissions. (${code})`,
+    tooLarge: 'It is too large.',
+    defect: 'The desk failed. Try again, and tell the technician if it goes on.',
   },
   faults: {
     title: 'To be mended in the file',
     elsewhere: (count) => `Faults in other files: ${count}`,
-    translate: (line) => line,
   },
 };

@@ -1,6 +1,4 @@
 import { spanishTeamNames } from '../../../contract/teamNames.js';
-import { translatorFor } from './phrasebook.js';
-import { spanishFaults } from './spanishFaults.js';
 
 const PERIODS = {
   FIRST_HALF: 'primer tiempo',
@@ -10,6 +8,7 @@ const PERIODS = {
   PENALTIES: 'tanda de penales',
 };
 const ofThe = (period) => `${period === 'PENALTIES' ? 'de la' : 'del'} ${PERIODS[period]}`;
+const matches = (count) => (count === 1 ? '1 partido' : `${count} partidos`);
 
 export const spanish = {
   code: 'es',
@@ -20,9 +19,11 @@ export const spanish = {
   noMatches: 'No hay partidos este día. Usa las flechas o busca un partido.',
   silence: {
     away: 'La mesa no responde. Lo que anotes se guarda aquí y se envía en cuanto vuelva.',
-    locked: 'La mesa se reinició y tiene otra dirección. Ábrela: allí te espera lo que no se envió.',
+    locked:
+      'Esta dirección ya no abre la mesa. Abre la nueva o pide otro enlace: allí te espera lo que no se envió.',
   },
 
+  sections: { title: 'Secciones', matches: 'Partidos', newsroom: 'Redacción' },
   days: { earlier: 'Día anterior', later: 'Día siguiente', today: 'Hoy', matches: 'Partidos de esta página' },
   find: {
     open: 'Buscar partido',
@@ -106,7 +107,6 @@ export const spanish = {
 
   fields: {
     minute: 'Minuto',
-    minuteHint: 'Un minuto como 67 o 45+2',
     type: 'Tipo',
     team: 'Selección',
     player: 'Jugador',
@@ -131,14 +131,12 @@ export const spanish = {
     publish: 'Publicar ya, sin goleador',
     clockStopped: 'El reloj está detenido: revisa el minuto.',
     orPick: 'O publícalo con su goleador',
-    already: (entry) => `Ya está anotado: ${entry}. Sigue solo si es otro gol.`,
   },
   publishKick: 'Publicar ya, sin cobrador',
   correct: { title: 'Corregir la anotación', remove: 'Quitar la anotación', disallow: 'Anular el gol' },
   finish: {
     title: '¿Terminó el partido?',
     effect: 'El resultado pasa a las tablas y al cuadro, puntúa los pronósticos y avisa al público.',
-    level: 'Esta eliminatoria aún no tiene ganador.',
     confirm: 'Sí, terminó',
   },
   early: {
@@ -180,6 +178,8 @@ export const spanish = {
     replay: 'Repetir desde 0–0',
     note: 'Nota para el público',
     finish: 'Dar el final ahora…',
+    award: 'Adjudicar el partido',
+    journal: 'Quién anotó qué',
     missed: 'Añadir una anotación que faltó',
   },
   effects: {
@@ -188,6 +188,20 @@ export const spanish = {
     postpone: 'Los pronósticos siguen abiertos. Cambia la hora de inicio cuando se conozca.',
     replay:
       'Se quitan los goles, las tarjetas, las alineaciones y las estadísticas, y se reabren los pronósticos.',
+    award:
+      'El marcador que da el organizador cuenta en las tablas y en la quiniela. Los goles jugados siguen en la cronología.',
+  },
+  award: { state: 'Adjudicado', confirm: 'Publicar este resultado', withdraw: 'Retirar la adjudicación' },
+  ban: {
+    title: 'Sanción',
+    byRules: 'La del reglamento',
+    option: (length) => (length === 0 ? 'Levantada' : matches(length)),
+    remark: (length) => (length === 0 ? 'sanción levantada' : `sanción de ${matches(length)}`),
+  },
+  journal: {
+    empty: 'Aún no se ha anotado nada de este partido en la mesa.',
+    failed: 'La mesa no respondió. Cierra e inténtalo otra vez.',
+    correctedBy: (editor) => `corrigió ${editor}`,
   },
   typed: {
     score: 'El archivo trae el marcador escrito a mano. Cada gol nuevo que anotes aquí se le suma.',
@@ -205,6 +219,9 @@ export const spanish = {
     replay: (when) => `Se repite: ${when}`,
     setMinute: (minute) => `Reloj ajustado al ${minute}′`,
     lineup: 'Alineación',
+    award: (score) => `Adjudicado ${score}`,
+    restored: (what) => `Se repuso: ${what}`,
+    dismissed: (what) => `Queda fuera: ${what}`,
     removed: (what) => `Se quitó: ${what}`,
     undone: (what) => `Se deshizo: ${what}`,
   },
@@ -215,28 +232,51 @@ export const spanish = {
     undo: 'Deshacer',
     sending: 'Guardando…',
     waiting: 'Aún sin confirmar. Se envía cuando vuelva la mesa.',
+    behind: 'Aún sin confirmar. Espera detrás de la anotación anterior.',
     left: 'Quedó sin confirmar la última vez que se abrió esta página.',
     refused: 'No se guardó.',
     again: 'Reenviar',
     discard: 'Descartar',
-    vanished: 'Lo quitó otra persona, o se borró a mano',
-    putBack: 'Reponerlo',
-    dismiss: 'Está bien',
   },
+  lost: {
+    title: 'Se perdió al editar el archivo a mano',
+    alarm: (match) => `Anotaciones perdidas en ${match}`,
+    restore: 'Reponerlo',
+    dismiss: 'Dejarlo fuera',
+    restoreAll: 'Reponer todo',
+    dismissAll: 'Dejar todo fuera',
+    answered: 'Otra persona ya lo atendió',
+  },
+  question: { yes: 'Sí, publicar', no: 'No, descartar' },
   refusals: {
     changed: 'Otra persona lo cambió antes. Revisa el partido y guarda otra vez si lo tuyo es lo correcto.',
     notNow: 'El partido ya no está en ese punto. Revisa su reloj.',
-    otherPeriod: 'Ese minuto no es del tiempo que se juega.',
+    duplicate: ({ entry, by }) =>
+      `Ya está anotado: ${entry}${by ? ` (${by})` : ''}. ¿Lo tuyo es otra jugada?`,
+    duplicateOfLost: ({ entry }) => `Esto se perdió y se puede reponer: ${entry}. ¿Lo tuyo es otra jugada?`,
+    aheadOfClock: ({ minute, clock }) =>
+      `El reloj solo ha llegado al ${clock}′. ¿Seguro que es el ${minute}′?`,
+    becomesFirstYellow: ({ entry }) =>
+      `Esta pasa a ser su primera amarilla, sin expulsión: ${entry}. ¿Es correcto?`,
+    becomesSecondYellow: ({ entry }) =>
+      `Esta pasa a ser su segunda amarilla, y queda expulsado: ${entry}. ¿Es correcto?`,
+    noWinner: 'Esta eliminatoria aún no tiene ganador.',
+    needsWinner: 'Una eliminatoria necesita un ganador.',
+    lostFirst:
+      'Una edición a mano perdió parte de esto. Primero reponlo o déjalo fuera, en el aviso de abajo.',
+    badMinute: 'Escribe un minuto hasta el 120, como 67 o 45+2.',
+    otherPeriod: ({ from, to }) => `El tiempo que se juega va del ${from}′ al ${to}′.`,
     outOfOrder: 'Esa hora no encaja con las demás horas del reloj.',
     hasEntries: 'Quita primero las anotaciones del partido.',
     invalid: 'El servidor de la app no lo aceptaría.',
     unreadable: 'Primero hay que arreglar a mano el archivo del partido.',
-    unwritable: 'No se pudo escribir el archivo. Revisa el disco y los permisos de la carpeta.',
-    defect: 'La mesa falló. Su terminal dice dónde.',
+    unwritable: ({ code }) =>
+      `No se pudo escribir el archivo. Revisa el disco y los permisos de la carpeta. (${code})`,
+    tooLarge: 'Es demasiado grande.',
+    defect: 'La mesa falló. Inténtalo otra vez, y avisa al técnico si sigue igual.',
   },
   faults: {
     title: 'Por arreglar en el archivo',
     elsewhere: (count) => `Fallos en otros archivos: ${count}`,
-    translate: translatorFor(spanishFaults),
   },
 };

@@ -1,9 +1,12 @@
 // Teams, players, times and entries in the editor's language.
 import { DateTime } from 'luxon';
-import { isGoal, parseSlot } from '../../../contract/football.js';
-import { creditedSide, scoreText } from '../football.js';
+import { describeCause, describeFault } from '../../../contract/faults/index.js';
+import { isGoal, parseSlot, scoreText } from '../../../contract/football.js';
+import { sideCredited, teamOf } from '../players.js';
 
 const WEEKDAY_AND_DAY = { weekday: 'short', day: 'numeric', month: 'short' };
+
+const score = ({ homeScore, awayScore }) => (homeScore == null ? undefined : scoreText(homeScore, awayScore));
 
 export function wordingFor(words, teams) {
   const locale = navigator.languages.find((tag) => tag.startsWith(words.code)) ?? words.code;
@@ -23,8 +26,8 @@ export function wordingFor(words, teams) {
   }
 
   function sideName(match, side) {
-    const { team, slot } = match[side];
-    if (!team) return slotName(slot);
+    const team = teamOf(match, side);
+    if (!team) return slotName(match[`${side}Slot`]);
     return words.teams[team.toUpperCase()] ?? teams.get(team)?.name ?? team.toUpperCase();
   }
 
@@ -37,13 +40,16 @@ export function wordingFor(words, teams) {
     );
     if ('scored' in value) return player ?? words.takerToFollow;
     if (value.type === 'SUB') return words.replaces(player ?? '?', off ?? '?');
-    if (!isGoal(value)) return player ?? words.official;
+    if (!isGoal(value))
+      return [player ?? words.official, value.ban !== undefined && words.ban.remark(value.ban)]
+        .filter(Boolean)
+        .join(', ');
     return [player ?? words.scorerToFollow, assist && words.assistBy(assist)].filter(Boolean).join(', ');
   }
 
   /** A goal is named for the side that it counts for. */
   function headOf(match, value) {
-    const team = sideName(match, creditedSide(match, value));
+    const team = sideName(match, sideCredited(match, value));
     if (value.type === 'OWN_GOAL') return words.ownGoalFor(team);
     return words.forTeam(words.types[value.type] ?? words.kick[value.scored], team);
   }
@@ -53,14 +59,20 @@ export function wordingFor(words, teams) {
 
   const mark = ({ kind, period }) => words.marks[kind](period);
 
-  /** What an entry sent to the desk did. An undo's `subject` is the entry that it undid. */
-  function sent(match, entry, subject) {
+  /** What an entry does. Once it is saved, an undo, a restore or a dismissal has the entries that it is `about`. */
+  function entryName(match, entry) {
+    const names = [...new Set(entry.about?.map((other) => entryName(match, other)))].join('; ');
+    const about = (done, asked) => (names ? done(names) : asked);
     const saved = () => match[entry.list].find(({ id }) => id === `${match.id}-${entry.request}`)?.value;
     const phrases = {
       add: () => listed(match, saved() ?? entry.value),
       correct: () => listed(match, entry.value),
       remove: () => words.done.removed(listed(match, entry.was)),
-      undo: () => words.done.undone(sent(match, subject)),
+      undo: () => about(words.done.undone, words.receipt.undo),
+      restore: () => about(words.done.restored, words.lost.restore),
+      dismiss: () => about(words.done.dismissed, words.lost.dismiss),
+      award: () => words.done.award(score(entry)),
+      withdrawAward: () => words.done.undone(words.award.state),
       takeBack: () => words.done.undone(mark(entry.mark)),
       reopen: () => words.done.undone(words.done.finish),
       retime: () => `${mark(entry.mark)}: ${time(entry.to)}`,
@@ -74,6 +86,22 @@ export function wordingFor(words, teams) {
     return phrases[entry.do]?.() ?? words.done[entry.do] ?? mark({ kind: entry.do, period: entry.period });
   }
 
+  const signature = ({ editor, time: instant }) => `${editor} · ${format(instant, DateTime.TIME_SIMPLE)}`;
+
+  /** At its field, a fault needs no more than its cause. Some reasons name an entry of `match`. */
+  function refusal({ reason, values, faults = [] }, { match, isAtField } = {}) {
+    if (isAtField && faults.length > 0) return describeCause(faults[0], words.code);
+    const phrase = words.refusals[reason] ?? words.refusals.defect;
+    const named = values?.value && {
+      entry: listed(match, values.value),
+      by: values.editor && signature(values),
+    };
+    const causes = faults.map((fault) => describeFault(fault, words.code)).join('; ');
+    return [typeof phrase === 'function' ? phrase({ ...values, ...named }) : phrase, causes && `(${causes})`]
+      .filter(Boolean)
+      .join(' ');
+  }
+
   return {
     day: (day) => DateTime.fromISO(day).toLocaleString(WEEKDAY_AND_DAY, { locale }),
     kickoff,
@@ -84,13 +112,16 @@ export function wordingFor(words, teams) {
     headOf,
     listed,
     mark,
-    sent,
-    round: ({ stage, group }) => words.stages[stage] ?? words.group(group),
-    pairing: (match, between = scoreText(match) ?? words.versus) =>
-      `${sideName(match, 'home')} ${between} ${sideName(match, 'away')}`,
-    refusal: ({ reason, detail }) =>
-      [words.refusals[reason] ?? words.refusals.defect, detail && `(${words.faults.translate(detail)})`]
+    entry: entryName,
+    score,
+    signature,
+    authors: ({ enteredBy, correctedBy }) =>
+      [enteredBy && signature(enteredBy), correctedBy && words.journal.correctedBy(correctedBy.editor)]
         .filter(Boolean)
-        .join(' '),
+        .join(' · '),
+    round: ({ stage, group }) => words.stages[stage] ?? words.group(group),
+    pairing: (match, between = score(match) ?? words.versus) =>
+      `${sideName(match, 'home')} ${between} ${sideName(match, 'away')}`,
+    refusal,
   };
 }
