@@ -14,7 +14,7 @@ export const privacyPolicy = {
     sections: {
       stored: {
         heading: 'Qué se queda en tu teléfono',
-        text: 'Tus pronósticos, tu nombre y tu ID de jugador en la quiniela, los otros jugadores, tus selecciones favoritas, los partidos que sigues, tus ajustes y una copia del torneo y de las noticias para leer sin conexión. La app los deja fuera del respaldo en la nube. Las alertas y los recordatorios se crean en el teléfono, sin ningún servicio externo.',
+        text: 'Tus pronósticos y cuáles borraste, tu nombre y tu ID de jugador en la quiniela, los otros jugadores, tus selecciones favoritas, los partidos que sigues, tus ajustes y una copia del torneo y de las noticias para leer sin conexión. La app los deja fuera del respaldo en la nube. Las alertas y los recordatorios se crean en el teléfono, sin ningún servicio externo.',
       },
       requests: {
         heading: 'Todos piden lo mismo',
@@ -22,7 +22,7 @@ export const privacyPolicy = {
       },
       server: {
         heading: 'Qué puede ver un servidor',
-        text: 'Tu dirección de internet, cuándo tienes la app abierta o la actualizas, las fotos de noticias que llegas a ver y un artículo antiguo si lo abres. El servidor del periódico no guarda registro de nada de esto. Tu operadora puede ver que te conectas a él.',
+        text: 'Tu dirección de internet, cuándo abres o actualizas la app, más o menos cuándo la abriste por última vez, las fotos de noticias que miras (y con ellas de qué artículo son) y un artículo antiguo si lo abres. El servidor del periódico no guarda registro de nada de esto. Tu operadora puede ver que te conectas a él.',
       },
       sharing: {
         heading: 'Qué decides enviar tú',
@@ -30,7 +30,7 @@ export const privacyPolicy = {
       },
       family: {
         heading: 'Qué lleva un mensaje de la quiniela',
-        text: 'El nombre que elegiste, todos tus pronósticos, la hora de envío, un número de serie y tu ID de jugador. No va cifrado. El ID se crea al azar en tu teléfono y no dice nada de él. La app nunca lee el portapapeles. De lo que pegas guarda el último mensaje de cada jugador, y nada más del chat.',
+        text: 'El nombre que elegiste, todos tus pronósticos, la hora de envío, un número de serie y tu ID de jugador. No va cifrado. El ID se crea al azar en tu teléfono y no dice nada de él. La app nunca lee el portapapeles. De lo que pegas guarda el último mensaje de cada jugador, y nada más del chat. De un jugador que quitas solo conserva su ID.',
       },
       erasing: {
         heading: 'Cómo comprobarlo y borrar',
@@ -49,7 +49,7 @@ export const privacyPolicy = {
     sections: {
       stored: {
         heading: 'What stays on your phone',
-        text: 'Your predictions, your pool name and player id, the other players, your favourite teams, followed matches and settings, and a copy of the tournament and the news for reading offline. The app keeps them out of your phone’s cloud backup. Alerts and reminders are made on the phone, with no push service.',
+        text: 'Your predictions and which ones you deleted, your pool name and player id, the other players, your favourite teams, followed matches and settings, and a copy of the tournament and the news for reading offline. The app keeps them out of your phone’s cloud backup. Alerts and reminders are made on the phone, with no push service.',
       },
       requests: {
         heading: 'Everyone makes the same requests',
@@ -57,7 +57,7 @@ export const privacyPolicy = {
       },
       server: {
         heading: 'What a server can still see',
-        text: 'Your internet address, when you have the app open or refresh it, the news pictures that you scroll to, and an old article if you open one. The newspaper’s server keeps no record of any of this. Your network provider can see that you connect to it.',
+        text: 'Your internet address, when you open or refresh the app, roughly when you last did, the news pictures that you look at (and so which article they belong to), and an old article if you open one. The newspaper’s server keeps no record of any of this. Your network provider can see that you connect to it.',
       },
       sharing: {
         heading: 'What you choose to send',
@@ -65,7 +65,7 @@ export const privacyPolicy = {
       },
       family: {
         heading: 'What a pool message holds',
-        text: 'The name that you chose, all your picks, the time of sending, a serial number and your player id. It is not encrypted. The id is made at random on your phone, and says nothing about it. The app never reads the clipboard. Of what you paste, it keeps each player’s latest message and nothing else from the chat.',
+        text: 'The name that you chose, all your picks, the time of sending, a serial number and your player id. It is not encrypted. The id is made at random on your phone, and says nothing about it. The app never reads the clipboard. Of what you paste, it keeps each player’s latest message and nothing else from the chat. Of a player whom you remove, it keeps only the id.',
       },
       erasing: {
         heading: 'Checking and erasing',

@@ -1,9 +1,9 @@
 export const privacy = {
   privacy: {
-    promise: 'La app no recoge datos de sus usuarios ni los comparte con terceros.',
-    detail:
-      'No hay cuenta, publicidad ni rastreo. Tus pronósticos, favoritas y ajustes se quedan en este teléfono y fuera de su respaldo en la nube. Tus pronósticos solo salen en un mensaje o un respaldo que tú envíes.',
+    policyHint: 'Léela completa en tu navegador',
     stored: 'Guardado en este teléfono',
+    poolName: 'Tu nombre en la quiniela',
+    playerId: 'Tu ID de jugador',
     counts: {
       predictions: 'Pronósticos',
       drafts: 'Pronósticos sin guardar',
@@ -17,19 +17,16 @@ export const privacy = {
       images: 'Imágenes',
       files: 'Archivos temporales',
     },
-    alsoStored: 'También tus ajustes y la hora de la última actualización.',
+    alsoStored:
+      'También tus ajustes, los últimos pronósticos que enviaste, qué pronósticos y jugadores quitaste y la hora de la última actualización.',
     address: 'La única dirección con la que habla la app',
-    addressDetail:
-      'La app solo lee de ella. Como todo servidor, ve tu dirección de internet y la página pedida mientras responde, y no guarda registro de ellas.',
-    stream: 'Todos reciben los mismos marcadores en vivo',
-    streamDetail:
-      'Una sola señal trae todos los partidos en juego, así que el servidor no sabe cuál miras. Solo cuando no está disponible, la app pide el partido que tienes abierto.',
     requests: 'Solicitudes desde que abriste la app: {{count}}',
+    moreRequests: 'Ver solicitudes anteriores',
     requestsDetail: 'Se muestran las últimas 500. La lista solo vive en la memoria.',
     erase: 'Borrar todo en este teléfono',
     eraseConfirm: 'Borrar',
     eraseBody:
-      'Se borran tus pronósticos, los otros jugadores, tus ajustes y recordatorios, y todas las páginas, imágenes y archivos temporales guardados. No se puede deshacer.',
+      'Se borran tus pronósticos, tu nombre y tu ID de jugador, los otros jugadores, tus ajustes y recordatorios, y todas las páginas, imágenes y archivos temporales guardados. No se puede deshacer.',
     erased: 'Se borró todo.',
     eraseFailed: 'Algunas cosas no se pudieron borrar. Vuelve a intentarlo.',
   },

@@ -1,22 +1,26 @@
-import { useState, useSyncExternalStore } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { POLICY_PATH, privacyPolicy } from '../../../contract/privacyPolicy';
 import {
   Dialog,
   Heading,
+  Icon,
   MenuRow,
   MessageCard,
   Note,
+  Page,
   Row,
   RowText,
-  Text,
-  useCalendar,
   useWording,
 } from '../../components/common';
 import { PublisherRows, Screen } from '../../components/feed';
 import { usePrivacy } from '../../components/shell';
+import { openInBrowser } from '../../device/links';
+import { selectLanguage } from '../../redux/settings';
+import { RequestLog } from './RequestLog';
 import { StoredCounts } from './StoredCounts';
 
-function Erase() {
+function EraseRow() {
   const { t } = useWording();
   const { eraseEverything } = usePrivacy();
   const [isAsking, setAsking] = useState(false);
@@ -35,59 +39,38 @@ function Erase() {
   );
 }
 
-function RequestRow({ request: { path, at } }) {
-  return (
-    <Row testID="request" style={styles.request}>
-      <Text variant="figure" tone="muted">
-        {useCalendar().time(at)}
-      </Text>
-      <Text variant="figure" style={styles.path}>{`GET ${path}`}</Text>
-    </Row>
-  );
-}
-
-const renderRequest = ({ item }) => <RequestRow request={item} />;
-const keyOf = ({ number }) => String(number);
-
 export function PrivacyScreen() {
   const { t } = useWording();
   const { origin, log } = usePrivacy().feed;
-  const requests = useSyncExternalStore(log.subscribe, log.read);
-  const explanation = (
-    <>
-      <MessageCard icon="shield" title={t('privacy.promise')} body={t('privacy.detail')} />
-      <PublisherRows />
-      <Heading title={t('privacy.stored')} />
-      <StoredCounts />
-      <Note>{t('privacy.alsoStored')}</Note>
-      <Erase />
-      <Heading title={t('privacy.address')} />
-      <Row>
-        <RowText title={origin} description={t('privacy.addressDetail')} />
-      </Row>
-      <Row>
-        <RowText title={t('privacy.stream')} description={t('privacy.streamDetail')} />
-      </Row>
-      <Heading title={t('privacy.requests', { count: requests.total })} />
-      <Row>
-        <Text variant="figure" tone="muted" style={styles.path}>
-          {t('privacy.requestsDetail')}
-        </Text>
-      </Row>
-    </>
-  );
+  const language = useSelector(selectLanguage);
+  const { title, promise, summary, sections } = privacyPolicy[language];
   return (
     <Screen>
-      <FlatList
-        testID="requests"
-        data={requests.newestFirst}
-        keyExtractor={keyOf}
-        renderItem={renderRequest}
-        ListHeaderComponent={explanation}
-        windowSize={5}
-      />
+      <Page>
+        <MessageCard icon="shield" title={promise} body={summary} />
+        {[sections.requests, sections.server].map(({ heading, text }) => (
+          <Row key={heading}>
+            <RowText title={heading} description={text} />
+          </Row>
+        ))}
+        <MenuRow
+          icon="file-text"
+          title={title}
+          description={t('privacy.policyHint')}
+          right={<Icon name="external-link" />}
+          onPress={() => openInBrowser(`${origin}${POLICY_PATH}#${language}`)}
+        />
+        <PublisherRows />
+        <Heading title={t('privacy.stored')} />
+        <StoredCounts />
+        <Note>{t('privacy.alsoStored')}</Note>
+        <EraseRow />
+        <Heading title={t('privacy.address')} />
+        <Row>
+          <RowText title={origin} />
+        </Row>
+        <RequestLog log={log} />
+      </Page>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ request: { minHeight: 0, paddingVertical: 6 }, path: { flex: 1 } });
