@@ -7,7 +7,7 @@ import { openPhone } from './store';
 
 let phone;
 
-async function closePhone() {
+export async function closePhone() {
   await perform(() => phone?.close());
   phone = undefined;
 }
