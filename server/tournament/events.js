@@ -50,9 +50,4 @@ export const playersOf = ({ lineups, events }) =>
       .flatMap(({ playerId, relatedPlayerId }) => [playerId, relatedPlayerId]),
   ]);
 
-export {
-  byMinute,
-  hasBegun as hasKickedOff,
-  playCounts as hasStarted,
-  scoreFrom,
-} from '../../contract/index.js';
+export { byMinute } from '../../contract/index.js';

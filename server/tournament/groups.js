@@ -30,7 +30,6 @@ export function groupsOf(teams, matches) {
       members,
       matches: own,
       isComplete: complete,
-      isWhole: complete,
       isOver: complete && own.every(hasResult),
     };
   });

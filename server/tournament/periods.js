@@ -1,7 +1,5 @@
 // How a match's minutes lie on the real clock.
-import { PERIOD_ENDS, PERIODS, isPastNormalTime } from '../../contract/index.js';
-
-export { isPastNormalTime };
+import { isPastNormalTime, PERIOD_ENDS, PERIODS } from '../../contract/index.js';
 
 export const MINUTE_MS = 60_000;
 

@@ -14,8 +14,8 @@ const byDraw = (a, b) => compareText(a.group, b.group) || (a.order ?? 99) - (b.o
 const byRound = (a, b) => STAGES.indexOf(a.stage) - STAGES.indexOf(b.stage) || byId(a, b);
 
 /** `amend` lets the stand-in change a match before the tables and the later rounds are derived from it. */
-export function deriveTournament(content, { now, moment, isReplay, amend = (match) => match }) {
-  const time = moment ?? trackedTime(now);
+export function deriveTournament(content, { now, isReplay, amend = (match) => match }) {
+  const time = trackedTime(now);
   const teams = content.teams.toSorted(byDraw);
   const teamsById = new Map(teams.map((team) => [team.id, team]));
   const files = content.matches.map((match) => (isReplay ? replayMatch(match, time) : match)).sort(byRound);

@@ -1,1 +1,0 @@
-export { trackedTime as momentAt } from './trackedTime.js';

@@ -1,1 +1,0 @@
-export { isUnderWay } from '../../contract/index.js';

@@ -1,1 +1,0 @@
-export { lineupAfter as pitchAfter } from './events.js';

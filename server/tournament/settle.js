@@ -1,1 +1,0 @@
-export { goalsOf, isUnknownPlayer } from './publish.js';
