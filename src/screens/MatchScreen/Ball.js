@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { themedStyles } from '../../theme';
 
 // A ball is black and white in both themes.
 const LEATHER = '#FFFFFF';
@@ -25,6 +26,7 @@ const piecesOf = (size) =>
 
 /** Feather has no football, so this one is drawn with views, which are sharp at any density. */
 export const Ball = memo(function Ball({ size }) {
+  const styles = useStyles();
   return (
     <View
       aria-hidden
@@ -38,13 +40,13 @@ export const Ball = memo(function Ball({ size }) {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((roles) => ({
   ball: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderWidth: 1,
-    borderColor: PANEL,
+    borderColor: roles.text,
     backgroundColor: LEATHER,
   },
-});
+}));

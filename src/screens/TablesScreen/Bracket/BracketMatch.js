@@ -28,6 +28,7 @@ export const BracketMatch = memo(function BracketMatch({
       style={[
         styles.card,
         frame,
+        isWhole && styles.small,
         isUnderWay(match) && styles.live,
         isOnPath && styles.onPath,
         isOnPath && isWhole && styles.smallOnPath,
@@ -51,6 +52,8 @@ const useStyles = themedStyles((roles) => ({
     borderColor: roles.divider,
     backgroundColor: roles.surface,
   },
+  // Miniatures touch, so only a clear border shows who plays whom.
+  small: { borderColor: roles.outline },
   live: { borderColor: roles.live },
   // Above the veil.
   onPath: { zIndex: 2, overflow: 'hidden', borderWidth: 2, borderColor: roles.accentText },
