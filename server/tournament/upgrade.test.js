@@ -26,8 +26,8 @@ for (const [release, added] of Object.entries(FIELDS_ADDED_SINCE)) {
 
     // Its files do not say that the ban of usa-20 was lifted.
     assert.deepEqual(
-      faults.filter(({ file }) => file !== 'matches/m94.yaml'),
-      [],
+      faults.map(({ file, code }) => [file, code]),
+      [['matches/m94.yaml', 'bannedPlayer']],
     );
     assert.deepEqual(asSent(edition.matches(), added), answers.matches);
     assert.deepEqual(asSent(edition.standings(), added), answers.standings);
