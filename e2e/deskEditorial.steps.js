@@ -7,7 +7,7 @@ export const tap = (page, name) => page.locator('.editorial').getByRole('button'
 
 /** From anywhere on the desk to a kind's list, or to its form if it has no list. */
 export async function openKind(page, title) {
-  await page.getByRole('tab', { name: 'Redacción' }).tap();
+  await page.getByRole('button', { name: 'Redacción', exact: true }).tap();
   const menu = page.getByRole('navigation', { name: '¿Qué quieres publicar?' });
   await expect(page.locator('.editorial .card').first()).toBeVisible();
   while (!(await menu.isVisible())) await tap(page, 'Volver');

@@ -7,8 +7,6 @@ import { NO_COPIES } from './lastGood.js';
 import { reviewTournament } from './match/index.js';
 import { referenceFaults } from './references.js';
 
-export { describeFault } from '../../contract/faults/index.js';
-
 const byKind = (make) => Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, make(kind)]));
 
 /** Computes again only when an argument differs from the last call's. */
@@ -102,7 +100,6 @@ export function createContentStore(
   return {
     folder,
     collections,
-    shelves: collections,
     snapshot,
     /** The faults that would hold a record back, given the teams and matches last read. */
     referenceFaultsOf,

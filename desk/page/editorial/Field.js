@@ -1,7 +1,7 @@
 import { html } from 'htm/preact';
 import { DateTime } from 'luxon';
 import { useId } from 'preact/hooks';
-import { SIDES, STAGES } from '../../../contract/football.js';
+import { hasTeam, STAGES } from '../../../contract/football.js';
 import { Choice } from '../components/Choice.js';
 import { useWords } from '../words/context.js';
 import { Photo } from './Photo.js';
@@ -104,7 +104,7 @@ const playerSelect = (valueOf) =>
 function Match({ board, draft, ...rest }) {
   const { say } = useWords();
   const { schedule } = board.state;
-  const own = schedule.filter((match) => SIDES.some((side) => match[side].team === draft.values.team));
+  const own = schedule.filter((match) => hasTeam(match, draft.values.team));
   const isOffered = (match) => match.id === rest.value || Date.parse(match.kickoffUtc) > board.now();
   const reached = Math.max(...own.map(({ stage }) => STAGES.indexOf(stage)));
   const rounds = STAGES.slice(reached + 1).flatMap((stage) => {

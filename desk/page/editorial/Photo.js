@@ -1,13 +1,13 @@
 import { html } from 'htm/preact';
 import { useState } from 'preact/hooks';
 import { describeFault } from '../../../contract/faults/index.js';
+import { ask } from '../state/ask.js';
 import { useWords } from '../words/context.js';
 import { useEditorialWords } from './words/index.js';
 
 // The desk checks both again. Checking here spares the editor a long upload that ends in a refusal.
 const TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_BYTES = 20_000_000;
-const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** Resolves to the picture's `name`, or to the `reason` why there is none. */
 async function upload(file) {
@@ -15,12 +15,8 @@ async function upload(file) {
   if (file.size > MAX_BYTES) return { reason: 'tooLarge' };
   const body = new FormData();
   body.append('photo', file, 'photo');
-  try {
-    const signal = AbortSignal.timeout(UPLOAD_TIMEOUT_MS);
-    return await (await fetch('editorial/pictures', { method: 'POST', body, signal })).json();
-  } catch {
-    return { reason: 'notSent' };
-  }
+  const { answer, refusal } = await ask('editorial/pictures', body);
+  return answer ?? refusal ?? { reason: 'notSent' };
 }
 
 /** A photo is sent as soon as it is chosen, so the draft holds only its name. */

@@ -62,7 +62,6 @@ export function readMatch(bytes, id, ending = '.yaml') {
   if (typed.id && typed.id !== id) throw new ContentError({ field: 'id', code: 'idDiffers', values: { id } });
   return {
     record: toRecord(typed, id),
-    slips: typos.map((typo) => [nameOf(typo.path), typo.cause.code]),
     faults: [...typos.map(withOutcome), ...misplacedFields(typed.events)],
   };
 }
