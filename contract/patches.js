@@ -27,4 +27,11 @@ export function patched(before, patch) {
 export const KEYED_TABLES = {
   standings: (rows) => Object.fromEntries(rows.map((row) => [row.teamId, row])),
   scorers: (rows) => Object.fromEntries(rows.map(({ rank, ...row }) => [row.playerId, row])),
+  totals: (rows) => Object.fromEntries(rows.map((row) => [row.matchId, row])),
 };
+
+/** The lists whose changes the stream carries, in the order of a message's `versions`. */
+export const CARRIED_LISTS = ['matches', ...Object.keys(KEYED_TABLES)];
+
+/** The start of an ETag, which is enough to name a version in every message. Null is the version of a 404. */
+export const versionOf = (etag) => etag && etag.replace(/^(W\/)?"/, '').slice(0, 5);

@@ -4,6 +4,7 @@ import { deriveTournament, playerTotals, scorersOf, tableRowsOf } from '../tourn
 import { editorialOf } from './editorial.js';
 import { indexed, lazy } from './lookups.js';
 import { matchDetail, matchRecord, teamDetail, teamRecord } from './records.js';
+import { totalsOf } from './totals.js';
 
 /** `amend` lets the stand-in change a match before the tables and the bracket are derived. */
 export function editionOf(content, { now, isReplay, amend }) {
@@ -15,6 +16,8 @@ export function editionOf(content, { now, isReplay, amend }) {
   const totals = lazy(() => playerTotals(teams, matches));
   const matchDays = lazy(() => new Set(matches.map(utcDayOf)));
   const editorial = editorialOf(content, { tournament, isReplay });
+
+  const team = (id) => teamsById.has(id) && teamDetail(teamsById.get(id), matches, totals());
 
   return {
     validFrom: now,
@@ -30,7 +33,8 @@ export function editionOf(content, { now, isReplay, amend }) {
     standings: lazy(() => tableRowsOf(tournament)),
     scorers: () => scorersOf(totals()),
     teams: () => teams.map(teamRecord),
-    team: (id) => teamsById.has(id) && teamDetail(teamsById.get(id), matches, totals()),
+    team,
+    totals: () => totalsOf(matches, team),
     ...editorial,
   };
 }

@@ -2,6 +2,7 @@
 import { crestUrlOf, renderCrest } from '../content/images.js';
 import { answerOf, jsonAnswer } from './answer.js';
 import { editionOf } from './edition.js';
+import { packsOf } from './packs.js';
 
 // Room for every route and a few hundred articles: reading the whole archive does not fill the memory.
 const MOST_KEPT_ANSWERS = 600;
@@ -12,6 +13,8 @@ export const LISTS = [
   'teams',
   'standings',
   'scorers',
+  'totals',
+  'packs',
   'articles',
   'headlines',
   'availability',
@@ -25,6 +28,7 @@ export function createFeed({ clock, amend }) {
   let edition;
   let answers = new Map();
   let earlierAnswers = answers;
+  let packs, packedEdition;
   let pictures;
   let follower;
   const crests = new Map();
@@ -39,9 +43,16 @@ export function createFeed({ clock, amend }) {
     return edition;
   }
 
+  function currentPacks() {
+    if (packedEdition !== edition) [packs, packedEdition] = [packsOf(edition, packs), edition];
+    return packs;
+  }
+
   /** The answer for one part of the edition, such as `('match', 'm74')`, or undefined if there is none. */
   function answer(now, part, id) {
     currentEdition(now);
+    if (part === 'packs') return currentPacks().index;
+    if (part === 'pack') return currentPacks().byId.get(id);
     const key = id === undefined ? part : `${part}/${id}`;
     const prepared = answers.get(key);
     if (prepared) return prepared;

@@ -1,11 +1,12 @@
 // What the stream says: the state that a listener starts from, and the difference between two editions.
 import { isDeepStrictEqual } from 'node:util';
-import { KEYED_TABLES, isInPlay, patchBetween } from '../../contract/index.js';
+import { isUnderWay } from '../../contract/index.js';
+import { withoutProspects } from '../../contract/packs.js';
+import { CARRIED_LISTS, KEYED_TABLES, patchBetween, versionOf } from '../../contract/patches.js';
 import { LISTS } from './feed.js';
 
-// The stream carries these lists' changes itself. Of the others it only says that they have changed.
-const CARRIED = ['matches', ...Object.keys(KEYED_TABLES)];
-const ANNOUNCED = LISTS.filter((list) => !CARRIED.includes(list));
+// Of these lists the stream only says that they have changed.
+const ANNOUNCED = LISTS.filter((list) => !CARRIED_LISTS.includes(list));
 
 // Read back from the bytes that a poll gets, so that the two cannot differ.
 const documentOf = (answer) => JSON.parse(answer.bytesIn('identity'));
@@ -15,6 +16,8 @@ const recordOf = (entries) => (entries.length > 0 ? Object.fromEntries(entries) 
 const tagOf = (snapshot, list) => snapshot.lists[list]?.etag ?? null;
 
 const routesOf = (snapshot, lists) => recordOf(lists.map((list) => [`/${list}`, tagOf(snapshot, list)]));
+
+const versionsOf = (snapshot) => CARRIED_LISTS.map((list) => versionOf(tagOf(snapshot, list))).join(' ');
 
 /** The feed's answers at one instant, as far as the stream tells of them. `earlier` only saves work. */
 export function snapshotOf(feed, now, earlier) {
@@ -32,28 +35,35 @@ export function snapshotOf(feed, now, earlier) {
     edition,
     lists,
     details: new Map(matches.map(({ id }) => [id, detailOf(id)])),
-    inPlay: new Set(matches.filter(isInPlay).map(({ id }) => id)),
+    underWay: new Set(matches.filter(isUnderWay).map(({ id }) => id)),
   };
 }
 
 export const openingOf = (snapshot, { isReplay }) => ({
   opening: true,
   replay: isReplay || undefined,
-  matches: recordOf([...snapshot.inPlay].map((id) => [id, documentOf(snapshot.details.get(id))])),
+  matches: recordOf([...snapshot.underWay].map((id) => [id, documentOf(snapshot.details.get(id))])),
   routes: routesOf(snapshot, LISTS),
+  versions: versionsOf(snapshot),
 });
 
+const apartFromProspects = (detail) => ({ ...detail, match: withoutProspects(detail.match) });
+
 function matchChanges(before, after) {
-  const [whole, patches] = [[], []];
+  const [whole, patches, prospects] = [[], [], []];
   for (const id of new Set([...before.details.keys(), ...after.details.keys()])) {
-    const [old, fresh] = [before.details.get(id), after.details.get(id)];
-    if (old?.etag === fresh?.etag) continue;
-    if (!fresh) whole.push([id, null]);
-    // Only of a match in play is every listener known to hold the last answer.
-    else if (!before.inPlay.has(id)) whole.push([id, documentOf(fresh)]);
-    else patches.push([id, patchBetween(documentOf(old), documentOf(fresh))]);
+    const answers = [before.details.get(id), after.details.get(id)];
+    if (answers[0]?.etag === answers[1]?.etag) continue;
+    const [old, fresh] = answers.map((answer) => answer && documentOf(answer));
+    if (!old || !fresh) whole.push([id, fresh ?? null]);
+    // Only of a match under way is every listener known to hold the last answer.
+    else if (before.underWay.has(id)) patches.push([id, patchBetween(old, fresh)]);
+    else if (patchBetween(apartFromProspects(old), apartFromProspects(fresh))) whole.push([id, fresh]);
+    // One goal may change ten of these, which would cost too much whole.
+    else prospects.push([id, patchBetween(old.match, fresh.match)]);
   }
-  return { matches: recordOf(whole), patches: recordOf(patches.filter(([, patch]) => patch)) };
+  const patchesOf = (entries) => recordOf(entries.filter(([, patch]) => patch));
+  return { matches: recordOf(whole), patches: patchesOf(patches), prospects: patchesOf(prospects) };
 }
 
 /** What a listener who holds `before` needs to hold `after`, or undefined if that is nothing. */
@@ -69,6 +79,7 @@ export function changesBetween(before, after) {
     ...matchChanges(before, after),
     ...Object.fromEntries(tables),
     routes: routesOf(after, ANNOUNCED.filter(hasChanged)),
+    versions: CARRIED_LISTS.some(hasChanged) && versionsOf(after),
   };
   return recordOf(Object.entries(changes).filter(([, change]) => change));
 }

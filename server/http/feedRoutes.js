@@ -8,7 +8,7 @@ export const NOT_FOUND = errorAnswer(404, 'The feed has nothing at this address.
 const BAD_DATE = errorAnswer(400, 'date must be one real day, written YYYY-MM-DD.');
 const NO_MATCHES = jsonAnswer([]);
 
-const DETAILS = { matches: 'match', teams: 'team', articles: 'article' };
+const DETAILS = { matches: 'match', teams: 'team', articles: 'article', packs: 'pack' };
 const day = z.iso.date();
 
 /** Gives a function that lists the headers of every feed answer for an instant. */

@@ -1,5 +1,6 @@
 // Folders of files that outlive the app's run. A name must be plain: `plainName` makes one of any text.
 import { Directory, File, Paths } from 'expo-file-system';
+import { withTimeLimit } from './timeLimit';
 
 const UNFINISHED = 'unfinished';
 
@@ -15,7 +16,7 @@ export function keptFolder(folderName, { isExpendable = false } = {}) {
 
     uriOf: (name) => uri + name,
 
-    readText: async (name) => fileAt(name).text(),
+    readText: async (name) => withTimeLimit(fileAt(name).text()),
 
     /** A file gets its name only once it is whole, whenever the app is killed. */
     async write(name, content) {

@@ -1,4 +1,6 @@
 // The browser's twin of keptFiles.js: blobs in IndexedDB, which unlike the Cache API needs no HTTPS.
+import { withTimeLimit } from './timeLimit';
+
 const STORE = 'files';
 
 const resultOf = (request) =>
@@ -15,8 +17,7 @@ function openDatabase() {
   return resultOf(request);
 }
 
-/** Resolves to the result of `ask(store)` once it is on the disk. */
-async function transact(mode, ask) {
+async function runTransaction(mode, ask) {
   const transaction = (await (database ??= openDatabase())).transaction(STORE, mode);
   const request = ask(transaction.objectStore(STORE));
   return new Promise((resolve, reject) => {
@@ -24,6 +25,9 @@ async function transact(mode, ask) {
     transaction.onabort = () => reject(transaction.error);
   });
 }
+
+/** Resolves to the result of `ask(store)` once it is on the disk. */
+const transact = (mode, ask) => withTimeLimit(runTransaction(mode, ask));
 
 export function keptFolder(folder) {
   // A blob is only a handle: its bytes stay on the disk until something reads them.
@@ -44,7 +48,7 @@ export function keptFolder(folder) {
       return uris.get(name);
     },
 
-    readText: async (name) => blobs.get(name).text(),
+    readText: async (name) => withTimeLimit(blobs.get(name).text()),
 
     async write(name, content, type) {
       const blob = new Blob([content], { type });

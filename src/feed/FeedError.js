@@ -7,4 +7,10 @@ export class FeedError extends Error {
     super(`The feed request failed: ${kind}`);
     Object.assign(this, { kind, status, retryAfter });
   }
+
+  /** What the fan is told: 'unreachable', 'down' for a 5xx, 'missing' for a 404, or 'refused'. */
+  get problem() {
+    if (this.kind === 'unreachable') return this.status >= 500 ? 'down' : 'unreachable';
+    return this.status === 404 ? 'missing' : 'refused';
+  }
 }

@@ -1,69 +1,36 @@
-// Polls and the stream overtake each other, and a shared cache serves old answers. This tells which of two
-// answers is the newer, so that a score never goes back, and which paths are known to be out of date.
-import { MINUTE, SECOND } from '../time';
+// Which answer stands. While the stream is connected it is the authority: a fetched answer stands only if it
+// is the version that the stream has named. Otherwise each poll mends the last, in the order of asking.
+import { versionOf } from '../../contract/patches';
+import { withoutQuery } from './paths';
 
-// A shared cache may hold an answer this long. A longer step back is the feed's clock being set back,
-// which is usual only in a replay.
-const longestLag = ({ isReplay }) => (isReplay ? 15 * SECOND : 5 * MINUTE);
+/** What the stream names for a path that it sends whole: no fetched answer is that version. */
+export const SENT_WHOLE = Symbol('sent whole');
+
+/** The version of a page in hand, or null for none. */
+export const versionHeld = (page) => (page ? (versionOf(page.etag) ?? 'unknown') : null);
 
 /**
- * A stamp is `{askedTurn, heardTurn, feedTime, isReplay, isStreamed, etag}`. Turns count what happens on
- * this phone, and the answer was made between its two.
+ * `namedVersion(path)` is the stream's word, or undefined if it has none. A turn numbers each request and
+ * message on this phone. A key is a path, or anything else that answers compete for, such as one match.
  */
-function isOlder(stamp, other) {
-  if (stamp.isStreamed && other.isStreamed) return false;
-  const turnOf = ({ isStreamed, askedTurn, heardTurn }) => (isStreamed ? heardTurn : askedTurn);
-  const wasAskedEarlier = turnOf(stamp) < turnOf(other);
-  const lag = stamp.feedTime && other.feedTime ? other.feedTime - stamp.feedTime : 0;
-  if (lag > 0) return lag <= longestLag(stamp) || stamp.askedTurn < other.heardTurn;
-  return wasAskedEarlier && (lag === 0 || !other.isStreamed);
-}
+export function createAnswerOrder(namedVersion) {
+  let lastTurn = 0;
+  const takenTurns = new Map();
 
-/** A key is a path, or anything else that answers compete for, such as one match. */
-export function createAnswerOrder() {
-  let turn = 0;
-  const taken = new Map();
-  const announced = new Map();
-  const currentAt = new Map();
-
-  const isOutdated = (key, stamp) => taken.has(key) && isOlder(stamp, taken.get(key));
-
-  /** Notes that these keys are up to date as of now. */
-  const confirm = (keys) => keys.forEach((key) => currentAt.set(key, Date.now()));
+  const isStreamed = (path) => namedVersion(withoutQuery(path)) !== undefined;
+  const isOvertaken = (key, turn) => turn < takenTurns.get(key);
 
   return {
-    nextTurn: () => (turn += 1),
-    isOutdated,
-    confirm,
+    isStreamed,
+    isOvertaken,
+    nextTurn: () => (lastTurn += 1),
+    markTaken: (key, turn) => void takenTurns.set(key, turn),
 
-    /** The ms since any of these keys was last known to be up to date, or Infinity. */
-    silenceOf: (...keys) => Date.now() - Math.max(...keys.map((key) => currentAt.get(key) ?? -Infinity)),
+    /** `page` is the fetched `{etag}`, or undefined for a 404. */
+    stands: (path, page, turn) =>
+      isStreamed(path) ? versionHeld(page) === namedVersion(path) : !isOvertaken(path, turn),
 
-    /** Takes the answer as the newest for its key, unless it is not. */
-    admit(key, stamp) {
-      if (isOutdated(key, stamp)) return false;
-      taken.set(key, stamp);
-      return true;
-    },
-
-    /** The stream says that a path has changed. The stamp's `etag`, if it has one, is the path's new one. */
-    announce: (path, stamp) => announced.set(path, stamp),
-
-    /** Whether the phone has yet to get what was announced. `keptTag` is the ETag of what it holds. */
-    isBehind(path, keptTag) {
-      const [wanted, held] = [announced.get(path), taken.get(path)];
-      if (!wanted) return false;
-      const hasWantedTag =
-        wanted.etag !== undefined && wanted.etag === (held ? held.etag : keptTag || undefined);
-      if (
-        !hasWantedTag &&
-        (!held || (held.isStreamed ? held.heardTurn < wanted.heardTurn : isOlder(held, wanted)))
-      )
-        return true;
-      // From here on, nothing older than the announcement may be taken.
-      if (hasWantedTag && !isOutdated(path, wanted)) taken.set(path, wanted);
-      announced.delete(path);
-      return false;
-    },
+    /** Whether the stream has named another version than the page in hand. */
+    isBehind: (path, page) => ![undefined, SENT_WHOLE, versionHeld(page)].includes(namedVersion(path)),
   };
 }

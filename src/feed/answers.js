@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import * as contract from '../../contract';
+import { packEntrySchema, packSchema, totalsSchema } from '../../contract/packs';
 import { routeOf } from './paths';
 
 /** A later feed may use words that this app does not know. That is no reason to leave a record out. */
@@ -13,9 +14,10 @@ const lenient = (schema, fallbacks) =>
 
 const matchSchema = lenient(contract.matchSchema, { status: 'UNKNOWN', period: null, interruption: null });
 const standingSchema = lenient(contract.standingSchema, { fate: null });
+const availabilitySchema = lenient(contract.availabilitySchema, { ban: null });
 
 // A record that is listed twice counts once.
-const identityOf = (record) => record.id ?? record.playerId ?? record.teamId;
+const identityOf = (record) => record.id ?? record.playerId ?? record.teamId ?? record.matchId;
 
 /**
  * Checks an answer's body against the contract. A malformed record is left out and makes the answer
@@ -54,13 +56,17 @@ export function readAnswer(path, body) {
     }),
     '/standings': () => list(standingSchema),
     '/scorers': () => list(contract.scorerSchema),
+    '/totals': () => list(totalsSchema),
+    '/packs': () => list(packEntrySchema),
+    // Each answer in a pack is checked when it is first shown.
+    '/packs/{id}': () => packSchema.parse(body),
     '/teams': () => list(contract.teamSchema),
     '/teams/{id}': () => ({
       team: contract.teamSchema.parse(body.team),
       squad: part(contract.playerSchema, body.squad),
       stats: contract.teamStatsSchema.safeParse(body.stats).data ?? null,
     }),
-    '/availability': () => list(contract.availabilitySchema),
+    '/availability': () => list(availabilitySchema),
     '/transfers': () => list(contract.transferSchema),
     '/articles': () => list(contract.articleSchema),
     '/headlines': () => list(contract.headlineSchema),
@@ -71,4 +77,27 @@ export function readAnswer(path, body) {
 
   const data = readers[routeOf(path)]();
   return { data, isPartial };
+}
+
+// The feed ranks the teams; this only lists them as it does.
+const TABLES = {
+  standings: {
+    schema: standingSchema,
+    inOrder: (rows) => rows.sort((a, b) => a.group.charCodeAt() - b.group.charCodeAt() || a.rank - b.rank),
+  },
+  scorers: { schema: z.omit(contract.scorerSchema, { rank: true }), inOrder: contract.rankScorers },
+  totals: {
+    schema: totalsSchema,
+    inOrder: (rows) => rows.sort((a, b) => contract.byId({ id: a.matchId }, { id: b.matchId })),
+  },
+};
+
+/** A table's rows after the stream's patch, or undefined if a row that it touches is then malformed. */
+export function patchedTable(table, rows, patch = {}) {
+  const { schema, inOrder } = TABLES[table];
+  const byKey = contract.patched(contract.KEYED_TABLES[table](rows), patch);
+  const checked = Object.entries(byKey).map(([key, row]) =>
+    key in patch ? schema.safeParse(row).data : row,
+  );
+  return checked.every(Boolean) ? inOrder(checked) : undefined;
 }

@@ -17,10 +17,10 @@ function eachText(eachChunk, take) {
   return eachChunk((bytes) => take(decoder.decode(bytes, { stream: true })));
 }
 
-async function readJson(eachChunk) {
+async function readText(eachChunk) {
   let text = '';
   await eachText(eachChunk, (piece) => (text += piece));
-  return JSON.parse(text);
+  return text;
 }
 
 async function readImage(response, eachChunk) {
@@ -60,13 +60,11 @@ export function createFeedClient({ origin, now }) {
       path,
       { signal, headers: kept?.etag && { 'If-None-Match': kept.etag } },
       async ({ status, headers }, eachChunk) => {
-        const { data, isPartial } =
-          status === 304 ? { data: kept.data } : readAnswer(path, await readJson(eachChunk));
+        const text = status === 304 ? undefined : await readText(eachChunk);
         return {
-          data,
-          isPartial,
-          // A partial answer is not the one that its ETag names.
-          etag: isPartial ? null : (headers.get('ETag') ?? (status === 304 ? kept.etag : null)),
+          ...(status === 304 ? { data: kept.data } : readAnswer(path, JSON.parse(text))),
+          text,
+          etag: headers.get('ETag') ?? (status === 304 ? kept.etag : null),
           feedTime: Date.parse(headers.get('Feed-Time')) || null,
           isReplay: headers.get('Feed-Mode') === 'replay',
         };
@@ -98,11 +96,15 @@ export function createFeedClient({ origin, now }) {
 
   /** Calls `onMessage` with each whole message of the stream, until it ends. */
   const listen = (onMessage, signal) =>
-    get(paths.live, { signal, longestPause: LONGEST_SILENCE }, (response, eachChunk) => {
-      if (typeOf(response) !== 'text/event-stream') throw new FeedError('refused');
-      const parser = createParser({ onEvent: ({ data }) => onMessage(JSON.parse(data)) });
-      return eachText(eachChunk, parser.feed);
-    });
+    get(
+      paths.live,
+      { signal, longestPause: LONGEST_SILENCE, longestTotal: Infinity },
+      (response, eachChunk) => {
+        if (typeOf(response) !== 'text/event-stream') throw new FeedError('refused');
+        const parser = createParser({ onEvent: ({ data }) => onMessage(JSON.parse(data)) });
+        return eachText(eachChunk, parser.feed);
+      },
+    );
 
   /** The path of an image's address, or null if it is not on the feed's origin. */
   function imagePath(address) {

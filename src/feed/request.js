@@ -3,6 +3,8 @@ import { MINUTE, SECOND } from '../time';
 import { FeedError } from './FeedError';
 
 const TIMEOUT = 10 * SECOND;
+// Enough for the largest picture on a shared 50 kbit/s link.
+const LONGEST_DOWNLOAD = 5 * MINUTE;
 const LONGEST_RETRY_AFTER = 5 * MINUTE;
 
 // Left alone, the system would add the phone's language and version.
@@ -18,11 +20,21 @@ function refusalOf({ status, headers }) {
 
 /**
  * Resolves to what `read({status, headers}, eachChunk)` makes of a 200 or a 304, or throws a FeedError.
- * Only silence times out: a body that keeps arriving may take as long as it needs.
+ * It fails after `longestPause` of silence, and once it has taken `longestTotal` however it keeps arriving.
  */
-export async function request(url, { headers, signal, longestPause = TIMEOUT }, read) {
+export async function request(url, options, read) {
+  const { headers, signal, longestPause = TIMEOUT, longestTotal = LONGEST_DOWNLOAD } = options;
   const connection = new AbortController();
-  const abort = () => connection.abort();
+  const deadline = performance.now() + longestTotal;
+  let abort;
+  // If the connection breaks between the headers and the first read, expo/fetch never ends that read, aborted
+  // or not. So the wait is rejected here.
+  const aborted = new Promise((resolve, reject) => {
+    abort = () => {
+      reject(new FeedError('unreachable'));
+      connection.abort();
+    };
+  });
   let timer = setTimeout(abort, TIMEOUT);
   signal?.addEventListener('abort', abort);
 
@@ -32,14 +44,13 @@ export async function request(url, { headers, signal, longestPause = TIMEOUT }, 
       clearTimeout(timer);
       timer = setTimeout(abort, longestPause);
       const { done, value } = await reader.read();
-      // Android can end an aborted body as if it were whole.
-      if (connection.signal.aborted) throw new FeedError('unreachable');
+      if (connection.signal.aborted || performance.now() > deadline) throw new FeedError('unreachable');
       if (done) return;
       take(value);
     }
   }
 
-  try {
+  async function exchange() {
     const response = await fetch(url, {
       method: 'GET',
       headers: { ...HEADERS, ...headers },
@@ -50,10 +61,14 @@ export async function request(url, { headers, signal, longestPause = TIMEOUT }, 
       signal: connection.signal,
     });
     if (response.status !== 200 && response.status !== 304) throw refusalOf(response);
-    return await read(response, (take) => eachChunk(response, take));
+    return read(response, (take) => eachChunk(response, take));
+  }
+
+  try {
+    return await Promise.race([exchange(), aborted]);
   } catch (error) {
     // A body that is not wanted would go on costing data.
-    abort();
+    connection.abort();
     throw error instanceof FeedError ? error : new FeedError('unreachable');
   } finally {
     clearTimeout(timer);

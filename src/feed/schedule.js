@@ -1,21 +1,31 @@
-// What the app asks for unprompted. It depends on the feed and the time alone, never on the fan.
-import { isInPlay, utcDayOf } from '../../contract';
+// What the app asks for. It depends on the feed and the time alone, never on the fan.
+import { isUnderWay, utcDayOf } from '../../contract';
 import { HOUR, kickoffOf, SECOND } from '../time';
 import { paths } from './paths';
 
 const LONGEST_LATE_START = 3 * HOUR;
 
-/** The longest that the app goes without word of a match in play, from the stream or from a poll. */
+/** The longest that the app goes without word of a match under way, from the stream or from a poll. */
 export const LONGEST_SILENCE = 30 * SECOND;
 
-export const TABLE_PATHS = [paths.standings, paths.scorers];
-const EDITORIAL_PATHS = [paths.articles, paths.availability, paths.jackpot];
-export const REGULAR_PATHS = [paths.matches, ...EDITORIAL_PATHS];
-export const WAKING_PATHS = [paths.matches, paths.teams, ...TABLE_PATHS, ...EDITORIAL_PATHS, paths.publisher];
+const SCORE_LISTS = [paths.matches, paths.teams, paths.standings, paths.scorers];
+const OTHER_LISTS = [
+  paths.articles,
+  paths.availability,
+  paths.jackpot,
+  paths.publisher,
+  paths.packs,
+  paths.totals,
+  paths.transfers,
+];
 
-/** The newspaper's own pages wait behind the scores, and ahead of pictures. */
-export const priorityOf = (path) =>
-  EDITORIAL_PATHS.includes(path) || path === paths.publisher ? 0 : undefined;
+/** Every phone keeps all of these up to date, whichever screen is open. */
+export const LIST_PATHS = [...SCORE_LISTS, ...OTHER_LISTS];
+
+/** The order in the background lane. Scores have no priority, and wait for nothing. */
+export const PRIORITY = { lists: 0, pictures: 1, crests: 2, documents: 2 };
+
+export const priorityOf = (path) => (OTHER_LISTS.includes(path) ? PRIORITY.lists : undefined);
 
 /** Past its kickoff, but not yet reported as started. */
 export function isDueToStart(match, now) {
@@ -23,8 +33,10 @@ export function isDueToStart(match, now) {
   return match.status === 'SCHEDULED' && sinceKickoff >= 0 && sinceKickoff <= LONGEST_LATE_START;
 }
 
-/** The UTC days whose matches need the quick poll. */
-export function pathsInPlay(matches, now) {
-  const days = matches.filter((match) => isInPlay(match) || isDueToStart(match, now)).map(utcDayOf);
+/** The paths of the UTC days whose matches need the quick poll. */
+export function daysInPlay(matches, now) {
+  const days = matches.filter((match) => isUnderWay(match) || isDueToStart(match, now)).map(utcDayOf);
   return [...new Set(days)].map(paths.matchesOn);
 }
+
+export const detailsInPlay = (matches) => matches.filter(isUnderWay).map(({ id }) => paths.match(id));

@@ -1,7 +1,9 @@
-// Keeps the stream open while the app is awake, and says for which paths it stands.
-import { isInPlay, patched } from '../../contract';
+// Keeps the stream open while the app is in front, and remembers the versions that it has named.
+import { isUnderWay } from '../../contract';
+import { CARRIED_LISTS, patched, versionOf } from '../../contract/patches';
 import { MINUTE, SECOND } from '../time';
-import { paths, withoutQuery } from './paths';
+import { SENT_WHOLE } from './answerOrder';
+import { paths } from './paths';
 import { LONGEST_SILENCE } from './schedule';
 
 const OPENING_PATIENCE = 5 * SECOND;
@@ -10,49 +12,62 @@ const LONGEST_BACKOFF = 5 * MINUTE;
 // A stream that is cut soon after each opening costs more data than polling.
 const STEADY_AFTER = MINUTE;
 
-/** The ETags by the paths that the app knows them under: it reads its articles from the headlines. */
-function tagsOf({ [paths.headlines]: headlines, ...routes } = {}) {
+/** The app keeps the headlines under `/articles`. */
+function withAppPaths({ [paths.headlines]: headlines, ...routes } = {}) {
   return headlines ? { ...routes, [paths.articles]: headlines } : routes;
 }
 
+/** Each changed match's detail, whole, or null if the match is gone. */
+function readDetails({ underWay, versions }, { matches = {}, patches = {} }) {
+  const details = new Map(Object.entries(matches));
+  for (const [id, patch] of Object.entries(patches)) details.set(id, patched(underWay.get(id), patch));
+  for (const [id, detail] of details) {
+    if (detail && isUnderWay(detail.match)) underWay.set(id, detail);
+    else underWay.delete(id);
+    versions.set(paths.match(id), SENT_WHOLE);
+  }
+  return details;
+}
+
+/** Notes the versions that a message names. Gives `{from, to, patch}` for each carried list that it changes. */
+function readVersions({ versions }, message) {
+  for (const [path, etag] of Object.entries(withAppPaths(message.routes)))
+    versions.set(path, versionOf(etag));
+  const changes = {};
+  message.versions?.split(' ').forEach((to, index) => {
+    const list = CARRIED_LISTS[index];
+    const from = versions.get(paths[list]);
+    if (!list || from === to) return;
+    changes[list] = { from, to, patch: message[list] };
+    versions.set(paths[list], to);
+  });
+  return changes;
+}
+
 /**
- * `onMessage({stamp, details, tables, tags, isOpening})` gets each changed match whole, or null if it is gone.
- * `onUnheard(heardAt)` is called when polling must take over, with the time of the last message, if any.
+ * `onMessage({feedTime, isReplay, isOpening, details, prospects, lists})` gets each message.
+ * `onLost(lastMessageAt)` is called when polling must take over, with no time if no message ever came.
  */
-export function createStream({ listen, nextTurn, onMessage, onUnheard }) {
+export function createStream({ listen, onMessage, onLost }) {
   let connection = null;
+  let lastMessageAt = -Infinity;
   let failures = 0;
   let retryTimer;
 
   function take(current, message) {
-    const isOpening = current.heardAt === undefined;
-    if (!Number.isFinite(message.at) || isOpening !== Boolean(message.opening))
+    const isOpening = !current.openedAt;
+    if (!Number.isFinite(message.at) || isOpening !== Boolean(message.opening && message.versions))
       throw new Error('Not the feed’s stream');
-    // Each message was made after the connection was asked for; after a rewind, that is no longer old news.
-    if (message.at < current.feedTime) current.askedTurn = nextTurn();
     if (isOpening) Object.assign(current, { openedAt: Date.now(), isReplay: Boolean(message.replay) });
-    Object.assign(current, { heardAt: Date.now(), feedTime: message.at, isAwaited: false });
-
-    const details = new Map(Object.entries(message.matches ?? {}));
-    for (const [id, patch] of Object.entries(message.patches ?? {})) {
-      details.set(id, patched(current.inPlay.get(id), patch));
-    }
-    for (const [id, detail] of details) {
-      if (detail && isInPlay(detail.match)) current.inPlay.set(id, detail);
-      else current.inPlay.delete(id);
-      current.paths.add(paths.match(id));
-    }
-    const tags = tagsOf(message.routes);
-    Object.keys(tags).forEach((path) => current.paths.add(path));
-
-    const { askedTurn, feedTime, isReplay } = current;
-    const stamp = { askedTurn, heardTurn: nextTurn(), feedTime, isReplay, isStreamed: true };
+    lastMessageAt = Date.now();
+    current.stopAwaiting();
     onMessage({
-      stamp,
-      details,
-      tables: { standings: message.standings, scorers: message.scorers },
-      tags,
+      feedTime: message.at,
+      isReplay: current.isReplay,
       isOpening,
+      details: readDetails(current, message),
+      prospects: message.prospects,
+      lists: readVersions(current, message),
     });
   }
 
@@ -65,63 +80,69 @@ export function createStream({ listen, nextTurn, onMessage, onUnheard }) {
   }
 
   async function connect({ isAwaited }) {
-    const hangUp = new AbortController();
-    const current = { hangUp, isAwaited, askedTurn: nextTurn(), inPlay: new Map(), paths: new Set() };
+    const current = { hangUp: new AbortController(), isAwaited, underWay: new Map(), versions: new Map() };
+    current.opening = new Promise((resolve) => {
+      current.stopAwaiting = () => resolve((current.isAwaited = false));
+    });
     connection = current;
 
-    function stopAwaiting() {
-      if (connection !== current || !current.isAwaited) return;
-      current.isAwaited = false;
-      onUnheard();
-    }
-    const patience = setTimeout(stopAwaiting, OPENING_PATIENCE);
+    const patience = setTimeout(() => {
+      const wasAwaited = current.isAwaited;
+      current.stopAwaiting();
+      if (wasAwaited && connection === current) onLost();
+    }, OPENING_PATIENCE);
     // Bytes that never make a whole message are silence too.
     let silence;
     function expectMessage() {
       clearTimeout(silence);
-      silence = setTimeout(() => hangUp.abort(), LONGEST_SILENCE);
+      silence = setTimeout(() => current.hangUp.abort(), LONGEST_SILENCE);
     }
     expectMessage();
 
     const failure = await listen((message) => {
       expectMessage();
       take(current, message);
-    }, hangUp.signal).catch((error) => error);
+    }, current.hangUp.signal).catch((error) => error);
     [patience, silence].forEach(clearTimeout);
+    current.stopAwaiting();
     if (connection !== current) return;
 
-    stopAwaiting();
     connection = null;
-    if (current.heardAt !== undefined) onUnheard(current.heardAt);
+    onLost(current.openedAt && lastMessageAt);
     if (Date.now() - current.openedAt >= STEADY_AFTER) failures = 0;
     retryTimer = setTimeout(() => connect({ isAwaited: false }), backoffAfter(failure ?? {}));
     failures += 1;
   }
 
-  function sleep() {
+  function stop() {
     clearTimeout(retryTimer);
     connection?.hangUp.abort();
     connection = null;
   }
 
   return {
-    sleep,
+    stop,
 
-    wake() {
-      sleep();
+    start() {
+      stop();
       failures = 0;
       connect({ isAwaited: true });
     },
 
-    /** Gives up a connection that the phone has lost, without waiting for its silence. */
+    /** Gives up the connection without waiting for its silence. Another is tried as after any loss. */
     drop: () => connection?.hangUp.abort(),
 
-    /** Whether the app has just woken, and the opening may yet come. */
-    isAwaited: () => Boolean(connection?.isAwaited),
+    /** Whether it is connected, or has just been started and may yet be. */
+    isExpected: () => Boolean(connection?.openedAt || connection?.isAwaited),
 
-    /** Whether every change to this path will be heard. */
-    covers: (path) => Boolean(connection?.paths.has(withoutQuery(path))),
+    /**
+     * After a short break, the phone still holds the stream's word, which a lagging poll must not undo.
+     * Gives a promise to wait for then: it resolves once the new opening has come, or is given up on.
+     */
+    resumption: () =>
+      connection?.isAwaited && Date.now() - lastMessageAt < LONGEST_SILENCE ? connection.opening : undefined,
 
-    coveredPaths: () => [...(connection?.paths ?? [])],
+    namedVersion: (path) => connection?.versions.get(path),
+    namedPaths: () => [...(connection?.versions.keys() ?? [])],
   };
 }

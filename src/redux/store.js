@@ -10,10 +10,9 @@ export async function openStore() {
   const ended = lifetime.signal;
   const dispatch = (action) => store.dispatch(action);
   const getState = () => store.getState();
-  const services = Object.assign(
-    { ended },
-    ...gathered('createServices').map((create) => create({ ended, dispatch, getState })),
-  );
+  const services = { ended };
+  for (const create of gathered('createServices'))
+    Object.assign(services, create({ ...services, dispatch, getState }));
 
   const listening = createListenerMiddleware({ extra: services });
   gathered('listeners').forEach((listener) => listening.startListening(listener));

@@ -1,7 +1,7 @@
 // Each folder here is a subject, and says what it brings to the store. Every field is optional.
 //   slices           kept in memory only
 //   stored           slices kept on the phone, as `persisted` takes them
-//   createServices   `({ended, dispatch, getState})` gives what its thunks find in their third argument
+//   createServices   `({dispatch, getState, ...services})` adds to what its thunks find in their third argument
 //   listeners        for Redux Toolkit's listener middleware
 //   open             a thunk's creator, awaited before the first screen
 //   watchers         each `(store, services)` starts following something, and returns what stops it
@@ -10,13 +10,11 @@
 import { alertsSubject } from './alerts';
 import { clockSubject } from './clock';
 import { deviceSubject } from './device';
-import { feedSubject } from './feed';
+import { documentsSubject, feedSubject } from './feed';
 import { imagesSubject } from './images';
-import { newsSubject } from './news';
 import { noticeSubject } from './notice';
 import { poolSubject } from './pool';
 import { settingsSubject } from './settings';
-import { tournamentSubject } from './tournament';
 
 // The device comes last: it announces the foreground once the others are watching.
 export const SUBJECTS = [
@@ -24,9 +22,8 @@ export const SUBJECTS = [
   noticeSubject,
   settingsSubject,
   feedSubject,
-  tournamentSubject,
   imagesSubject,
-  newsSubject,
+  documentsSubject,
   poolSubject,
   alertsSubject,
   deviceSubject,

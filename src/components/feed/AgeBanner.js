@@ -1,35 +1,37 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { paths } from '../../feed';
-import { selectAreScoresOld, selectProblem, selectUpdatedAt } from '../../redux/feed';
+import { selectCurrentAt, selectIsAwaitingNewer, selectProblem } from '../../redux/feed';
 import { GUTTER, themedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useWhen } from '../common/useWhen';
 import { useWording } from '../common/useWording';
 
-const SCORE_PATHS = [paths.matches, paths.standings, paths.scorers, paths.teams];
+const OFFLINE = { icon: 'wifi-off', key: 'feed.offline' };
+const REFUSED = { icon: 'wifi-off', key: 'feed.stale' };
 const STATES = {
-  unreachable: { icon: 'wifi-off', key: 'feed.offline' },
-  refused: { icon: 'wifi-off', key: 'feed.stale' },
+  unreachable: OFFLINE,
+  down: OFFLINE,
+  refused: REFUSED,
+  missing: REFUSED,
   updating: { icon: 'refresh-cw', key: 'feed.updating' },
 };
 
-const selectIsUpdating = (state, path) =>
-  selectAreScoresOld(state) && SCORE_PATHS.some((scorePath) => path.startsWith(scorePath));
+const selectState = (state, mainPaths) =>
+  mainPaths.map((path) => selectProblem(state, path)).find(Boolean) ??
+  (mainPaths.some((path) => selectIsAwaitingNewer(state, path)) && 'updating');
 
-/** Says how old a screen's data is, while it cannot be refreshed or play has moved on since. */
-export function AgeBanner({ path, agePath }) {
+const selectOldest = (state, paths) =>
+  Math.min(...paths.map((path) => selectCurrentAt(state, path) ?? Infinity));
+
+/** Gives the age of the oldest of `paths`, while one of `mainPaths` cannot be refreshed or play has moved on. */
+export function AgeBanner({ paths, mainPaths }) {
   const styles = useStyles();
   const { t } = useWording();
   const when = useWhen();
-  const problem = useSelector(
-    (state) => selectProblem(state, path) ?? (selectIsUpdating(state, path) && 'updating'),
-  );
-  const updatedAt = useSelector(
-    (state) => problem && Math.max(...[path, agePath].map((each) => selectUpdatedAt(state, each) ?? 0)),
-  );
-  if (!updatedAt) return null;
+  const problem = useSelector((state) => selectState(state, mainPaths));
+  const updatedAt = useSelector((state) => problem && selectOldest(state, [...paths, ...mainPaths]));
+  if (!Number.isFinite(updatedAt)) return null;
   return (
     <View role="alert" style={styles.banner}>
       <Icon name={STATES[problem].icon} size={16} tone="warningText" />

@@ -1,7 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
-// By name, the bar comes with its actions and headers, which the app does not use.
-import { Appbar } from 'react-native-paper/lib/module/components/Appbar/Appbar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectIsReplay } from '../../redux/feed';
@@ -35,8 +33,8 @@ function Subtitle({ style, ...props }) {
 }
 
 /**
- * A screen's frame: the app bar over its body. With `path` it keeps that path, or each of a list, fresh, and says
- * when it cannot keep the first so; `agePath` gives the age of what shows while `path` itself has never loaded.
+ * A screen's frame: the app bar over its body. `path` is the path that it shows, or a list of them. A banner gives
+ * the age of the oldest while the first, or `agePath`, cannot be kept up to date.
  */
 export function Screen({ title, subtitle, path, agePath, actions, canRefresh = Boolean(path), children }) {
   const styles = useStyles();
@@ -46,11 +44,12 @@ export function Screen({ title, subtitle, path, agePath, actions, canRefresh = B
   const insets = useSafeAreaInsets();
   const isReplay = useSelector(selectIsReplay);
   const coversTabs = navigation.getState().type === 'stack';
+  const shown = [path].flat();
   useWatched(path);
 
   return (
     <View testID={`screen-${name}`} style={[styles.screen, coversTabs && { paddingBottom: insets.bottom }]}>
-      <Appbar safeAreaInsets={{ top: insets.top }} style={[styles.bar, { minHeight: 56 + insets.top }]}>
+      <View style={[styles.bar, { minHeight: 56 + insets.top, paddingTop: insets.top }]}>
         {coversTabs && <BarAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
         <View style={[styles.titles, !coversTabs && styles.indented]}>
           <Text
@@ -73,8 +72,8 @@ export function Screen({ title, subtitle, path, agePath, actions, canRefresh = B
         </View>
         {actions}
         {canRefresh && <RefreshAction path={path} />}
-      </Appbar>
-      {path && <AgeBanner path={[path].flat()[0]} agePath={agePath} />}
+      </View>
+      {path && <AgeBanner paths={shown} mainPaths={[shown[0], agePath].filter(Boolean)} />}
       <View style={styles.body}>{children}</View>
     </View>
   );
@@ -82,7 +81,7 @@ export function Screen({ title, subtitle, path, agePath, actions, canRefresh = B
 
 const useStyles = themedStyles((roles) => ({
   screen: { flex: 1, backgroundColor: roles.background },
-  bar: { height: 'auto', backgroundColor: roles.bar },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, backgroundColor: roles.bar },
   titles: { flex: 1 },
   indented: { paddingLeft: GUTTER - 4 },
   title: { fontSize: 21, lineHeight: 25 },

@@ -6,4 +6,5 @@ export { PublisherRows } from './PublisherRows';
 export { Screen } from './Screen';
 export { useAnswer } from './useAnswer';
 export { useImageSupply } from './useImageSupply';
+export { useStoredCounts } from './useStoredCounts';
 export { useWatched } from './useWatched';

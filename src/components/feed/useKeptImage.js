@@ -3,11 +3,11 @@ import { useImageSupply } from './useImageSupply';
 
 /** Follows one image's file: its `uri` while the phone has it, and what to call if it cannot be drawn. */
 export function useKeptImage(kind, address) {
-  const { shelf, discard } = useImageSupply(kind);
+  const { cache, discard } = useImageSupply(kind);
   const subscribe = useCallback(
-    (listener) => (address ? shelf.subscribe(address, listener) : () => {}),
-    [shelf, address],
+    (listener) => (address ? cache.subscribe(address, listener) : () => {}),
+    [cache, address],
   );
-  const uri = useSyncExternalStore(subscribe, () => address && shelf.uriOf(address));
+  const uri = useSyncExternalStore(subscribe, () => address && cache.uriOf(address));
   return { uri, onError: () => discard(address) };
 }

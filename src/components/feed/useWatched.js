@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { watchPath } from '../../redux/feed';
 
-/** Keeps a path, a list of paths or none fresh while this screen is in front. */
+/** Says which paths this screen shows while in front. That makes a request only for what no other will bring. */
 export function useWatched(path = []) {
   const dispatch = useDispatch();
   // As text, so that a list made anew at each drawing is still the same one.

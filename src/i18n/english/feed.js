@@ -12,9 +12,14 @@ export const feed = {
       title: 'No connection',
       body: 'This has not been downloaded yet. Check your connection and try again.',
     },
+    down: {
+      title: 'The newspaper is not answering',
+      body: 'This has not been downloaded yet. Try again in a moment.',
+    },
     refused: { title: 'Not available', body: 'The newspaper’s feed does not have this at the moment.' },
     toast: {
       unreachable: 'Could not refresh. Check your connection.',
+      down: 'Could not refresh. The newspaper is not answering.',
       refused: 'Could not refresh. The feed turned the request down.',
     },
   },

@@ -12,9 +12,14 @@ export const feed = {
       title: 'Sin conexión',
       body: 'Esto aún no se ha descargado. Revisa tu conexión y vuelve a intentarlo.',
     },
+    down: {
+      title: 'El periódico no responde',
+      body: 'Esto aún no se ha descargado. Vuelve a intentarlo en un momento.',
+    },
     refused: { title: 'No disponible', body: 'El servidor del periódico no tiene esto por ahora.' },
     toast: {
       unreachable: 'No se pudo actualizar. Revisa tu conexión.',
+      down: 'No se pudo actualizar. El periódico no responde.',
       refused: 'No se pudo actualizar. El servidor rechazó la solicitud.',
     },
   },

@@ -30,10 +30,17 @@ const hasMoved = (shown, reading) =>
   minuteOf(reading.now) !== minuteOf(shown.now) ||
   Math.abs(reading.floor - shown.floor) > MINUTE;
 
+// A shared cache may hold an answer this long. A longer step back is the feed's clock being set back.
+const longestLag = (isReplay) => (isReplay ? 15 * SECOND : 5 * MINUTE);
+
 /** The feed has just answered. `feedTime` is its time, or null if it gives none. */
-export const hearFeedTime =
-  (feedTime) =>
-  (dispatch, getState, { clock }) => {
-    if (feedTime) clock.correct(feedTime);
+export const feedTimeReceived =
+  ({ feedTime, isReplay, isStreamed }) =>
+  (dispatch, getState, { clock, lastFeedTime }) => {
+    const lag = lastFeedTime.value - feedTime;
+    if (feedTime && (isStreamed || !(lag > 0 && lag <= longestLag(isReplay)))) {
+      lastFeedTime.value = feedTime;
+      clock.correct(feedTime);
+    }
     if (hasMoved(getState().clock, clock.read())) dispatch(tickClock());
   };

@@ -1,2 +1,2 @@
-export { clockTicked, hearFeedTime, selectNow, selectSureTime, tickClock } from './clockSlice';
+export { clockTicked, feedTimeReceived, selectNow, selectSureTime, tickClock } from './clockSlice';
 export { clockSubject } from './subject';

@@ -15,7 +15,7 @@ export const clockSubject = {
       read: ({ offset, floor }) => ([offset, floor].every(Number.isFinite) ? { offset, floor } : undefined),
     },
   ],
-  createServices: () => ({ clock: createClock() }),
+  createServices: () => ({ clock: createClock(), lastFeedTime: { value: 0 } }),
   listeners: [
     { matcher: isAnyOf(appShown, appLeft), effect: (action, { dispatch }) => dispatch(tickClock()) },
   ],

@@ -1,113 +1,131 @@
-// Takes answers into the store, from polls and from the stream alike.
-import { FeedError, paths, priorityOf, routeOf } from '../../feed';
+// Takes answers into the store. `source` is `{turn, feedTime, isReplay}` of the request or the message.
+import { FeedError, paths, priorityOf, routeOf, withoutQuery } from '../../feed';
 import { withPostponement } from '../../pool';
 import { sameJson } from '../../sameJson';
-import { hearFeedTime } from '../clock';
-import { answerReceived, pageDropped, requestFailed } from './events';
+import { feedTimeReceived } from '../clock';
+import { answerReceived, pagesDropped, requestFailed } from './events';
 import { matchesReceived, selectHeardMatch, selectMatch, selectMatches } from './matchesSlice';
 import { selectPage } from './pageSlices';
 
 // A tournament never loses all of these, so an empty answer is a fault.
-const NEVER_EMPTIED = [paths.matches, paths.teams, paths.standings];
-// For these a 404 is the newspaper's own word that there is none.
-const WITHDRAWABLE = ['/articles/{id}', paths.jackpot, paths.publisher];
+const NEVER_EMPTIED = [paths.matches, paths.teams, paths.standings, paths.packs];
+// For these a 404 is the feed's own word that there is none.
+const OPTIONAL = ['/articles/{id}', paths.jackpot, paths.publisher, paths.packs, paths.totals];
 
 const matchKey = (id) => `match ${id}`;
 
-export const receiveFeedTime =
-  (stamp) =>
-  (dispatch, getState, { answerOrder }) => {
-    if (answerOrder.admit('clock', stamp)) dispatch(hearFeedTime(stamp.feedTime));
-  };
+export const isBehind =
+  (path) =>
+  (dispatch, getState, { answerOrder }) =>
+    answerOrder.isBehind(path, selectPage(getState(), path));
 
-/** `wholeListTag` is given, if only as null, when `listed` is every match. `events` go with a streamed match. */
+/**
+ * `listed` are `{match, events}`, with `events` only from the stream. `listTag` names the version of the whole
+ * list that the phone then holds, if that is known.
+ */
 export const receiveMatches =
-  ({ listed = [], goneIds = [], wholeListTag, events }, stamp) =>
-  (dispatch, getState, { answerOrder, clock }) => {
+  ({ listed, goneIds = [], listTag }, { turn, feedTime }) =>
+  (dispatch, getState, { answerOrder, silences, clock }) => {
     const state = getState();
-    const admit = (id) => answerOrder.admit(matchKey(id), stamp);
-    const feedTime = stamp.feedTime ?? clock.now();
     const changes = [];
     const heardIds = [];
-    let isWholeList = wholeListTag !== undefined;
+    const removedIds = goneIds.filter((id) => !answerOrder.isOvertaken(matchKey(id), turn));
+    let isListAsGiven = removedIds.length === goneIds.length;
 
-    for (const record of listed) {
+    for (const { match: record, events } of listed) {
+      const key = matchKey(record.id);
       const before = selectMatch(state, record.id);
-      const latest = withPostponement(record, feedTime);
+      const latest = withPostponement(record, feedTime ?? clock.now());
       const match = sameJson(latest, before) ? before : latest;
-      if (!admit(match.id)) {
-        isWholeList &&= match === before;
+      if (answerOrder.isOvertaken(key, turn)) {
+        isListAsGiven &&= match === before;
         continue;
       }
-      if (match !== before || events) {
-        changes.push({
-          before,
-          match,
-          events,
-          silence: answerOrder.silenceOf(matchKey(match.id), paths.matches),
-        });
-      }
+      const silence = silences.since(key, paths.matches);
+      if (match !== before || events) changes.push({ before, match, events, silence });
       if (!selectHeardMatch(state, match.id)) heardIds.push(match.id);
-      answerOrder.confirm([matchKey(match.id)]);
+      answerOrder.markTaken(key, turn);
+      silences.confirm(key);
     }
-    const removedIds = goneIds.filter(admit);
+    removedIds.forEach((id) => answerOrder.markTaken(matchKey(id), turn));
 
     const hasChanged = removedIds.length > 0 || changes.some(({ before, match }) => match !== before);
     const keptTag = hasChanged ? null : state.matches.listTag;
-    const listTag = isWholeList && removedIds.length === goneIds.length ? wholeListTag : keptTag;
-    if (hasChanged || changes.length + heardIds.length > 0 || listTag !== state.matches.listTag) {
-      dispatch(matchesReceived({ changes, removedIds, heardIds, listTag }));
-    }
+    const newTag = (isListAsGiven && listTag) || keptTag;
+    if (hasChanged || changes.length + heardIds.length > 0 || newTag !== state.matches.listTag)
+      dispatch(matchesReceived({ changes, removedIds, heardIds, listTag: newTag }));
   };
 
-function matchesIn(path, { data, etag, isPartial }, { isStreamed }, state) {
-  if (!Array.isArray(data)) return { listed: [data.match], events: isStreamed ? data.events : undefined };
-  if (path !== paths.matches || isPartial) return { listed: data };
+/** `page` is `{etag, data}`, or null if the kept one is confirmed. */
+export const receivePage =
+  (path, page, { turn, isReplay }) =>
+  (dispatch, getState, { answerOrder, silences, clock }) => {
+    answerOrder.markTaken(path, turn);
+    dispatch(answerReceived({ path, page, at: clock.now(), silence: silences.since(path), isReplay }));
+    silences.confirm(path);
+  };
+
+function matchesIn(path, { data, etag, isPartial }, state) {
+  const listed = data.map((match) => ({ match }));
+  if (path !== paths.matches) return { listed };
+  // A match that is malformed in this answer keeps its copy.
   const listedIds = new Set(data.map(({ id }) => id));
-  const gone = selectMatches(state).filter(({ id }) => !listedIds.has(id));
-  return { listed: data, goneIds: gone.map(({ id }) => id), wholeListTag: etag };
+  const gone = isPartial ? [] : selectMatches(state).filter(({ id }) => !listedIds.has(id));
+  return { listed, goneIds: gone.map(({ id }) => id), listTag: etag };
 }
 
-/** `answer` is `{data, etag, isPartial}`. One that is older than what the phone has is dropped. */
-export const receiveAnswer =
-  (path, answer, stamp) =>
-  (dispatch, getState, { answerOrder, clock }) => {
-    if (!answerOrder.admit(path, stamp)) return;
-    const kept = selectPage(getState(), path);
-    const data = sameJson(kept?.data, answer.data) ? kept.data : answer.data;
-    const page = data === kept?.data && answer.etag === kept.etag ? null : { etag: answer.etag, data };
-    const silence = answerOrder.silenceOf(path);
+const receiveFetched = (path, answer, source) => (dispatch, getState) => {
+  const kept = selectPage(getState(), path);
+  const data = sameJson(kept?.data, answer.data) ? kept.data : answer.data;
+  const isUnchanged = data === kept?.data && answer.etag === kept.etag;
+  // Only a list moves a score. A detail that was polled beside it may come from a lagging copy of the feed.
+  if (withoutQuery(path) === paths.matches)
+    dispatch(receiveMatches(matchesIn(path, answer, getState()), source));
+  dispatch(receivePage(path, isUnchanged ? null : { etag: answer.etag, data }, source));
+};
 
-    if (path.startsWith(paths.matches))
-      dispatch(receiveMatches(matchesIn(path, answer, stamp, getState()), stamp));
-    dispatch(answerReceived({ path, page, at: clock.now(), silence, isReplay: stamp.isReplay }));
-    answerOrder.confirm([path]);
+const receiveFailure =
+  (path, error, turn) =>
+  (dispatch, getState, { answerOrder }) => {
+    const isWithdrawn = error.status === 404 && OPTIONAL.includes(routeOf(path));
+    const isVouchedFor = answerOrder.isStreamed(path)
+      ? !dispatch(isBehind(withoutQuery(path)))
+      : answerOrder.isOvertaken(path, turn);
+    if (isWithdrawn && answerOrder.stands(path, undefined, turn)) {
+      answerOrder.markTaken(path, turn);
+      dispatch(pagesDropped([path]));
+    } else if (isVouchedFor) return;
+    dispatch(requestFailed({ path, problem: error.problem }));
   };
 
-/** Asks for one path and takes in its answer. Resolves to a FeedError, or to nothing if all went well. */
+async function fetchAnswer(feed, path, kept, signal) {
+  const answer = await feed.getAnswer(path, kept, { priority: priorityOf(path), signal });
+  const isEmptied = answer.data.length === 0 && kept?.data.length > 0;
+  if (isEmptied && NEVER_EMPTIED.includes(path)) throw new FeedError('unreachable');
+  return answer;
+}
+
+/** Asks for one path, and takes the answer if it stands. Resolves to a FeedError, or to nothing. */
 export const loadPath =
   (path) =>
-  async (dispatch, getState, { feed, answerOrder, ended }) => {
+  async (dispatch, getState, { feed, answerOrder, stream, ended }) => {
     const askedTurn = answerOrder.nextTurn();
-    const kept = selectPage(getState(), path);
     let answer;
     try {
-      answer = await feed.getAnswer(path, kept, { priority: priorityOf(path), signal: ended });
-      const isEmptied = answer.data.length === 0 && kept?.data.length > 0;
-      if (isEmptied && NEVER_EMPTIED.includes(path)) throw new FeedError('unreachable');
+      answer = await fetchAnswer(feed, path, selectPage(getState(), path), ended);
     } catch (error) {
-      const stamp = { askedTurn, heardTurn: answerOrder.nextTurn(), etag: null };
-      const isWithdrawn = error.status === 404 && WITHDRAWABLE.includes(routeOf(path));
-      const isNews = isWithdrawn ? answerOrder.admit(path, stamp) : !answerOrder.isOutdated(path, stamp);
-      const problem = error.kind === 'unreachable' ? 'unreachable' : 'refused';
-      if (!isNews || ended.aborted) return error;
-      if (isWithdrawn) dispatch(pageDropped(path));
-      dispatch(requestFailed({ path, problem }));
+      if (!ended.aborted) dispatch(receiveFailure(path, error, askedTurn));
       return error;
     }
-    if (ended.aborted) return undefined;
-    const { feedTime, isReplay, etag } = answer;
-    const stamp = { askedTurn, heardTurn: answerOrder.nextTurn(), feedTime, isReplay, etag };
-    dispatch(receiveFeedTime(stamp));
-    return dispatch(receiveAnswer(path, answer, stamp));
+    await stream.resumption();
+    if (ended.aborted || !answerOrder.stands(path, answer, askedTurn)) return undefined;
+
+    // The version that the stream names is the newest, however long ago it was asked for.
+    const turn = answerOrder.isStreamed(path) ? answerOrder.nextTurn() : askedTurn;
+    const source = { turn, feedTime: answer.feedTime, isReplay: answer.isReplay };
+    if (!answerOrder.isStreamed(paths.matches) && !answerOrder.isOvertaken('clock', turn)) {
+      answerOrder.markTaken('clock', turn);
+      dispatch(feedTimeReceived(answer));
+    }
+    return dispatch(receiveFetched(path, answer, source));
   };

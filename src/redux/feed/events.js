@@ -7,11 +7,19 @@ import { createAction } from '@reduxjs/toolkit';
  */
 export const answerReceived = createAction('feed/answerReceived');
 
-/** The path whose kept page no longer stands, as when its article is withdrawn. */
-export const pageDropped = createAction('feed/pageDropped');
+/** The paths whose kept pages no longer stand: an article is withdrawn, or a pack now holds a match. */
+export const pagesDropped = createAction('feed/pagesDropped');
 
-/** `{path, problem}`, where the problem is 'unreachable' or 'refused'. */
+/** `{path, problem}`, with the problem of a FeedError. */
 export const requestFailed = createAction('feed/requestFailed');
 
-/** `{paths, at}`: the stream has spoken, so what the phone holds of these paths is up to date. */
-export const streamHeard = createAction('feed/streamHeard');
+/** `{paths, at, isOpening}`: a message has come, so what the phone holds of these paths is up to date. */
+export const messageReceived = createAction('feed/messageReceived');
+
+export const refreshRequested = createAction('feed/refreshRequested');
+
+/** Picks the events after which to fetch what a list names: each answer, opening of the stream and refresh. */
+export const confirmsList = (listPath) => (action) =>
+  (answerReceived.match(action) && action.payload.path === listPath) ||
+  (messageReceived.match(action) && action.payload.isOpening && action.payload.paths.includes(listPath)) ||
+  refreshRequested.match(action);

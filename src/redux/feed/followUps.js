@@ -1,34 +1,58 @@
 // The requests that a polled answer calls for. The stream brings these changes by itself.
 import { SIDES, utcDayOf } from '../../../contract';
-import { dayAskedBy, paths, TABLE_PATHS } from '../../feed';
+import { dayAskedBy, idIn, paths, routeOf } from '../../feed';
+import { sameJson } from '../../sameJson';
 import { answerReceived } from './events';
-import { matchesReceived, selectMatches } from './matchesSlice';
+import { matchesReceived, selectMatch, selectMatches } from './matchesSlice';
+import { selectPage } from './pageSlices';
 
-const TABLE_FIELDS = ['homeScore', 'awayScore', 'homeRedCards', 'awayRedCards'];
+const SCORE_FIELDS = ['homeScore', 'awayScore', 'homeRedCards', 'awayRedCards'];
 
 const isOver = ({ status }) => status === 'FINISHED';
 
-function followScores({ payload: { changes } }, { extra: { poller } }) {
-  for (const { before, match, events } of changes) {
-    if (!before || events) continue;
-    const hasEndedOrResumed = isOver(before) !== isOver(match);
-    if (!hasEndedOrResumed && TABLE_FIELDS.every((field) => before[field] === match[field])) continue;
-    const teamPages = SIDES.map((side) => paths.team(match[`${side}TeamId`]));
-    poller.chase([...TABLE_PATHS, ...poller.watchedPaths().filter((path) => teamPages.includes(path))]);
-    // A result also fills the bracket's slots.
-    if (hasEndedOrResumed || isOver(match)) poller.chase([paths.matches]);
+// A feed with only the core routes has no packs and no totals.
+const thoseHeld = (state, wanted) => wanted.filter((path) => selectPage(state, path));
+
+function followScores({ payload: { changes } }, { getState, extra: { poller, answerOrder } }) {
+  if (answerOrder.isStreamed(paths.matches)) return;
+  for (const { before, match } of changes) {
+    if (!before) continue;
+    const hasScoreChanged = SCORE_FIELDS.some((field) => before[field] !== match[field]);
+    if (before.status !== match.status || (hasScoreChanged && isOver(match)))
+      poller.pollTwice(thoseHeld(getState(), [paths.packs, paths.totals]));
+    if (!hasScoreChanged && isOver(before) === isOver(match)) continue;
+
+    const pages = [paths.match(match.id), ...SIDES.map((side) => paths.team(match[`${side}TeamId`]))];
+    const shown = poller.watchedPaths().filter((path) => pages.includes(path));
+    poller.pollTwice([paths.standings, paths.scorers, ...thoseHeld(getState(), [paths.totals]), ...shown]);
+    // A result also fills the bracket's slots. Asked for at once, a lagging list would take the result back.
+    if (isOver(before) || isOver(match)) poller.recheck([paths.matches]);
   }
 }
 
+function followDetail({ path, page }, { getState, getOriginalState, extra: { poller } }) {
+  const before = selectPage(getOriginalState(), path)?.data;
+  // A card or a change moves the players' figures, and no score.
+  if (before && !sameJson(before.events, page.data.events))
+    poller.pollTwice(thoseHeld(getState(), [paths.scorers, paths.totals]));
+  const listed = selectMatch(getState(), idIn(path));
+  if (listed && listed.status !== page.data.match.status) poller.recheck([paths.matches]);
+}
+
 /** A match that has left its day was moved, and only the whole list says where to. */
-function followMovedMatch({ payload: { path, page } }, { getState, extra: { poller } }) {
-  const day = dayAskedBy(path);
-  if (!day || !page) return;
-  const isMissing = (match) => utcDayOf(match) === day && !page.data.some(({ id }) => id === match.id);
-  if (selectMatches(getState()).some(isMissing)) poller.chase([paths.matches]);
+function followDay({ path, page }, { getState, extra: { poller } }) {
+  const isMissing = (match) =>
+    utcDayOf(match) === dayAskedBy(path) && !page.data.some(({ id }) => id === match.id);
+  if (selectMatches(getState()).some(isMissing)) poller.pollTwice([paths.matches]);
+}
+
+function followPage({ payload }, listening) {
+  if (!payload.page || listening.extra.answerOrder.isStreamed(payload.path)) return;
+  if (dayAskedBy(payload.path)) followDay(payload, listening);
+  if (routeOf(payload.path) === '/matches/{id}') followDetail(payload, listening);
 }
 
 export const followUps = [
   { actionCreator: matchesReceived, effect: followScores },
-  { actionCreator: answerReceived, effect: followMovedMatch },
+  { actionCreator: answerReceived, effect: followPage },
 ];

@@ -1,14 +1,10 @@
-// { updatedAt: { [path]: ms }, problems: { [path]: 'unreachable' | 'refused' }, isReplay }.
-// A day's matches count as `/matches`. Problems are not stored.
-import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { paths, pathsInPlay, withoutQuery } from '../../feed';
-import { kickoffOf, MINUTE } from '../../time';
-import { selectNow } from '../clock';
-import { answerReceived, pageDropped, requestFailed, streamHeard } from './events';
-import { selectMatches } from './matchesSlice';
-
-// Well past the quick poll, so that it never shows while polls are answered.
-const SCORES_AGE_AFTER = 2 * MINUTE;
+// { updatedAt: { [path]: ms }, outdatedAt: { [path]: ms }, problems: { [path]: problem }, isReplay }.
+// `updatedAt` is when a page was last known to be up to date; a day's matches count as `/matches`.
+// `outdatedAt` is the same for a document whose list now names a newer revision. Problems are not stored.
+import { createSlice } from '@reduxjs/toolkit';
+import { routeOf, withoutQuery } from '../../feed';
+import { documentArrived } from './documents/documentsSlice';
+import { answerReceived, messageReceived, pagesDropped, requestFailed } from './events';
 
 function markUpdated(state, path, at) {
   state.updatedAt[path] = at;
@@ -17,45 +13,47 @@ function markUpdated(state, path, at) {
 
 export const freshnessSlice = createSlice({
   name: 'freshness',
-  initialState: { updatedAt: {}, problems: {}, isReplay: false },
-  reducers: {},
+  initialState: { updatedAt: {}, outdatedAt: {}, problems: {}, isReplay: false },
+  reducers: {
+    documentsOutdated(state, { payload: { paths, at = 0, listedPaths } }) {
+      for (const path of paths) state.outdatedAt[path] ??= at;
+      for (const path of Object.keys(state.outdatedAt))
+        if (!listedPaths.includes(path)) delete state.outdatedAt[path];
+    },
+  },
   extraReducers: (builder) =>
     builder
       .addCase(answerReceived, (state, { payload: { path, at, isReplay } }) => {
         markUpdated(state, withoutQuery(path), at);
         state.isReplay = isReplay;
       })
-      .addCase(streamHeard, (state, { payload }) =>
-        payload.paths.forEach((path) => markUpdated(state, path, payload.at)),
+      .addCase(messageReceived, (state, { payload: { paths, at } }) =>
+        paths.forEach((path) => markUpdated(state, path, at)),
       )
+      .addCase(documentArrived, (state, { payload: { path } }) => {
+        delete state.outdatedAt[path];
+        delete state.problems[path];
+        delete state.problems[routeOf(path)];
+      })
       .addCase(requestFailed, (state, { payload: { path, problem } }) => {
         state.problems[withoutQuery(path)] = problem;
       })
-      .addCase(pageDropped, (state, { payload: path }) => void delete state.updatedAt[path]),
+      .addCase(pagesDropped, (state, { payload: paths }) =>
+        paths.forEach((path) => delete state.updatedAt[path]),
+      ),
 });
+
+export const { documentsOutdated } = freshnessSlice.actions;
 
 export const storedFreshness = {
   slice: freshnessSlice,
   version: 1,
-  fields: ['updatedAt', 'isReplay'],
-  read: ({ updatedAt, isReplay }) =>
-    Object.values(updatedAt).every(Number.isFinite) ? { updatedAt, isReplay: Boolean(isReplay) } : undefined,
+  fields: ['updatedAt', 'outdatedAt', 'isReplay'],
+  read: ({ updatedAt, outdatedAt = {}, isReplay }) =>
+    [updatedAt, outdatedAt].flatMap(Object.values).every(Number.isFinite)
+      ? { updatedAt, outdatedAt, isReplay: Boolean(isReplay) }
+      : undefined,
 };
 
 export const selectIsReplay = (state) => state.freshness.isReplay;
 export const selectUpdatedAt = (state, path) => state.freshness.updatedAt[path];
-
-/** Why a path could not be refreshed, or undefined if all is well. */
-export const selectProblem = (state, path) =>
-  state.freshness.problems[path] ?? (state.device.isOnline ? undefined : 'unreachable');
-
-const selectHasPlayMovedOn = createSelector(
-  [selectMatches, (state) => selectUpdatedAt(state, paths.matches), selectNow],
-  (matches, updatedAt, now) =>
-    pathsInPlay(matches, updatedAt).length > 0 ||
-    matches.map(kickoffOf).some((kickoff) => kickoff > updatedAt && kickoff < now - SCORES_AGE_AFTER),
-);
-
-/** Whether there has been play since the scores were last updated, as when the app is reopened next morning. */
-export const selectAreScoresOld = (state) =>
-  selectNow(state) - selectUpdatedAt(state, paths.matches) > SCORES_AGE_AFTER && selectHasPlayMovedOn(state);

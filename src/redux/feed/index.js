@@ -1,6 +1,11 @@
+export { selectCurrentAt, selectIsAwaitingNewer, selectProblem } from './ageSelectors';
+export { selectAnswer, selectStoredCounts, selectTeam, selectTeamsById } from './answerSelectors';
 export { loadPath } from './answerThunks';
-export { answerReceived, pageDropped, streamHeard } from './events';
-export { selectAreScoresOld, selectIsReplay, selectProblem, selectUpdatedAt } from './freshnessSlice';
+export { selectUnreadFile } from './documents/documentsSlice';
+export { findDocuments, openDocument } from './documents/documentThunks';
+export { documentsSubject } from './documents/subject';
+export { answerReceived, confirmsList } from './events';
+export { selectIsReplay, selectUpdatedAt } from './freshnessSlice';
 export {
   matchesReceived,
   selectHasMatches,
@@ -9,7 +14,5 @@ export {
   selectMatches,
   selectMatchesById,
 } from './matchesSlice';
-export { selectAnswer, selectPage, selectStoredPages } from './pageSlices';
 export { refreshByHand, watchPath } from './refreshThunks';
 export { feedSubject } from './subject';
-export { selectTeam, selectTeamsById } from './teamSelectors';

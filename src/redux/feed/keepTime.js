@@ -1,4 +1,4 @@
-import { pathsInPlay } from '../../feed';
+import { daysInPlay } from '../../feed';
 import { kickoffOf, MINUTE } from '../../time';
 import { selectNow, tickClock } from '../clock';
 import { observe } from '../observe';
@@ -14,7 +14,7 @@ export function keepTime(store, { clock, poller }) {
     timer = setTimeout(
       () => {
         const now = store.dispatch(tickClock());
-        if (now >= nextKickoff) poller.poll(pathsInPlay(matches, now));
+        if (now >= nextKickoff) poller.poll(daysInPlay(matches, now));
       },
       Math.max(1, Math.min(nextMinute, nextKickoff) - clock.now()),
     );

@@ -1,21 +1,22 @@
-import { paths, routeOf } from '../../feed';
+import { listPathOf } from '../../feed';
 import { noticeRaised } from '../notice';
+import { refreshRequested } from './events';
 
-/** A refresh that the fan asked for, which is the only kind that reports its failure in a toast. */
+const TOASTS = { unreachable: 'unreachable', down: 'down', refused: 'refused', missing: 'refused' };
+
+/**
+ * A refresh that the fan asked for, which is the only kind that reports its failure in a toast. It asks for
+ * the same paths on every screen: `shownPaths` only say whose failure to report.
+ */
 export const refreshByHand =
   (shownPaths) =>
-  async (dispatch, getState, { poller, stream }) => {
-    // Asking for a match that the stream already carries would only tell the server who watches it.
-    const wanted = shownPaths.map((path) =>
-      routeOf(path) === '/matches/{id}' && stream.covers(path) ? paths.matches : path,
-    );
-    // The Pool refreshes the matches, and shows the jackpot beside them.
-    const extras = [...poller.owedPaths(), ...(wanted.includes(paths.matches) ? [paths.jackpot] : [])];
-    const refreshed = poller.refresh(wanted);
-    poller.refresh(extras.filter((extra) => !wanted.includes(extra)));
-    const failure = (await refreshed).find(Boolean);
-    if (!failure) return;
-    dispatch(noticeRaised(failure.kind === 'unreachable' ? 'feed.toast.unreachable' : 'feed.toast.refused'));
+  async (dispatch, getState, { poller }) => {
+    const asked = poller.refresh();
+    dispatch(refreshRequested());
+    const [first] = asked.values();
+    const awaited = shownPaths.map((path) => asked.get(path) ?? asked.get(listPathOf(path)) ?? first);
+    const failure = (await Promise.all(awaited)).find(Boolean);
+    if (failure) dispatch(noticeRaised(`feed.toast.${TOASTS[failure.problem]}`));
   };
 
 /** Returns the function that stops watching. */

@@ -1,72 +1,68 @@
-import { isInPlay } from '../../../contract';
 import {
   createAnswerOrder,
   createFeedClient,
   createPoller,
+  createSilences,
   createStream,
+  daysInPlay,
+  detailsInPlay,
   feedOrigin,
-  paths,
-  pathsInPlay,
 } from '../../feed';
 import { appLeft, appShown, deviceChanged, isInForeground } from '../device';
-import { loadPath } from './answerThunks';
+import { selectNeedsOwnRequest } from './ageSelectors';
+import { isBehind, loadPath } from './answerThunks';
 import { followUps } from './followUps';
 import { storedFreshness } from './freshnessSlice';
 import { keepTime } from './keepTime';
 import { selectMatches, storedMatches } from './matchesSlice';
 import { selectPage, storedPages } from './pageSlices';
-import { checkIsBehind, fallBackToPolling, receiveMessage } from './streamThunks';
+import { fallBackToPolling, receiveMessage } from './streamThunks';
 
-const readClock = (dispatch, getState, { clock }) => clock.now();
-
-function createServices({ dispatch, getState }) {
-  const now = () => dispatch(readClock);
-  const feed = createFeedClient({ origin: feedOrigin(), now });
-  const answerOrder = createAnswerOrder();
+function createServices({ dispatch, getState, clock }) {
+  const feed = createFeedClient({ origin: feedOrigin(), now: clock.now });
   const stream = createStream({
     listen: feed.listen,
-    nextTurn: answerOrder.nextTurn,
     onMessage: (message) => dispatch(receiveMessage(message)),
-    onUnheard: (heardAt) => dispatch(fallBackToPolling(heardAt)),
+    onLost: (lastMessageAt) => dispatch(fallBackToPolling(lastMessageAt)),
   });
-  // The opening will bring it, and a request would tell the server which match the fan watches.
-  const isInAwaitedOpening = (path) =>
-    stream.isAwaited() &&
-    selectMatches(getState()).some((match) => isInPlay(match) && paths.match(match.id) === path);
+  const answerOrder = createAnswerOrder(stream.namedVersion);
   const poller = createPoller({
     load: (path) => dispatch(loadPath(path)),
-    getPathsInPlay: () => pathsInPlay(selectMatches(getState()), now()),
-    isStreamed: (path) => stream.covers(path) || isInAwaitedOpening(path),
-    isBehind: (path) => dispatch(checkIsBehind(path)),
+    getDaysInPlay: () => daysInPlay(selectMatches(getState()), clock.now()),
+    getDetailsInPlay: () => (stream.isExpected() ? [] : detailsInPlay(selectMatches(getState()))),
+    isStreamed: answerOrder.isStreamed,
+    isBehind: (path) => dispatch(isBehind(path)),
     isLacking: (path) => !selectPage(getState(), path),
+    needsOwnRequest: (path) => selectNeedsOwnRequest(getState(), path),
+    dropStream: stream.drop,
   });
-  return { feed, answerOrder, stream, poller };
+  return { feed, stream, answerOrder, poller, silences: createSilences() };
 }
 
-function wake({ stream, poller }) {
-  stream.wake();
-  poller.wake();
+function start({ stream, poller }) {
+  stream.start();
+  poller.start();
 }
 
-function sleep({ stream, poller }) {
-  stream.sleep();
-  poller.sleep();
+function stop({ stream, poller }) {
+  stream.stop();
+  poller.stop();
 }
 
 function followConnection({ payload: { isOnline } }, { extra }) {
   if (isOnline === false) extra.stream.drop();
-  if (isOnline && isInForeground()) wake(extra);
+  if (isOnline && isInForeground()) start(extra);
 }
 
 export const feedSubject = {
   stored: [storedMatches, storedFreshness, ...storedPages],
   createServices,
   listeners: [
-    { actionCreator: appShown, effect: (action, { extra }) => wake(extra) },
-    { actionCreator: appLeft, effect: (action, { extra }) => sleep(extra) },
+    { actionCreator: appShown, effect: (action, { extra }) => start(extra) },
+    { actionCreator: appLeft, effect: (action, { extra }) => stop(extra) },
     { actionCreator: deviceChanged, effect: followConnection },
     ...followUps,
   ],
   watchers: [keepTime],
-  close: sleep,
+  close: stop,
 };

@@ -1,4 +1,8 @@
-export { selectAreBodiesStalled } from './bodiesSlice';
-export { findBodies, readBody, retryBodies } from './bodyThunks';
-export { selectBody, selectListedArticle, selectPublisher, selectStoredArticleCount } from './newsSelectors';
-export { newsSubject } from './subject';
+import { paths } from '../../feed';
+import { selectAnswer } from '../feed';
+
+/** Newest first, and without their bodies on a feed that has `/headlines`. */
+export const selectListedArticles = (state) => selectAnswer(state, paths.articles);
+
+/** The newspaper's `{name, website, contact, sample}`, or undefined if its feed gives none. */
+export const selectPublisher = (state) => selectAnswer(state, paths.publisher);

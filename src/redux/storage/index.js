@@ -1,2 +1,2 @@
 export { CACHE_PREFIX, clearCache, persisted } from './persistence';
-export { fitPages, shelve, storedShelf } from './shelf';
+export { fitPages, putPage, storedPageCache } from './pageCache';

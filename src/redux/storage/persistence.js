@@ -1,6 +1,7 @@
 // Everything but the pool's own records is kept by redux-persist, each slice under a key and a version of its own.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistReducer } from 'redux-persist';
+import { withTimeLimit } from '../../device';
 import { noticeRaised } from '../notice';
 
 export const CACHE_PREFIX = 'cache.';
@@ -33,12 +34,12 @@ export function persisted(stored, dispatch) {
   let storedText;
 
   const storage = {
-    getItem: async () => (storedText = await AsyncStorage.getItem(key)),
+    getItem: async () => (storedText = await withTimeLimit(AsyncStorage.getItem(key))),
     async setItem(_, text) {
       if (text === storedText) return;
       try {
         if (!isWritable) throw new Error(`${key} was not read, so it is not written`);
-        await AsyncStorage.setItem(key, text);
+        await withTimeLimit(AsyncStorage.setItem(key, text));
         storedText = text;
       } catch {
         if (unsavedNotice) dispatch(noticeRaised(unsavedNotice));

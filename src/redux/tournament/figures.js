@@ -1,7 +1,7 @@
-// A team's page is asked for a little after its match changes, and cannot be offline. What the matches and
-// the scorers say is newer, so it is laid over the page.
+// A team's and a player's figures are on the team's page. A feed with only the core fields has none there, and
+// then the matches and the scorers give what they can.
 import { createSelector } from '@reduxjs/toolkit';
-import { hasScore, isInPlay } from '../../../contract';
+import { hasScore, playCounts } from '../../../contract';
 import { paths } from '../../feed';
 import { selectAnswer, selectTeamsById } from '../feed';
 import { selectMatchesOf } from './matches';
@@ -14,10 +14,8 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 export const selectTeamFigures = createSelector(
   [selectMatchesOf, selectTeamPage, (state, teamId) => teamId],
   (matches, page, teamId) => {
-    if (matches.length === 0) return page?.stats;
-    const counted = matches.filter(
-      (match) => hasScore(match) && (isInPlay(match) || match.status === 'FINISHED'),
-    );
+    if (page?.stats || matches.length === 0) return page?.stats;
+    const counted = matches.filter((match) => hasScore(match) && playCounts(match));
     const figures = (name, isOwn = true) =>
       counted.map((match) => match[`${(match.homeTeamId === teamId) === isOwn ? 'home' : 'away'}${name}`]);
     const redCards = figures('RedCards');
@@ -25,8 +23,7 @@ export const selectTeamFigures = createSelector(
       played: counted.length,
       goalsFor: sum(figures('Score')),
       goalsAgainst: sum(figures('Score', false)),
-      yellow: page?.stats?.yellow,
-      red: redCards.every(Number.isInteger) ? sum(redCards) : page?.stats?.red,
+      red: redCards.every(Number.isInteger) ? sum(redCards) : undefined,
     };
   },
 );
@@ -37,12 +34,10 @@ export const selectPlayerFigures = createSelector(
   (page, scorers, playerId) => {
     const player = page?.squad.find(({ id }) => id === playerId);
     const scorer = scorers?.find((row) => row.playerId === playerId);
-    // A goal on the page that the scorers lack has been disallowed.
-    if (!scorer) return scorers && player?.goals > 0 ? { ...player, goals: 0 } : player;
+    if (!scorer || player?.goals != null) return player;
     if (!player && !scorer.playerName) return undefined;
     const { playerName, goals, assists, minutes } = scorer;
-    const matchesPlayed = player?.matchesPlayed === 0 ? 1 : player?.matchesPlayed;
-    return { name: playerName, ...player, goals, assists, minutes, matchesPlayed };
+    return { name: playerName, ...player, goals, assists, minutes };
   },
 );
 

@@ -30,11 +30,11 @@ export function ArticleScreen({ route }) {
   const share = useShare();
   const publisher = useSelector(selectPublisher);
   const library = useMarkdown();
-  const { article, markdown, isOnPhone, isRefused, path } = useArticle(useCurrentId(route.params.id));
-  if (!article || isRefused) {
+  const { article, markdown, isOnPhone, isWithdrawn, path } = useArticle(useCurrentId(route.params.id));
+  if (!article || isWithdrawn) {
     return (
       <Screen path={path} canRefresh={false}>
-        {isRefused ? <AwaitingBody isRefused /> : <Awaiting path={path} />}
+        <Awaiting path={path} />
       </Screen>
     );
   }
@@ -75,7 +75,7 @@ export function ArticleScreen({ route }) {
             <library.ArticleBody markdown={markdown} />
           </View>
         ) : (
-          <AwaitingBody isOnPhone={isOnPhone} />
+          <AwaitingBody path={path} isOnPhone={isOnPhone} />
         )}
       </FeedPage>
     </Screen>

@@ -1,28 +1,23 @@
-import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { useAnswer } from '../../components/feed';
 import { paths } from '../../feed';
-import { findBodies, readBody, selectBody, selectListedArticle } from '../../redux/news';
+import { selectProblem, selectUnreadFile } from '../../redux/feed';
+import { selectListedArticles } from '../../redux/news';
 
 /**
- * An article, its `markdown` once the phone has that, and the `path` that keeps it fresh. Reading a listed
- * article asks the feed for nothing; any other is fetched by itself.
+ * An article, its `markdown` once the phone has that, and the `path` that they come from. Until a correction
+ * arrives, both are of the version before it. Reading a listed article asks the feed for nothing.
  */
 export function useArticle(id) {
-  const dispatch = useDispatch();
-  const listed = useSelector((state) => selectListedArticle(state, id));
-  const body = useSelector((state) => selectBody(state, listed));
-  const unlisted = useAnswer(paths.article(id));
-
-  const unreadFile = body?.markdown === undefined && body?.file;
-  useEffect(() => void dispatch(unreadFile ? readBody(unreadFile) : findBodies()), [dispatch, unreadFile]);
-
-  const article = listed ?? unlisted;
-  return {
-    article,
-    markdown: article?.bodyMarkdown ?? body?.markdown,
-    isOnPhone: Boolean(body?.file) || article?.bodyMarkdown !== undefined,
-    isRefused: Boolean(body?.isRefused),
-    path: listed ? paths.articles : paths.article(id),
-  };
+  const listed = useSelector((state) => selectListedArticles(state)?.find((article) => article.id === id));
+  const isListedWhole = listed?.bodyMarkdown !== undefined;
+  const path = isListedWhole ? paths.articles : paths.article(id);
+  const whole = useAnswer(paths.article(id));
+  const article = isListedWhole ? listed : (whole ?? listed);
+  const markdown = article?.bodyMarkdown;
+  const isUnread = useSelector((state) => Boolean(selectUnreadFile(state, path)));
+  const isWithdrawn = useSelector(
+    (state) => markdown === undefined && selectProblem(state, path) === 'missing',
+  );
+  return { article, markdown, path, isWithdrawn, isOnPhone: isUnread || markdown !== undefined };
 }

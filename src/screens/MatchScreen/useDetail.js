@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useAnswer, useWatched } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectAnswer, selectMatch } from '../../redux/feed';
+import { selectMatch } from '../../redux/feed';
 
-const TELLTALES = [
+const COMPARED_FIELDS = [
   'status',
   'homeScore',
   'awayScore',
@@ -17,7 +17,7 @@ const TELLTALES = [
 const MINUTES_BEHIND = 2;
 
 const isBehind = (earlier, match) =>
-  TELLTALES.some((field) => (earlier[field] ?? null) !== (match[field] ?? null)) ||
+  COMPARED_FIELDS.some((field) => (earlier[field] ?? null) !== (match[field] ?? null)) ||
   match.minute - earlier.minute > MINUTES_BEHIND;
 
 const lacksName = (record) =>
@@ -29,7 +29,7 @@ function useSquadFor(records, teamId) {
     ? paths.team(teamId)
     : null;
   useWatched(path);
-  return useSelector((state) => path && selectAnswer(state, path)?.squad);
+  return useAnswer(path)?.squad;
 }
 
 /** A match's detail with every player named, and `isOlder` if the score has moved on since it arrived. */

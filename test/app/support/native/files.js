@@ -3,14 +3,17 @@
 const ROOTS = ['file:///cache/', 'file:///documents/'];
 const LONGEST_NAME = 255;
 
-/** A write stops halfway when `isCutShort(uri)`, as on a full disk or at a kill. `log` lists reads and writes. */
+/**
+ * A write stops halfway when `isCutShort(uri)`, as on a full disk or at a kill, and a read never ends when
+ * `hangs(uri)`. `log` lists reads and writes.
+ */
 export const files = { byUri: new Map() };
 const folders = new Set();
 
 export function reset() {
   files.byUri.clear();
   folders.clear();
-  Object.assign(files, { shared: [], toPick: null, log: [], isCutShort: () => false });
+  Object.assign(files, { shared: [], toPick: null, log: [], isCutShort: () => false, hangs: () => false });
 }
 
 /** The uris of the files in one of the app's folders. */
@@ -59,6 +62,7 @@ class File {
   async text() {
     insist(this.exists, 'No such file');
     files.log.push(['read', this.uri]);
+    if (files.hangs(this.uri)) await new Promise(() => {});
     return files.byUri.get(this.uri).toString();
   }
   moveSync(destination, { overwrite } = {}) {

@@ -8,7 +8,8 @@ process.env.EXPO_PUBLIC_FEED_URL = FEED_URL;
 /**
  * `transport(path, headers)` resolves to `{status, headers, body}`, where the body is text, bytes or a Node
  * stream. `meddle(path, answer)` may change an answer on its way, or hold it back by returning a promise.
- * An answer with `cutAfter` loses its connection after that many bytes.
+ * An answer with `cutAfter` loses its connection after that many bytes, and one with `isCutUnread` before the
+ * app has begun to read it.
  */
 export const network = {};
 const travelling = new Set();
@@ -46,6 +47,8 @@ async function* chunksOf({ body, cutAfter }) {
 }
 
 function readerOf(answer, aborted) {
+  // As in FetchResponse.ts: the abort listener is gone by then, and no event follows.
+  if (answer.isCutUnread) return { read: () => new Promise(() => {}) };
   const chunks = chunksOf(answer);
   // As in NativeResponse.kt: on Android a body that fails before it is read ends as if it were whole.
   const failed = (error) => (Platform.OS === 'android' ? { done: true } : Promise.reject(error));

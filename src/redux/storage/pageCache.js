@@ -1,9 +1,9 @@
-// A shelf is { pages: { [key]: { data, size } } }, least recently put first, of which storage keeps what fits.
+// A page cache is { pages: { [key]: { data, size } } }, least recently put first, of which storage keeps what fits.
 import { createTransform } from 'redux-persist';
 
 const sizeOf = (data) => JSON.stringify(data).length;
 
-export function shelve(state, key, page) {
+export function putPage(state, key, page) {
   delete state.pages[key];
   state.pages[key] = { ...page, size: sizeOf(page.data) };
 }
@@ -36,7 +36,7 @@ export function fitPages(pages, cap) {
 const isPage = (page) => typeof page?.size === 'number';
 
 /** `cap` is in characters: Android allows about 2 MB a key and 6 MB in all. */
-export const storedShelf = (slice, cap) => ({
+export const storedPageCache = (slice, cap) => ({
   slice,
   version: 1,
   fields: ['pages'],

@@ -1,15 +1,14 @@
 import { SECOND } from '../time';
-import { isInForeground } from './device';
 
 const AT_ONCE = 3;
 const PAUSES = [2, 4, 8, 20].map((seconds) => seconds * SECOND);
 
 /**
  * Fetches what the phone lacks, a few at a time, while the app is in front. `lacking()` lists the keys in
- * order, and the thunk `load(key, signal)` fetches one or throws a FeedError. What is refused is left alone;
+ * order, and `load(key, signal)` fetches one or throws a FeedError. What is refused waits for `restart`;
  * any other failure pauses them all, and goes to the back so that it cannot hold up the rest.
  */
-export function createBackfill({ lacking, load }, { ended, dispatch }) {
+export function createBackfill({ lacking, load, isInForeground, ended }) {
   const underWay = new Map();
   const refused = new Set();
   const failed = new Set();
@@ -34,7 +33,7 @@ export function createBackfill({ lacking, load }, { ended, dispatch }) {
     underWay.set(key, attempt);
     failed.delete(key);
     try {
-      await dispatch(load(key, attempt.signal));
+      await load(key, attempt.signal);
       pausesInARow = 0;
     } catch (error) {
       if (error.kind === 'refused') refused.add(key);

@@ -11,12 +11,12 @@ const sizeOfFile = (name) => parseInt(name.split('-')[1], 10);
  * Beyond `cap` bytes, the images that were used longest ago go, except those in `spared()`.
  * `orderOfUse`, if given, carries the order of use from one launch to the next.
  */
-export function createImageShelf({ folder, cap, spared, orderOfUse, ended }) {
+export function createImageCache({ folder, cap, spared, orderOfUse, ended }) {
   // By key, least recently used first.
   const names = new Map();
   const listeners = new Map();
   const keys = new Map();
-  const inTurn = createQueue(ended);
+  const enqueue = createQueue(ended);
   let opening;
 
   function keyOf(address) {
@@ -24,8 +24,8 @@ export function createImageShelf({ folder, cap, spared, orderOfUse, ended }) {
     return keys.get(address);
   }
 
-  const announce = (key) =>
-    [key, ANY].forEach((heard) => listeners.get(heard)?.forEach((listener) => listener()));
+  const notify = (key) =>
+    [key, ANY].forEach((followed) => listeners.get(followed)?.forEach((listener) => listener()));
 
   function listen(key, listener) {
     listeners.set(key, (listeners.get(key) ?? new Set()).add(listener));
@@ -37,10 +37,10 @@ export function createImageShelf({ folder, cap, spared, orderOfUse, ended }) {
     const unordered = new Set(found);
     const ordered = order.filter((name) => unordered.delete(name));
     for (const name of [...ordered, ...unordered]) names.set(keyOfFile(name), name);
-    [...listeners.keys()].forEach(announce);
+    [...listeners.keys()].forEach(notify);
   }
 
-  const open = () => (opening ??= inTurn(readFolder));
+  const open = () => (opening ??= enqueue(readFolder));
 
   function markUsed(key, name = names.get(key)) {
     if (!name) return;
@@ -52,7 +52,7 @@ export function createImageShelf({ folder, cap, spared, orderOfUse, ended }) {
   async function drop(key) {
     const name = names.get(key);
     if (!names.delete(key)) return false;
-    announce(key);
+    notify(key);
     await folder.remove(name).catch(() => {});
     return true;
   }
@@ -91,19 +91,19 @@ export function createImageShelf({ folder, cap, spared, orderOfUse, ended }) {
     },
 
     put: (address, { bytes, type }) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const key = keyOf(address);
         const name = `${key}-${bytes.length}.${type.split('/')[1]}`;
         await makeRoom(bytes.length);
         await folder.write(name, bytes, type);
         markUsed(key, name);
-        announce(key);
+        notify(key);
       }),
 
     /** Resolves to whether it was there. */
-    remove: (address) => inTurn(() => drop(keyOf(address))),
+    remove: (address) => enqueue(() => drop(keyOf(address))),
 
     /** Resolves once nothing is being written. */
-    close: () => inTurn().then(() => orderOfUse?.saveNow()),
+    close: () => enqueue().then(() => orderOfUse?.saveNow()),
   };
 }
