@@ -4,6 +4,7 @@ import {
   choose,
   goBack,
   openFromMore,
+  openInputs,
   predict,
   row,
   stepUp,
@@ -48,6 +49,7 @@ async function leaveTraces(page) {
   await goBack(page);
   await openFromMore(page, 'Pool');
   await predict(page, { 'Czech Republic': 2, Mexico: 1 });
+  await openInputs(page, 'South Africa');
   await stepUp(page, 'South Africa').tap();
   await button(page, 'Settings').tap();
   await choose(page, 'Theme', 'Dark');
