@@ -30,8 +30,6 @@ export function isUnderWay(match) {
   return state === 'LIVE' || state === 'HALFTIME' || state === 'SUSPENDED';
 }
 
-export const isInPlay = isUnderWay;
-
 export const isAbandoned = (match) => stateOf(match) === 'ABANDONED';
 
 /** Whether its goals, cards and minutes count. An abandoned match's do not, until it is resumed. */

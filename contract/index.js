@@ -16,7 +16,6 @@ export {
   INTERRUPTIONS,
   isAbandoned,
   isGoal,
-  isInPlay,
   isPastNormalTime,
   isStillToPlay,
   isUnderWay,

@@ -49,5 +49,3 @@ export const playersOf = ({ lineups, events }) =>
       .filter((event) => isGoal(event) || event.type === 'SUB')
       .flatMap(({ playerId, relatedPlayerId }) => [playerId, relatedPlayerId]),
   ]);
-
-export { byMinute } from '../../contract/index.js';
