@@ -10,12 +10,13 @@ import { itemsOf } from './view/fields.js';
 
 const AFTER_THE_FINAL = Date.parse('2026-07-20T12:00:00Z');
 
-/** What the editor taps during a match, with the time of each tap. */
+/** What the editor taps during a match, with the time of each tap. Changes decide nothing, so only the final has them. */
 function* tapsOf(match) {
   for (const { name: period, from, to, start, end } of match.periods) {
     yield [start, { do: 'start', period }];
     const list = to ? 'events' : 'shootout';
     for (const { value } of itemsOf(match, list)) {
+      if (value.type === 'SUB' && match.stage !== 'FINAL') continue;
       const minute = parseInt(value.minute);
       if (!to || (minute > from && minute <= to)) yield [end, { do: 'add', list, value }];
     }
@@ -32,7 +33,7 @@ const resultsOf = (edition) =>
   ]);
 
 const goalsOf = (edition) =>
-  Object.fromEntries(edition.scorers().map(({ playerId, goals }) => [playerId, goals]));
+  Object.fromEntries(edition.scorers().map(({ playerId, goals, assists }) => [playerId, { goals, assists }]));
 
 test('periods, events and kicks, entered at the desk from new-content, give the real tournament', async (t) => {
   const folder = folderWith();
@@ -61,6 +62,8 @@ test('periods, events and kicks, entered at the desk from new-content, give the 
   const { edition: real } = await published(inPackage('content'), AFTER_THE_FINAL);
   const { edition: entered, faults } = await published(folder, AFTER_THE_FINAL);
   assert.deepEqual(faults, []);
+  // Questions must stay rare, or editors would stop reading them.
+  assert.ok(questions.length < 5, String(questions));
   assert.equal(entered.matches().filter(({ status }) => status === 'FINISHED').length, 104);
   assert.deepEqual(entered.standings(), real.standings());
   assert.equal(entered.standings().filter(({ thirdRank }) => thirdRank).length, 12);

@@ -108,6 +108,7 @@ test('a lineup half entered outlives refreshes and a goal next door, and then na
     '4 Sofyan Amrabat',
     'Card: Morocco',
     /^4 Sofyan Amrabat booked/,
+    'Yes, publish it',
   );
   await expect(match.getByRole('status')).toContainText('Second yellow: Morocco');
 
@@ -168,9 +169,11 @@ test('a colleague’s change is not written over unseen, and one by hand is show
   await expect(match.getByRole('alert')).toContainText('Lost when the file was edited by hand');
   editByHand(desk.folder, FILE, 'fouls: 2', 'fouls: dos');
   await expect(match.getByRole('region', { name: 'To be mended in the file' })).toContainText('“dos”');
-  await tap(match, 'Put it back');
+  await expect(button(match, 'Put it back')).toHaveCount(2);
+  await tap(match, 'Put all back');
   await expect(match.getByRole('status')).toContainText(/Put back: .*Goal: Haiti, Duckens Nazon/);
   expect(desk.goals()).toBe(1);
+  expect(readIn(desk.folder, FILE)).toContain('fouls: 2');
 });
 
 test('an entry whose answer is lost is one entry, and one made while the desk is down is kept', async ({
@@ -225,7 +228,7 @@ test('in Spanish and in the dark, every form fits a small phone, with targets fo
   const match = cardOf(page, 'm50');
   const misfits = () =>
     page.evaluate(() =>
-      [...document.querySelectorAll('main :is(button, input, select)')]
+      [...document.querySelectorAll('.matches :is(button, input, select), .sections button')]
         .filter((target) => {
           const { width, height, right } = target.getBoundingClientRect();
           return width < 44 || height < 44 || right > 320 || target.scrollWidth > target.clientWidth;

@@ -62,7 +62,7 @@ test('the second editor to enter a booking or a goal is asked, and each entry sh
     /Ana · /,
   ]);
   await tap(ana, 'More', 'Who entered what');
-  await expect(ana.getByRole('listitem').last()).toContainText(/Start of the first half.*Ana · /);
+  await expect(ana.getByRole('form').getByRole('listitem').last()).toContainText(/Start of the first half.*Ana · /);
 });
 
 test('what an old copy drops is named on every page, in its language, until one editor puts it back', async ({
@@ -126,8 +126,9 @@ test('a refusal or a question stands at its field, and what was typed stays', as
   await tap(ana, 'Cancel', 'Goal: Haiti');
   await ana.getByLabel('Minute').fill('67');
   await tap(ana, PUBLISH);
-  await expect(ana.getByLabel('Minute')).toHaveAccessibleDescription(/Is 67′ right\?/);
+  await expect(ana.getByLabel('Minute')).toHaveAccessibleDescription(/Is 67 right\?/);
   await ana.getByLabel('Minute').fill('1');
+  await expect(button(ana, 'Yes, publish it')).toHaveCount(0);
   await tap(ana, PUBLISH);
   await expect(ana.getByRole('status')).toContainText('1′ Goal: Haiti');
 });

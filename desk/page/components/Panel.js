@@ -44,6 +44,9 @@ export function Panel({ title, match, onClose, onSubmit, onConfirm, isBusy, refu
   // A refusal that has no field in this form goes at its top.
   const [atTop, setAtTop] = useState();
   const isAtTop = refusal && atTop === refusal;
+  // A yes sends the entry as it was asked about, so the question goes as soon as the form is changed.
+  const [outdated, setOutdated] = useState();
+  const shown = refusal?.question && refusal === outdated ? undefined : refusal;
 
   useLayoutEffect(() => {
     const card = form.current.closest('.card');
@@ -72,6 +75,7 @@ export function Panel({ title, match, onClose, onSubmit, onConfirm, isBusy, refu
       tabindex="-1"
       onSubmit=${submit}
       onKeyDown=${onKeyDown}
+      onInput=${() => setOutdated(refusal)}
     >
       <header>
         <h3>${title}</h3>
@@ -80,7 +84,7 @@ export function Panel({ title, match, onClose, onSubmit, onConfirm, isBusy, refu
         </button>
       </header>
       <fieldset class="stack" disabled=${isBusy}>
-        <${Answer.Provider} value=${{ match, refusal, onConfirm, onClose }}>
+        <${Answer.Provider} value=${{ match, refusal: shown, onConfirm, onClose }}>
           ${isAtTop && html`<${Refusal} />`}
           <div class="stack" hidden=${Boolean(isAtTop && refusal.question)}>${children}</div>
         <//>

@@ -2,11 +2,12 @@ import { useMemo, useState } from 'preact/hooks';
 
 /**
  * A form over something that others can change too. `was` is what the editor saw, which the desk checks;
- * it is read again after a refusal, so that a second save knowingly replaces. Gives `[was, value, edit]`.
+ * it is read again once the desk has said that it changed, so that a second save replaces it knowingly. Gives `[was, value, edit]`.
  */
 export function useEdits(present, refusal) {
+  const conflict = refusal?.reason === 'changed' && refusal;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a refresh must not change what is being edited.
-  const was = useMemo(() => present, [refusal]);
+  const was = useMemo(() => present, [conflict]);
   const [edits, setEdits] = useState({});
   return [was, { ...was, ...edits }, (more) => setEdits((earlier) => ({ ...earlier, ...more }))];
 }

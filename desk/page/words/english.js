@@ -251,7 +251,7 @@ export const english = {
     duplicate: ({ entry, by }) =>
       `Already entered: ${entry}${by ? ` (${by})` : ''}. Is yours a different one?`,
     duplicateOfLost: ({ entry }) => `This was lost, and can be put back: ${entry}. Is yours a different one?`,
-    aheadOfClock: ({ minute, clock }) => `The clock has only reached ${clock}′. Is ${minute}′ right?`,
+    aheadOfClock: ({ minute, clock }) => `The clock has only reached minute ${clock}. Is ${minute} right?`,
     becomesFirstYellow: ({ entry }) =>
       `This becomes his first yellow, and no sending-off: ${entry}. Is that right?`,
     becomesSecondYellow: ({ entry }) =>
@@ -260,7 +260,7 @@ export const english = {
     needsWinner: 'A knockout match needs a winner.',
     lostFirst: 'A hand edit has lost part of this. First put it back or leave it out, in the notice below.',
     badMinute: 'Type a minute up to 120, such as 67 or 45+2.',
-    otherPeriod: ({ from, to }) => `The period being played runs from ${from}′ to ${to}′.`,
+    otherPeriod: ({ from, to }) => `The period being played runs from minute ${from} to ${to}.`,
     outOfOrder: 'That time is out of order with the clock’s other times.',
     hasEntries: 'Remove the match’s entries first.',
     invalid: 'The feed would not accept this.',

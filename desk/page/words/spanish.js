@@ -255,7 +255,7 @@ export const spanish = {
       `Ya está anotado: ${entry}${by ? ` (${by})` : ''}. ¿Lo tuyo es otra jugada?`,
     duplicateOfLost: ({ entry }) => `Esto se perdió y se puede reponer: ${entry}. ¿Lo tuyo es otra jugada?`,
     aheadOfClock: ({ minute, clock }) =>
-      `El reloj solo ha llegado al ${clock}′. ¿Seguro que es el ${minute}′?`,
+      `El reloj solo ha llegado al minuto ${clock}. ¿Seguro que es el ${minute}?`,
     becomesFirstYellow: ({ entry }) =>
       `Esta pasa a ser su primera amarilla, sin expulsión: ${entry}. ¿Es correcto?`,
     becomesSecondYellow: ({ entry }) =>
@@ -265,7 +265,7 @@ export const spanish = {
     lostFirst:
       'Una edición a mano perdió parte de esto. Primero reponlo o déjalo fuera, en el aviso de abajo.',
     badMinute: 'Escribe un minuto hasta el 120, como 67 o 45+2.',
-    otherPeriod: ({ from, to }) => `El tiempo que se juega va del ${from}′ al ${to}′.`,
+    otherPeriod: ({ from, to }) => `El tiempo que se juega va del minuto ${from} al ${to}.`,
     outOfOrder: 'Esa hora no encaja con las demás horas del reloj.',
     hasEntries: 'Quita primero las anotaciones del partido.',
     invalid: 'El servidor de la app no lo aceptaría.',
