@@ -189,7 +189,7 @@ for (const locale of ['en-GB', 'es-VE']) {
     feed,
   }) => {
     // The opening days have the fewest matches under each heading.
-    await feed.moveTo('2026-06-10T12:00:00Z');
+    await feed.moveTo('2026-06-11T12:00:00Z');
     const page = await newPhone({ locale, viewport: { width: 360, height: 740 } });
     await open(page, 'Pool');
     await expect(button(page, /^(Jackpot|Pote) 25.000 USD/)).toBeInViewport({ ratio: 1 });

@@ -14,7 +14,9 @@ export const matchLineHeight = ({ fontScale, isLargeText }) =>
  */
 export function MatchLine({ match, children }) {
   const { side } = useWording();
-  const { isLargeText } = useTextScale();
+  const { fontScale, isLargeText } = useTextScale();
+  // With any larger text, the longest names need the flags' room.
+  const crest = (teamId) => fontScale <= 1.1 && <Crest teamId={teamId} size={24} />;
   const name = (which, style) => (
     <Text variant="name" numberOfLines={isLargeText ? 1 : 2} style={style}>
       {side(match, which)}
@@ -34,9 +36,9 @@ export function MatchLine({ match, children }) {
   return (
     <>
       {name('home', styles.home)}
-      <Crest teamId={match.homeTeamId} size={24} />
+      {crest(match.homeTeamId)}
       {children}
-      <Crest teamId={match.awayTeamId} size={24} />
+      {crest(match.awayTeamId)}
       {name('away', styles.away)}
     </>
   );

@@ -1,6 +1,5 @@
 export const family = {
   title: 'Family',
-  stored: 'Other players in your pool',
   empty: 'Play against your family',
   emptyHint:
     '1. Send your picks to your chat.\n2. Copy the messages that the others send.\n3. Paste them here, whenever you like.\n\nThe latest message from each person is enough. The ranking is worked out on this phone.',

@@ -1,6 +1,5 @@
 export const family = {
   title: 'Familia',
-  stored: 'Otros jugadores de tu quiniela',
   empty: 'Juega contra tu familia',
   emptyHint:
     '1. Envía tus pronósticos a tu chat.\n2. Copia los mensajes de los demás.\n3. Pégalos aquí cuando quieras.\n\nBasta el último mensaje de cada persona. La tabla se calcula en este teléfono.',

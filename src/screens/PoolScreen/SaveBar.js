@@ -64,7 +64,7 @@ export function SaveBar() {
   if (unsavedIds.length > 0) {
     return (
       <View style={styles.bar}>
-        <Line variant="label" tone="warningText" style={styles.words}>
+        <Line variant="label" tone="warningText" aria-live="polite" style={styles.words}>
           {t('pool.unsavedCount', { count: unsavedIds.length })}
         </Line>
         <Save ids={unsavedIds} />
