@@ -1,5 +1,5 @@
 // What becomes of a prediction when the feed, the phone's clock or the tournament changes under it.
-import { hearFeedTime, tickClock } from '../../src/redux/clock';
+import { feedTimeReceived, tickClock } from '../../src/redux/clock';
 import {
   deletePrediction,
   enterScore,
@@ -227,7 +227,7 @@ describe('the lock', () => {
     phone = await onlinePhone();
     const state = phone.getState();
     jest.advanceTimersByTime(10 * SECOND);
-    phone.dispatch(hearFeedTime(phone.clock.now() - 200));
+    phone.dispatch(feedTimeReceived({ feedTime: phone.clock.now() - 200, isStreamed: true }));
     expect(phone.getState()).toBe(state);
   });
 });
