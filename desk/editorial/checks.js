@@ -24,8 +24,8 @@ export function checkFile(store, kind, id, bytes) {
   if (faults.length > 0) throw invalid(...faults);
 }
 
-export function checkRoomFor(store, kind, id) {
-  const { ids } = store.collections[kind].view();
+/** `ids` has those of the kind's files. */
+export function checkRoomFor(kind, id, ids) {
   const limit = KINDS[kind].maxFiles;
   if (!ids.has(id) && ids.size >= limit) {
     throw invalid({ part: 'file', code: 'tooManyFiles', values: { limit, kind } });

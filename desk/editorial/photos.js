@@ -2,6 +2,8 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { idOfFile } from '../../server/content/fileNames.js';
+import { listKind } from '../../server/content/folder.js';
+import { renderPicture } from '../../server/content/images.js';
 import { contentHash } from '../../server/hash.js';
 import { replaceFile } from '../files/replaceFile.js';
 import { Refusal } from '../refusal.js';
@@ -45,17 +47,17 @@ function refuseBroken(error) {
 }
 
 /** Resolves to the picture's `name`. It comes from the bytes, so a photo that is sent twice is kept once. */
-export async function savePhoto({ store, folder }, stream) {
+export async function savePhoto({ folder }, stream) {
   const bytes = await receive(stream).then(upright).catch(refuseBroken);
   const id = idOfFile(`photo-${contentHash(bytes)}`);
-  await store.load();
-  checkRoomFor(store, 'pictures', id);
+  checkRoomFor('pictures', id, (await listKind(folder, 'pictures')).files);
   await replaceFile(path.join(folder, 'pictures', `${id}.webp`), () => ({ bytes }));
   return { name: `${id}.webp` };
 }
 
-/** The WebP that the feed serves for the picture that an article names, if there is one. */
-export async function servedPicture({ store }, name) {
-  await store.load();
-  return store.collections.pictures.view().records.find(({ id }) => id === idOfFile(name))?.full.bytes;
+/** The WebP that the feed serves for the picture that an article names, unless it is missing or broken. */
+export async function servedPicture({ folder }, name) {
+  const { file } = (await listKind(folder, 'pictures')).files.get(idOfFile(name)) ?? {};
+  const picture = file && (await renderPicture(path.join(folder, file)).catch(() => undefined));
+  return picture?.full.bytes;
 }

@@ -27,16 +27,16 @@ function readValues(kind, bytes) {
 
 /** Each record in short, by kind. A file that has never been good is listed by its id alone. */
 export async function listRecords({ store, journal }) {
-  const { faults } = await store.load();
-  const faulty = new Set(faults.map(({ kind, id }) => `${kind}/${id}`));
+  await store.load();
 
   function listOf(kind) {
-    const { records, ids } = store.collections[kind].view();
+    const { records, ids, faults } = store.collections[kind].view();
+    const faulty = new Set(faults.map(({ id }) => id));
     const recordsById = new Map(records.map((record) => [record.id ?? kind, record]));
     return [...ids].map((id) => ({
       id,
       ...pick(recordsById.get(id) ?? {}, [...FORMS[kind].listed, 'sample']),
-      hasFaults: faulty.has(`${kind}/${id}`),
+      hasFaults: faulty.has(id),
       editor: journal.recordsOf(kind, id).at(-1)?.editor,
     }));
   }
@@ -73,7 +73,7 @@ export async function saveRecord({ store, journal, now }, kind, sent, editor) {
 
   function change(before) {
     if (!before && sent.id) throw new Refusal('withdrawn');
-    checkRoomFor(store, kind, id);
+    checkRoomFor(kind, id, store.collections[kind].view().ids);
     const document = orRefuse('unreadable', () => openDocument(before, FORMS[kind]));
     const present = valuesOf(kind, document.get);
     const clashes = Object.keys(changes).filter((name) => ![was[name], values[name]].includes(present[name]));

@@ -1,6 +1,7 @@
 // The routes behind the forms for articles, absences, transfers, the jackpot, the publisher and squads.
 import multipart from '@fastify/multipart';
 import * as z from 'zod';
+import { createContentStore } from '../../server/content/store.js';
 import { FORMS } from '../editorial/forms.js';
 import { MAX_PHOTO_BYTES, savePhoto, servedPicture } from '../editorial/photos.js';
 import { listRecords, openRecord, saveRecord, withdrawRecord } from '../editorial/records.js';
@@ -42,7 +43,11 @@ async function photoRoutes(app, { newsroom }) {
   });
 }
 
-export async function editorialRoutes(app, { newsroom }) {
+export async function editorialRoutes(app, { newsroom: { folder, journal, now } }) {
+  // A store without the pictures, so that after a restart no form waits for a thousand to be rendered.
+  const store = createContentStore(folder, { kinds: ['teams', 'matches', ...Object.keys(FORMS)], now });
+  const newsroom = { folder, journal, now, store };
+
   app.register(photoRoutes, { newsroom });
 
   app.get('/editorial', () => listRecords(newsroom));

@@ -10,6 +10,7 @@ import { RecordList } from './RecordList.js';
 import { useEditorialWords } from './words/index.js';
 
 const PLACE = 'editorial.place';
+const RETRY_MS = 3000;
 
 function placeBeforeReload() {
   const [{ kind, key } = {}] = keptUnder(PLACE);
@@ -63,9 +64,15 @@ export function Editorial({ board, isShown }) {
 
   useEffect(() => {
     let isCurrent = isShown;
-    if (isShown) ask('editorial').then(({ answer }) => isCurrent && answer && setLists(answer));
+    async function load() {
+      if (!isCurrent) return;
+      const { answer } = await ask('editorial');
+      if (!answer) setTimeout(load, RETRY_MS);
+      else if (isCurrent) setLists(answer);
+    }
+    load();
     return () => (isCurrent = false);
-  }, [place, isShown, board.state.silence]);
+  }, [place, isShown]);
 
   function goTo(next) {
     keep(PLACE, { kind: next.kind, key: next.draft?.key });

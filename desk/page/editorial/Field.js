@@ -18,10 +18,8 @@ const Text = ({ input, field, value, onChange }) =>
     value=${value}
   />`;
 
-const textArea = (rows) =>
-  function TextArea({ input, value, onChange }) {
-    return html`<textarea ...${input} ...${typing(onChange)} rows=${rows} value=${value} />`;
-  };
+const TextArea = ({ input, value, onChange }) =>
+  html`<textarea ...${input} ...${typing(onChange)} value=${value} />`;
 
 function Category({ input, lists, ...rest }) {
   const words = useEditorialWords();
@@ -123,8 +121,8 @@ function Match({ board, draft, ...rest }) {
 
 const CONTROLS = {
   text: Text,
-  sentence: textArea(2),
-  longText: textArea(8),
+  sentence: TextArea,
+  longText: TextArea,
   category: Category,
   time: Time,
   tick: Tick,
@@ -142,9 +140,9 @@ function Clash({ field, mine, theirs, onSettle }) {
   const { clash, options } = useEditorialWords();
   const shown = field.control === 'time' && theirs ? say.kickoff(theirs) : theirs;
   const choice = (label, chosen) =>
-    html`<button type="button" class="quiet" onClick=${() => onSettle(chosen)}>${label}</button>`;
+    html`<button type="button" onClick=${() => onSettle(chosen)}>${label}</button>`;
   return html`
-    <div class="notice clash" role="group" aria-label=${clash.title}>
+    <div class="notice stack prompt" role="group" aria-label=${clash.title}>
       <strong>${clash.title}</strong>
       <blockquote tabindex="0">${(field.options ? options[theirs] : shown) || clash.nothing}</blockquote>
       ${field.control === 'longText' && choice(clash.both, `${theirs}\n\n${mine}`)}
@@ -168,7 +166,7 @@ export function Field({ field, error, theirs, onEdit, onSettle, ...context }) {
   const onChange = (chosen, item) => onEdit({ [field.name]: chosen, ...field.alsoSets?.(item) });
 
   return html`
-    <div class="entry ${field.control} ${error || theirs !== undefined ? 'refused' : ''}">
+    <div class="entry ${error || theirs !== undefined ? 'refused' : ''}" data-control=${field.control}>
       <label for=${id}>${label}</label>
       <${CONTROLS[field.control]}
         key=${was[field.name]}

@@ -142,12 +142,12 @@ export function Form({ opened, board, lists, onClose }) {
       ${
         question
           ? html`
-              <div class="notice question" role="alert">
+              <div class="notice stack prompt" role="alert">
                 <p>${words[question].question}</p>
                 <button type="button" class="danger" onClick=${actions[question]}>
                   ${words[question].confirm}
                 </button>
-                <button type="button" class="quiet" onClick=${() => setQuestion()}>${words.cancel}</button>
+                <button type="button" onClick=${() => setQuestion()}>${words.cancel}</button>
               </div>
             `
           : !busyWith &&

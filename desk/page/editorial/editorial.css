@@ -42,14 +42,20 @@
 .editorial .tools:not(:has(button)) {
   display: none;
 }
-.editorial .question p {
-  margin: 4px 0 8px;
+.editorial .prompt {
+  padding: 10px;
+}
+.editorial .prompt button {
+  border: 1px solid;
+  background: var(--surface);
+  text-decoration: none;
 }
 
 .editorial .entries {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 10px;
+  gap: var(--gutter);
+  margin-bottom: 4px;
 }
 .editorial .entry {
   display: grid;
@@ -72,48 +78,60 @@
   background: var(--surface);
   color: var(--text);
   font: inherit;
+  min-height: 4rem;
+  max-height: 60vh;
+  field-sizing: content;
   resize: vertical;
+}
+.editorial [data-control='longText'] textarea {
+  min-height: 11rem;
+}
+.editorial select {
+  text-overflow: ellipsis;
+}
+/* Four options make two even rows. */
+.editorial .choice:has(.chip:nth-child(4)) .chip {
+  flex-basis: 40%;
 }
 .editorial [aria-invalid='true'] {
   border: 2px solid var(--danger);
 }
 
-.editorial .tick {
+.editorial [data-control='tick'] {
   grid-template-columns: auto minmax(0, 1fr);
   align-items: center;
   gap: 0;
 }
-.editorial .tick > label {
+.editorial [data-control='tick'] > label {
   display: flex;
   align-items: center;
   min-height: var(--target);
   padding-left: var(--gutter);
   color: var(--text);
 }
-.editorial .tick > input {
+.editorial [data-control='tick'] > input {
   order: -1;
   width: 1.5rem;
   accent-color: var(--primary);
 }
-.editorial .tick > div {
+.editorial [data-control='tick'] > div {
   grid-column: 1 / -1;
 }
 
-.editorial .photo img {
+.editorial [data-control='photo'] img {
   max-width: 100%;
   max-height: 12rem;
   border-radius: var(--corner);
   justify-self: start;
 }
-.editorial .photo .chip {
+.editorial [data-control='photo'] .chip {
   color: var(--primary);
   font-weight: 600;
 }
 
-.editorial .clash blockquote {
+.editorial .prompt blockquote {
   overflow-y: auto;
   max-height: 14rem;
-  margin: 6px 0;
   padding: 8px;
   border-radius: 6px;
   background: var(--surface);

@@ -23,7 +23,7 @@ export const english = {
   },
 
   withdraw: {
-    offer: 'Withdraw from the app',
+    offer: 'Withdraw',
     question: 'Withdraw it? Readers will no longer see it.',
     confirm: 'Yes, withdraw',
   },
