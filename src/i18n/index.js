@@ -8,4 +8,3 @@ export {
   unbroken,
   wentToExtraTime,
 } from './wording';
-export { scoreText } from '../../contract';

@@ -12,8 +12,6 @@ import { spanishTeamNames } from '../../contract/teamNames';
 import { MINUTE, splitSpan } from '../time';
 import { SPANISH_VENUES } from './venues';
 
-export { scoreText };
-
 /** A minute as a scoreboard writes it: 45+2′. */
 export const minuteMark = (timed) => `${minuteText(timed)}′`;
 

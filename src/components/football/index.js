@@ -17,5 +17,6 @@ export { SideCrest } from './SideCrest';
 export { Legend, StandingsCard, standingsCardHeight } from './StandingsCard';
 export { Star } from './Star';
 export { Status } from './Status';
+export { TeamList } from './TeamList';
 export { useGoalAnnouncements } from './useGoalAnnouncements';
 export { usePlayerName } from './usePlayerName';

@@ -82,7 +82,6 @@ export const scores = {
     detailsToFollow: 'Details of the match are to follow.',
     goalsToFollow: 'Details of the goals are to follow.',
     noEventsReported: 'No goals, cards or substitutions were reported.',
-    older: 'These details are older than the score ({{then}}).',
     showTable: '{{group}} table',
     resultsSoFar: 'Results so far',
     noResults: 'No match played yet',

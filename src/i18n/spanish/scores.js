@@ -82,7 +82,6 @@ export const scores = {
     detailsToFollow: 'Los detalles del partido llegarán pronto.',
     goalsToFollow: 'Los detalles de los goles llegarán pronto.',
     noEventsReported: 'No se reportaron goles, tarjetas ni cambios.',
-    older: 'Estos detalles son anteriores al marcador ({{then}}).',
     showTable: 'Tabla del {{group}}',
     resultsSoFar: 'Resultados hasta ahora',
     noResults: 'Aún no ha jugado',

@@ -11,4 +11,3 @@ export {
 } from './matches';
 export { selectMinute, selectScoresAge, selectShownMatch, shownMatch } from './shownMatch';
 export { selectTables } from './tables';
-export const tournamentSubject = {};

@@ -15,7 +15,7 @@ export function TeamScreen({ route }) {
   const { id } = route.params;
   const wording = useWording();
   const { t } = wording;
-  const shown = [paths.team(id), paths.availability];
+  const shown = [paths.team(id), paths.standings, paths.availability];
   const page = useAnswer(paths.team(id));
   const team = useSelector((state) => selectTeam(state, id) ?? page?.team);
   const figures = useSelector((state) => selectTeamFigures(state, id));
