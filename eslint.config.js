@@ -91,6 +91,7 @@ module.exports = defineConfig([
             ...layerZones,
             { target: ['src', 'App.js', 'index.js', 'contract'], from: 'server' },
             { target: ['server', 'desk', 'contract'], from: 'src' },
+            { target: ['desk/*.js', 'desk/!(page)/**'], from: 'desk/page' },
             {
               target: [
                 'src',
@@ -115,6 +116,8 @@ module.exports = defineConfig([
   },
   { files: ['desk/page/**/*.js'], languageOptions: { globals: globals.browser } },
   { files: ['test/app/**/*.js', 'src/**/*.test.js'], languageOptions: { globals: globals.jest } },
+  { files: [...APP, 'contract/**/*.js'], linterOptions: { noInlineConfig: true } },
+  { files: ['src/feed/serviceWorker.js'], languageOptions: { globals: { SHELL: 'readonly' } } },
   { files: APP, ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...identifyingCalls] } },
   {
     files: [...APP, 'contract/**/*.js'],
