@@ -54,7 +54,7 @@ test('a tall picture, a wide table and a long address are whole and legible', as
   }
 });
 
-test('a withdrawn article is not available, whether it was listed or fetched by itself', async ({
+test('a withdrawn article says so, whether it was listed or fetched by itself', async ({
   during,
   newPhone,
 }) => {
@@ -69,13 +69,13 @@ test('a withdrawn article is not available, whether it was listed or fetched by 
   feed.withdraw('articles/old.md');
   await expect.poll(async () => (await feed.ask('/articles/old')).status).toBe(404);
   await page.reload();
-  await expect(article).toContainText('Not available');
+  await expect(article).toContainText('This article was withdrawn');
 
   await open(page, 'Article', { id: 's0' });
   await expect(article).toContainText('Texto.');
   await answered(page);
   feed.withdraw('articles/s0.md');
-  await expect(article).toContainText('Not available');
+  await expect(article).toContainText('This article was withdrawn');
 });
 
 test('offline after a restart, articles have their text and pictures, and Privacy counts them', async ({

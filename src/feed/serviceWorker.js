@@ -1,4 +1,3 @@
-/* global SHELL */
 // Caches the web build's own files, and nothing from the feed, and passes a tap on a notification to the app.
 // The build puts `SHELL = {name, files}` above this.
 

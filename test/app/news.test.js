@@ -117,7 +117,7 @@ describe('bodies', () => {
     await pass(10 * SECOND);
     expect(filesIn('articles')).toHaveLength(9);
     await read('s0');
-    expectText('No connection');
+    expectText('The newspaper is not answering');
     network.meddle = () => {};
     await tap('Try again');
     expectText('Text of 0.');
@@ -157,14 +157,15 @@ describe('bodies', () => {
 describe('a withdrawn article', () => {
   async function expectWithdrawn(id) {
     await read(id);
-    expectText('Not available');
+    expectText('This article was withdrawn');
+    expect(article().queryByText('Try again')).toBeNull();
     await goOffline();
     await restart();
     await read(id);
     expect(article().queryByText(/^(Text of|Corrected|Story)/)).toBeNull();
   }
 
-  test('that was fetched by itself is not available', async () => {
+  test('that was fetched by itself says so, and offers no retry', async () => {
     const newsroom = openNewsroom(stories(51));
     await launch();
     await read('s50');
@@ -198,7 +199,7 @@ describe('a withdrawn article', () => {
     await read('s1');
     newsroom.articles.pop();
     await pullToRefresh();
-    expectText('Not available');
+    expectText('This article was withdrawn');
   });
 
   test('that a lagging list still names loses its older text', async () => {
@@ -208,7 +209,7 @@ describe('a withdrawn article', () => {
     network.meddle = (path) => (path === '/articles/s1' ? NOT_FOUND : undefined);
     await refreshNews();
     await read('s1');
-    expectText('Not available');
+    expectText('This article was withdrawn');
     expect(filesIn('articles')).toHaveLength(1);
   });
 });

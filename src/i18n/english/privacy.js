@@ -2,9 +2,9 @@ export const privacy = {
   privacy: {
     policyHint: 'Read all of it in your browser',
     stored: 'Stored on this phone',
-    poolName: 'Your pool name',
-    playerId: 'Your player id',
-    counts: {
+    kinds: {
+      poolName: 'Your pool name',
+      playerId: 'Your player id',
       predictions: 'Predictions',
       drafts: 'Unsaved predictions',
       players: 'Other players',

@@ -2,9 +2,9 @@ export const privacy = {
   privacy: {
     policyHint: 'Léela completa en tu navegador',
     stored: 'Guardado en este teléfono',
-    poolName: 'Tu nombre en la quiniela',
-    playerId: 'Tu ID de jugador',
-    counts: {
+    kinds: {
+      poolName: 'Tu nombre en la quiniela',
+      playerId: 'Tu ID de jugador',
       predictions: 'Pronósticos',
       drafts: 'Pronósticos sin guardar',
       players: 'Otros jugadores',

@@ -1,9 +1,8 @@
 // Finds an article again after its file, and so its id, has been renamed.
 import { storyKeyOf } from '../../alerts';
-import { paths } from '../../feed';
-import { selectAnswer } from '../feed';
+import { selectListedArticles } from '../news';
 
-const findListed = (state, matches) => selectAnswer(state, paths.articles)?.find(matches);
+const findListed = (state, matches) => selectListedArticles(state)?.find(matches);
 
 /** Undefined if another listed article has the same key, and could be taken for this one. */
 export function selectStoryKey(state, id) {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
-import { BarAction, Text, useCalendar, useShare, useWording } from '../../components/common';
+import { BarAction, MessageCard, Text, useCalendar, useShare, useWording } from '../../components/common';
 import { Awaiting, FeedPage, Picture, Screen } from '../../components/feed';
 import { shareFile } from '../../device';
 import { selectCurrentArticleId, selectStoryKey } from '../../redux/alerts';
@@ -34,7 +34,11 @@ export function ArticleScreen({ route }) {
   if (!article || isWithdrawn) {
     return (
       <Screen path={path} canRefresh={false}>
-        <Awaiting path={path} />
+        {isWithdrawn ? (
+          <MessageCard icon="file-minus" title={t('news.withdrawn')} body={t('news.withdrawnHint')} />
+        ) : (
+          <Awaiting path={path} />
+        )}
       </Screen>
     );
   }

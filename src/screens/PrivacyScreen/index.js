@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 import { POLICY_PATH, privacyPolicy } from '../../../contract/privacyPolicy';
 import {
   Dialog,
-  FactRow,
   Heading,
   Icon,
   MenuRow,
@@ -15,24 +14,11 @@ import {
   useWording,
 } from '../../components/common';
 import { PublisherRows, Screen } from '../../components/feed';
-import { useFamily } from '../../components/pool';
 import { usePrivacy } from '../../components/shell';
-import { openInBrowser } from '../../device/links';
-import { selectMyId, selectMyName } from '../../redux/pool/family';
+import { openInBrowser } from '../../device';
 import { selectLanguage } from '../../redux/settings';
 import { RequestLog } from './RequestLog';
-import { StoredCounts } from './StoredCounts';
-
-function PlayerRows() {
-  const { t } = useWording();
-  useFamily();
-  return (
-    <>
-      <FactRow title={t('privacy.poolName')} value={useSelector(selectMyName) || null} />
-      <FactRow title={t('privacy.playerId')} value={useSelector(selectMyId) || null} />
-    </>
-  );
-}
+import { StoredData } from './StoredData';
 
 function EraseRow() {
   const { t } = useWording();
@@ -76,8 +62,7 @@ export function PrivacyScreen() {
         />
         <PublisherRows />
         <Heading title={t('privacy.stored')} />
-        <PlayerRows />
-        <StoredCounts />
+        <StoredData />
         <Note>{t('privacy.alsoStored')}</Note>
         <EraseRow />
         <Heading title={t('privacy.address')} />
