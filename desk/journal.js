@@ -20,11 +20,19 @@ function parsed(line) {
   }
 }
 
+/** It is private, unless its folder has been opened to a group so that two people's desks can share it. */
+function create(file) {
+  if (fs.existsSync(file)) return;
+  const folder = path.dirname(file);
+  fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
+  fs.appendFileSync(file, '');
+  fs.chmodSync(file, fs.statSync(folder).mode & 0o660);
+  flushFolder(folder);
+}
+
 export function openJournal({ contentFolder, stateFolder, now }) {
   const journalFile = path.join(stateFolder, `journal-${contentHash(fs.realpathSync(contentFolder))}.jsonl`);
-  fs.mkdirSync(stateFolder, { recursive: true, mode: 0o700 });
-  fs.appendFileSync(journalFile, '', { mode: 0o600 });
-  flushFolder(stateFolder);
+  create(journalFile);
 
   /** By request: the latest record, which may not have been saved. */
   const records = new Map();

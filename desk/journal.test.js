@@ -1,10 +1,20 @@
 import assert from 'node:assert/strict';
-import { appendFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  chmodSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { inPackage } from '../server/cli/options.js';
 import { folderWith, groupFolderWith, matchFile, writeFiles } from '../server/test/folders.js';
 import { startProgram } from '../server/test/program.js';
+import { openJournal } from './journal.js';
 import { clientOf, correction, deskWith, goal, IN_PLAY, undoOf } from './test/desk.js';
 
 const journalIn = (folder) =>
@@ -73,6 +83,16 @@ test('after a crash, a recorded entry counts as saved only if its file was repla
     const { events, losses } = await restarted.match();
     assert.deepEqual([events.map(({ enteredBy }) => enteredBy.editor), losses], [['Ana'], []]);
   }
+});
+
+test('the journal is open to a group only if its folder is', () => {
+  const modes = [0o700, 0o2775].map((mode) => {
+    const stateFolder = folderWith();
+    chmodSync(stateFolder, mode);
+    openJournal({ contentFolder: folderWith(), stateFolder, now: Date.now });
+    return statSync(journalIn(stateFolder)).mode & 0o777;
+  });
+  assert.deepEqual(modes, [0o600, 0o660]);
 });
 
 test('a line that was cut short does not take the next one with it', async (t) => {

@@ -62,7 +62,9 @@ test('the second editor to enter a booking or a goal is asked, and each entry sh
     /Ana · /,
   ]);
   await tap(ana, 'More', 'Who entered what');
-  await expect(ana.getByRole('form').getByRole('listitem').last()).toContainText(/Start of the first half.*Ana · /);
+  await expect(ana.getByRole('form').getByRole('listitem').last()).toContainText(
+    /Start of the first half.*Ana · /,
+  );
 });
 
 test('what an old copy drops is named on every page, in its language, until one editor puts it back', async ({
