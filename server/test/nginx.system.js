@@ -53,6 +53,21 @@ test('the privacy policy passes with its own content security policy', async () 
   assert.equal(headers.etag, direct.headers.etag);
 });
 
+test('the packs and the totals are the feed’s own, and a crowd shares one request for each', async () => {
+  for (const route of ['/packs/matches-1', '/packs/teams-A', '/packs', '/totals']) {
+    const headers = { 'accept-encoding': 'br' };
+    const [direct, before] = [await feed.ask(route, { headers }), timesPassedOn(route)];
+    for (const answer of await times(20, () => get(route, headers)))
+      assert.deepEqual(
+        [answer.status, answer.headers.etag, answer.bytes],
+        [200, direct.headers.etag, direct.bytes],
+      );
+    // The cache's key may change once meanwhile.
+    assert.ok(timesPassedOn(route) - before <= 3, route);
+    assert.equal((await get(route, { ...headers, 'if-none-match': direct.headers.etag })).status, 304);
+  }
+});
+
 test('revalidations are answered from its cache, whatever the browser says about caching', async () => {
   const { etag } = (await get('/teams')).headers;
   const headers = { 'if-none-match': etag, 'cache-control': 'no-cache', pragma: 'no-cache' };
