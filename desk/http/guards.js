@@ -2,9 +2,9 @@
 import { createHash } from 'node:crypto';
 import cookies from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
-import { DOOR_STYLE, refusalPage, SIGN_IN_PAGE, SIGN_IN_SCRIPT } from '../access/door.js';
 import { editorWithKey, hashOf } from '../access/editors.js';
 import { keyInPath, SIGN_IN_PATH } from '../access/links.js';
+import { PAGE_STYLE, refusalPage, SIGN_IN_PAGE, SIGN_IN_SCRIPT } from '../access/pages.js';
 
 // Any port, since an SSH tunnel may have another at its near end.
 const LOOPBACK_HOST = /^(127\.0\.0\.1|localhost|\[::1\])(:\d+)?$/i;
@@ -24,7 +24,7 @@ const safetyHeaders = (importMap) => ({
   'Content-Security-Policy': [
     "default-src 'none'",
     `script-src 'self' ${inline(importMap)} ${inline(SIGN_IN_SCRIPT)}`,
-    `style-src 'self' ${inline(DOOR_STYLE)}`,
+    `style-src 'self' ${inline(PAGE_STYLE)}`,
     "img-src 'self' blob:",
     ...['font', 'connect'].map((kind) => `${kind}-src 'self'`),
     ...['base-uri', 'form-action', 'frame-ancestors'].map((directive) => `${directive} 'none'`),

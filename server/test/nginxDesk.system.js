@@ -76,7 +76,7 @@ test('a link works through a restart of the desk, and until its editor is remove
   assert.match((await post('/enter', { key: beto })).headers['set-cookie'][0], new RegExp(`=${beto};`));
   await service.stopDesk();
   const away = await get('/', { key: beto });
-  assert.deepEqual([away.status, away.headers['content-type']], [502, 'text/plain; charset=utf-8']);
+  assert.deepEqual([away.status, away.headers['content-type']], [502, 'text/html; charset=utf-8']);
   await service.startDesk();
   assert.equal((await get('/matches?ids=m50', { key: beto })).json().editor, 'Beto');
 

@@ -17,7 +17,7 @@ const MESSAGES = {
   otherSite: ['La mesa solo responde a su propia página.', 'The desk answers its own page only.'],
 };
 
-export const DOOR_STYLE = `
+export const PAGE_STYLE = `
   body { margin: 0; background: #eef1f6; color: #131a25; font: 1.125rem/1.4 system-ui, sans-serif }
   h1 { margin: 0; padding: 14px 16px; background: #1f56b5; color: #fff; font-size: 1.25rem }
   p { max-width: 34rem; margin: 20px 16px }
@@ -56,7 +56,7 @@ const page = (messages, script = '') => `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Mesa de redacción</title>
-<style>${DOOR_STYLE}</style>
+<style>${PAGE_STYLE}</style>
 <h1>Mesa de redacción</h1>
 <main aria-live="polite">${messages.map(section).join('')}</main>
 ${script}`;
