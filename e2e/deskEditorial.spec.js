@@ -80,6 +80,8 @@ test('an editor publishes each kind of record with one form and one Save', async
   expect(feed.jackpot()).toMatchObject({ amount: 1500.5, currency: 'USD', rules: 'Uno.\n\nDos.' });
   expect([feed.publisher().name, feed.players().get('mar-2').name]).toEqual(['El Diario', 'Omar Nuevo']);
 
+  await correctArticle(page, title, { 'Fecha de publicación': '2026-06-24T20:00' });
+  await expect(page.getByText(/^Programado para el .*20:00/)).toBeVisible();
   await correctArticle(page, title, { 'Fecha de publicación': '2026-06-24T07:30' });
   await withdraw(page, 'Noticias', 'Crónica vieja');
   expect((await desk.served()).articles()).toMatchObject([{ title, publishedAt: '2026-06-24T11:30:00Z' }]);

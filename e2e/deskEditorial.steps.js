@@ -31,7 +31,7 @@ export async function fillIn(page, values) {
 
 export async function save(page) {
   await tap(page, 'Guardar');
-  await expect(page.locator('.editorial').getByRole('status')).toHaveText('Guardado.');
+  await expect(page.locator('.editorial').getByRole('status')).toHaveText(/^(Publicado|Programado)/);
 }
 
 /** `taps` lead from the kind to its form: 'Nueva noticia', or a record's name in the list. */
@@ -55,5 +55,5 @@ export async function withdraw(page, title, name) {
   await tap(page, name);
   await tap(page, 'Retirar de la app');
   await tap(page, 'Sí, retirar');
-  await expect(page.locator('.editorial').getByRole('status')).toHaveText('Retirado de la app.');
+  await expect(page.locator('.editorial').getByRole('status')).toHaveText(/^Retirado de la app/);
 }

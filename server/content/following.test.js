@@ -122,7 +122,13 @@ describe('a followed folder', { concurrency: true }, () => {
     let now = Date.parse('2026-06-24T22:20Z');
     let faults;
     const store = createContentStore(folder, { now: () => now });
-    t.after(await followContent(store, { onLoad: (loaded) => ({ faults } = loaded), onError: assert.fail }));
+    t.after(
+      await followContent(store, {
+        onLoad: (loaded) => ({ faults } = loaded),
+        onError: assert.fail,
+        pollMs: 20,
+      }),
+    );
     assert.deepEqual(faults, []);
     now = Date.parse('2026-06-26T22:20Z');
     await eventually(() => assert.equal(faults[0]?.file, MATCH));
@@ -147,7 +153,13 @@ test('a goal that is saved while an archive is being read is published before it
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 10 * articlesRead);
   }
   const store = createContentStore(folder, { onChange });
-  t.after(await followContent(store, { onLoad: ({ content }) => (latest = content), onError: assert.fail }));
+  t.after(
+    await followContent(store, {
+      onLoad: ({ content }) => (latest = content),
+      onError: assert.fail,
+      pollMs: 20,
+    }),
+  );
   writeFiles(folder, archiveOf('Después'));
   await eventually(() => assert.ok(isGoalOut() && latest.articles.every(({ title }) => title === 'Después')));
   assert.ok(articlesRead < 40, `${articlesRead} articles came first`);

@@ -34,7 +34,7 @@ function oneAtATime(job) {
 }
 
 /** Loads the store now and after each change on disk. Resolves to a function that stops it. */
-export async function followContent(store, { onLoad, onError }) {
+export async function followContent(store, { onLoad, onError, pollMs = POLL_MS }) {
   const { folder, collections } = store;
   let isStopped = false;
   const removals = createRemovals(() => Boolean(missingFolderFault(store, layoutOf(folder))));
@@ -109,7 +109,7 @@ export async function followContent(store, { onLoad, onError }) {
   }
   publish();
   fileEvents.follow(layout);
-  const poller = setInterval(poll, POLL_MS);
+  const poller = setInterval(poll, pollMs);
 
   return () => {
     isStopped = true;

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'preact/hooks';
 import { Icon } from '../components/Icon.js';
 import { ask } from '../state/ask.js';
 import { keep, keptUnder } from '../state/storage.js';
+import { useWords } from '../words/context.js';
 import { keptDrafts, newDraft } from './drafts.js';
 import { Form } from './Form.js';
 import { FORMS } from './forms.js';
@@ -20,6 +21,8 @@ function placeBeforeReload() {
   };
 }
 
+const summaryOf = (values) => values.title || values.name || values.playerName || values.reason;
+
 const MenuRow = ({ title, detail, onClick }) => html`
   <li>
     <button class="row" onClick=${onClick}>
@@ -32,7 +35,6 @@ const MenuRow = ({ title, detail, onClick }) => html`
 function Menu({ onKind, onDraft }) {
   const words = useEditorialWords();
   const drafts = keptDrafts();
-  const summaryOf = ({ values }) => values.title || values.reason || values.playerName || values.name;
   return html`
     ${
       drafts.length > 0 &&
@@ -40,7 +42,7 @@ function Menu({ onKind, onDraft }) {
         <section class="card" aria-label=${words.unfinished}>
           <h2>${words.unfinished}</h2>
           <ul class="rows">
-            ${drafts.map((draft) => html`<${MenuRow} key=${draft.key} title=${words.kinds[draft.kind].one} detail=${summaryOf(draft)} onClick=${() => onDraft(draft)} />`)}
+            ${drafts.map((draft) => html`<${MenuRow} key=${draft.key} title=${words.kinds[draft.kind].one} detail=${summaryOf(draft.values)} onClick=${() => onDraft(draft)} />`)}
           </ul>
         </section>
       `
@@ -57,10 +59,11 @@ function Menu({ onKind, onDraft }) {
 /** A menu, the list of one kind of record, or a form. */
 export function Editorial({ board, isShown }) {
   const words = useEditorialWords();
+  const { say } = useWords();
   const [place, setPlace] = useState(placeBeforeReload);
   const [lists, setLists] = useState();
   const top = useRef();
-  const { kind, draft, notice } = place;
+  const { kind, draft, notice, receipt } = place;
 
   useEffect(() => {
     let isCurrent = isShown;
@@ -94,7 +97,7 @@ export function Editorial({ board, isShown }) {
         draft: { ...newDraft(wanted, { id, was: answer.values }), faults: answer.faults },
       });
     if (refusal?.reason === 'withdrawn' && !FORMS[wanted].hasList) return add(wanted);
-    return goTo({ kind, notice: silence ? 'notOpened' : 'alreadyWithdrawn' });
+    return goTo({ kind, notice: words.notices[silence ? 'notOpened' : 'alreadyWithdrawn'] });
   }
 
   function choose(wanted) {
@@ -103,9 +106,16 @@ export function Editorial({ board, isShown }) {
     else open(wanted, wanted);
   }
 
-  function close(outcome) {
-    goTo({ kind, notice: outcome });
-    if (outcome) board.refresh({ withSchedule: true });
+  function close(outcome, values) {
+    if (!outcome) return goTo({ kind });
+    const name = summaryOf(values) ?? words.kinds[draft.kind].one;
+    const isHeld = outcome === 'saved' && Date.parse(values.publishedAt) > board.now();
+    const { receipts } = words;
+    goTo({
+      kind,
+      receipt: isHeld ? receipts.held(name, say.kickoff(values.publishedAt)) : receipts[outcome](name),
+    });
+    return board.refresh({ withSchedule: true });
   }
 
   function page() {
@@ -130,11 +140,11 @@ export function Editorial({ board, isShown }) {
     `;
   }
 
-  const isGood = notice === 'saved' || notice === 'withdrawn';
   return html`
     <div ref=${top} class="editorial" tabindex="-1" hidden=${!isShown}>
       <div role="status">
-        ${notice && html`<p class="notice ${isGood ? 'done' : ''}">${words.notices[notice]}</p>`}
+        ${receipt && html`<p class="notice done">${receipt}</p>`}
+        ${notice && html`<p class="notice">${notice}</p>`}
       </div>
       ${page()}
     </div>

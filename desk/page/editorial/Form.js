@@ -25,7 +25,7 @@ function explain({ reason, field, faults = [] }, { kind, names, words, language 
   return { byField, general };
 }
 
-/** The one form behind every kind of record. `onClose` gets 'saved', 'withdrawn' or nothing. */
+/** The one form behind every kind of record. `onClose` gets 'saved', 'withdrawn' or nothing, and the values. */
 export function Form({ opened, board, lists, onClose }) {
   const language = useWords().words.code;
   const words = useEditorialWords();
@@ -74,7 +74,7 @@ export function Form({ opened, board, lists, onClose }) {
 
   function finish(outcome) {
     forgetDraft(draft);
-    onClose(outcome);
+    onClose(outcome, values);
   }
 
   async function send(outcome, request) {

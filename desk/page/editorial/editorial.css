@@ -9,7 +9,7 @@
 .editorial[hidden] {
   display: none;
 }
-.editorial > [role='status']:empty {
+.editorial > [role='status']:not(:has(p)) {
   position: absolute;
 }
 .editorial h2 {

@@ -28,9 +28,13 @@ export const english = {
     confirm: 'Yes, withdraw',
   },
 
+  receipts: {
+    saved: (name) => `Published: ${name}`,
+    held: (name, time) => `Scheduled for ${time}: ${name}`,
+    withdrawn: (name) => `Withdrawn from the app: ${name}`,
+  },
+
   notices: {
-    saved: 'Saved.',
-    withdrawn: 'Withdrawn from the app.',
     notOpened: 'The desk is not answering. Try again in a moment.',
     alreadyWithdrawn: 'Someone else has withdrawn it.',
   },

@@ -28,9 +28,13 @@ export const spanish = {
     confirm: 'Sí, retirar',
   },
 
+  receipts: {
+    saved: (name) => `Publicado: ${name}`,
+    held: (name, time) => `Programado para el ${time}: ${name}`,
+    withdrawn: (name) => `Retirado de la app: ${name}`,
+  },
+
   notices: {
-    saved: 'Guardado.',
-    withdrawn: 'Retirado de la app.',
     notOpened: 'La mesa no responde. Prueba otra vez en un momento.',
     alreadyWithdrawn: 'Otra persona ya lo retiró.',
   },
