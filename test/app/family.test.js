@@ -155,7 +155,7 @@ test('the preview names a change sent after kickoff, and leaves unticked one to 
   ]);
 });
 
-test('a nickname stays on this phone, a name stays text, and removing a player closes their form', async () => {
+test('a nickname stays on this phone, a name stays text, and players can be removed and erased', async () => {
   const odd = '$t(pool.save){{n}}<b';
   await withPredictions({}, rosa(), codeFrom('s', 'Rosa'), codeFrom('t', odd));
   await launchFamily();
@@ -168,10 +168,18 @@ test('a nickname stays on this phone, a name stays text, and removing a player c
   expect(system.sharedTexts[0].match(/(?<=1\. ).*(?=: 0 points)/g)).toEqual(['Me', odd, 'Rosa', 'Rosa (2)']);
 
   for (const label of [/^1\. Rosa,/, 'Rename', /^1\. Rosa,/, 'Remove', 'Remove']) await tapLabel(label);
+  // The form that was open for that player goes with them.
   expect(screen.queryByText(/^A new name/)).toBeNull();
   await paste(rosa());
   expectText(/^You removed this player/);
   expect(screen.getByLabelText('Add')).toBeDisabled();
+  await tapLabel('Cancel');
+
+  await open('Privacy');
+  expect(screen.getByLabelText('Other players: 2')).toBeOnTheScreen();
+  await tapLabel(/^Erase everything/);
+  await tapLabel('Erase');
+  expect(storage.items.has('family')).toBe(false);
 });
 
 test('a relative’s backup is offered as another player’s, and taking it as the fan’s own warns with both names', async () => {
