@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import { startDesk } from '../../desk/server.js';
-import { DESK_HELP, DESK_OPTIONS, deskOptionsFrom } from '../cli/deskOptions.js';
+import { DESK_HELP, DESK_OPTIONS, deskOptionsFrom, explainStateError } from '../cli/deskOptions.js';
 import { contentFolderFrom, explainListenError, runCommand, UsageError } from '../cli/options.js';
 
 const HELP = `Usage: world-cup-live-scores desk --content DIR [options]
@@ -20,9 +20,9 @@ await runCommand(async () => {
 
   const options = deskOptionsFrom(values);
   const contentFolder = contentFolderFrom(values.content);
-  const { url, matchCount, stop } = await startDesk({ ...options, contentFolder }).catch(
-    explainListenError(`port ${options.port}`),
-  );
+  const { url, matchCount, stop } = await startDesk({ ...options, contentFolder })
+    .catch(explainListenError(`port ${options.port}`))
+    .catch(explainStateError(options.stateFolder));
   if (matchCount === 0) {
     await stop();
     throw new UsageError(

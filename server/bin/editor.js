@@ -2,7 +2,7 @@
 import { parseArgs } from 'node:util';
 import { addEditor, listEditors, removeEditor } from '../../desk/access/editors.js';
 import { linkFor } from '../../desk/access/links.js';
-import { DESK_HELP, DESK_OPTIONS, deskOptionsFrom } from '../cli/deskOptions.js';
+import { DESK_HELP, DESK_OPTIONS, deskOptionsFrom, explainStateError } from '../cli/deskOptions.js';
 import { runCommand, UsageError } from '../cli/options.js';
 
 const LONGEST_NAME = 40;
@@ -50,6 +50,6 @@ await runCommand(async () => {
   try {
     ACTIONS[action](name, options);
   } catch (error) {
-    throw error.syscall ? new UsageError(`Cannot use ${options.stateFolder} (${error.code}).`) : error;
+    explainStateError(options.stateFolder)(error);
   }
 });

@@ -12,6 +12,7 @@ describe('the desk and editor commands', { concurrency: 3 }, () => {
   for (const [args, cause] of [
     [['desk'], /--content DIR/],
     [['desk', '--port', '0', '--content', folderWith()], /new-content/],
+    [['desk', '--content', content, '--state', path.join(aFile, 'state')], /state folder .*--state/],
     [['editor', 'add'], /^Usage/],
     [['editor', 'add', 'Ana', '--origin', 'http://desk.example'], /--origin: give https/],
     [['editor', 'add', 'Ana', '--origin', 'https://desk.example/mesa'], /no path/],

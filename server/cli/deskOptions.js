@@ -14,6 +14,14 @@ export const DESK_HELP = `  --port N       the desk's port (default 8090)
   --origin URL   the desk's public address behind nginx, such as https://desk.example.com
   --help         show this text`;
 
+/** Turns a file system error about the state folder into a usage error, and throws any other as it is. */
+export const explainStateError = (stateFolder) => (error) => {
+  if (!error.path) throw error;
+  throw new UsageError(
+    `Cannot use the state folder ${stateFolder} (${error.code}); choose another with --state.`,
+  );
+};
+
 function originFrom(given) {
   const url = URL.parse(given);
   if (url?.protocol !== 'https:' || url.href !== `${url.origin}/`)
