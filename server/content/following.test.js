@@ -157,7 +157,6 @@ test('a goal that is saved while an archive is being read is published before it
     await followContent(store, {
       onLoad: ({ content }) => (latest = content),
       onError: assert.fail,
-      pollMs: 20,
     }),
   );
   writeFiles(folder, archiveOf('Después'));
