@@ -44,10 +44,11 @@ test('it opens with the time, the matches in play as a poll gives them, and the 
     [headers['content-type'], headers['cache-control'], headers['feed-mode'], headers['set-cookie']],
     ['text/event-stream', 'no-store,no-transform', 'replay', undefined],
   );
-  const { routes, ...rest } = opening;
+  const { routes, versions, ...rest } = opening;
   const matches = { m49: await feed.get('/matches/m49'), m50: await feed.get('/matches/m50') };
   assert.deepEqual(rest, { at: START, opening: true, replay: true, matches });
-  assert.equal(Object.keys(routes).length, 10);
+  assert.match(versions, /^\S+( \S+)+$/);
+  assert.equal(Object.keys(routes).length, 12);
   for (const [route, tag] of Object.entries(routes)) {
     const answer = await feed.ask(route);
     assert.equal(tag, answer.status === 404 ? null : answer.headers.etag, route);
