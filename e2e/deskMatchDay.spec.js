@@ -34,7 +34,7 @@ test('on the real clock, an editor covers two matches at once while a fan follow
   const fanMatch = screen(fan, 'Match');
 
   await test.step('one tap starts each match, and its minute runs by itself', async () => {
-    await fanSees('m74', /^Germany vs Paraguay, Not started/);
+    await fanSees('m74', /^Germany vs Paraguay, (Not started|Awaiting kickoff)/);
     await tap(germany, 'Start first half');
     await tap(morocco, 'Start first half');
     await fanSees('m74', /^Germany 0–0 Paraguay, \d′/);

@@ -16,7 +16,8 @@ function versionsIn(records) {
       const earlier = versions.get(key) ?? [];
       if (record.entry.do === 'dismiss') {
         // The value that the file went back to is the latest again.
-        versions.set(key, [...earlier, earlier.findLast((one) => isSame(one.value, value)) ?? { value }]);
+        const same = earlier.findLast((one) => isSame(one.value, value));
+        versions.set(key, [...earlier, same ?? { ...(value && earlier.at(-1)), value }]);
       } else {
         const typed = earlier.length > 0 && isSame(earlier.at(-1).value, was) ? [] : [{ value: was }];
         versions.set(key, [...earlier, ...typed, { value, record, follows }]);
@@ -24,6 +25,15 @@ function versionsIn(records) {
     }
   }
   return versions;
+}
+
+/** What an item should be, field by field: an old copy may lack its scorer, and have its minute mended by hand. */
+function withCorrections(versions, present) {
+  const entered = versions.at(-1).value;
+  if (!entered || !present) return entered;
+  const isOld = (name) => versions.some(({ value }) => value && isSame(value[name], present[name]));
+  const names = Object.keys({ ...entered, ...present });
+  return Object.fromEntries(names.map((name) => [name, (isOld(name) ? entered : present)[name]]));
 }
 
 /** Facts that only make sense together share a group, and are restored together. */
@@ -68,6 +78,9 @@ export function historyOf(records, facts) {
     const { key, was, value, record } = change;
     // The desk names a knockout's teams by itself, and deleting them is how a match follows the bracket again.
     if (!record || isSame(was, value) || TEAM_FIELDS.includes(key)) return false;
+    if (itemIn(key) && was && value) return !isSame(asEntered(was), asEntered(value));
+    // A removed event has come back, mended or not. A kick typed by hand may only have taken another's place.
+    if (itemIn(key)?.list === 'events' && was) return true;
     if (was !== undefined) return versionsOf(key).some((version) => isSame(version.value, was));
     // A line that was typed again without its id is still there.
     return !itemIn(key) || !typedSince(change).some((typed) => isSame(asEntered(typed), asEntered(value)));
@@ -78,6 +91,7 @@ export function historyOf(records, facts) {
       ...all.at(-1),
       key,
       was: facts.get(key),
+      value: itemIn(key) ? withCorrections(all, facts.get(key)) : all.at(-1).value,
       follows: all.flatMap(({ follows = [] }) => follows),
     }))
     .filter(isLost)

@@ -118,6 +118,26 @@ test('a scorer and a disallowed goal that an old copy takes back are named, for 
   assert.equal(desk.read(), saved);
 });
 
+test('an old copy in which a goal’s minute is mended keeps that minute, and its lost scorer is named', async (t) => {
+  for (const [answer, player] of [
+    ['restore', 2],
+    ['dismiss', undefined],
+  ]) {
+    const desk = await deskWith(t);
+    await desk.save(goal('mar'));
+    const oldCopy = desk.read();
+    await desk.save(correction((await desk.match()).events[0], { player: 2 }));
+    desk.write(oldCopy.replace('minute: 11', 'minute: 9'));
+    assert.deepEqual(await namesOf(desk), ['correct']);
+
+    await desk.save(answerTo(answer, ...(await lossesOf(desk))));
+    const [{ value }] = (await desk.match()).events;
+    assert.deepEqual([value.minute, value.player, await lossesOf(desk)], ['9', player, []]);
+    desk.editByHand(GOAL_LINE, '');
+    assert.deepEqual(await namesOf(desk), ['add']);
+  }
+});
+
 test('kicks are put back in their turns, whatever was entered or lost meanwhile', async (t) => {
   const desk = await deskWith(t, knockoutFile(IN_PLAY));
   const take = (player) => desk.insist(kick(player % 2 ? 'mar' : 'hai', true, player));
