@@ -1,3 +1,4 @@
+import { clientOf } from '../desk/test/desk.js';
 import { startCommand } from '../server/test/feedProcess.js';
 import { button, goBack, labelsOf, screen } from './support/app.js';
 import {
@@ -107,6 +108,11 @@ test('on the real clock, an editor covers two matches at once while a fan follow
     await tap(germany, 'Full time…', 'Yes, full time');
     await expect(fanMatch.getByTestId('match-header')).toContainText('Paraguay win on penalties');
     expect((await feed.get('/matches/m89')).match.homeTeamId).toBe('par');
-    expect((await feed.get('/health')).contentFaults).toBe(0);
+    // Nobody covered the two matches that kicked off before these.
+    const { faults } = await clientOf(desk.url).board();
+    expect(faults.map(({ id, code }) => `${id} ${code}`)).toEqual([
+      'm73 kickoffOverdue',
+      'm76 kickoffOverdue',
+    ]);
   });
 });
