@@ -58,6 +58,7 @@ export function createStream({ listen, onMessage, onLost }) {
     const isOpening = !current.openedAt;
     if (!Number.isFinite(message.at) || isOpening !== Boolean(message.opening && message.versions))
       throw new Error('Not the feed’s stream');
+    if (isOpening && current.isLate && current.isOvertaken) throw new Error('The opening is out of date');
     if (isOpening) Object.assign(current, { openedAt: Date.now(), isReplay: Boolean(message.replay) });
     lastMessageAt = Date.now();
     current.stopAwaiting();
@@ -87,9 +88,9 @@ export function createStream({ listen, onMessage, onLost }) {
     connection = current;
 
     const patience = setTimeout(() => {
-      const wasAwaited = current.isAwaited;
+      current.isLate = true;
       current.stopAwaiting();
-      if (wasAwaited && connection === current) onLost();
+      if (connection === current && !current.openedAt) onLost();
     }, OPENING_PATIENCE);
     // Bytes that never make a whole message are silence too.
     let silence;
@@ -131,6 +132,11 @@ export function createStream({ listen, onMessage, onLost }) {
 
     /** Gives up the connection without waiting for its silence. Another is tried as after any loss. */
     drop: () => connection?.hangUp.abort(),
+
+    /** A poll has moved a score, which an opening that a proxy has held back would undo. */
+    distrustLateOpening() {
+      if (connection) connection.isOvertaken = true;
+    },
 
     /** Whether it is connected, or has just been started and may yet be. */
     isExpected: () => Boolean(connection?.openedAt || connection?.isAwaited),

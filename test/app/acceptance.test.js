@@ -10,6 +10,7 @@ import {
   goOffline,
   idsOf,
   inside,
+  labelOf,
   launch,
   open,
   openFromMore,
@@ -26,12 +27,44 @@ import {
 import { notifications, tapNotification } from './support/native/notifications';
 import { system } from './support/native/system';
 import { visitEveryScreen } from './support/screens';
-import { brazilGoal, feed, TOURNAMENT_OVER, travelTo, withStandIn } from './support/standIn';
+import {
+  brazilGoal,
+  feed,
+  TOURNAMENT_OVER,
+  travelTo,
+  withCoreFeedOnly,
+  withStandIn,
+} from './support/standIn';
 
 withStandIn();
 
-describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with the stream %s', (state) => {
-  beforeEach(() => state === 'heard' || feed.breakStream(state));
+async function expectGoalWithin30Seconds() {
+  await launch();
+  // Just after launch, the timeline waits a moment for the stream.
+  await pass(5 * SECOND, 5 * SECOND);
+  await press(screen.getByTestId('match-m49'));
+  expect(screen.getAllByTestId('event')).toHaveLength(1);
+  await feed.addEvent('m49', brazilGoal);
+  await pass(30 * SECOND, 5 * SECOND);
+  expect(inside('match-header').getByText('0–2')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^38′, Goal, .*Brazil, 0–2$/)).toBeOnTheScreen();
+  await back();
+  expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
+}
+
+test.each(['absent', 'refused', 'cut', 'buffered'])(
+  'acceptance 2 holds with the stream %s',
+  async (fault) => {
+    await feed.breakStream(fault);
+    await expectGoalWithin30Seconds();
+  },
+);
+
+describe.each([
+  ['our feed', () => {}],
+  ['a feed with only the core routes and fields', withCoreFeedOnly],
+])('on %s', (_, prepareFeed) => {
+  beforeEach(prepareFeed);
 
   test('acceptance 1: a fresh install loads Live, with an empty pool and no favourites', async () => {
     await launch();
@@ -44,19 +77,10 @@ describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with
     expect(button('Favourite teams, No favourites')).toBeOnTheScreen();
   });
 
-  test('acceptance 2: a goal reaches the score and the timeline within 30 s, with no refresh', async () => {
-    await launch();
-    // Just after launch, the timeline waits a moment for the stream.
-    await pass(5 * SECOND);
-    await press(screen.getByTestId('match-m49'));
-    expect(screen.getAllByTestId('event')).toHaveLength(1);
-    await feed.addEvent('m49', brazilGoal);
-    await pass(30 * SECOND);
-    expect(inside('match-header').getByText('0–2')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^38′, Goal, .*Brazil, 0–2$/)).toBeOnTheScreen();
-    await back();
-    expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
-  });
+  test(
+    'acceptance 2: a goal reaches the score and the timeline within 30 s, with no refresh',
+    expectGoalWithin30Seconds,
+  );
 
   test('acceptance 3: on all 12 cards GD is GF − GA and the points are 3W + D', async () => {
     await launch();
@@ -94,28 +118,30 @@ describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with
   });
 
   test('acceptance 5: saving, editing and deleting show in the Pool and survive a restart', async () => {
-    async function expectInPoolAfterRestart(home, away) {
+    async function expectInPoolAfterRestart(label) {
       for (const arrive of [back, () => restart().then(() => openFromMore('Pool'))]) {
         await arrive();
-        expect(screen.getByLabelText(`Goals for Czech Republic: ${home}`)).toBeOnTheScreen();
-        expect(screen.getByLabelText(`Goals for Mexico: ${away}`)).toBeOnTheScreen();
+        expect(labelOf(screen.getByTestId('entry-m53'))).toBe(label);
       }
     }
-    const openEntry = () => tap('Open your prediction for Czech Republic vs Mexico');
+    async function openEntry() {
+      await press(screen.getByTestId('entry-m53'));
+      await tap('Open your prediction for Czech Republic vs Mexico');
+    }
     await launch();
     await openFromMore('Pool');
     await predict('m53', 2, 1);
-    await expectInPoolAfterRestart(2, 1);
+    await expectInPoolAfterRestart('Czech Republic 2–1 Mexico, Saved');
 
     await openEntry();
     await tap(/^Edit /);
     await tap('One goal fewer for Czech Republic');
     await tap('Save Czech Republic 1–1 Mexico');
-    await expectInPoolAfterRestart(1, 1);
+    await expectInPoolAfterRestart('Czech Republic 1–1 Mexico, Saved');
 
     await openEntry();
     await tap(/^Delete /);
-    await expectInPoolAfterRestart('not entered', 'not entered');
+    await expectInPoolAfterRestart('Czech Republic vs Mexico, 21:00');
     expect(screen.getByText('Make your first prediction.')).toBeOnTheScreen();
   });
 
@@ -125,7 +151,7 @@ describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with
     expect(button(/^Edit /)).toBeEnabled();
     expect(button(/^Delete /)).toBeEnabled();
     await feed.patch('m53', { status: 'LIVE', minute: 1, homeScore: 0, awayScore: 0 });
-    await pass(5 * MINUTE);
+    await pass(5 * MINUTE, 30 * SECOND);
     for (const name of [/^Save /, /^Edit /, /^Delete /]) expect(button(name)).toBeDisabled();
     expect(screen.getByText('Locked: this match has kicked off.')).toBeOnTheScreen();
   });
@@ -156,7 +182,7 @@ describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with
     await pullToRefresh();
     expect(screen.getByText('Could not refresh. Check your connection.')).toBeOnTheScreen();
 
-    await pass(10 * SECOND);
+    await pass(10 * SECOND, 5 * SECOND);
     await tapTab('News');
     expect(screen.getAllByTestId('article').length).toBeGreaterThan(3);
     expect(screen.getByText('Offline – updated 18:38')).toBeOnTheScreen();
@@ -180,7 +206,7 @@ describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with
     await tap(/^Favourite teams/);
     await tap('Brazil', 'checkbox');
     await feed.addEvent('m49', brazilGoal);
-    await pass(30 * SECOND);
+    await pass(30 * SECOND, 5 * SECOND);
     expect(notifications.shown).toMatchObject([
       { title: 'Goal for Brazil!', body: expect.stringMatching(/^Scotland 0–2 Brazil/) },
     ]);
@@ -220,7 +246,7 @@ describe.each([['heard'], ['absent'], ['refused'], ['cut'], ['buffered']])('with
     const highlighted = () =>
       idsOf('bracket').filter((id) => screen.getByTestId(`bracket-${id}`).props['aria-selected']);
     expect(highlighted()).toEqual([]);
-    await press(screen.getAllByRole('button', { name: `Show the path of ${team}` })[0]);
+    await press(screen.getAllByLabelText(`Show the path of ${team}`)[0]);
     expect(highlighted()).toEqual(path);
     await tap('Whole bracket');
     expect(highlighted()).toEqual(path);

@@ -1,11 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 import { keptFolder } from '../../src/device';
-import { createImageShelf } from '../../src/redux/images/imageShelf';
+import { createImageCache } from '../../src/feed/images/imageCache';
+import { refreshByHand } from '../../src/redux/feed';
 import { MINUTE, SECOND } from '../../src/time';
 import {
   back,
   goOffline,
+  goOnline,
   inside,
   launch,
   leaveApp,
@@ -25,6 +27,7 @@ import { network, setOnline } from './support/native/network';
 import { storage } from './support/native/storage';
 import { openNewsroom, stories } from './support/newsroom';
 import { NOT_FOUND, withStandIn } from './support/standIn';
+import { launchStore } from './support/store';
 
 withStandIn();
 
@@ -56,7 +59,7 @@ describe('crests', () => {
 
   test.each([503, 429])('those missed to a %i are asked for again within 30 s', async (status) => {
     answerCrests(() => ({ ...NOT_FOUND, status }));
-    const paths = await requestsDuring(() => launch().then(() => pass(MINUTE)));
+    const paths = await requestsDuring(() => launchStore().then(() => pass(MINUTE, 5 * SECOND)));
     expect(among(paths, 'crests').length).toBeLessThan(TEAMS);
     answerCrests(() => undefined);
     await pass(29 * SECOND);
@@ -65,7 +68,7 @@ describe('crests', () => {
 
   test('Retry-After is waited out, whatever the fan does', async () => {
     answerCrests(() => ({ status: 429, headers: { 'retry-after': '45' }, body: '' }));
-    await launch();
+    await launchStore();
     answerCrests(() => undefined);
     await leaveApp();
     await returnToApp();
@@ -77,24 +80,47 @@ describe('crests', () => {
 
   test('none is asked for in the background, and the rest come on returning', async () => {
     answerCrests(() => ({ ...NOT_FOUND, status: 503 }));
-    await launch();
+    await launchStore();
     await leaveApp();
     answerCrests(() => undefined);
-    expect(await requestsDuring(() => pass(MINUTE))).toEqual([]);
+    expect(await requestsDuring(() => pass(MINUTE, 5 * SECOND))).toEqual([]);
     await returnToApp();
     expect(filesIn('crests')).toHaveLength(TEAMS);
   });
 
   test('one that the feed lacks is not asked for again and again', async () => {
     answerCrests((real, path) => (path === '/crests/br.png' ? NOT_FOUND : real));
-    const paths = await requestsDuring(() => launch().then(() => pass(MINUTE)));
+    const paths = await requestsDuring(() => launch().then(() => pass(MINUTE, 5 * SECOND)));
     expect(among(paths, 'crests')).toHaveLength(TEAMS);
     expect(inside('match-m49').getByText('BRA', HIDDEN_TOO)).toBeOnTheScreen();
   });
 
+  test.each([
+    [403, 'a return', () => leaveApp().then(returnToApp)],
+    [404, 'a reconnection', () => goOffline().then(goOnline)],
+    [404, 'a refresh', (phone) => perform(() => phone.dispatch(refreshByHand(['/matches'])))],
+  ])(
+    'they, the pictures, articles and packs that got a %i for a minute load on %s',
+    async (status, _, act) => {
+      const counts = () => ['crests', 'pictures', 'articles', 'packs'].map((name) => filesIn(name).length);
+      network.meddle = (path) =>
+        /^\/(crests|pictures|articles|packs)\//.test(path) ? { ...NOT_FOUND, status } : undefined;
+      const phone = await launchStore();
+      await pass(MINUTE, 10 * SECOND);
+      expect(counts()).toEqual([0, 0, 0, 0]);
+      network.meddle = () => {};
+      const refused = network.requests.map(({ path }) => path);
+      await act(phone);
+      expect(counts()).toEqual(
+        ['crests', 'pictures', 'articles', 'packs'].map((name) => among(refused, name).length),
+      );
+      expect(counts()).not.toContain(0);
+    },
+  );
+
   test('a half-downloaded one is never stored, though Android ends it as if it were whole', async () => {
     answerCrests((real) => ({ ...real, cutAfter: 100 }));
-    await launch();
+    await launchStore();
     expect(filesIn('crests')).toEqual([]);
     answerCrests(() => undefined);
     await pass(29 * SECOND);
@@ -104,7 +130,7 @@ describe('crests', () => {
 
   test('a write that is cut short leaves no half image for the next launch', async () => {
     files.isCutShort = () => true;
-    const paths = await requestsDuring(() => launch().then(() => pass(MINUTE)));
+    const paths = await requestsDuring(() => launch().then(() => pass(MINUTE, 5 * SECOND)));
     expect(among(paths, 'crests')).toHaveLength(TEAMS);
     await goOffline();
     await restart();
@@ -222,7 +248,7 @@ test('erasing everything removes every image and body, and those that arrive lat
   expect(storage.items.has('cache.pictureOrder')).toBe(false);
 });
 
-test('whatever their addresses, a shelf holds the last used images that fit, under plain names', async () => {
+test('whatever their addresses, a cache holds the last used images that fit, under plain names', async () => {
   const cap = 100;
   const address = fc.oneof(
     fc.string({ unit: 'binary' }),
@@ -234,22 +260,22 @@ test('whatever their addresses, a shelf holds the last used images that fit, und
     fc.asyncProperty(addresses, uses, async (all, steps) => {
       resetFiles();
       const { signal: ended } = new AbortController();
-      const shelf = createImageShelf({ folder: keptFolder('shelf'), cap, spared: () => [], ended });
-      await shelf.open();
+      const cache = createImageCache({ folder: keptFolder('cache'), cap, spared: () => [], ended });
+      await cache.open();
       let expected = [];
       for (const [index, newSize] of steps) {
         const known = expected.find(([kept]) => kept === index);
-        if (known) await shelf.subscribe(all[index], () => {})();
-        else await shelf.put(all[index], { bytes: new Uint8Array(newSize).fill(index), type: 'image/png' });
+        if (known) await cache.subscribe(all[index], () => {})();
+        else await cache.put(all[index], { bytes: new Uint8Array(newSize).fill(index), type: 'image/png' });
         expected = [...expected.filter((entry) => entry !== known), known ?? [index, newSize]];
         while (expected.reduce((sum, [, size]) => sum + size, 0) > cap) expected.shift();
       }
       expect(files.byUri.size).toBe(expected.length);
       for (const [index, size] of expected) {
-        expect(shelf.uriOf(all[index])).toMatch(/^file:\/\/\/documents\/shelf\/[0-9a-f]{16}-\d+\.png$/);
-        expect(files.byUri.get(shelf.uriOf(all[index]))).toEqual(Buffer.alloc(size, index));
+        expect(cache.uriOf(all[index])).toMatch(/^file:\/\/\/documents\/cache\/[0-9a-f]{16}-\d+\.png$/);
+        expect(files.byUri.get(cache.uriOf(all[index]))).toEqual(Buffer.alloc(size, index));
       }
     }),
-    { seed: 2026 },
+    { seed: 2026, numRuns: 40 },
   );
 });

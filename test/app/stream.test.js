@@ -1,93 +1,165 @@
-import { screen } from '@testing-library/react-native';
+// The stream and the order of answers, on the store alone.
+import { paths } from '../../src/feed';
+import { checkPermission } from '../../src/redux/alerts';
+import { refreshByHand, selectAnswer, selectMatch, selectProblem } from '../../src/redux/feed';
+import { settingsChanged } from '../../src/redux/settings';
 import { MINUTE, SECOND } from '../../src/time';
-import {
-  button,
-  inside,
-  launch,
-  leaveApp,
-  open,
-  pass,
-  perform,
-  pullToRefresh,
-  quit,
-  requestsDuring,
-  returnToApp,
-  settle,
-  tapTab,
-} from './support/app';
 import { fixChance } from './support/chance';
 import { cutOpenBodies, isListening, network } from './support/native/network';
-import { brazilGoal, feed, TOURNAMENT_OVER, travelTo, withStandIn } from './support/standIn';
+import { notifications } from './support/native/notifications';
+import { setAppState } from './support/native/system';
+import { brazilGoal, feed, NOT_FOUND, TOURNAMENT_OVER, travelTo, withStandIn } from './support/standIn';
+import { comparable, launchStore } from './support/store';
+import { pass, perform, requestsDuring, settle, timesOf } from './support/time';
 
 withStandIn();
 
 const TODAY = '/matches?date=2026-06-24';
 
-function secondsOf(path) {
-  const [first] = network.requests;
-  return network.requests
-    .filter((request) => request.path === path)
-    .map(({ at }) => Math.round((at - first.at) / SECOND));
+let phone;
+const launch = async () => (phone = await launchStore());
+const refresh = () => perform(() => phone.dispatch(refreshByHand([paths.matches])));
+const leaveApp = () => perform(() => setAppState('background'));
+const returnToApp = () => perform(() => setAppState('active'));
+
+function brazilsMatch() {
+  const { homeScore, awayScore, status } = selectMatch(phone.getState(), 'm49');
+  return `${homeScore}–${awayScore} ${status}`;
 }
 
-describe('while it is heard', () => {
-  test('a goal shows at once on Match Detail, and opening the match asks for nothing', async () => {
+/** Every state that Brazil's match goes through on the phone from now on. */
+function followBrazil() {
+  const states = [brazilsMatch()];
+  phone.subscribe(() => states.at(-1) === brazilsMatch() || states.push(brazilsMatch()));
+  return states;
+}
+
+async function expectEqualToFeed(...wanted) {
+  for (const path of wanted) expect(await phone.shown(path)).toEqual(comparable(await feed.get(path)));
+}
+
+/** Polls of `path` get what the feed says now, under the time at which they are asked, until the release. */
+async function lagBehind(path) {
+  const { headers, body } = await network.transport(path, {});
+  network.meddle = (asked, answer) =>
+    asked === path ? { status: 200, headers: { ...answer.headers, etag: headers.etag }, body } : undefined;
+  return () => (network.meddle = () => {});
+}
+
+describe('while it is connected', () => {
+  test('it replaces every poll, and the match, the tables and the squads follow it to the minute', async () => {
     await launch();
+    await feed.addEvent('m49', { ...brazilGoal, playerId: 'bra-1' });
+    await feed.addEvent('m49', { type: 'RED', minute: 38, teamId: 'sco', playerId: 'sco-4' });
+    await settle();
+    expect(brazilsMatch()).toBe('0–2 LIVE');
+    // The red card brings a ban.
+    expect(await requestsDuring(() => pass(5.5 * MINUTE, 10 * SECOND))).toEqual([paths.availability]);
+    feed.freeze();
+    await pass(10 * SECOND);
+    await expectEqualToFeed(paths.matches, paths.standings, paths.scorers, paths.match('m49'));
+    await expectEqualToFeed(...['bra', 'sco', 'mar'].map(paths.team));
+  });
+
+  test('at a whistle, the packs that changed are fetched, and no figure goes back meanwhile', async () => {
+    feed.freeze();
+    await launch();
+    await feed.addEvent('m49', brazilGoal);
+    await feed.patch('m49', { status: 'FINISHED' });
+    await settle();
+    await expectEqualToFeed(paths.team('bra'), paths.match('m49'));
+    expect(await requestsDuring(() => pass(5 * SECOND))).toEqual([
+      '/packs',
+      '/packs/matches-9',
+      '/packs/teams-C',
+    ]);
+    await expectEqualToFeed(paths.team('bra'), paths.match('m49'));
+  });
+
+  test('the teams that the bracket would get follow a goal, with no request', async () => {
+    feed.freeze();
+    await launch();
+    const slots = () => selectAnswer(phone.getState(), paths.matches).map((match) => match.homeAsItStands);
+    const before = slots();
     const made = await requestsDuring(async () => {
-      await open('Match', { id: 'm49' });
-      await feed.addEvent('m49', brazilGoal);
-      await settle();
+      for (let goal = 0; goal < 2; goal += 1)
+        await feed.addEvent('m49', { ...brazilGoal, teamId: 'sco', playerId: 'sco-4' });
+      await pass(6 * SECOND);
     });
-    expect(inside('match-header').getByText('0–2')).toBeOnTheScreen();
-    expect(screen.getAllByTestId('event')).toHaveLength(2);
+    expect(slots()).not.toEqual(before);
     expect(made).toEqual([]);
+    await expectEqualToFeed(paths.matches);
   });
 
-  test('it stands for every poll, and the minute and the scorers follow it', async () => {
-    await launch();
-    await tapTab('Tables');
-    await tapTab('Scorers');
-    for (let goal = 0; goal < 6; goal += 1) await feed.addEvent('m49', { ...brazilGoal, playerId: 'bra-1' });
-    expect(await requestsDuring(() => pass(5.5 * MINUTE))).toEqual([]);
-    expect(screen.getByText('Alisson')).toBeOnTheScreen();
-    await tapTab('Live');
-    expect(button(/^Scotland 0–7 Brazil, 4[34]′/)).toBeOnTheScreen();
-  });
-
-  test('a route that it says has changed is asked for, again if a shared cache gave the old one', async () => {
+  test('a list that it says has changed is asked for, and again until it is the version named', async () => {
     travelTo(TOURNAMENT_OVER);
     const [newest] = await feed.get('/headlines');
     travelTo(Date.parse(newest.publishedAt) - 5 * SECOND);
-    let cached;
-    network.meddle = (path, answer) => (path === '/headlines' ? (cached ??= answer) : undefined);
+    const release = await lagBehind('/headlines');
     await launch();
-    await tapTab('News');
-    await pass(16 * SECOND);
-    expect(secondsOf('/headlines').length).toBeGreaterThan(1);
-    expect(screen.queryByText(newest.title)).toBeNull();
-    network.meddle = () => {};
-    await pass(8 * SECOND);
-    expect(screen.getByText(newest.title)).toBeOnTheScreen();
+    const newestId = () => selectAnswer(phone.getState(), paths.articles)[0].id;
+    await pass(20 * SECOND);
+    expect(timesOf('/headlines').length).toBeGreaterThan(2);
+    expect(newestId()).not.toBe(newest.id);
+    release();
+    await pass(15 * SECOND);
+    expect(newestId()).toBe(newest.id);
   });
 
-  test('an answer from a shared cache does not take a goal back', async () => {
-    let cached;
-    network.meddle = (path, answer) => (path === '/matches' ? (cached ??= answer) : undefined);
+  test('a lagging copy does not take back the last goal and the whistle, on a refresh or a return', async () => {
     await launch();
+    await lagBehind(paths.matches);
     await feed.addEvent('m49', brazilGoal);
+    await feed.patch('m49', { status: 'FINISHED' });
     await settle();
-    await pullToRefresh();
-    expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
+    const states = followBrazil();
+    await refresh();
+    await leaveApp();
+    // The poll is answered before the new stream has opened.
+    const lagging = network.meddle;
+    network.meddle = (path, answer) =>
+      path === paths.live ? new Promise((open) => setTimeout(open, SECOND)) : lagging(path, answer);
+    await returnToApp();
+    await pass(2 * SECOND);
+    await pass(5 * MINUTE, 10 * SECOND);
+    expect(states).toEqual(['0–2 FINISHED']);
   });
 
-  test('an open Team is asked for again after its match changes, and another is not', async () => {
+  test('a fan who returns after the whistle to a lagging copy has the result once that copy does', async () => {
     await launch();
-    await open('Team', { id: 'bra' });
-    await feed.addEvent('m49', brazilGoal);
-    expect(await requestsDuring(() => pass(6 * SECOND))).toEqual(['/teams/bra']);
-    await open('Team', { id: 'arg' });
-    await feed.addEvent('m49', brazilGoal);
-    expect(await requestsDuring(() => pass(6 * SECOND))).toEqual([]);
+    await leaveApp();
+    await pass(MINUTE, MINUTE);
+    const release = await lagBehind(paths.matches);
+    await feed.finish('m49', 0, 2);
+    await returnToApp();
+    await pass(3 * SECOND);
+    release();
+    await pass(4 * SECOND);
+    expect(brazilsMatch()).toBe('0–2 FINISHED');
+  });
+
+  test('a stream whose version no poll ever brings is given up, so the phone does not stay behind', async () => {
+    feed.freeze();
+    await launch();
+    await leaveApp();
+    await feed.finish('m51', 9, 0);
+    network.meddle = (path, answer) =>
+      path === paths.matches ? { ...answer, headers: { etag: '"of another copy"' } } : undefined;
+    await returnToApp();
+    expect(selectMatch(phone.getState(), 'm51').homeScore).not.toBe(9);
+    await pass(65 * SECOND);
+    expect(selectMatch(phone.getState(), 'm51').homeScore).toBe(9);
+  });
+
+  test('a 404 from a lagging copy withdraws nothing', async () => {
+    await launch();
+    await leaveApp();
+    network.meddle = (path) =>
+      path === paths.jackpot ? new Promise((deliver) => setTimeout(deliver, SECOND, NOT_FOUND)) : undefined;
+    await returnToApp();
+    await pass(SECOND);
+    await expectEqualToFeed(paths.jackpot);
+    expect(selectProblem(phone.getState(), paths.jackpot)).toBeUndefined();
   });
 
   test('it is closed in the background, and opened again on return', async () => {
@@ -97,7 +169,7 @@ describe('while it is heard', () => {
     await feed.addEvent('m49', brazilGoal);
     await returnToApp();
     expect(isListening()).toBe(true);
-    expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
+    expect(brazilsMatch()).toBe('0–2 LIVE');
   });
 });
 
@@ -105,22 +177,42 @@ describe('when it fails', () => {
   test.each(['absent', 'refused', 'cut', 'buffered'])('%s, the day is polled every 30 s', async (fault) => {
     await feed.breakStream(fault);
     await launch();
-    await pass(95 * SECOND);
-    expect(secondsOf(TODAY)).toEqual([30, 60, 90]);
+    await pass(95 * SECOND, 5 * SECOND);
+    expect(timesOf(TODAY)).toEqual([30, 60, 90]);
   });
 
   test('30 s after its last message the app polls, and what it held back takes no goal away', async () => {
+    notifications.permission = { status: 'granted' };
+    fixChance(() => 0);
     feed.freeze();
     await launch();
+    phone.dispatch(settingsChanged({ alertGoals: true }));
+    await perform(() => phone.dispatch(checkPermission()));
+    const states = followBrazil();
     await feed.breakStream('buffered');
     await feed.addEvent('m49', brazilGoal);
     await pass(29 * SECOND);
-    expect(inside('match-m49').getByText('0–1')).toBeOnTheScreen();
+    expect(brazilsMatch()).toBe('0–1 LIVE');
     await pass(SECOND);
-    expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
+    expect(brazilsMatch()).toBe('0–2 LIVE');
+
+    // The next connection's opening is held back too, and is older than a poll by the time that it comes.
+    await pass(10 * SECOND);
+    await feed.addEvent('m49', brazilGoal);
+    await refresh();
     await feed.breakStream();
-    await pass(MINUTE);
-    expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
+    await pass(MINUTE, 5 * SECOND);
+    expect(phone.isStreaming()).toBe(true);
+    expect(states).toEqual(['0–1 LIVE', '0–2 LIVE', '0–3 LIVE']);
+    expect(notifications.shown.map(({ title }) => title)).toEqual(Array(2).fill('Goal for Brazil!'));
+  });
+
+  test('one that breaks before it is first read is given up, and tried again', async () => {
+    network.meddle = (path, answer) => (path === paths.live ? { ...answer, isCutUnread: true } : undefined);
+    await launch();
+    network.meddle = () => {};
+    await pass(50 * SECOND, 5 * SECOND);
+    expect(phone.isStreaming()).toBe(true);
   });
 
   test('after a restart of the feed, phones come back at different times', async () => {
@@ -131,8 +223,7 @@ describe('when it fails', () => {
       await launch();
       await perform(cutOpenBodies);
       await pass(30 * SECOND);
-      returns.push(secondsOf('/live')[1]);
-      await quit();
+      returns.push(timesOf('/live')[1]);
     }
     expect(returns).toEqual([3, 19]);
   });
@@ -141,11 +232,11 @@ describe('when it fails', () => {
     fixChance(() => 1);
     await feed.breakStream('cut');
     await launch();
-    await pass(130 * SECOND);
+    await pass(130 * SECOND, 5 * SECOND);
     await feed.fault({ retryAfter: 15 });
     await feed.breakStream('refused');
-    await pass(45 * SECOND);
-    expect(secondsOf('/live')).toEqual([0, 20, 60, 140, 170]);
+    await pass(45 * SECOND, 5 * SECOND);
+    expect(timesOf('/live')).toEqual([0, 20, 60, 140, 170]);
   });
 
   test.each([
@@ -156,7 +247,7 @@ describe('when it fails', () => {
       path === '/live' ? { status: 200, headers: { 'content-type': type }, body } : undefined;
     await launch();
     await feed.addEvent('m49', brazilGoal);
-    await pass(30 * SECOND);
-    expect(inside('match-m49').getByText('0–2')).toBeOnTheScreen();
+    await pass(30 * SECOND, 5 * SECOND);
+    expect(brazilsMatch()).toBe('0–2 LIVE');
   });
 });

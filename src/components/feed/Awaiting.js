@@ -8,10 +8,10 @@ import { useRefresh } from './useRefresh';
 import { useWording } from '../common/useWording';
 
 const CARDS = {
-  unreachable: { icon: 'wifi-off', key: 'feed.unreachable' },
-  down: { icon: 'alert-circle', key: 'feed.down' },
-  refused: { icon: 'alert-circle', key: 'feed.refused' },
-  missing: { icon: 'alert-circle', key: 'feed.refused' },
+  unreachable: { icon: 'wifi-off', words: 'unreachable' },
+  down: { icon: 'alert-circle', words: 'down' },
+  refused: { icon: 'alert-circle', words: 'refused' },
+  missing: { icon: 'alert-circle', words: 'refused' },
 };
 
 /** Stands in for data that has never arrived: a spinner, or the reason and a retry. */
@@ -30,9 +30,9 @@ export function Awaiting({ path }) {
       />
     );
   }
-  const { icon, key } = CARDS[problem];
+  const { icon, words } = CARDS[problem];
   return (
-    <MessageCard icon={icon} title={t(`${key}.title`)} body={t(`${key}.body`)}>
+    <MessageCard icon={icon} title={t(`feed.${words}.title`)} body={t(`feed.${words}.body`)}>
       <Button title={t('common.retry')} onPress={onRefresh} />
     </MessageCard>
   );

@@ -13,7 +13,7 @@ const isOver = ({ status }) => status === 'FINISHED';
 // A feed with only the core routes has no packs and no totals.
 const thoseHeld = (state, wanted) => wanted.filter((path) => selectPage(state, path));
 
-function followScores({ payload: { changes } }, { getState, extra: { poller, answerOrder } }) {
+function followScores({ payload: { changes } }, { getState, extra: { poller, stream, answerOrder } }) {
   if (answerOrder.isStreamed(paths.matches)) return;
   for (const { before, match } of changes) {
     if (!before) continue;
@@ -22,6 +22,7 @@ function followScores({ payload: { changes } }, { getState, extra: { poller, ans
       poller.pollTwice(thoseHeld(getState(), [paths.packs, paths.totals]));
     if (!hasScoreChanged && isOver(before) === isOver(match)) continue;
 
+    stream.distrustLateOpening();
     const pages = [paths.match(match.id), ...SIDES.map((side) => paths.team(match[`${side}TeamId`]))];
     const shown = poller.watchedPaths().filter((path) => pages.includes(path));
     poller.pollTwice([paths.standings, paths.scorers, ...thoseHeld(getState(), [paths.totals]), ...shown]);

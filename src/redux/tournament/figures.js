@@ -1,7 +1,7 @@
 // A team's and a player's figures are on the team's page. A feed with only the core fields has none there, and
 // then the matches and the scorers give what they can.
 import { createSelector } from '@reduxjs/toolkit';
-import { hasScore, playCounts } from '../../../contract';
+import { hasScore, otherSide, playCounts, sideOf } from '../../../contract';
 import { paths } from '../../feed';
 import { selectAnswer, selectTeamsById } from '../feed';
 import { selectMatchesOf } from './matches';
@@ -16,13 +16,13 @@ export const selectTeamFigures = createSelector(
   (matches, page, teamId) => {
     if (page?.stats || matches.length === 0) return page?.stats;
     const counted = matches.filter((match) => hasScore(match) && playCounts(match));
-    const figures = (name, isOwn = true) =>
-      counted.map((match) => match[`${(match.homeTeamId === teamId) === isOwn ? 'home' : 'away'}${name}`]);
+    const figures = (name, pick = (side) => side) =>
+      counted.map((match) => match[`${pick(sideOf(match, teamId))}${name}`]);
     const redCards = figures('RedCards');
     return {
       played: counted.length,
       goalsFor: sum(figures('Score')),
-      goalsAgainst: sum(figures('Score', false)),
+      goalsAgainst: sum(figures('Score', otherSide)),
       red: redCards.every(Number.isInteger) ? sum(redCards) : undefined,
     };
   },

@@ -1,30 +1,15 @@
 // Drives the whole app as a fan does.
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import App from '../../../App';
 import { navigationRef } from '../../../src/navigation';
 import { SECOND } from '../../../src/time';
-import { network, networkIdle, setOnline } from './native/network';
+import { network, setOnline } from './native/network';
 import { setAppState, system } from './native/system';
 import { NOT_FOUND, withoutStream } from './standIn';
+import { advance, pass, perform, settle } from './time';
 
-async function advance(span) {
-  await act(async () => {
-    jest.advanceTimersByTime(span);
-    await networkIdle();
-  });
-}
-
-/** Lets requests, storage and short animations finish. */
-export async function settle() {
-  for (const span of [0, 20, 20, 60]) await advance(span);
-}
-
-/** Lets time pass a second at a time, so that each answer arrives before its request would time out. */
-export async function pass(span, step = SECOND) {
-  for (let left = span; left > 0; left -= step) await advance(Math.min(left, step));
-  await settle();
-}
+export { pass, perform, requestsDuring, settle, timesOf } from './time';
 
 export async function launch() {
   system.isSplashUp = true;
@@ -44,19 +29,23 @@ export async function restart(meanwhile) {
   await launch();
 }
 
-export async function perform(action) {
-  await act(async () => void action());
-  await settle();
-}
-
 export const goOffline = () => perform(() => setOnline(false));
 export const goOnline = () => perform(() => setOnline(true));
 export const leaveApp = () => perform(() => setAppState('background'));
 export const returnToApp = () => perform(() => setAppState('active'));
 
 export const press = (element) => perform(() => fireEvent.press(element));
-export const button = (name) => screen.getByRole('button', { name });
-export const tap = (name, role = 'button') => press(screen.getByRole(role, { name }));
+
+/** A search by role weighs every control on the screen, so a control that has a label is found by that. */
+function control(role, name) {
+  const hasRole = ({ props }) =>
+    (props.role ?? props.accessibilityRole) === role && props.accessible !== false;
+  const labelled = screen.queryAllByLabelText(name).filter(hasRole);
+  return labelled.length === 1 ? labelled[0] : screen.getByRole(role, { name });
+}
+
+export const button = (name) => control('button', name);
+export const tap = (name, role = 'button') => press(control(role, name));
 export const tapTab = (name) => tap(name, 'tab');
 
 export async function back() {
@@ -91,8 +80,8 @@ export const idsOf = (kind) =>
     .map((row) => row.props.testID.slice(kind.length + 1));
 
 export function pullToRefresh() {
-  const control = inside(`screen-${currentRoute().name}`).UNSAFE_getAllByType(RefreshControl)[0];
-  return perform(() => control.props.onRefresh());
+  const [refreshControl] = inside(`screen-${currentRoute().name}`).UNSAFE_getAllByType(RefreshControl);
+  return perform(() => refreshControl.props.onRefresh());
 }
 
 /** A list draws only what would be on screen, so this gives it a screen tall enough for all of it. */
@@ -106,7 +95,12 @@ export async function showWholeList(testId) {
       nativeEvent: { contentOffset: { x: 0, y: 0 }, contentSize: size, layoutMeasurement: size },
     });
   });
-  for (let batch = 0; batch < 60; batch += 1) await advance(60);
+  // A batch of rows is drawn every 50 ms, until there are no more.
+  for (let drawn, quiet = 0; quiet < 3;) {
+    await advance(60);
+    const count = screen.getByTestId(testId).findAll((node) => typeof node.type === 'string').length;
+    [drawn, quiet] = [count, count === drawn ? quiet + 1 : 0];
+  }
 }
 
 /** The ids of the rows of a kind that were drawn again during `action`. A redraw gives a view new props. */
@@ -115,13 +109,6 @@ export async function redrawnBy(kind, action) {
   const before = propsById();
   await action();
   return [...propsById()].filter(([id, props]) => before.get(id) !== props).map(([id]) => id);
-}
-
-/** The feed paths asked for during `action`. */
-export async function requestsDuring(action) {
-  const from = network.requests.length;
-  await action();
-  return network.requests.slice(from).map(({ path }) => path);
 }
 
 /** Changes the JSON of every 200 to a path that `pattern` matches. There is then no stream. */
@@ -142,10 +129,9 @@ export function rewriteAnswers(pattern, rewrite) {
 /** Enters and saves a score on Pool Entry, which it leaves open. The match must have no prediction yet. */
 export async function predict(id, home, away) {
   await open('PoolEntry', { id });
-  if (home + away === 0) await press(screen.getAllByRole('button', { name: /^One goal fewer/ })[0]);
+  if (home + away === 0) await press(screen.getAllByLabelText(/^One goal fewer/)[0]);
   for (const [side, goals] of [home, away].entries()) {
-    for (let goal = 0; goal < goals; goal += 1)
-      await press(screen.getAllByRole('button', { name: /^One goal more/ })[side]);
+    for (let goal = 0; goal < goals; goal += 1) await press(screen.getAllByLabelText(/^One goal more/)[side]);
   }
   await tap(/^Save /);
 }

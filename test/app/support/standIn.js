@@ -1,5 +1,6 @@
 // The real feed server, as its own process, on a clock that follows the test's.
 import { once } from 'node:events';
+import { Agent } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { REPLAY_START, startStandInFrom } from '../../../server/test/standInClient';
 import { SECOND } from '../../../src/time';
@@ -10,6 +11,10 @@ export const TOURNAMENT_OVER = '2026-07-20T16:00:00Z';
 
 // Each move of the feed's clock costs a round trip, and gives a listening app a message.
 const LISTENER_STEP = 10 * SECOND;
+
+const agent = new Agent({ keepAlive: true });
+// Every launch asks for the same 54 images.
+const images = new Map();
 
 let server;
 let epoch;
@@ -51,11 +56,18 @@ async function openStream(path, headers) {
   return { status: body.statusCode, headers: body.headers, body };
 }
 
-async function transport(path, headers) {
+async function ask(path, headers) {
   await catchUp();
-  if (path === '/live') return openStream(path, headers);
-  const { bytes, ...answer } = await server.ask(path, { headers });
+  const { bytes, ...answer } = await server.ask(path, { headers, agent });
   return { status: answer.status, headers: answer.headers, body: bytes };
+}
+
+async function transport(path, headers) {
+  if (path === '/live') return catchUp().then(() => openStream(path, headers));
+  if (!/^\/(crests|pictures)\//.test(path) || Object.keys(fault).length > 0) return ask(path, headers);
+  const image = images.get(path) ?? (await ask(path, headers));
+  if (image.status === 200) images.set(path, image);
+  return image;
 }
 
 const caughtUp =
@@ -93,6 +105,41 @@ export function withoutStream() {
   cutOpenBodies();
 }
 
+const CORE_ROUTES =
+  /^\/(matches|standings|scorers|teams|availability|transfers|articles|jackpot|crests|pictures)\b/;
+const CORE_FIELDS = new Set(
+  `match events stats lineups team squad starters formation
+  id name code group crestUrl coach teamId position number stage matchday homeTeamId awayTeamId homePlaceholder
+  awayPlaceholder kickoffUtc stadium city status minute homeScore awayScore homePens awayPens nextMatchId matchId type
+  playerId relatedPlayerId possession shots shotsOnTarget corners fouls yellow red played won drawn lost goalsFor
+  goalsAgainst goalDiff points rank goals assists minutes reason expectedReturnMatchId updatedAt fromClub toClub
+  feeText date title author publishedAt category imageUrl bodyMarkdown important amount currency`.split(
+    /\s+/,
+  ),
+);
+
+function coreOf(value, path) {
+  if (Array.isArray(value)) return value.map((item) => coreOf(item, path));
+  if (typeof value !== 'object' || value === null) return value;
+  const isCore = (name) => {
+    if (path.startsWith('/teams/') && /^(stats|goals|assists|minutes|yellow|red)$/.test(name)) return false;
+    return CORE_FIELDS.has(name) || (name === 'playerName' && path === '/transfers');
+  };
+  const kept = Object.entries(value).filter(([name]) => isCore(name));
+  return Object.fromEntries(kept.map(([name, field]) => [name, coreOf(field, path)]));
+}
+
+/** Makes the feed one with only the specification's routes and fields, and none of our headers. */
+export function withCoreFeedOnly() {
+  const { transport: usual } = network;
+  network.transport = async (path) => {
+    if (!CORE_ROUTES.test(path)) return NOT_FOUND;
+    const answer = await usual(path, {});
+    if (answer.status !== 200 || !answer.headers['content-type'].includes('json')) return answer;
+    return { status: 200, headers: {}, body: JSON.stringify(coreOf(JSON.parse(answer.body), path)) };
+  };
+}
+
 export const brazilGoal = { type: 'GOAL', minute: 38, teamId: 'bra', playerId: 'bra-9' };
 
 /** Starts the server for a test file, and resets it to TWO_IN_PLAY before each test. */
@@ -104,6 +151,7 @@ export function withStandIn(...options) {
     cutOpenBodies();
     network.keepUp = () => {};
     await networkIdle();
+    agent.destroy();
     await server.stop();
   });
 
