@@ -2,13 +2,12 @@ import { articleFile } from '../server/test/folders.js';
 import { row, screen, tab } from './support/app.js';
 import { countKept } from './support/keptFiles.js';
 import { photograph, report, startNewsroom } from './support/newsroom.js';
-import { startSlowLink } from './support/slowLink.js';
+import { SLOW_LINK, startSlowLink } from './support/slowLink.js';
 import { expect, test } from './support/test.js';
 import { open } from './support/tour.js';
 import { MOROCCAN_GOAL, MOROCCO_HAITI } from './support/tournament.js';
 import { answered } from './support/waiting.js';
 
-const SLOW_LINK = { bitsPerSecond: 50_000, roundTrip: 800 };
 const PATIENTLY = { timeout: 90_000 };
 const LISTED = 50;
 
@@ -49,7 +48,7 @@ test('on a slow link News and its pictures load while goals arrive, and a new ar
   }
   await expectGoal('1–1');
   for (let at = 0; at < 6; at += 1) {
-    await expect(articles.nth(at).getByTestId('image')).toHaveJSProperty('naturalWidth', 256, PATIENTLY);
+    await expect(articles.nth(at).locator('img')).toHaveJSProperty('naturalWidth', 256, PATIENTLY);
   }
   await expectGoal('2–1');
   expect(await countKept(page, 'articles'), 'the goals did not wait for the bodies').toBeLessThan(LISTED);

@@ -2,6 +2,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { passOn, startRecorder } from './proxy.js';
 
+export const SLOW_LINK = { bitsPerSecond: 50_000, roundTrip: 800 };
+
 const PACKET = 1400;
 // The app is installed, so its own files do not cross the link.
 const APP_FILE = /^\/($|app\/|_expo\/|assets\/|favicon|service-worker)/;

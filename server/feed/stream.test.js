@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { KEYED_TABLES, byKickoff, patched, rankScorers } from '../../contract/index.js';
+import { KEYED_TABLES, byKickoff, isUnderWay, patched, rankScorers } from '../../contract/index.js';
+import { withoutProspects, withTotals } from '../../contract/packs.js';
+import { CARRIED_LISTS, versionOf } from '../../contract/patches.js';
 import { createClock } from '../clock.js';
 import { loadTournament } from '../test/folders.js';
 import { REPLAY_START } from '../test/standInClient.js';
@@ -57,15 +59,21 @@ function follower({ poll, answer, join }) {
     details: {},
     standings: KEYED_TABLES.standings(poll('standings')),
     scorers: KEYED_TABLES.scorers(poll('scorers')),
+    totals: KEYED_TABLES.totals(poll('totals')),
     routes: {},
   };
-  const listener = join(({ matches = {}, patches = {}, routes, ...tables }) => {
+  const listener = join(({ matches = {}, patches = {}, prospects = {}, routes, versions, ...tables }) => {
     const patchedDetails = Object.entries(patches).map(([id, patch]) => {
       assert.ok(held.details[id], `A patch came for ${id}, which the listener does not hold.`);
       return [id, patched(held.details[id], patch)];
     });
     for (const [id, detail] of [...Object.entries(matches), ...patchedDetails])
       [held.details[id], held.matches[id]] = [detail, detail?.match];
+    for (const [id, patch] of Object.entries(prospects)) {
+      held.matches[id] = patched(held.matches[id], patch);
+      if (held.details[id]) held.details[id] = patched(held.details[id], { match: patch });
+    }
+    held.versions = versions ?? held.versions;
     for (const table of Object.keys(KEYED_TABLES))
       if (tables[table]) held[table] = patched(held[table], tables[table]);
     Object.assign(held.routes, routes);
@@ -80,6 +88,8 @@ function follower({ poll, answer, join }) {
     same(Object.values(held.matches).filter(Boolean).sort(byKickoff), matches);
     same(held.standings, KEYED_TABLES.standings(standings));
     same(rankScorers(Object.values(held.scorers)), scorers);
+    same(held.totals, KEYED_TABLES.totals(poll('totals')));
+    assert.equal(held.versions, CARRIED_LISTS.map((list) => versionOf(answer(list).etag)).join(' '));
     for (const [id, detail] of Object.entries(held.details)) if (detail) same(detail, poll('match', id));
     const announced = tagsOf(LISTS.filter((list) => !(list in held)));
     assert.deepEqual({ ...held.routes, ...announced }, held.routes);
@@ -109,18 +119,18 @@ const renamed = (team) => ({ ...team, squad: team.squad.map((player) => ({ ...pl
 
 test('a listener that joins at any time, and applies each message, always holds what a poll answers', (t) => {
   const property = fc.property(anyStart, fc.array(anyStep, { minLength: 8, maxLength: 14 }), (at, steps) => {
-    const world = running(t, { at });
-    const { clock, standIn, feed, stream } = world;
-    const followers = [follower(world)];
+    const scene = running(t, { at });
+    const { clock, standIn, feed, stream } = scene;
+    const followers = [follower(scene)];
     const detailOf = (id) => feed.currentEdition().match(id) || { match: {}, events: [] };
     const actions = {
-      join: () => followers.push(follower(world)),
+      join: () => followers.push(follower(scene)),
       leave: () => stream.leave(followers.shift()?.listener),
       tick({ by, isTold }) {
         clock.set({ at: clock.now() + by });
         if (isTold) stream.tellTime();
       },
-      status: ({ id, status }) => world.patch(id, { status }),
+      status: ({ id, status }) => scene.patch(id, { status }),
       addEvent({ id, minute, type }) {
         const { match } = detailOf(id);
         const [teamId, playerId] = [match.homeTeamId, `${match.homeTeamId}-9`];
@@ -147,6 +157,54 @@ test('a listener that joins at any time, and applies each message, always holds 
     stream.stop();
   });
   fc.assert(property, { seed: 2026, numRuns: 15, endOnFailure: true });
+});
+
+test('at any instant, the packs and the totals together say what each match’s and team’s own route says', (t) => {
+  const { clock, poll } = running(t);
+  const kickoffs = poll('matches').map(({ kickoffUtc }) => Date.parse(kickoffUtc));
+  const property = fc.property(
+    fc.constantFrom(...kickoffs),
+    fc.integer({ min: -70, max: 170 }),
+    (kickoff, minutes) => {
+      clock.set({ at: kickoff + minutes * MINUTE });
+      const packs = poll('packs').map((entry) => ({ entry, ...poll('pack', entry.id) }));
+      const [matches, totals] = [poll('matches'), poll('totals')];
+      assert.deepEqual(
+        packs.flatMap(({ entry }) => entry.matches ?? []).sort(),
+        matches.map(({ id }) => id).sort(),
+      );
+      assert.equal(packs.flatMap(({ entry }) => entry.teams ?? []).length, 48);
+      for (const { entry, revision, answers } of packs) {
+        assert.equal(revision, entry.revision);
+        for (const id of entry.matches ?? []) {
+          const { match, ...detail } = poll('match', id);
+          const expected = isUnderWay(match) ? undefined : { ...detail, match: withoutProspects(match) };
+          assert.deepEqual(answers[`/matches/${id}`], expected);
+        }
+        for (const id of entry.teams ?? []) {
+          const [page, row] = [answers[`/teams/${id}`], totals.find(({ teams }) => teams[id])];
+          assert.deepEqual(row ? withTotals(page, row) : page, poll('team', id));
+        }
+      }
+    },
+  );
+  fc.assert(property, { seed: 2026, numRuns: 10 });
+});
+
+test('no pack changes while only the matches in play do, and a new minute moves one number of the totals', (t) => {
+  const { clock, stream, join, patch } = running(t);
+  const { messages } = join();
+  clock.set({ at: clock.now() + 2 * MINUTE });
+  stream.tellTime();
+  clock.set({ at: clock.now() + MINUTE });
+  stream.tellTime();
+  assert.deepEqual(Object.values(messages.at(-1).totals).map(Object.keys), [['minutes'], ['minutes']]);
+  patch('m49', { homeScore: 5 });
+  assert.ok(messages.at(-1).prospects);
+  assert.deepEqual(
+    messages.slice(1).flatMap(({ routes, matches }) => routes ?? matches ?? []),
+    [],
+  );
 });
 
 test('every listener is written the very same bytes, and a goal costs the goal alone', (t) => {

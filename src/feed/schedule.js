@@ -8,8 +8,10 @@ const LONGEST_LATE_START = 3 * HOUR;
 /** The longest that the app goes without word of a match under way, from the stream or from a poll. */
 export const LONGEST_SILENCE = 30 * SECOND;
 
-const SCORE_LISTS = [paths.matches, paths.teams, paths.standings, paths.scorers];
+const SCORE_LISTS = [paths.matches, paths.teams];
 const OTHER_LISTS = [
+  paths.standings,
+  paths.scorers,
   paths.articles,
   paths.availability,
   paths.jackpot,
