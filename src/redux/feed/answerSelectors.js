@@ -14,7 +14,8 @@ const readPacked = weakMapMemoize((body, path) => {
   }
 });
 
-const withCachedTotals = weakMapMemoize(withTotals);
+// Wrapped, so that the contract's schemas are not loaded at launch.
+const withCachedTotals = weakMapMemoize((page, row) => withTotals(page, row));
 
 /** A pack leaves out the match that a team is playing, and `/totals` counts it. */
 function selectWithTotals(state, page) {
