@@ -17,13 +17,13 @@ const STYLE = `
     :root { --page: #0e131b; --text: #ebeef5; --muted: #a4b4d0; --bar: #1e2839; --card: #2a3850; }
   }
   body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
-  header { background: var(--bar); }
+  header { position: sticky; top: 0; background: var(--bar); }
   nav, article { max-width: 40rem; margin: auto; padding: 0 1rem; }
   nav { display: flex; gap: 1.5rem; }
   nav a { padding: 1rem 0; color: #fff; font-weight: 600; }
-  article { padding-bottom: 2rem; }
+  article { padding-block: 1.5rem 2rem; scroll-margin-top: 3.5rem; }
   article + article { border-top: 1px solid var(--muted); }
-  h1 { margin: 1.5rem 0 0.5rem; font-size: 1.5rem; line-height: 1.2; }
+  h1 { margin: 0 0 0.5rem; font-size: 1.5rem; line-height: 1.2; }
   h2 { margin: 1.5rem 0 0.25rem; font-size: 1.125rem; }
   p { margin: 0; }
   .publisher { color: var(--muted); }

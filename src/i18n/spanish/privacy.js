@@ -19,8 +19,8 @@ export const privacy = {
     },
     alsoStored:
       'También tus ajustes, los últimos pronósticos que enviaste, qué pronósticos y jugadores quitaste y la hora de la última actualización.',
-    address: 'La única dirección con la que habla la app',
-    requests: 'Solicitudes desde que abriste la app: {{count}}',
+    address: 'La única dirección que usa la app',
+    requests: 'Solicitudes de esta sesión: {{count}}',
     moreRequests: 'Ver solicitudes anteriores',
     requestsDetail: 'Se muestran las últimas 500. La lista solo vive en la memoria.',
     erase: 'Borrar todo en este teléfono',
