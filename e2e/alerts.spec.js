@@ -1,6 +1,6 @@
 import { addFavourite, button, control, goBack, openFromMore, row, screen } from './support/app.js';
 import { expect, test } from './support/test.js';
-import { pass, POLL_INTERVAL } from './support/time.js';
+import { pass, POLL_INTERVAL, SECOND, stopClock } from './support/time.js';
 import { open } from './support/tour.js';
 import { MOROCCAN_GOAL, MOROCCO_HAITI } from './support/tournament.js';
 import { installed, stored } from './support/waiting.js';
@@ -36,10 +36,12 @@ function tapNotification(context) {
   });
 }
 
-async function openAllowingAlerts(page, feed, name) {
+const runClock = (page, feed) => page.clock.install({ time: feed.now() });
+
+async function openAllowingAlerts(page, feed, name, setClock = runClock) {
   await page.context().grantPermissions(['notifications']);
   await page.addInitScript(forbidPageNotifications);
-  await page.clock.install({ time: feed.now() });
+  await setClock(page, feed);
   await open(page, name);
 }
 
@@ -90,14 +92,14 @@ test('a match’s bell gives an alert for its result', async ({ page, feed }) =>
   await expect.poll(() => notificationsOf(page)).toEqual([{ title: 'Full time', body: 'Morocco 0–1 Haiti' }]);
 });
 
-/** Turns reminders on, and lets two minutes pass. */
+/** Turns reminders on, and lets time pass until just after the next is due. */
 async function awaitReminder(page, feed) {
   await control(page, 'switch', 'Remind me to predict').tap();
   await expect(control(page, 'switch', 'Remind me to predict')).toBeChecked();
-  await pass(4 * POLL_INTERVAL, feed, page);
+  await pass(45 * SECOND, feed, page);
 }
 
-const BEFORE_REMINDER = '2026-06-24T23:58:30Z';
+const BEFORE_REMINDER = '2026-06-24T23:59:20Z';
 const REMINDER = {
   title: 'Kickoff at 21:00',
   body: 'You have no prediction for Czech Republic vs Mexico or for South Africa vs South Korea.',
@@ -109,7 +111,7 @@ test('a reminder is shown, and its tap opens the Pool after the page has been cl
   context,
 }) => {
   await feed.moveTo(BEFORE_REMINDER);
-  await openAllowingAlerts(page, feed, 'Settings');
+  await openAllowingAlerts(page, feed, 'Settings', stopClock);
   await installed(page);
   await awaitReminder(page, feed);
   await expect.poll(() => notificationsOf(page)).toEqual([REMINDER]);
@@ -125,10 +127,9 @@ test('a reminder is shown, and its tap opens the Pool after the page has been cl
 test('with no service worker, a reminder is shown in the app', async ({ newPhone, feed }) => {
   await feed.moveTo(BEFORE_REMINDER);
   const page = await newPhone({ serviceWorkers: 'block' });
-  await openAllowingAlerts(page, feed, 'Settings');
-  const shown = page.getByText(REMINDER.body).waitFor();
+  await openAllowingAlerts(page, feed, 'Settings', stopClock);
   await awaitReminder(page, feed);
-  await shown;
+  await expect(page.getByText(REMINDER.body)).toBeVisible();
 });
 
 test('alerts arrive when the app starts on Settings and the browser is never idle', async ({

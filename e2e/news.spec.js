@@ -1,6 +1,6 @@
 import { articleFile } from '../server/test/folders.js';
 import { openFromMore, screen, tab } from './support/app.js';
-import { countKept, keptFiles } from './support/keptFiles.js';
+import { countKept } from './support/keptFiles.js';
 import { photograph, startNewsroom } from './support/newsroom.js';
 import { expect, test } from './support/test.js';
 import { open } from './support/tour.js';
@@ -95,7 +95,7 @@ test('offline after a restart, articles have their text and pictures, and Privac
   const newest = screen(page, 'News').getByTestId('article').first();
   await expect(newest.locator('img')).toHaveJSProperty('naturalWidth', 256);
   await openFromMore(page, 'Privacy');
-  const images = (await keptFiles(page)).length - listed.length;
+  const images = (await countKept(page, 'crests')) + (await countKept(page, 'pictures'));
   await expect(page.getByLabel(`Images: ${images}`, { exact: true })).toBeVisible();
   await expect(page.getByLabel(`Articles: ${listed.length}`, { exact: true })).toBeVisible();
 
