@@ -230,6 +230,21 @@ test('on a feed with only the core routes, a screen asks for itself and follows 
 });
 
 describe('a fault', () => {
+  test('a minute of 404 on every route loses no squad, and makes no screen ask for itself', async () => {
+    await launch();
+    await feed.fault({ status: 404 });
+    await restart();
+    expect(await requestsDuring(() => open('Team', { id: 'arg' }))).toEqual([]);
+    await pass(SECOND);
+    expectText('Lionel Messi');
+  });
+
+  test('once the feed no longer has packs, a screen asks for itself', async () => {
+    await launch();
+    await restart(withCoreFeedOnly);
+    expect(await requestsDuring(() => open('Team', { id: 'arg' }))).toEqual(['/teams/arg']);
+  });
+
   test('responses that break before they are read fail, and everything behind them loads', async () => {
     let cuts = 3;
     network.meddle = (path, answer) =>

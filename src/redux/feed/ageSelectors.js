@@ -22,26 +22,32 @@ function selectSource(state, path) {
   return match && isUnderWay(match) ? undefined : selectEntryOf(state, path);
 }
 
-/** Whether the path is one that no document will bring: an article that is not listed, or any on a feed with no packs. */
+/** A feed that refuses `/packs` while it answers for the matches has only the core routes. */
+const selectHasNoPacks = ({ freshness: { problems } }) =>
+  isRefusal(problems[paths.packs]) && !problems[paths.matches];
+
+/** Whether no document will bring a path: an article that is not listed, or any on a feed with no packs. */
 export function selectNeedsOwnRequest(state, path) {
-  const listPath = listPathOf(path);
-  const list = listPath && selectPage(state, listPath)?.data;
-  if (!list) return isRefusal(state.freshness.problems[listPath]);
-  return listPath === paths.articles && !list.some(({ id }) => id === idIn(path));
+  if (listPathOf(path) !== paths.articles) return Boolean(listPathOf(path)) && selectHasNoPacks(state);
+  const listed = selectPage(state, paths.articles)?.data;
+  return listed
+    ? !listed.some(({ id }) => id === idIn(path))
+    : isRefusal(state.freshness.problems[paths.articles]);
 }
 
 function selectRequestProblem(state, path) {
   const { problems } = state.freshness;
   const listPath = listPathOf(path);
   if (!listPath || selectNeedsOwnRequest(state, path)) return problems[path];
+  const ofList = isRefusal(problems[listPath]) ? (problems[paths.matches] ?? 'refused') : problems[listPath];
   if (!selectEntryOf(state, path))
-    return problems[path] ?? problems[listPath] ?? (selectPage(state, listPath) && 'missing');
+    return problems[path] ?? ofList ?? (selectPage(state, listPath) && 'missing');
   const entry = selectSource(state, path);
   if (!entry) return problems[path];
   const ofDocument = selectIsCurrent(state, entry)
     ? undefined
     : (problems[entry.path] ?? problems[routeOf(entry.path)]);
-  return ofDocument ?? problems[listPath];
+  return ofDocument ?? ofList;
 }
 
 /** Why a path could not be refreshed, as a FeedError's `problem`, or undefined if all is well. */

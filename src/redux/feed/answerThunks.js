@@ -10,7 +10,7 @@ import { selectPage } from './pageSlices';
 // A tournament never loses all of these, so an empty answer is a fault.
 const NEVER_EMPTIED = [paths.matches, paths.teams, paths.standings, paths.packs];
 // For these a 404 is the feed's own word that there is none.
-const OPTIONAL = ['/articles/{id}', paths.jackpot, paths.publisher, paths.packs, paths.totals];
+const OPTIONAL = ['/articles/{id}', paths.jackpot, paths.publisher];
 
 const matchKey = (id) => `match ${id}`;
 
@@ -88,14 +88,16 @@ const receiveFailure =
   (path, error, turn) =>
   (dispatch, getState, { answerOrder }) => {
     const isWithdrawn = error.status === 404 && OPTIONAL.includes(routeOf(path));
-    const isVouchedFor = answerOrder.isStreamed(path)
-      ? !dispatch(isBehind(withoutQuery(path)))
-      : answerOrder.isOvertaken(path, turn);
     if (isWithdrawn && answerOrder.stands(path, undefined, turn)) {
       answerOrder.markTaken(path, turn);
       dispatch(pagesDropped([path]));
-    } else if (isVouchedFor) return;
-    dispatch(requestFailed({ path, problem: error.problem }));
+      dispatch(requestFailed({ path, problem: error.problem }));
+    } else if (!answerOrder.isStreamed(path)) {
+      if (!answerOrder.isOvertaken(path, turn)) dispatch(requestFailed({ path, problem: error.problem }));
+    } else if (dispatch(isBehind(withoutQuery(path)))) {
+      // The stream says that the feed has it, so a refusal is only another fault.
+      dispatch(requestFailed({ path, problem: error.kind === 'refused' ? 'down' : error.problem }));
+    }
   };
 
 async function fetchAnswer(feed, path, kept, signal) {
