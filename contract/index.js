@@ -43,7 +43,8 @@ export {
   utcDayOf,
   winningSide,
 } from './football.js';
-export { KEYED_TABLES, patchBetween, patched } from './patches.js';
+export { withoutProspects, withTotals } from './packs.js';
+export { CARRIED_LISTS, KEYED_TABLES, patchBetween, patched, versionOf } from './patches.js';
 export {
   articleSchema,
   availabilitySchema,
@@ -57,11 +58,14 @@ export {
   lineupSchema,
   matchSchema,
   matchStatsSchema,
+  packEntrySchema,
+  packSchema,
   playerSchema,
   publisherSchema,
   scorerSchema,
   standingSchema,
   teamSchema,
   teamStatsSchema,
+  totalsSchema,
   transferSchema,
 } from './records.js';

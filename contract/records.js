@@ -218,3 +218,32 @@ export const publisherSchema = z.object({
   contact: maybe(text),
   sample: maybe(z.boolean()),
 });
+
+/** An entry of `/packs`: the ids of the matches, or of the teams, whose answers `/packs/{id}` holds. */
+export const packEntrySchema = z.object({
+  id,
+  revision: text,
+  matches: z.optional(z.array(id)),
+  teams: z.optional(z.array(id)),
+});
+
+export const packSchema = z.object({ revision: text, answers: z.record(text, z.unknown()) });
+
+// A player on the pitch has `minutesBefore` in place of `minutes`, so that a new minute changes one number.
+const playerTotalsSchema = z.object({
+  goals: count,
+  assists: count,
+  yellow: count,
+  red: count,
+  matchesPlayed: count,
+  minutes: maybe(count),
+  minutesBefore: maybe(z.int()),
+});
+
+/** A row of `/totals`: the tournament so far of one match's teams, and of the players who took part. */
+export const totalsSchema = z.object({
+  matchId: id,
+  minutes: count,
+  teams: z.record(id, teamStatsSchema),
+  players: z.record(id, playerTotalsSchema),
+});

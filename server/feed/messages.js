@@ -1,8 +1,13 @@
 // What the stream says: the state that a listener starts from, and the difference between two editions.
 import { isDeepStrictEqual } from 'node:util';
-import { isUnderWay } from '../../contract/index.js';
-import { withoutProspects } from '../../contract/packs.js';
-import { CARRIED_LISTS, KEYED_TABLES, patchBetween, versionOf } from '../../contract/patches.js';
+import {
+  CARRIED_LISTS,
+  isUnderWay,
+  KEYED_TABLES,
+  patchBetween,
+  versionOf,
+  withoutProspects,
+} from '../../contract/index.js';
 import { LISTS } from './feed.js';
 
 // Of these lists the stream only says that they have changed.

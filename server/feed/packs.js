@@ -1,8 +1,7 @@
 // Every match's detail and every squad, in packs that all phones download. A pack leaves out the matches
 // under way, so it changes at a kickoff, a result or an edit, and never with the running minute.
 import { isDeepStrictEqual } from 'node:util';
-import { byId, GROUPS, isUnderWay } from '../../contract/index.js';
-import { withoutProspects } from '../../contract/packs.js';
+import { byId, GROUPS, isUnderWay, withoutProspects } from '../../contract/index.js';
 import { contentHash } from '../hash.js';
 import { playerTotals } from '../tournament/index.js';
 import { jsonAnswer } from './answer.js';

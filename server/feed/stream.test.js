@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { KEYED_TABLES, byKickoff, isUnderWay, patched, rankScorers } from '../../contract/index.js';
-import { withoutProspects, withTotals } from '../../contract/packs.js';
-import { CARRIED_LISTS, versionOf } from '../../contract/patches.js';
+import {
+  byKickoff,
+  CARRIED_LISTS,
+  isUnderWay,
+  KEYED_TABLES,
+  patched,
+  rankScorers,
+  versionOf,
+  withoutProspects,
+  withTotals,
+} from '../../contract/index.js';
 import { createClock } from '../clock.js';
 import { loadTournament } from '../test/folders.js';
 import { REPLAY_START } from '../test/standInClient.js';
@@ -84,7 +92,7 @@ function follower({ poll, answer, join }) {
   function check() {
     // The polls come first: one of them may be what brings in a new edition.
     const [matches, standings, scorers] = [poll('matches'), poll('standings'), poll('scorers')];
-    const same = (heard, polled) => assert.deepEqual(withoutNulls(heard), withoutNulls(polled));
+    const same = (streamed, polled) => assert.deepEqual(withoutNulls(streamed), withoutNulls(polled));
     same(Object.values(held.matches).filter(Boolean).sort(byKickoff), matches);
     same(held.standings, KEYED_TABLES.standings(standings));
     same(rankScorers(Object.values(held.scorers)), scorers);

@@ -1,6 +1,6 @@
 // Which answer stands. While the stream is connected it is the authority: a fetched answer stands only if it
 // is the version that the stream has named. Otherwise each poll mends the last, in the order of asking.
-import { versionOf } from '../../contract/patches';
+import { versionOf } from '../../contract';
 import { withoutQuery } from './paths';
 
 /** What the stream names for a path that it sends whole: no fetched answer is that version. */

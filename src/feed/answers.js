@@ -1,6 +1,5 @@
 import * as z from 'zod/mini';
 import * as contract from '../../contract';
-import { packEntrySchema, packSchema, totalsSchema } from '../../contract/packs';
 import { routeOf } from './paths';
 
 /** A later feed may use words that this app does not know. That is no reason to leave a record out. */
@@ -56,10 +55,10 @@ export function readAnswer(path, body) {
     }),
     '/standings': () => list(standingSchema),
     '/scorers': () => list(contract.scorerSchema),
-    '/totals': () => list(totalsSchema),
-    '/packs': () => list(packEntrySchema),
+    '/totals': () => list(contract.totalsSchema),
+    '/packs': () => list(contract.packEntrySchema),
     // Each answer in a pack is checked when it is first shown.
-    '/packs/{id}': () => packSchema.parse(body),
+    '/packs/{id}': () => contract.packSchema.parse(body),
     '/teams': () => list(contract.teamSchema),
     '/teams/{id}': () => ({
       team: contract.teamSchema.parse(body.team),
@@ -87,7 +86,7 @@ const TABLES = {
   },
   scorers: { schema: z.omit(contract.scorerSchema, { rank: true }), inOrder: contract.rankScorers },
   totals: {
-    schema: totalsSchema,
+    schema: contract.totalsSchema,
     inOrder: (rows) => rows.sort((a, b) => contract.byId({ id: a.matchId }, { id: b.matchId })),
   },
 };

@@ -1,6 +1,5 @@
 // Keeps the stream open while the app is in front, and remembers the versions that it has named.
-import { isUnderWay } from '../../contract';
-import { CARRIED_LISTS, patched, versionOf } from '../../contract/patches';
+import { CARRIED_LISTS, isUnderWay, patched, versionOf } from '../../contract';
 import { MINUTE, SECOND } from '../time';
 import { SENT_WHOLE } from './answerOrder';
 import { paths } from './paths';

@@ -66,7 +66,7 @@ test('a matchday that release 1.0.0 stored opens whole on a full phone, and then
 });
 
 test('the cache that release 1.1.0 stored opens whole offline, and none of its articles or images is fetched again', async () => {
-  const phone = JSON.parse(brotliDecompressSync(readFileSync(`${__dirname}/storage-cache-1.1.0.json.br`)));
+  const phone = JSON.parse(brotliDecompressSync(readFileSync(`${__dirname}/fixtures/cache-1.1.0.json.br`)));
   Object.entries(phone.storage).forEach(([key, text]) => storage.items.set(key, text));
   Object.entries(phone.files).forEach(([uri, base64]) => files.byUri.set(uri, Buffer.from(base64, 'base64')));
   setOnline(false);

@@ -1,6 +1,6 @@
 // What the phone holds of each path, wherever it keeps it.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { withTotals } from '../../../contract/packs';
+import { withTotals } from '../../../contract';
 import { idIn, listPathOf, paths, readAnswer } from '../../feed';
 import { selectEntries, selectEntryOf, selectKept } from './documents/documentsSlice';
 import { selectMatch, selectMatches } from './matchesSlice';
@@ -14,8 +14,7 @@ const readPacked = weakMapMemoize((body, path) => {
   }
 });
 
-// Wrapped, so that the contract's schemas are not loaded at launch.
-const withCachedTotals = weakMapMemoize((page, row) => withTotals(page, row));
+const withCachedTotals = weakMapMemoize(withTotals);
 
 /** A pack leaves out the match that a team is playing, and `/totals` counts it. */
 function selectWithTotals(state, page) {

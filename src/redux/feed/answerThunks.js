@@ -4,7 +4,7 @@ import { withPostponement } from '../../pool';
 import { sameJson } from '../../sameJson';
 import { feedTimeReceived } from '../clock';
 import { answerReceived, pagesDropped, requestFailed } from './events';
-import { matchesReceived, selectHeardMatch, selectMatch, selectMatches } from './matchesSlice';
+import { matchesReceived, selectConfirmedMatch, selectMatch, selectMatches } from './matchesSlice';
 import { selectPage } from './pageSlices';
 
 // A tournament never loses all of these, so an empty answer is a fault.
@@ -28,7 +28,7 @@ export const receiveMatches =
   (dispatch, getState, { answerOrder, silences, clock }) => {
     const state = getState();
     const changes = [];
-    const heardIds = [];
+    const confirmedIds = [];
     const removedIds = goneIds.filter((id) => !answerOrder.isOvertaken(matchKey(id), turn));
     let isListAsGiven = removedIds.length === goneIds.length;
 
@@ -43,7 +43,7 @@ export const receiveMatches =
       }
       const silence = silences.since(key, paths.matches);
       if (match !== before || events) changes.push({ before, match, events, silence });
-      if (!selectHeardMatch(state, match.id)) heardIds.push(match.id);
+      if (!selectConfirmedMatch(state, match.id)) confirmedIds.push(match.id);
       answerOrder.markTaken(key, turn);
       silences.confirm(key);
     }
@@ -52,8 +52,8 @@ export const receiveMatches =
     const hasChanged = removedIds.length > 0 || changes.some(({ before, match }) => match !== before);
     const keptTag = hasChanged ? null : state.matches.listTag;
     const newTag = (isListAsGiven && listTag) || keptTag;
-    if (hasChanged || changes.length + heardIds.length > 0 || newTag !== state.matches.listTag)
-      dispatch(matchesReceived({ changes, removedIds, heardIds, listTag: newTag }));
+    if (hasChanged || changes.length + confirmedIds.length > 0 || newTag !== state.matches.listTag)
+      dispatch(matchesReceived({ changes, removedIds, confirmedIds, listTag: newTag }));
   };
 
 /** `page` is `{etag, data}`, or null if the kept one is confirmed. */

@@ -9,7 +9,7 @@ export { selectIsReplay, selectUpdatedAt } from './freshnessSlice';
 export {
   matchesReceived,
   selectHasMatches,
-  selectHeardMatch,
+  selectConfirmedMatch,
   selectMatch,
   selectMatches,
   selectMatchesById,

@@ -1,5 +1,5 @@
-// { ids, entities, listTag, heard }: the matches in kickoff order. `listTag` is the whole list's ETag while
-// they are exactly that list. `heard[id]` is true once the feed has given that match since launch.
+// { ids, entities, listTag, confirmed }: the matches in kickoff order. `listTag` is the whole list's ETag while
+// they are exactly that list. `confirmed[id]` is true once the feed has given that match since launch.
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
 import { byKickoff } from '../../../contract';
 
@@ -7,17 +7,17 @@ const adapter = createEntityAdapter({ sortComparer: byKickoff });
 
 export const matchesSlice = createSlice({
   name: 'matches',
-  initialState: adapter.getInitialState({ listTag: null, heard: {} }),
+  initialState: adapter.getInitialState({ listTag: null, confirmed: {} }),
   reducers: {
     /**
      * Each change is `{before, match, silence}`, with `silence` as in `answerReceived`. From the stream it
      * also has the match's `events`, and `match` is `before` itself if only they or its other details changed.
      */
-    matchesReceived(state, { payload: { changes, removedIds, heardIds, listTag } }) {
+    matchesReceived(state, { payload: { changes, removedIds, confirmedIds, listTag } }) {
       const changed = changes.filter(({ before, match }) => match !== before).map(({ match }) => match);
       if (changed.length > 0) adapter.setMany(state, changed);
       if (removedIds.length > 0) adapter.removeMany(state, removedIds);
-      for (const id of heardIds) state.heard[id] = true;
+      for (const id of confirmedIds) state.confirmed[id] = true;
       state.listTag = listTag;
     },
   },
@@ -45,4 +45,4 @@ export const selectMatches = createSelector(
 export const selectHasMatches = (state) => state.matches.ids.length > 0;
 
 /** The match if the feed has given it since launch, and so is known to be newer than anything stored. */
-export const selectHeardMatch = (state, id) => state.matches.heard[id] && selectMatch(state, id);
+export const selectConfirmedMatch = (state, id) => state.matches.confirmed[id] && selectMatch(state, id);

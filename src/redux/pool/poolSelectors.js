@@ -3,7 +3,7 @@ import { alignedTo, isSettled, isTooLate, lockReason } from '../../pool';
 import { kickoffOf } from '../../time';
 import { selectNow } from '../clock';
 import { createStableSelector } from '../createStableSelector';
-import { selectHeardMatch, selectMatch, selectMatches, selectMatchesById } from '../feed';
+import { selectConfirmedMatch, selectMatch, selectMatches, selectMatchesById } from '../feed';
 import { selectUpcomingMatches } from '../tournament';
 import { selectDrafts } from './draftsSlice';
 import { selectPredictions } from './predictionsSlice';
@@ -43,7 +43,7 @@ export const selectSetAside = (state, matchId) => selectGroupedPredictions(state
 
 /** Why a match is locked, or null while it is open. */
 export function selectLockReason(state, matchId, now = selectNow(state)) {
-  const current = selectHeardMatch(state, matchId);
+  const current = selectConfirmedMatch(state, matchId);
   if (current) return lockReason(current, now);
   // Either stored copy may be the newer one, so until the feed answers, a lock in either holds.
   const copies = [selectMatch(state, matchId), selectMatchCopies(state)[matchId]].filter(Boolean);

@@ -19,7 +19,7 @@ import {
   withPredictionDeleted,
 } from '../../pool';
 import { SECOND } from '../../time';
-import { selectHeardMatch, selectMatch } from '../feed';
+import { selectConfirmedMatch, selectMatch } from '../feed';
 import { noticeRaised } from '../notice';
 import { selectWording } from '../settings';
 import { draftDropped, draftsCleared, selectDraft } from './draftsSlice';
@@ -37,7 +37,7 @@ import { explainingRefusal, storedRecord } from './storedRecord';
 function resettled(entries, state) {
   const copies = matchCopiesOf(entries.filter(({ match }) => match));
   const matchOf = (id) =>
-    selectHeardMatch(state, id) ?? copies[id] ?? selectMatchCopies(state)[id] ?? selectMatch(state, id);
+    selectConfirmedMatch(state, id) ?? copies[id] ?? selectMatchCopies(state)[id] ?? selectMatch(state, id);
   const settled = entries.map((entry) => {
     const match = matchOf(entry.matchId);
     return entry.match && isUpToDate(entry, match) ? entry : settle(entry, match);

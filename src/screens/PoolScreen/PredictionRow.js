@@ -6,7 +6,7 @@ import { isUnderWay } from '../../../contract';
 import { Row, Text, useWording } from '../../components/common';
 import { describeOutcome, MatchLine, PredictionOutcome } from '../../components/pool';
 import { isSetAside, isSettled } from '../../pool';
-import { selectHeardMatch } from '../../redux/feed';
+import { selectConfirmedMatch } from '../../redux/feed';
 import { selectPredictionByKey } from '../../redux/pool';
 import { selectShownMatch } from '../../redux/tournament';
 
@@ -14,7 +14,7 @@ function selectRow(state, key) {
   const prediction = selectPredictionByKey(state, key);
   if (!prediction) return [];
   // The feed's match adds the minute to the prediction's own copy.
-  const isFollowed = !isSettled(prediction) && selectHeardMatch(state, prediction.matchId);
+  const isFollowed = !isSettled(prediction) && selectConfirmedMatch(state, prediction.matchId);
   return [prediction, isFollowed ? selectShownMatch(state, prediction.matchId) : prediction.match];
 }
 
