@@ -7,20 +7,22 @@ import { installed, stored } from './support/waiting.js';
 
 const NOTICE = 'Notifications are off in system settings';
 
-/** As in Chrome on Android. */
-function forbidPageNotifications() {
+/** Makes `new Notification` throw, as in Chrome on Android, and lists what the service worker has shown. */
+function recordNotifications() {
   window.Notification = new Proxy(Notification, {
     construct() {
       throw new TypeError('Illegal constructor');
     },
   });
+  window.notifications = [];
+  const { showNotification } = ServiceWorkerRegistration.prototype;
+  ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+    await showNotification.call(this, title, options);
+    window.notifications.push({ title, body: options.body });
+  };
 }
 
-const notificationsOf = (page) =>
-  page.evaluate(async () => {
-    const shown = await (await navigator.serviceWorker.ready).getNotifications();
-    return shown.map(({ title, body }) => ({ title, body }));
-  });
+const notificationsOf = (page) => page.evaluate(() => window.notifications);
 
 /** The system's tray is out of reach, and only a real tap may raise a window. Gives what the worker asked for. */
 function tapNotification(context) {
@@ -40,7 +42,7 @@ const runClock = (page, feed) => page.clock.install({ time: feed.now() });
 
 async function openAllowingAlerts(page, feed, name, setClock = runClock) {
   await page.context().grantPermissions(['notifications']);
-  await page.addInitScript(forbidPageNotifications);
+  await page.addInitScript(recordNotifications);
   await setClock(page, feed);
   await open(page, name);
 }
