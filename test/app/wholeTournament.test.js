@@ -137,7 +137,7 @@ describe.each([
         for (const place of others) {
           await open(...place);
           await pullToRefresh();
-          await pass(30 * SECOND, 10 * SECOND);
+          await pass(10 * SECOND, 10 * SECOND);
         }
         await leaveApp();
         await returnToApp();
