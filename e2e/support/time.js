@@ -1,4 +1,4 @@
-import { answered, heard } from './waiting.js';
+import { answered, messageReceived } from './waiting.js';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -19,7 +19,7 @@ export async function pass(span, feed, ...pages) {
     const step = Math.min(left, STEP);
     await feed.moveTo(feed.now() + step);
     // A jump ahead of the stream's message would look like silence.
-    await Promise.all(pages.map((page) => heard(page, feed.now()).then(() => answered(page))));
+    await Promise.all(pages.map((page) => messageReceived(page, feed.now()).then(() => answered(page))));
     await Promise.all(pages.map((page) => page.clock.fastForward(step).then(() => answered(page))));
   }
 }

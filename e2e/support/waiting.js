@@ -46,7 +46,7 @@ function countRequestsUnderWay() {
   };
 }
 
-/** Lets `answered` and `heard` work in this context's pages. */
+/** Lets `answered` and `messageReceived` work in this context's pages. */
 export const watchRequests = (context) => context.addInitScript(countRequestsUnderWay);
 
 /** Waits until every request has its answer and none has led to another. It works with the clock stopped. */
@@ -59,7 +59,7 @@ export const answered = (page) =>
   });
 
 /** Waits until the stream, if one is open, has given this as the feed's time. It works with the clock stopped. */
-export const heard = (page, feedTime) =>
+export const messageReceived = (page, feedTime) =>
   page.evaluate(async (wanted) => {
     while ([...window.streamTimes.values()].some((time) => time !== wanted))
       await scheduler.postTask(() => {}, { priority: 'background', delay: 4 });

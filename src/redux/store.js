@@ -2,7 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { appLeft } from './device';
 import { persisted } from './storage';
-import { gathered } from './subjects';
+import { fromFeatures } from './features';
 
 /** Opens the store with what is on the phone. It asks nothing of the network until `start`. */
 export async function openStore() {
@@ -11,17 +11,17 @@ export async function openStore() {
   const dispatch = (action) => store.dispatch(action);
   const getState = () => store.getState();
   const services = { ended };
-  for (const create of gathered('createServices'))
+  for (const create of fromFeatures('createServices'))
     Object.assign(services, create({ ...services, dispatch, getState }));
 
   const listening = createListenerMiddleware({ extra: services });
-  gathered('listeners').forEach((listener) => listening.startListening(listener));
+  fromFeatures('listeners').forEach((listener) => listening.startListening(listener));
   listening.startListening({ actionCreator: appLeft, effect: () => persistor.flush() });
 
   const store = configureStore({
     reducer: Object.fromEntries([
-      ...gathered('slices').map((slice) => [slice.name, slice.reducer]),
-      ...gathered('stored').map((stored) => [stored.slice.name, persisted(stored, dispatch)]),
+      ...fromFeatures('slices').map((slice) => [slice.name, slice.reducer]),
+      ...fromFeatures('stored').map((stored) => [stored.slice.name, persisted(stored, dispatch)]),
     ]),
     devTools: false,
     // Both checks walk the whole cache on every action.
@@ -36,16 +36,16 @@ export async function openStore() {
   const persistor = await new Promise((resolve) => {
     const opening = persistStore(store, null, () => resolve(opening));
   });
-  await Promise.all(gathered('open').map((open) => dispatch(open())));
+  await Promise.all(fromFeatures('open').map((open) => dispatch(open())));
 
   const stops = [];
-  const start = () => gathered('watchers').forEach((watch) => stops.push(watch(store, services)));
+  const start = () => fromFeatures('watchers').forEach((watch) => stops.push(watch(store, services)));
 
   /** Finishes the writes under way, after which this store never writes or asks for anything again. */
   async function close() {
     stops.splice(0).forEach((stop) => stop?.());
     lifetime.abort();
-    const closing = gathered('close').map((closeSubject) => closeSubject(services, dispatch));
+    const closing = fromFeatures('close').map((closeFeature) => closeFeature(services, dispatch));
     const flushed = persistor.flush();
     persistor.pause();
     await Promise.all([flushed, ...closing]);

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useLaunch } from '../../redux/StoreProvider';
-import { gathered } from '../../redux/subjects';
+import { fromFeatures } from '../../redux/features';
 
 async function wipePhone() {
-  const wipes = [() => AsyncStorage.clear(), ...gathered('erase')];
+  const wipes = [() => AsyncStorage.clear(), ...fromFeatures('erase')];
   const results = await Promise.allSettled(wipes.map(async (wipe) => wipe()));
   return results.every(({ status }) => status === 'fulfilled') ? 'privacy.erased' : 'privacy.eraseFailed';
 }

@@ -7,4 +7,4 @@ export {
 } from './alertThunks';
 export { goalSeenWithoutAlert } from './announcements';
 export { selectCurrentArticleId, selectStoryKey } from './renamedArticles';
-export { alertsSubject } from './subject';
+export { alertsFeature } from './feature';

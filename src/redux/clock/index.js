@@ -1,2 +1,2 @@
 export { clockTicked, feedTimeReceived, selectNow, selectSureTime, tickClock } from './clockSlice';
-export { clockSubject } from './subject';
+export { clockFeature } from './feature';

@@ -1,2 +1,2 @@
 export { appLeft, appShown, deviceChanged, selectPermission } from './deviceSlice';
-export { deviceSubject, isInForeground } from './subject';
+export { deviceFeature, isInForeground } from './feature';

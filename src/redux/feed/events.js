@@ -1,4 +1,4 @@
-// Events that several slices and subjects answer.
+// Events that several slices and features answer.
 import { createAction } from '@reduxjs/toolkit';
 
 /**

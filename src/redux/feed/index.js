@@ -3,7 +3,7 @@ export { selectAnswer, selectStoredCounts, selectTeam, selectTeamsById } from '.
 export { loadPath } from './answerThunks';
 export { selectUnreadFile } from './documents/documentsSlice';
 export { findDocuments, openDocument } from './documents/documentThunks';
-export { documentsSubject } from './documents/subject';
+export { documentsFeature } from './documents/feature';
 export { answerReceived, confirmsList } from './events';
 export { selectIsReplay, selectUpdatedAt } from './freshnessSlice';
 export {
@@ -15,4 +15,4 @@ export {
   selectMatchesById,
 } from './matchesSlice';
 export { refreshByHand, watchPath } from './refreshThunks';
-export { feedSubject } from './subject';
+export { feedFeature } from './feature';

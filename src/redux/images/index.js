@@ -52,7 +52,7 @@ export const getImageSupply =
   (dispatch, getState, { images }) =>
     images[kind];
 
-export const imagesSubject = {
+export const imagesFeature = {
   createServices,
   listeners: [
     { predicate: confirmsList(paths.teams), effect: (action, { extra }) => extra.images.crests.restart() },

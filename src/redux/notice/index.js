@@ -1,2 +1,2 @@
 export { noticeDismissed, noticeRaised, selectNotice } from './noticeSlice';
-export { noticeSubject } from './subject';
+export { noticeFeature } from './feature';

@@ -30,4 +30,4 @@ export {
   saveDrafts,
   startPredictionsAfresh,
 } from './predictionThunks';
-export { poolSubject } from './subject';
+export { poolFeature } from './feature';

@@ -7,4 +7,4 @@ export {
   settingsChanged,
   THEMES,
 } from './settingsSlice';
-export { settingsSubject } from './subject';
+export { settingsFeature } from './feature';

@@ -3,7 +3,7 @@ import { createClock } from '../../clock';
 import { appLeft, appShown } from '../device';
 import { clockSlice, tickClock } from './clockSlice';
 
-export const clockSubject = {
+export const clockFeature = {
   stored: [
     {
       slice: clockSlice,

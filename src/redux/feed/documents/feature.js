@@ -88,7 +88,7 @@ async function followList(kind, action, listening) {
   extra.documents[kind].backfill.restart();
 }
 
-export const documentsSubject = {
+export const documentsFeature = {
   slices: [documentsSlice],
   createServices: (context) => ({
     documents: {

@@ -46,7 +46,7 @@ async function checkPermissionOnShow(action, { dispatch, getState, delay }) {
   dispatch(checkPermission());
 }
 
-export const alertsSubject = {
+export const alertsFeature = {
   createServices: ({ ended }) => ({
     push: createLocalPushGateway(),
     matchAlerts: createMatchAlerts(),

@@ -8,7 +8,7 @@ import { familySlice } from './familySlice';
 import { predictionsSlice } from './predictionsSlice';
 import { loadPredictions, settlePredictions } from './predictionThunks';
 
-export const poolSubject = {
+export const poolFeature = {
   slices: [predictionsSlice, familySlice],
   stored: [storedDrafts],
   createServices: ({ ended }) => ({ predictionWrites: createQueue(ended) }),

@@ -6,4 +6,4 @@ import { storedSettings } from './settingsSlice';
 const followLanguage = (store) =>
   observe(store, [selectLanguage], (language) => i18n.changeLanguage(language));
 
-export const settingsSubject = { stored: [storedSettings], watchers: [followLanguage] };
+export const settingsFeature = { stored: [storedSettings], watchers: [followLanguage] };

@@ -54,7 +54,7 @@ function followConnection({ payload: { isOnline } }, { extra }) {
   if (isOnline && isInForeground()) start(extra);
 }
 
-export const feedSubject = {
+export const feedFeature = {
   stored: [storedMatches, storedFreshness, ...storedPages],
   createServices,
   listeners: [

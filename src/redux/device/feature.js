@@ -29,7 +29,7 @@ function tidyAtLaunch() {
   keepAppForOffline();
 }
 
-export const deviceSubject = {
+export const deviceFeature = {
   slices: [deviceSlice],
   watchers: [tidyAtLaunch, followConnection, followForeground],
   erase: removeCachedFiles,

@@ -1,0 +1,3 @@
+import { noticeSlice } from './noticeSlice';
+
+export const noticeFeature = { slices: [noticeSlice] };
