@@ -4,7 +4,7 @@ import { Heading, useWording } from '../components/common';
 import { FeedList, Screen } from '../components/feed';
 import { AbsenceRow } from '../components/football';
 import { paths } from '../feed';
-import { selectAbsences } from '../redux/tournament';
+import { selectAbsences } from '../redux';
 
 function itemsByTeam(absences, { team, byTeamName }) {
   const teamIds = [...new Set(absences.map(({ teamId }) => teamId))];

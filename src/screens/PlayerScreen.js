@@ -3,7 +3,7 @@ import { Heading, MessageCard, Note, useWording } from '../components/common';
 import { Awaiting, FeedPage, Screen, useAnswer } from '../components/feed';
 import { AbsenceRow, AbsencesProblem, FigureTiles, Profile } from '../components/football';
 import { paths } from '../feed';
-import { selectAbsence, selectPlayerFigures } from '../redux/tournament';
+import { selectAbsence, selectPlayerFigures } from '../redux';
 
 const FIGURES = ['goals', 'assists', 'minutes', 'matchesPlayed', 'yellow', 'red'];
 

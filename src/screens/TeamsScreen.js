@@ -5,7 +5,7 @@ import { Row, RowText, Text, useWording } from '../components/common';
 import { Screen } from '../components/feed';
 import { Crest, Star, TeamList } from '../components/football';
 import { paths } from '../feed';
-import { selectSettings } from '../redux/settings';
+import { selectSettings } from '../redux';
 
 const TeamRow = memo(function TeamRow({ team: { id, group } }) {
   const navigation = useNavigation();

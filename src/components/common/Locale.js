@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import { useSelector } from 'react-redux';
-import { selectCalendar, selectWording } from '../../redux/settings';
+import { selectCalendar, selectWording } from '../../redux';
 
 export const WordingContext = createContext(null);
 export const CalendarContext = createContext(null);

@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { noticeRaised } from '../../redux/notice';
+import { noticeRaised } from '../../redux';
 
 /**
  * Takes the promise of a share, and tells the fan if it failed or went to the clipboard. Resolves to whether the

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectToday } from '../../redux/settings';
+import { selectToday } from '../../redux';
 import { useCalendar } from './useCalendar';
 
 /** Words an instant as its time, with its date unless that is today. */

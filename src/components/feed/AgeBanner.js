@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectCurrentAt, selectIsAwaitingNewer, selectProblem } from '../../redux/feed';
+import { selectCurrentAt, selectIsAwaitingNewer, selectProblem } from '../../redux';
 import { GUTTER, themedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectProblem, selectUnreadFile } from '../../redux/feed';
+import { selectProblem, selectUnreadFile } from '../../redux';
 import { useRoles } from '../../theme';
 import { Button } from '../common/Button';
 import { MessageCard } from '../common/MessageCard';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isWebLink, openWebLink } from '../../device';
-import { selectPublisher } from '../../redux/news';
+import { selectPublisher } from '../../redux';
 import { Heading } from '../common/Heading';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { selectIsReplay } from '../../redux/feed';
+import { selectIsReplay } from '../../redux';
 import { GUTTER, themedStyles } from '../../theme';
 import { AgeBanner } from './AgeBanner';
 import { BarAction } from '../common/BarAction';

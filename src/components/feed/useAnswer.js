@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { openDocument, selectAnswer, selectUnreadFile } from '../../redux/feed';
+import { openDocument, selectAnswer, selectUnreadFile } from '../../redux';
 
 /** The last good answer to a path, if one is given. What is kept in a file comes a moment later. */
 export function useAnswer(path) {

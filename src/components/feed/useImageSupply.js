@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { getImageSupply } from '../../redux/images';
+import { getImageSupply } from '../../redux';
 
 export function useImageSupply(kind) {
   const dispatch = useDispatch();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { refreshByHand } from '../../redux/feed';
+import { refreshByHand } from '../../redux';
 
 /** `path` may be a list of paths. */
 export function useRefresh(path) {

@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { findDocuments, selectStoredCounts } from '../../redux/feed';
+import { findDocuments, selectStoredCounts } from '../../redux';
 import { useImageSupply } from './useImageSupply';
 
 function useImageCount(kind) {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { watchPath } from '../../redux/feed';
+import { watchPath } from '../../redux';
 
 /** Says which paths this screen shows while in front. That makes a request only for what no other will bring. */
 export function useWatched(path = []) {

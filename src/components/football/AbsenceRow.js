@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { hasTeam } from '../../../contract';
-import { selectMatch } from '../../redux/feed';
+import { selectMatch } from '../../redux';
 import { Crest } from './Crest';
 import { Row } from '../common/Row';
 import { RowText } from '../common/RowText';

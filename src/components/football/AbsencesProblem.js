@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { paths } from '../../feed';
-import { selectProblem, selectUpdatedAt } from '../../redux/feed';
+import { selectProblem, selectUpdatedAt } from '../../redux';
 import { Caveat } from '../common/Caveat';
 import { useWhen } from '../common/useWhen';
 import { useWording } from '../common/useWording';

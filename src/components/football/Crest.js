@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectTeam } from '../../redux/feed';
+import { selectTeam } from '../../redux';
 import { themedStyles } from '../../theme';
 import { Text } from '../common/Text';
 import { useWording } from '../common/useWording';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectToday } from '../../redux/settings';
+import { selectToday } from '../../redux';
 import { Heading } from '../common/Heading';
 import { useCalendar } from '../common/useCalendar';
 import { useWording } from '../common/useWording';

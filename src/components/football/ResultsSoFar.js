@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { otherSide, scoreText, sideOf, SIDES } from '../../../contract';
 import { penaltiesText } from '../../i18n';
-import { selectResultsOf } from '../../redux/tournament';
+import { selectResultsOf } from '../../redux';
 import { GUTTER, themedStyles, useTextScale } from '../../theme';
 import { Crest } from './Crest';
 import { Heading } from '../common/Heading';

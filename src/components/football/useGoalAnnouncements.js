@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { addListener } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { goalSeenWithoutAlert } from '../../redux/alerts';
+import { goalSeenWithoutAlert } from '../../redux';
 import { announce } from './announce';
 
 /**

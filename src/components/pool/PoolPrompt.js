@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectPredictionCount, selectTally, selectUnpredictedSoonCount } from '../../redux/pool';
-import { ME, selectOtherPlayerCount, selectRanking } from '../../redux/pool/family';
+import {
+  ME,
+  selectOtherPlayerCount,
+  selectPredictionCount,
+  selectRanking,
+  selectTally,
+  selectUnpredictedSoonCount,
+} from '../../redux';
 import { themedStyles } from '../../theme';
 import { SECOND } from '../../time';
 import { Icon } from '../common/Icon';

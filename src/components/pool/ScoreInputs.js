@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { scoreText, stateOf } from '../../../contract';
 import { pickLine } from '../../i18n/poolWording';
 import { MAX_GOALS } from '../../pool';
-import { enterScore, selectSetAside, stepDraft } from '../../redux/pool';
+import { enterScore, selectSetAside, stepDraft } from '../../redux';
 import { TARGET, themedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';

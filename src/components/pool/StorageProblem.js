@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { loadPredictions, selectPredictionsProblem, startPredictionsAfresh } from '../../redux/pool';
+import { loadPredictions, selectPredictionsProblem, startPredictionsAfresh } from '../../redux';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { MessageCard } from '../common/MessageCard';

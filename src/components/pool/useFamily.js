@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { loadFamily, ME, selectIsFamilyLoaded, selectPlayerName } from '../../redux/pool/family';
+import { loadFamily, ME, selectIsFamilyLoaded, selectPlayerName } from '../../redux';
 import { useWording } from '../common/useWording';
 
 /** Reads the stored family pool the first time that a screen needs it. Gives whether that is done. */

@@ -1,7 +1,7 @@
 import { shallowEqual, useSelector } from 'react-redux';
 import { pickScore } from '../../i18n/poolWording';
 import { isSettled } from '../../pool';
-import { selectPrediction, selectSetAside } from '../../redux/pool';
+import { selectPrediction, selectSetAside } from '../../redux';
 import { useWording } from '../common/useWording';
 
 function tagFor(prediction, t) {

@@ -7,7 +7,7 @@ import { Platform, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { useSystemScheme } from '../../device';
-import { selectLanguage, selectSettings } from '../../redux/settings';
+import { selectLanguage, selectSettings } from '../../redux';
 import { FontScaleContext, ThemeContext, themes } from '../../theme';
 import { Icon } from '../common/Icon';
 import { useSplashUntilFonts } from './useSplashUntilFonts';

@@ -2,8 +2,7 @@ import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
-import { noticeDismissed } from '../../redux/notice';
-import { restorePrediction } from '../../redux/pool';
+import { noticeDismissed, restorePrediction } from '../../redux';
 import { SECOND } from '../../time';
 import { useWording } from '../common/useWording';
 

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectNotice } from '../../redux/notice';
+import { selectNotice } from '../../redux';
 import { Notice } from './Notice';
 
 /** The app's one snackbar. Paper's modules for it run only once there is something to say. */

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useLaunch } from '../../redux/StoreProvider';
-import { fromFeatures } from '../../redux/features';
+import { fromFeatures, useLaunch } from '../../redux';
 
 async function wipePhone() {
   const wipes = [() => AsyncStorage.clear(), ...fromFeatures('erase')];

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { clearCache } from '../../redux/storage';
+import { clearCache } from '../../redux';
 import { MINUTE } from '../../time';
 
 // A second failure this soon is not the cache's doing, and clearing it again would only cost data.

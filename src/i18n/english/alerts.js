@@ -31,7 +31,6 @@ export const alerts = {
     whileOpen:
       'These alerts arrive only while the app is open. Favourite teams and matches with the bell on always give goal and result alerts.',
     noFavourites: 'No favourites',
-    noTeams: 'The teams are not out yet',
     remindPredictions: 'Remind me to predict',
     remindHint: 'About an hour before a kickoff with no prediction',
     clear: 'Clear my predictions',

@@ -31,7 +31,6 @@ export const alerts = {
     whileOpen:
       'Estas alertas solo llegan con la app abierta. Tus favoritas y los partidos con la campana activada siempre avisan de goles y resultados.',
     noFavourites: 'Sin favoritas',
-    noTeams: 'Aún no hay selecciones',
     remindPredictions: 'Recordarme pronosticar',
     remindHint: 'Cerca de una hora antes de un partido sin pronóstico',
     clear: 'Borrar mis pronósticos',

@@ -1,6 +1,6 @@
 // Finds an article again after its file, and so its id, has been renamed.
 import { storyKeyOf } from '../../alerts';
-import { selectListedArticles } from '../news';
+import { selectListedArticles } from '../feed';
 
 const findListed = (state, matches) => selectListedArticles(state)?.find(matches);
 

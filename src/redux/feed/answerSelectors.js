@@ -65,3 +65,9 @@ export function selectStoredCounts(state) {
     pages: [...stored].filter((path) => !listPathOf(path)).length,
   };
 }
+
+/** Newest first, and without their bodies on a feed that has `/headlines`. */
+export const selectListedArticles = (state) => selectAnswer(state, paths.articles);
+
+/** The newspaper's `{name, website, contact, sample}`, or undefined if its feed gives none. */
+export const selectPublisher = (state) => selectAnswer(state, paths.publisher);

@@ -1,5 +1,12 @@
 export { selectCurrentAt, selectIsAwaitingNewer, selectProblem } from './ageSelectors';
-export { selectAnswer, selectStoredCounts, selectTeam, selectTeamsById } from './answerSelectors';
+export {
+  selectAnswer,
+  selectListedArticles,
+  selectPublisher,
+  selectStoredCounts,
+  selectTeam,
+  selectTeamsById,
+} from './answerSelectors';
 export { loadPath } from './answerThunks';
 export { selectUnreadFile } from './documents/documentsSlice';
 export { findDocuments, openDocument } from './documents/documentThunks';

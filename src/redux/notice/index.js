@@ -1,2 +1,1 @@
-export { noticeDismissed, noticeRaised, selectNotice } from './noticeSlice';
-export { noticeFeature } from './feature';
+export { noticeDismissed, noticeFeature, noticeRaised, selectNotice } from './noticeSlice';

@@ -1,7 +1,7 @@
 // null, or { id, key, values, undo }: the snackbar's message as a catalogue key. `undo` is a deleted prediction.
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 
-export const noticeSlice = createSlice({
+const noticeSlice = createSlice({
   name: 'notice',
   initialState: null,
   reducers: {
@@ -14,5 +14,7 @@ export const noticeSlice = createSlice({
 });
 
 export const { noticeRaised, noticeDismissed } = noticeSlice.actions;
+
+export const noticeFeature = { slices: [noticeSlice] };
 
 export const selectNotice = (state) => state.notice;

@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useAnswer } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectProblem, selectUnreadFile } from '../../redux/feed';
-import { selectListedArticles } from '../../redux/news';
+import { selectListedArticles, selectProblem, selectUnreadFile } from '../../redux';
 
 /**
  * An article, its `markdown` once the phone has that, and the `path` that they come from. Until a correction

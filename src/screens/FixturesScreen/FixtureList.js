@@ -4,9 +4,13 @@ import { useWording } from '../../components/common';
 import { FeedList } from '../../components/feed';
 import { DayHeading, itemsByDay, layoutsOf, MatchRow, matchRowHeight } from '../../components/football';
 import { paths } from '../../feed';
-import { createStableSelector } from '../../redux/createStableSelector';
-import { selectMatches, selectTeamsById } from '../../redux/feed';
-import { selectCalendar, selectToday } from '../../redux/settings';
+import {
+  createStableSelector,
+  selectCalendar,
+  selectMatches,
+  selectTeamsById,
+  selectToday,
+} from '../../redux';
 import { TARGET, useTextScale } from '../../theme';
 import { fitsFilters } from './filters';
 

@@ -2,7 +2,7 @@ import { useCallback, useReducer } from 'react';
 import { useSelector } from 'react-redux';
 import { Awaiting, Screen } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectHasMatches } from '../../redux/feed';
+import { selectHasMatches } from '../../redux';
 import { FilterChips } from './FilterChips';
 import { FixtureList } from './FixtureList';
 

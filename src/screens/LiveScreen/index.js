@@ -4,7 +4,7 @@ import { FeedList, Screen } from '../../components/feed';
 import { MatchRow, useGoalAnnouncements } from '../../components/football';
 import { PoolPrompt } from '../../components/pool';
 import { paths } from '../../feed';
-import { selectPublisher } from '../../redux/news';
+import { selectPublisher } from '../../redux';
 import { Champions } from './Champions';
 import { selectLiveItems } from './liveItems';
 

@@ -1,15 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasTeam, isUnderWay, winningSide } from '../../../contract';
-import { createStableSelector } from '../../redux/createStableSelector';
-import { selectMatches } from '../../redux/feed';
-import { selectCalendar, selectSettings, selectToday } from '../../redux/settings';
 import {
+  createStableSelector,
   isAhead,
+  selectCalendar,
+  selectMatches,
   selectMinute,
   selectScoresAge,
+  selectSettings,
+  selectToday,
   selectUpcomingMatches,
   shownMatch,
-} from '../../redux/tournament';
+} from '../../redux';
 import { DAY, HOUR } from '../../time';
 
 const SECTIONS = [

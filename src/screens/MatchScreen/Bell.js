@@ -1,7 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { BarAction, useWording } from '../../components/common';
-import { changeAlerts } from '../../redux/alerts';
-import { followToggled, selectSettings } from '../../redux/settings';
+import { changeAlerts, followToggled, selectSettings } from '../../redux';
 
 export function Bell({ id }) {
   const dispatch = useDispatch();

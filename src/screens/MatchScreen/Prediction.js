@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Button, Icon, Row, useWording } from '../../components/common';
 import { describeOutcome, PredictionOutcome } from '../../components/pool';
 import { isTooLate } from '../../pool';
-import { selectLockReason, selectPrediction, selectSetAside } from '../../redux/pool';
+import { selectLockReason, selectPrediction, selectSetAside } from '../../redux';
 import { GUTTER } from '../../theme';
 
 export function Prediction({ id }) {

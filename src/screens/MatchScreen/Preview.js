@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { Heading, Note, useWording } from '../../components/common';
 import { AbsenceRow, AbsencesProblem, ResultsSoFar } from '../../components/football';
-import { selectAbsencesFrom } from '../../redux/tournament';
+import { selectAbsencesFrom } from '../../redux';
 
 /** Before kickoff: each side's results and absences, from what the phone already has. */
 export function Preview({ match }) {

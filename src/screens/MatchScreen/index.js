@@ -4,7 +4,7 @@ import { useWording } from '../../components/common';
 import { Awaiting, FeedPage, Screen } from '../../components/feed';
 import { useGoalAnnouncements } from '../../components/football';
 import { paths } from '../../feed';
-import { selectShownMatch } from '../../redux/tournament';
+import { selectShownMatch } from '../../redux';
 import { Bell } from './Bell';
 import { MatchHeader } from './MatchHeader';
 import { Parts } from './Parts';

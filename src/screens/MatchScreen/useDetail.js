@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useAnswer, useWatched } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectMatch } from '../../redux/feed';
+import { selectMatch } from '../../redux';
 
 const COMPARED_FIELDS = [
   'status',

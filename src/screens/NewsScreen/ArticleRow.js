@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Row, Text, useWording } from '../../components/common';
 import { Picture } from '../../components/feed';
-import { selectNow } from '../../redux/clock';
+import { selectNow } from '../../redux';
 import { useTextScale } from '../../theme';
 
 export const ArticleRow = memo(function ArticleRow({ article }) {

@@ -6,18 +6,18 @@ import { Crest, Scoreline } from '../../components/football';
 import { MatchPicks, PredictionOutcome, ScoreInputs, useFamily } from '../../components/pool';
 import { pickLine } from '../../i18n/poolWording';
 import { isTooLate } from '../../pool';
-import { selectNow } from '../../redux/clock';
 import {
   deletePrediction,
   draftDropped,
   saveDrafts,
   selectDraft,
   selectLockReason,
+  selectNow,
+  selectOtherPlayerCount,
   selectPrediction,
   selectSetAside,
-} from '../../redux/pool';
-import { selectOtherPlayerCount } from '../../redux/pool/family';
-import { selectShownMatch } from '../../redux/tournament';
+  selectShownMatch,
+} from '../../redux';
 import { GUTTER } from '../../theme';
 import { kickoffOf } from '../../time';
 

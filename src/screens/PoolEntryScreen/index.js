@@ -5,8 +5,7 @@ import { ResultsSoFar } from '../../components/football';
 import { PoolRulesAction, PredictionsProblem } from '../../components/pool';
 import { paths } from '../../feed';
 import { isTooLate } from '../../pool';
-import { selectHasMatches } from '../../redux/feed';
-import { selectLockReason, selectPoolMatch } from '../../redux/pool';
+import { selectHasMatches, selectLockReason, selectPoolMatch } from '../../redux';
 import { Entry } from './Entry';
 
 export function PoolEntryScreen({ route: { params } }) {

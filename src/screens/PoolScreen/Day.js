@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Text, useCalendar, useWording } from '../../components/common';
-import { selectToday } from '../../redux/settings';
+import { selectToday } from '../../redux';
 import { GUTTER } from '../../theme';
 
 export const DAY_HEIGHT = 32;

@@ -5,8 +5,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { Icon, Tappable, Text, useCalendar, useWording } from '../../components/common';
 import { MatchLine, matchLineHeight, ScoreInputs } from '../../components/pool';
 import { pickScore } from '../../i18n/poolWording';
-import { selectMatch } from '../../redux/feed';
-import { draftDropped, selectDraft, selectPrediction } from '../../redux/pool';
+import { draftDropped, selectDraft, selectMatch, selectPrediction } from '../../redux';
 import { GUTTER, TARGET, themedStyles, useTextScale } from '../../theme';
 
 const TONES = { empty: 'muted', unsaved: 'warningText', saved: 'accentText' };

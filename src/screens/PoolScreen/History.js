@@ -5,9 +5,12 @@ import { FeedList } from '../../components/feed';
 import { itemsByDay } from '../../components/football';
 import { paths } from '../../feed';
 import { isSettled, pickKey } from '../../pool';
-import { createStableSelector } from '../../redux/createStableSelector';
-import { selectClosedPredictions, selectPredictions } from '../../redux/pool';
-import { selectCalendar } from '../../redux/settings';
+import {
+  createStableSelector,
+  selectCalendar,
+  selectClosedPredictions,
+  selectPredictions,
+} from '../../redux';
 import { Day } from './Day';
 import { PredictionRow } from './PredictionRow';
 import { Totals } from './Totals';

@@ -2,8 +2,7 @@ import { useSelector } from 'react-redux';
 import { Button, MessageCard, useWording } from '../../components/common';
 import { Awaiting } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectHasMatches } from '../../redux/feed';
-import { selectIsPoolOver, selectPredictionCount, selectTally } from '../../redux/pool';
+import { selectHasMatches, selectIsPoolOver, selectPredictionCount, selectTally } from '../../redux';
 import { useShareScore } from './usePoolShare';
 
 /** Stands in for the open matches: before the fixtures arrive, between rounds, and after the final. */

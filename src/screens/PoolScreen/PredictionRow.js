@@ -6,9 +6,7 @@ import { isUnderWay } from '../../../contract';
 import { Row, Text, useWording } from '../../components/common';
 import { describeOutcome, MatchLine, PredictionOutcome } from '../../components/pool';
 import { isSetAside, isSettled } from '../../pool';
-import { selectConfirmedMatch } from '../../redux/feed';
-import { selectPredictionByKey } from '../../redux/pool';
-import { selectShownMatch } from '../../redux/tournament';
+import { selectConfirmedMatch, selectPredictionByKey, selectShownMatch } from '../../redux';
 
 function selectRow(state, key) {
   const prediction = selectPredictionByKey(state, key);

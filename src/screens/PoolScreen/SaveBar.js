@@ -3,19 +3,19 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, Text, useWording } from '../../components/common';
 import { useFamily } from '../../components/pool';
 import { pickLine } from '../../i18n/poolWording';
-import { selectNow } from '../../redux/clock';
 import {
   saveDrafts,
   selectDraft,
   selectIsPoolOver,
   selectNextLock,
+  selectNow,
   selectOpenIds,
   selectPredictionCount,
   selectPredictionsProblem,
   selectUnpredictedCount,
   selectUnsavedIds,
-} from '../../redux/pool';
-import { selectUnsentCount } from '../../redux/pool/family';
+  selectUnsentCount,
+} from '../../redux';
 import { GUTTER, TARGET, themedStyles } from '../../theme';
 
 const selectIsFirst = (state) =>

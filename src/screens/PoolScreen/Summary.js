@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Dialog, Icon, Tappable, Text, useCalendar, useWhen, useWording } from '../../components/common';
 import { useAnswer } from '../../components/feed';
 import { paths } from '../../feed';
-import { selectTally } from '../../redux/pool';
+import { selectTally } from '../../redux';
 import { GUTTER, TARGET, themedStyles } from '../../theme';
 
 function JackpotDetails({ jackpot, amount, updated, onClose }) {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Disclosure, FactRow, IconButton, Text, useWording } from '../../components/common';
 import { roundTitle } from '../../i18n/poolWording';
-import { selectTally } from '../../redux/pool';
+import { selectTally } from '../../redux';
 import { GUTTER, themedStyles } from '../../theme';
 import { useShareScore } from './usePoolShare';
 

@@ -1,8 +1,7 @@
 import { useStore } from 'react-redux';
 import { useShare, useWording } from '../../components/common';
 import { shareText } from '../../device';
-import { selectPublisher } from '../../redux/news';
-import { selectTally } from '../../redux/pool';
+import { selectPublisher, selectTally } from '../../redux';
 
 /**
  * Gives `share(lines, ...after)`, which signs the lines with the app's name and the newspaper's, and resolves to

@@ -6,9 +6,14 @@ import { Text, useWording } from '../../components/common';
 import { useStoredCounts } from '../../components/feed';
 import { useFamily } from '../../components/pool';
 import { countTemporaryFiles } from '../../device';
-import { selectDrafts, selectPredictionCount } from '../../redux/pool';
-import { selectMyId, selectMyName, selectOtherPlayerCount } from '../../redux/pool/family';
-import { selectSettings } from '../../redux/settings';
+import {
+  selectDrafts,
+  selectMyId,
+  selectMyName,
+  selectOtherPlayerCount,
+  selectPredictionCount,
+  selectSettings,
+} from '../../redux';
 import { GUTTER, themedStyles } from '../../theme';
 
 const NOTHING = '–';

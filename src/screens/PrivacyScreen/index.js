@@ -16,7 +16,7 @@ import {
 import { PublisherRows, Screen } from '../../components/feed';
 import { usePrivacy } from '../../components/shell';
 import { openInBrowser } from '../../device';
-import { selectLanguage } from '../../redux/settings';
+import { selectLanguage } from '../../redux';
 import { RequestLog } from './RequestLog';
 import { StoredData } from './StoredData';
 

@@ -4,8 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Chip, Dialog, Text, useWording } from '../../components/common';
 import { MessageReport } from '../../components/pool';
 import { IMPORT_ACTIONS } from '../../pool/backup';
-import { importAsOwn } from '../../redux/pool/backup';
-import { addMessages, selectMyName } from '../../redux/pool/family';
+import { addMessages, importAsOwn, selectMyName } from '../../redux';
 
 /** What importing a backup as the fan's own will do, under a warning if it seems to be someone else's. */
 function OwnImport({ preview: { backup, own, seemsOwn } }) {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Dialog, MenuRow, useWording } from '../../components/common';
-import { clearPredictions } from '../../redux/pool';
-import { exportPredictions, previewImport } from '../../redux/pool/backup';
+import { clearPredictions, exportPredictions, previewImport } from '../../redux';
 import { ImportDialog } from './ImportDialog';
 
 export function PredictionRows() {

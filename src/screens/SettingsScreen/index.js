@@ -2,8 +2,14 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Heading, Icon, MenuRow, MessageCard, Note, Page, useWording } from '../../components/common';
 import { Screen } from '../../components/feed';
-import { checkPermission, openNotificationSettings, selectAreNotificationsBlocked } from '../../redux/alerts';
-import { LANGUAGES, selectSettings, THEMES } from '../../redux/settings';
+import {
+  checkPermission,
+  LANGUAGES,
+  openNotificationSettings,
+  selectAreNotificationsBlocked,
+  selectSettings,
+  THEMES,
+} from '../../redux';
 import { PredictionRows } from './PredictionRows';
 import { AlertRow, ChoiceRow } from './rows';
 

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { Dialog, Icon, MenuRow, Row, RowText, useWording } from '../../components/common';
-import { changeAlerts } from '../../redux/alerts';
-import { selectSettings, settingsChanged } from '../../redux/settings';
+import { changeAlerts, selectSettings, settingsChanged } from '../../redux';
 
 /** A setting with a few values, chosen in a dialog. Their names are under `settings.<setting>s`. */
 export function ChoiceRow({ icon, setting, values }) {

@@ -5,7 +5,7 @@ import { Disclosure, Note, useWording } from '../../components/common';
 import { FeedList } from '../../components/feed';
 import { layoutsOf, Legend, StandingsCard, standingsCardHeight } from '../../components/football';
 import { paths } from '../../feed';
-import { selectTables } from '../../redux/tournament';
+import { selectTables } from '../../redux';
 import { GUTTER, useTextScale } from '../../theme';
 
 const renderCard = ({ item }) => <StandingsCard table={item} />;

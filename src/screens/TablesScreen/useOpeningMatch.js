@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { paths } from '../../feed';
-import { selectUpdatedAt } from '../../redux/feed';
-import { selectCurrentMatch } from '../../redux/tournament';
+import { selectCurrentMatch, selectUpdatedAt } from '../../redux';
 import { MINUTE } from '../../time';
 
 const MINUTES_BETWEEN_VISITS = 10;

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Tappable, Text, useWording } from '../../components/common';
-import { changeAlerts } from '../../redux/alerts';
-import { favouriteToggled, selectSettings } from '../../redux/settings';
+import { changeAlerts, favouriteToggled, selectSettings } from '../../redux';
 import { TARGET } from '../../theme';
 
 // Feather has no filled star, and colour alone must not tell the two apart.

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { POSITIONS } from '../../../contract';
 import { Heading, useWording } from '../../components/common';
 import { AbsencesProblem, PlayerRow } from '../../components/football';
-import { selectAbsences } from '../../redux/tournament';
+import { selectAbsences } from '../../redux';
 
 export function Squad({ squad }) {
   const { t } = useWording();

@@ -5,8 +5,7 @@ import { otherSide, sideOf, SIDES, winningSide } from '../../../contract';
 import { Icon, Row, RowText, useCalendar, useWording } from '../../components/common';
 import { GroupTable, ProvisionalCrest } from '../../components/football';
 import { provisionalTeamId } from '../../i18n';
-import { selectMatches } from '../../redux/feed';
-import { selectMatchesOf, selectTables } from '../../redux/tournament';
+import { selectMatches, selectMatchesOf, selectTables } from '../../redux';
 
 /** How a team's tournament ended, if it ended in the knockout rounds. */
 function knockoutFate(teamId, matches, { t }) {

@@ -3,8 +3,7 @@ import { Heading, Note, useFirstScreenful, useWording } from '../../components/c
 import { Awaiting, FeedPage, Screen, useAnswer } from '../../components/feed';
 import { FigureTiles, MatchRow, Profile } from '../../components/football';
 import { paths } from '../../feed';
-import { selectTeam } from '../../redux/feed';
-import { selectMatchIdsOf, selectTeamFigures } from '../../redux/tournament';
+import { selectMatchIdsOf, selectTeam, selectTeamFigures } from '../../redux';
 import { FavouriteStar } from './FavouriteStar';
 import { Squad } from './Squad';
 import { Standing } from './Standing';

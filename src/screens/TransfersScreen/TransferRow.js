@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Row, RowText, Tag, useCalendar, useWording } from '../../components/common';
 import { Crest } from '../../components/football';
-import { selectTeamIdOfPlayer } from '../../redux/tournament';
+import { selectTeamIdOfPlayer } from '../../redux';
 
 /** A move. It opens the player, if they are in a squad. */
 export function TransferRow({ transfer }) {

@@ -2,8 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Caveat, Dialog, useWording } from '../../../components/common';
-import { saveDrafts, selectUnsavedIds } from '../../../redux/pool';
-import { ME, selectMyName, selectOtherPlayerCount, selectUnsentCount } from '../../../redux/pool/family';
+import {
+  ME,
+  saveDrafts,
+  selectMyName,
+  selectOtherPlayerCount,
+  selectUnsavedIds,
+  selectUnsentCount,
+} from '../../../redux';
 import { GUTTER, useTextScale } from '../../../theme';
 import { NameForm } from './NameForm';
 import { PasteForm } from './PasteForm';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useWording } from '../../../components/common';
 import { cleanName, MAX_NAME_LENGTH } from '../../../pool/family';
-import { chooseName, ME, renamePlayer, selectPlayerName } from '../../../redux/pool/family';
+import { chooseName, ME, renamePlayer, selectPlayerName } from '../../../redux';
 import { Form } from './Form';
 
 /** Names the fan, or renames another player on this phone. */

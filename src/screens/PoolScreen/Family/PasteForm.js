@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useWording } from '../../../components/common';
-import { addMessages, previewPaste } from '../../../redux/pool/family';
+import { addMessages, previewPaste } from '../../../redux';
 import { Form } from './Form';
 import { PastePreview } from './PastePreview';
 

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Dialog, Icon, Tappable, Text, useWhen, useWording } from '../../../components/common';
 import { MessageReport } from '../../../components/pool';
 import { MAX_PLAYERS } from '../../../pool/family';
-import { selectPlayerName } from '../../../redux/pool/family';
+import { selectPlayerName } from '../../../redux';
 import { TARGET } from '../../../theme';
 
 // A paste can hold thousands of scraps, and nobody reads that far.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Dialog, Text, useFirstScreenful, useWhen, useWording } from '../../../components/common';
 import { PickRow, usePoolName } from '../../../components/pool';
-import { ME, selectLockedPicks, selectRanking, selectSentAt } from '../../../redux/pool/family';
+import { ME, selectLockedPicks, selectRanking, selectSentAt } from '../../../redux';
 
 /** A player's locked picks and the points for each, with the buttons that rename and remove them. */
 export function PlayerDialog({ id, round, onRename, onRemove, onClose }) {

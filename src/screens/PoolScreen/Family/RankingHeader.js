@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { Chip, Heading, IconButton, useCalendar, useWording } from '../../../components/common';
 import { roundTitle } from '../../../i18n/poolWording';
-import { selectOwnName, selectRanking, selectRounds, selectSentAt } from '../../../redux/pool/family';
+import { selectOwnName, selectRanking, selectRounds, selectSentAt } from '../../../redux';
 import { GUTTER } from '../../../theme';
 import { usePoolShare } from '../usePoolShare';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { Row, Tag, Text, useWhen, useWording } from '../../../components/common';
 import { usePoolName } from '../../../components/pool';
-import { ME, selectRanking, selectSentAt } from '../../../redux/pool/family';
+import { ME, selectRanking, selectSentAt } from '../../../redux';
 import { themedStyles } from '../../../theme';
 
 export const RankingRow = memo(function RankingRow({ place, round, onPress }) {

@@ -4,8 +4,7 @@ import { useSelector } from 'react-redux';
 import { Icon, Row, Text, useCalendar, useWording } from '../../../components/common';
 import { Scoreline } from '../../../components/football';
 import { MatchPicks } from '../../../components/pool';
-import { selectPoolMatch } from '../../../redux/pool';
-import { selectShownMatch } from '../../../redux/tournament';
+import { selectPoolMatch, selectShownMatch } from '../../../redux';
 
 /** A locked match, which a tap opens to show everyone's picks. */
 export const RevealedMatch = memo(function RevealedMatch({ id }) {

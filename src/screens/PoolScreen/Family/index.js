@@ -11,7 +11,7 @@ import {
   selectOtherPlayerCount,
   selectRevealedIds,
   startFamilyAfresh,
-} from '../../../redux/pool/family';
+} from '../../../redux';
 import { Exchange } from './Exchange';
 import { PlayerDialog } from './PlayerDialog';
 import { RankingHeader } from './RankingHeader';

@@ -3,8 +3,7 @@ import { useCalendar, useWording } from '../../../components/common';
 import { pickLine } from '../../../i18n/poolWording';
 import { isSetAside, isSettled } from '../../../pool';
 import { writeCode } from '../../../pool/family';
-import { selectOpenIds, selectPredictions } from '../../../redux/pool';
-import { sendPicks } from '../../../redux/pool/family';
+import { selectOpenIds, selectPredictions, sendPicks } from '../../../redux';
 import { usePoolShare } from '../usePoolShare';
 
 /** The predictions of the day that the chat is talking about: that of the next one to lock, or else the last. */

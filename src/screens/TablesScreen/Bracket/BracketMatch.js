@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isUnderWay } from '../../../../contract';
-import { selectShownMatch } from '../../../redux/tournament';
+import { selectShownMatch } from '../../../redux';
 import { themedStyles } from '../../../theme';
 import { CloseUp } from './CloseUp';
 import { Miniature } from './Miniature';

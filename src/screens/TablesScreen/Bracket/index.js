@@ -3,8 +3,7 @@ import { useSelector } from 'react-redux';
 import { MessageCard, useWording } from '../../../components/common';
 import { Awaiting } from '../../../components/feed';
 import { paths } from '../../../feed';
-import { selectHasMatches } from '../../../redux/feed';
-import { selectKnockoutLinks } from '../../../redux/tournament';
+import { selectHasMatches, selectKnockoutLinks } from '../../../redux';
 import { Board } from './Board';
 
 export const Bracket = memo(function Bracket({ opening }) {

@@ -1,3 +1,0 @@
-import { noticeSlice } from './noticeSlice';
-
-export const noticeFeature = { slices: [noticeSlice] };
