@@ -2,7 +2,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Locale } from './src/components/common';
 import { Appearance, FailureScreen, NoticeBar, useRecovery } from './src/components/shell';
 import { Navigation } from './src/navigation';
-import { StoreProvider } from './src/redux/StoreProvider';
+import { StoreProvider } from './src/redux';
 
 // The stack navigator brings the root view that gestures need.
 export default function App() {

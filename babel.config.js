@@ -2,7 +2,11 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
-    // Bundles only the Paper components that the app imports.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: {
+      // Bundles only the Paper components that the app imports.
+      production: { plugins: ['react-native-paper/babel'] },
+      // Metro handles `import()` by itself, and Jest does not.
+      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
   };
 };

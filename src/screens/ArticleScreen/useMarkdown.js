@@ -1,4 +1,22 @@
-import { ArticleBody, readableText } from './markdown';
+import { useEffect, useState } from 'react';
+import { Text } from '../../components/common';
 
-/** On a phone the Markdown library is in the bundle, and is run when this is first called. */
-export const useMarkdown = () => ({ ArticleBody, readableText });
+// If a browser cannot fetch the library, the article is still readable.
+const AS_TYPED = {
+  ArticleBody: ({ markdown }) => <Text>{markdown}</Text>,
+  readableText: (markdown) => markdown,
+};
+
+let library;
+
+/** The Markdown library, which is large and so is loaded when first needed. It is undefined until then. */
+export function useMarkdown() {
+  const [loaded, setLoaded] = useState(library);
+  useEffect(() => {
+    import('./markdown').then(
+      (arrived) => setLoaded((library = arrived)),
+      () => setLoaded(AS_TYPED),
+    );
+  }, []);
+  return loaded;
+}

@@ -1,4 +1,15 @@
-// On a phone, inline requires leave Reanimated unloaded until this is first drawn.
-import { FadingVeil } from './FadingVeil';
+// Reanimated is loaded when first needed. If a browser cannot fetch it, the path is still highlighted.
+import { lazy, Suspense } from 'react';
 
-export const Veil = (props) => <FadingVeil {...props} />;
+const FadingVeil = lazy(() =>
+  import('./FadingVeil').then(
+    (module) => ({ default: module.FadingVeil }),
+    () => ({ default: () => null }),
+  ),
+);
+
+export const Veil = (props) => (
+  <Suspense>
+    <FadingVeil {...props} />
+  </Suspense>
+);
