@@ -21,6 +21,8 @@ const TESTS = {
 
 module.exports = {
   testTimeout: 120_000,
+  // The main process only waits, so it needs no core of its own.
+  maxWorkers: '100%',
   // A worker keeps memory from each file that it has run, and a swollen one is slow, even to exit.
   workerIdleMemoryLimit: '700MB',
   projects: Object.entries(TESTS).map(([platform, patterns]) => ({
