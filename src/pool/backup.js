@@ -9,8 +9,8 @@ import { entryOf, isSetAside } from './prediction';
 import { isListOf, parseJson } from './storedFormat';
 
 const FORMAT = 'world-cup-live-scores/predictions';
-// Version 1 had no deletions, and its family is in the first stored format.
-const VERSION = 2;
+// The file has only gained fields, so every release still reads it.
+const VERSION = 1;
 export const MAX_BACKUP_BYTES = 1_000_000;
 
 export const writeBackup = ({ predictions, deletions }, family) =>
@@ -58,8 +58,8 @@ export function readBackup(text) {
   if (format !== FORMAT) throw new PoolError('fileWrong');
   if (version > VERSION) throw new PoolError('fileNewer');
   const hasLists = [predictions, setAside].every(Array.isArray) && isListOf(deletions, isDeletion);
-  if (![1, VERSION].includes(version) || !hasLists) throw new PoolError('fileDamaged');
-  const family = packed === undefined ? NO_FAMILY : unpackFamily(packed, version);
+  if (version !== VERSION || !hasLists) throw new PoolError('fileDamaged');
+  const family = packed === undefined ? NO_FAMILY : unpackFamily(packed);
   if (!family) throw new PoolError('fileFamily');
   return {
     predictions: readEntries([...predictions, ...setAside]),

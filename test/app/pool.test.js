@@ -1,6 +1,7 @@
 // The Pool's screens. poolChanges.test.js has the rules that need no screen.
 import { screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '../../src/time';
+import { spanish } from '../../src/i18n/spanish';
 import { goOffline, idsOf, inside, labelOf, launch, open, press, redrawnBy, settle } from './support/app';
 import { setOnline } from './support/native/network';
 import { storage } from './support/native/storage';
@@ -177,4 +178,14 @@ test('History works offline with the feed’s cache gone, leaves out a shoot-out
   expect(system.sharedTexts).toEqual([
     'My World Cup pool: 3 points. Exact scores: 1. Right outcomes: 0. Missed: 1.\n\nWorld Cup Live Scores',
   ]);
+});
+
+test('Spanish shortens “puntos” in one way', () => {
+  expect(
+    new Set(
+      JSON.stringify(spanish)
+        .toLowerCase()
+        .match(/\bpto?s?\b/g),
+    ),
+  ).toEqual(new Set(['pt', 'pts']));
 });

@@ -28,7 +28,9 @@ export function Dialog({ title, body, confirm, onClose, children }) {
         overlayAccessibilityLabel={t('common.closeDialog')}
         contentContainerStyle={styles.dialog}
       >
-        <PaperDialog.Title style={styles.title}>{title}</PaperDialog.Title>
+        <PaperDialog.Title maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </PaperDialog.Title>
         <ScrollView contentContainerStyle={styles.content}>
           {body ? <Text>{body}</Text> : null}
           {children}

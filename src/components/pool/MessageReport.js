@@ -5,7 +5,8 @@ import { Text } from '../common/Text';
 import { useWording } from '../common/useWording';
 
 /** What taking a player's message would do, from one of `reviewMessages`' reports. */
-export function MessageReport({ report: { status, counts, changedAfterKickoff = [], rewritten = [] } }) {
+export function MessageReport({ report }) {
+  const { status, counts, hasNamesake, changedAfterKickoff = [], rewritten = [] } = report;
   const { t, matchLine } = useWording();
   const summary = [
     status !== 'newer' && t(`family.statuses.${status}`, { most: MAX_PLAYERS }),
@@ -35,6 +36,11 @@ export function MessageReport({ report: { status, counts, changedAfterKickoff = 
       <Text variant="figure" tone="muted">
         {summary.join('\n') || t('family.samePicks')}
       </Text>
+      {hasNamesake && (
+        <Text variant="figure" tone="warningText">
+          {t('family.namesake')}
+        </Text>
+      )}
       {list(t('family.changedAfterKickoff'), changedAfterKickoff, 'warningText')}
       {list(t('family.rewritten'), rewritten, 'danger')}
     </>

@@ -4,6 +4,7 @@ import { isUnderWay } from '../../../contract';
 import { pickScore } from '../../i18n/poolWording';
 import { POINTS, verdictOn } from '../../pool';
 import { selectPicksForMatch, selectPoolMatch } from '../../redux';
+import { useTextScale } from '../../theme';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
@@ -13,6 +14,7 @@ import { usePoolName } from './useFamily';
 /** A pick for a locked match, or that there is none, with what it earns. `title` says whose it is, or for what. */
 export function PickRow({ title, pick, match, style }) {
   const { t } = useWording();
+  const { isLargeText } = useTextScale();
   const count = pick && POINTS[verdictOn(pick, match)];
   const points = count !== undefined && t('pool.points', { count });
   const earned = points && (isUnderWay(match) ? t('pool.provisional', { points }) : points);
@@ -23,7 +25,7 @@ export function PickRow({ title, pick, match, style }) {
       aria-label={[title, score, earned].filter(Boolean).join(', ')}
       style={[styles.row, style]}
     >
-      <Text variant="name" style={styles.title}>
+      <Text variant="name" style={isLargeText ? styles.ownLine : styles.title}>
         {title}
       </Text>
       <Text variant={pick ? 'title' : 'figure'} tone={pick ? 'text' : 'muted'}>
@@ -32,6 +34,7 @@ export function PickRow({ title, pick, match, style }) {
       {points && (
         <View style={styles.points}>
           <Tag
+            icon={isUnderWay(match) && 'clock'}
             kind={count > 0 && !isUnderWay(match) ? 'good' : 'plain'}
             title={t('pool.shortPoints', { count })}
           />
@@ -51,7 +54,8 @@ export function MatchPicks({ id }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 40, gap: 8, paddingVertical: 4 },
+  row: { flexWrap: 'wrap', minHeight: 40, gap: 0, columnGap: 8, paddingVertical: 4 },
+  ownLine: { width: '100%' },
   title: { flex: 1 },
   points: { minWidth: 44, alignItems: 'flex-end' },
 });

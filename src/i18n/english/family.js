@@ -17,6 +17,8 @@ export const family = {
   saveAndSend: 'Save and send',
   yourName: 'Your name',
   yourNameHint: 'The others see it in your messages. A nickname will do.',
+  firstNameHint:
+    'Played on another phone? Import its backup in Settings first, or your family will see you twice.',
   newName: 'A new name for {{name}}',
   newNameHint: 'It changes on this phone only.',
   you: 'You',
@@ -49,6 +51,8 @@ export const family = {
     full: 'Not added: the pool is full, at {{most}} players',
   },
   changes: { added: 'New picks: {{count}}', changed: 'Changed: {{count}}', dropped: 'Withdrawn: {{count}}' },
+  namesake:
+    'A player already has this name. If it is the same person on a new phone, they should import their backup and send again. With no backup, add this and remove the old row.',
   samePicks: 'The same picks as before',
   changedAfterKickoff: 'Changed, and sent after kickoff:',
   rewritten: 'Already locked in their last message, and now different. Check the chat before you add this:',

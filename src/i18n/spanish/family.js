@@ -17,6 +17,8 @@ export const family = {
   saveAndSend: 'Guardar y enviar',
   yourName: 'Tu nombre',
   yourNameHint: 'Los demás lo verán en tus mensajes. Sirve un apodo.',
+  firstNameHint:
+    '¿Jugabas en otro teléfono? Importa antes su respaldo en Ajustes, o tu familia te verá dos veces.',
   newName: 'Otro nombre para {{name}}',
   newNameHint: 'Solo cambia en este teléfono.',
   you: 'Tú',
@@ -54,6 +56,8 @@ export const family = {
     changed: 'Cambiados: {{count}}',
     dropped: 'Retirados: {{count}}',
   },
+  namesake:
+    'Ya hay un jugador con este nombre. Si es la misma persona con otro teléfono, debe importar su respaldo y enviar de nuevo. Si no tiene respaldo, agrega este y quita el anterior.',
   samePicks: 'Los mismos pronósticos de antes',
   changedAfterKickoff: 'Cambiado y enviado con el partido ya empezado:',
   rewritten:

@@ -97,8 +97,10 @@ function compareWithHeld(message, held, context) {
  *   changedAfterKickoff  changed picks whose match had kicked off when this message was sent
  *   rewritten            differences for matches that had kicked off when the message in hand was sent
  *   isSuggested          whether the sender starts ticked
+ *   hasNamesake          whether a new sender has the name of someone in the pool, as after a change of phone
  */
 export function reviewMessages(family, messages, context) {
+  const names = new Set([family.me, ...family.players].map((player) => player?.name.toLowerCase()));
   let room = MAX_PLAYERS - 1 - family.players.length;
   return latestOfEach(messages).map((message) => {
     const held = family.players.find(({ id }) => id === message.id);
@@ -111,7 +113,8 @@ export function reviewMessages(family, messages, context) {
     if (status === 'new') room -= 1;
     const comparison = compareWithHeld(message, held, context);
     const isSuggested = status !== 'removed' && comparison.rewritten.length === 0;
-    return { message, status, ...comparison, isSuggested };
+    const hasNamesake = status === 'new' && names.has(message.name.toLowerCase());
+    return { message, status, ...comparison, isSuggested, hasNamesake };
   });
 }
 
@@ -133,7 +136,11 @@ export function restoreFamily(family, saved) {
   const incoming = saved.players.filter(
     (player) => isOther(player) && !family.removedIds.includes(player.id),
   );
-  const removedIds = [...new Set([...saved.removedIds, ...family.removedIds])].slice(-MAX_REMOVED);
+  // What the fan sent under the id that they give up is still in the chat, and must not come back as a rival.
+  const givenUp = family.me?.serial && isOther(family.me) ? [family.me.id] : [];
+  const removedIds = [...new Set([...saved.removedIds, ...family.removedIds, ...givenUp])].slice(
+    -MAX_REMOVED,
+  );
   const restored = takeMessages({ me, players: family.players.filter(isOther), removedIds }, incoming);
   const leftOut = incoming.filter(({ id }) => !restored.players.some((player) => player.id === id)).length;
   return { family: restored, leftOut };

@@ -151,6 +151,19 @@ test('the pool holds 50, the fan included, and those who share a name are number
   expect(distinctNames([...three].reverse())).toEqual(distinctNames(three));
 });
 
+test('a fan who sends from a new phone before importing is pointed out, and is not their own rival', () => {
+  const [old, fresh] = [from('x', 1), { ...from('y', 2), name: 'X' }];
+  expect(review(familyOf(old), fresh)).toMatchObject({ hasNamesake: true, isSuggested: true });
+  expect([old, from('z', 2)].map((one) => review(familyOf(from('x', 0)), one).hasNamesake)).toEqual([
+    false,
+    false,
+  ]);
+
+  const { family } = restoreFamily({ ...NO_FAMILY, me: fresh }, { ...NO_FAMILY, me: old });
+  expect(review(family, old).status).toBe('own');
+  expect(review(family, fresh).isSuggested).toBe(false);
+});
+
 test('a restored backup gives each player the later of their two messages', () => {
   check(chat, chat, (here, saved) => {
     const { family } = restoreFamily(familyOf(...here), familyOf(...saved));

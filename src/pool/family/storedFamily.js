@@ -71,8 +71,8 @@ const fromVersion1 = ({ me, players }) => ({
   removedIds: [],
 });
 
-/** Null if `packed` is not a family in that version of the format. */
-export function unpackFamily(packed, version) {
+/** Null if `packed` is not a family. A backup gives its family no version, and only the first has no `removedIds`. */
+export function unpackFamily(packed, version = packed?.removedIds ? VERSION : 1) {
   if (!packed) return null;
   const { me, players, removedIds } = version === 1 ? fromVersion1(packed) : packed;
   const isWhole =

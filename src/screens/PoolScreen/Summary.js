@@ -57,8 +57,10 @@ function Jackpot() {
     <>
       <Tappable label={`${title}, ${updated}`} onPress={() => setOpen(true)} style={styles.jackpot}>
         <View style={styles.shrinking}>
-          <Line variant="title">{title}</Line>
-          <Line tone="muted" style={styles.small}>
+          <Line variant="title" numberOfLines={2}>
+            {title}
+          </Line>
+          <Line tone="muted" numberOfLines={2} style={styles.small}>
             {updated}
           </Line>
         </View>

@@ -2,16 +2,18 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useWording } from '../../../components/common';
 import { cleanName, MAX_NAME_LENGTH } from '../../../pool/family';
-import { chooseName, ME, renamePlayer, selectPlayerName } from '../../../redux';
+import { chooseName, ME, renamePlayer, selectMyName, selectPlayerName } from '../../../redux';
 import { Form } from './Form';
 
 /** Names the fan, or renames another player on this phone. */
 export function NameForm({ id, action, onSaved, onClose }) {
   const dispatch = useDispatch();
   const { t } = useWording();
-  const name = useSelector((state) => selectPlayerName(state, id));
+  // The fan's name as shown may end in a number that tells it from a namesake's.
+  const name = useSelector((state) => (id === ME ? selectMyName(state) : selectPlayerName(state, id)));
   const [text, setText] = useState(name);
   const [isRefused, setRefused] = useState(false);
+  const ownHint = t('family.yourNameHint') + (name ? '' : `\n${t('family.firstNameHint')}`);
 
   async function save() {
     setRefused(!cleanName(text));
@@ -23,7 +25,7 @@ export function NameForm({ id, action, onSaved, onClose }) {
   return (
     <Form
       label={id === ME ? t('family.yourName') : t('family.newName', { name })}
-      hint={t(id === ME ? 'family.yourNameHint' : 'family.newNameHint')}
+      hint={id === ME ? ownHint : t('family.newNameHint')}
       error={isRefused && t('pool.refusal.noName')}
       action={action ?? t('pool.save')}
       value={text}

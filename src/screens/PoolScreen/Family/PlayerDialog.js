@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
-  columns: { flexDirection: 'row', justifyContent: 'space-between', gap: 8, paddingTop: 8 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8, paddingTop: 8 },
   pick: { paddingHorizontal: 0 },
 });
