@@ -10,6 +10,14 @@ export { keepAppForOffline } from './offlineShell';
 export { feedOrigin } from './origin';
 export { dayAskedBy, idIn, listPathOf, paths, routeOf, withoutQuery } from './paths';
 export { createPoller } from './poller';
-export { daysInPlay, detailsInPlay, isDueToStart, LONGEST_SILENCE, PRIORITY, priorityOf } from './schedule';
+export {
+  daysInPlay,
+  detailsInPlay,
+  isDueToStart,
+  LIST_PATHS,
+  LONGEST_SILENCE,
+  PRIORITY,
+  priorityOf,
+} from './schedule';
 export { createSilences } from './silences';
 export { createStream } from './stream';

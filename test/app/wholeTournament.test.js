@@ -1,7 +1,7 @@
 // Every phone holds every match, squad and listed article, by the same requests.
 import { screen } from '@testing-library/react-native';
 import { paths } from '../../src/feed';
-import { selectMatches, selectStoredCounts, watchPath } from '../../src/redux/feed';
+import { selectMatches, selectProblem, selectStoredCounts, watchPath } from '../../src/redux/feed';
 import { MINUTE, SECOND } from '../../src/time';
 import {
   back,
@@ -32,6 +32,7 @@ import {
   travelTo,
   TWO_IN_PLAY,
   withCoreFeedOnly,
+  withoutStream,
   withStandIn,
 } from './support/standIn';
 import { comparable, launchStore } from './support/store';
@@ -239,6 +240,31 @@ describe('a fault', () => {
     expect(await requestsDuring(() => open('Team', { id: 'arg' }))).toEqual([]);
     await pass(SECOND);
     expectText('Lionel Messi');
+  });
+
+  test('nor does one ask when such a minute ends, with no stream and a match in play', async () => {
+    withoutStream();
+    const phone = await launchStore();
+    network.meddle = () => NOT_FOUND;
+    await leaveApp();
+    await returnToApp();
+    phone.dispatch(watchPath(paths.team('arg')));
+    network.meddle = () => {};
+    expect(await requestsDuring(() => pass(MINUTE, 10 * SECOND))).not.toContain(paths.team('arg'));
+    expect(selectProblem(phone.getState(), paths.standings)).toBeUndefined();
+  });
+
+  test('a table that could not be refreshed gives its age to the Match or Team that shows it', async () => {
+    travelTo('2026-06-24T14:00:00Z');
+    await launch();
+    network.meddle = (path) => (path === paths.standings ? SERVER_ERROR : undefined);
+    await restart(() => travelTo(TWO_IN_PLAY));
+    await open('Match', { id: 'm50' });
+    expect(screen.queryByRole('alert')).toBeNull();
+    await tap('Group C table');
+    expectText('Offline – updated 10:00');
+    await open('Team', { id: 'mar' });
+    expect(inside('screen-Team').getByText('Offline – updated 10:00')).toBeOnTheScreen();
   });
 
   test('once the feed no longer has packs, a screen asks for itself', async () => {

@@ -34,7 +34,7 @@ function Subtitle({ style, ...props }) {
 
 /**
  * A screen's frame: the app bar over its body. `path` is the path that it shows, or a list of them. A banner gives
- * the age of the oldest while the first, or `agePath`, cannot be kept up to date.
+ * the age of the oldest while the first, or `agePath` (also a list), cannot be kept up to date.
  */
 export function Screen({ title, subtitle, path, agePath, actions, canRefresh = Boolean(path), children }) {
   const styles = useStyles();
@@ -73,7 +73,7 @@ export function Screen({ title, subtitle, path, agePath, actions, canRefresh = B
         {actions}
         {canRefresh && <RefreshAction path={path} />}
       </View>
-      {path && <AgeBanner paths={shown} mainPaths={[shown[0], agePath].filter(Boolean)} />}
+      {path && <AgeBanner paths={shown} mainPaths={[shown[0], agePath].flat().filter(Boolean)} />}
       <View style={styles.body}>{children}</View>
     </View>
   );

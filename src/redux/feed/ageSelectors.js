@@ -13,7 +13,7 @@ import { selectPage } from './pageSlices';
 const OLD_AFTER = 2 * MINUTE;
 const SCORE_PATHS = [paths.matches, paths.standings, paths.scorers, paths.teams];
 
-const isRefusal = (problem) => problem === 'refused' || problem === 'missing';
+export const isRefusal = (problem) => problem === 'refused' || problem === 'missing';
 const isTeam = (path) => routeOf(path) === '/teams/{id}';
 
 /** The entry of the document that keeps a path up to date. No pack does that for a match under way. */

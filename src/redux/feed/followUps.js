@@ -1,7 +1,8 @@
 // The requests that a polled answer calls for. The stream brings these changes by itself.
 import { SIDES, utcDayOf } from '../../../contract';
-import { dayAskedBy, idIn, paths, routeOf } from '../../feed';
+import { dayAskedBy, idIn, LIST_PATHS, paths, routeOf, withoutQuery } from '../../feed';
 import { sameJson } from '../../sameJson';
+import { isRefusal } from './ageSelectors';
 import { answerReceived } from './events';
 import { matchesReceived, selectMatch, selectMatches } from './matchesSlice';
 import { selectPage } from './pageSlices';
@@ -53,7 +54,18 @@ function followPage({ payload }, listening) {
   if (routeOf(payload.path) === '/matches/{id}') followDetail(payload, listening);
 }
 
+/**
+ * A refusal is not retried. But if the matches were refused too, the whole feed was, and that is now over.
+ * Left alone, a refused `/packs` would pass for a feed that has none, and screens would ask for themselves.
+ */
+function followRecovery({ payload: { path } }, { getOriginalState, extra: { poller } }) {
+  const { problems } = getOriginalState().freshness;
+  if (withoutQuery(path) === paths.matches && isRefusal(problems[paths.matches]))
+    poller.poll(LIST_PATHS.filter((list) => list !== paths.matches && isRefusal(problems[list])));
+}
+
 export const followUps = [
+  { actionCreator: answerReceived, effect: followRecovery },
   { actionCreator: matchesReceived, effect: followScores },
   { actionCreator: answerReceived, effect: followPage },
 ];

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIDES, winningSide } from '../../../contract';
 import { Caveat, Disclosure, Row, Text, useCalendar, useWording } from '../../components/common';
@@ -8,11 +7,10 @@ import { HeaderTeam } from './HeaderTeam';
 import { SideSummary } from './SideSummary';
 import { hadExtraTime } from './events';
 
-export function MatchHeader({ match, detail }) {
+export function MatchHeader({ match, detail, showsTable, onToggleTable }) {
   const wording = useWording();
   const calendar = useCalendar();
   const isStacked = useTextScale().isLargeText;
-  const [showsTable, setShowsTable] = useState(false);
   const { t } = wording;
   const hasShootout = match.homePens != null;
   const shootoutWinner = hasShootout && winningSide(match);
@@ -62,7 +60,7 @@ export function MatchHeader({ match, detail }) {
               title={wording.round(match)}
               label={t('match.showTable', { group: wording.round(match) })}
               isOpen={showsTable}
-              onToggle={setShowsTable}
+              onToggle={onToggleTable}
               style={styles.group}
             />
           )}

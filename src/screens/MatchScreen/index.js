@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useWording } from '../../components/common';
 import { Awaiting, FeedPage, Screen } from '../../components/feed';
@@ -28,18 +28,24 @@ export function MatchScreen({ route }) {
   const path = paths.match(id);
   const match = useSelector((state) => selectShownMatch(state, id));
   const detail = useDetail(id);
+  const [showsTable, setShowsTable] = useState(false);
   useGoalAnnouncements(id);
   return (
     <Screen
       title={match && round(match)}
       path={path}
-      agePath={paths.matches}
+      agePath={[paths.matches, showsTable && paths.standings]}
       actions={match && match.status !== 'FINISHED' && <Bell id={id} />}
     >
       <FeedPage path={path}>
         {match ? (
           <>
-            <MatchHeader match={match} detail={detail} />
+            <MatchHeader
+              match={match}
+              detail={detail}
+              showsTable={showsTable}
+              onToggleTable={setShowsTable}
+            />
             <UnderHeader match={match} detail={detail} />
           </>
         ) : (

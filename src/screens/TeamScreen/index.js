@@ -21,7 +21,11 @@ export function TeamScreen({ route }) {
   const matchIds = useSelector((state) => selectMatchIdsOf(state, id));
   const count = useFirstScreenful(2);
   return (
-    <Screen path={shown} agePath={paths.matches} actions={team && <FavouriteStar teamId={id} />}>
+    <Screen
+      path={shown}
+      agePath={[paths.matches, paths.standings]}
+      actions={team && <FavouriteStar teamId={id} />}
+    >
       <FeedPage path={shown}>
         {team && (
           <Profile
