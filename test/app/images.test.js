@@ -26,7 +26,7 @@ import { files, filesIn, reset as resetFiles } from './support/native/files';
 import { network, setOnline } from './support/native/network';
 import { storage } from './support/native/storage';
 import { openNewsroom, stories } from './support/newsroom';
-import { NOT_FOUND, withStandIn } from './support/standIn';
+import { feed, NOT_FOUND, withStandIn } from './support/standIn';
 import { launchStore } from './support/store';
 
 withStandIn();
@@ -55,6 +55,12 @@ describe('crests', () => {
     expect(imagesIn('match-m49').map(contentOf)).toEqual(Array(2).fill(expect.stringContaining('PNG')));
     expect(files.log).toEqual([]);
     expect([...storage.items.values()].join('')).not.toContain('data:image');
+  });
+
+  test('those of the teams that are playing come first', async () => {
+    const crests = among(await requestsDuring(launchStore), 'crests');
+    const playing = (await feed.get('/teams')).filter(({ id }) => ['bra', 'hai', 'mar', 'sco'].includes(id));
+    expect(crests.slice(0, 4).sort()).toEqual(playing.map(({ crestUrl }) => crestUrl).sort());
   });
 
   test.each([503, 429])('those missed to a %i are asked for again within 30 s', async (status) => {

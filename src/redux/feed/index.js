@@ -17,6 +17,7 @@ export {
   matchesReceived,
   selectHasMatches,
   selectConfirmedMatch,
+  selectDistances,
   selectMatch,
   selectMatches,
   selectMatchesById,

@@ -2,6 +2,8 @@
 // they are exactly that list. `confirmed[id]` is true once the feed has given that match since launch.
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
 import { byKickoff } from '../../../contract';
+import { DAY, kickoffOf } from '../../time';
+import { selectNow } from '../clock';
 
 const adapter = createEntityAdapter({ sortComparer: byKickoff });
 
@@ -46,3 +48,15 @@ export const selectHasMatches = (state) => state.matches.ids.length > 0;
 
 /** The match if the feed has given it since launch, and so is known to be newer than anything stored. */
 export const selectConfirmedMatch = (state, id) => state.matches.confirmed[id] && selectMatch(state, id);
+
+/** By match id and by team id, how far from now the nearest kickoff is. */
+export const selectDistances = createSelector([selectMatches, selectNow], (matches, now) => {
+  const distances = { matches: {}, teams: {} };
+  for (const match of matches) {
+    const distance = Math.abs(kickoffOf(match) - now);
+    distances.matches[match.id] = distance;
+    for (const teamId of [match.homeTeamId, match.awayTeamId])
+      distances.teams[teamId] = Math.min(distances.teams[teamId] ?? Infinity, distance + DAY / 2);
+  }
+  return distances;
+});

@@ -1,9 +1,10 @@
 // Images are files, and never enter the store.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSelector } from '@reduxjs/toolkit';
 import { keptFolder } from '../../device';
 import { createImageSupply, createOrderOfUse, paths, PRIORITY } from '../../feed';
 import { isInForeground } from '../device';
-import { confirmsList, selectAnswer } from '../feed';
+import { confirmsList, selectAnswer, selectDistances, selectTeamsById } from '../feed';
 import { CACHE_PREFIX } from '../storage';
 
 const MOST_PICTURE_BYTES = 10_000_000;
@@ -14,9 +15,14 @@ const FORMER_KEYS = ['cache.crests', 'cache.pictures'];
 const crestFolder = () => keptFolder('crests');
 const pictureFolder = () => keptFolder('pictures', { isExpendable: true });
 
-// Every phone loads every crest: loading those on screen would give away its time zone and favourites.
-const selectCrests = (state) =>
-  (selectAnswer(state, paths.teams) ?? []).flatMap(({ crestUrl }) => crestUrl || []);
+// Every phone loads every crest, from the teams that play nearest to now. Loading those on screen first would
+// give away its time zone and favourites.
+const selectCrests = createSelector([selectTeamsById, selectDistances], (teams, distances) => {
+  const distanceOf = ({ id }) => distances.teams[id] ?? Number.MAX_SAFE_INTEGER;
+  return Object.values(teams)
+    .sort((a, b) => distanceOf(a) - distanceOf(b))
+    .flatMap(({ crestUrl }) => crestUrl || []);
+});
 
 const selectNewestThumbnails = (state) =>
   (selectAnswer(state, paths.articles) ?? [])

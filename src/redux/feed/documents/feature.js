@@ -1,29 +1,14 @@
 // Every phone fetches the documents that it lacks in the same order, so no request shows what a fan opens.
-import { createSelector } from '@reduxjs/toolkit';
 import { createQueue } from '../../../createQueue';
 import { keptFolder } from '../../../device';
 import { createBackfill, paths } from '../../../feed';
-import { DAY, kickoffOf } from '../../../time';
-import { selectNow } from '../../clock';
 import { isInForeground } from '../../device';
 import { answerReceived, confirmsList, pagesDropped } from '../events';
 import { documentsOutdated, selectUpdatedAt } from '../freshnessSlice';
-import { selectMatches } from '../matchesSlice';
+import { selectDistances } from '../matchesSlice';
 import { selectPage } from '../pageSlices';
 import { documentsSlice, KINDS, selectEntries, selectIsCurrent } from './documentsSlice';
 import { dropDocuments, findDocuments, loadDocument } from './documentThunks';
-
-/** By match id and by team id, how far from now the nearest kickoff is. */
-const selectDistances = createSelector([selectMatches, selectNow], (matches, now) => {
-  const distances = { matches: {}, teams: {} };
-  for (const match of matches) {
-    const distance = Math.abs(kickoffOf(match) - now);
-    distances.matches[match.id] = distance;
-    for (const teamId of [match.homeTeamId, match.awayTeamId])
-      distances.teams[teamId] = Math.min(distances.teams[teamId] ?? Infinity, distance + DAY / 2);
-  }
-  return distances;
-});
 
 /** Today's matches come first, then their teams, and so outwards in time. */
 function nearestFirst(entries, state) {
