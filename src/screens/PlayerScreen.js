@@ -14,16 +14,17 @@ export function PlayerScreen({ route, navigation }) {
   const page = useAnswer(paths.team(teamId));
   const player = useSelector((state) => selectPlayerFigures(state, teamId, id));
   const absence = useSelector((state) => selectAbsence(state, id));
+  const name = player?.name ?? absence?.playerName;
   const number = player?.number != null && t('team.number', { number: player.number });
   return (
     <Screen path={shown} agePath={paths.scorers}>
       <FeedPage path={shown}>
-        {player && (
+        {name && (
           <Profile
             teamId={teamId}
-            name={player.name}
+            name={name}
             facts={[[team(teamId), number].filter(Boolean).join(' · ')]}
-            label={`${player.name}, ${team(teamId)}`}
+            label={`${name}, ${team(teamId)}`}
             onPress={() => navigation.navigate('Team', { id: teamId })}
           />
         )}
@@ -31,13 +32,15 @@ export function PlayerScreen({ route, navigation }) {
         {player && (
           <>
             <Heading title={t('team.statistics')} />
-            <FigureTiles figures={FIGURES.map((name) => [t(`stats.${name}`), player[name]])} />
+            <FigureTiles figures={FIGURES.map((figure) => [t(`stats.${figure}`), player[figure]])} />
             <Note>{t('tables.addedTime')}</Note>
             <AbsencesProblem />
           </>
         )}
+        {!player && !page && <Awaiting path={paths.team(teamId)} />}
         {!player &&
-          (page ? <MessageCard title={t('team.noPlayer')} /> : <Awaiting path={paths.team(teamId)} />)}
+          page &&
+          (name ? <Note>{t('team.leftSquad')}</Note> : <MessageCard title={t('team.noPlayer')} />)}
       </FeedPage>
     </Screen>
   );

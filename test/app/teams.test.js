@@ -106,6 +106,12 @@ describe('a team’s place', () => {
     expect(await standingOf('ger')).toBe('Group E table');
   });
 
+  test('names the round that it has reached', async () => {
+    travelTo('2026-07-14T16:00:00Z');
+    await launch();
+    expect(await standingOf('fra')).toBe('1st in Group I, Through · Semifinals');
+  });
+
   test('after the final, says how it ended, and why Germany has 3 yellows where its matches show 5', async () => {
     travelTo(TOURNAMENT_OVER);
     await launch();
@@ -128,6 +134,16 @@ describe('absences', () => {
     expect(screen.getByTestId('absence')).toHaveTextContent(/^Suspended for two yellow cards.*Out$/);
     await tap('Teboho Mokoena, South Africa');
     expect(button('4, Teboho Mokoena, Out')).toBeOnTheScreen();
+  });
+
+  test('a player whose shirt has passed on keeps his name, and has left the squad', async () => {
+    const left = { playerId: 'mex-cesar-montes', playerName: 'César Montes', teamId: 'mex' };
+    rewriteAnswers(/^\/availability$/, ([first]) => [{ ...first, ...left }]);
+    await launch();
+    await open('Player', { teamId: 'mex', id: left.playerId });
+    expect(button('César Montes, Mexico')).toBeOnTheScreen();
+    expect(screen.getByText('He has left the squad.')).toBeOnTheScreen();
+    expect(screen.queryByText(/not in the squad/)).toBeNull();
   });
 
   test('refreshing Team marks a new absence', async () => {

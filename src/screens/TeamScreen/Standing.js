@@ -7,12 +7,13 @@ import { GroupTable, ProvisionalCrest } from '../../components/football';
 import { provisionalTeamId } from '../../i18n';
 import { selectMatches, selectMatchesOf, selectTables } from '../../redux';
 
-/** How a team's tournament ended, if it ended in the knockout rounds. */
+/** How a team's tournament ended in the knockout rounds, or the round that a win there has taken it to. */
 function knockoutFate(teamId, matches, { t }) {
   const decided = matches.filter((match) => match.stage !== 'GROUP' && winningSide(match));
   const defeat = decided.find((match) => winningSide(match) !== sideOf(match, teamId));
   if (decided.at(-1)?.stage === 'FINAL') return t(defeat ? 'team.runnersUp' : 'team.champions');
-  return defeat && t('team.knockedOut', { round: t(`stages.${defeat.stage}`) });
+  if (defeat) return t('team.knockedOut', { round: t(`stages.${defeat.stage}`) });
+  return decided.length > 0 ? t('team.reached', { round: t(`stages.${matches.at(-1).stage}`) }) : undefined;
 }
 
 /** The match that a team would play if the tables ended now. */
