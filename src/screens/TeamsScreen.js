@@ -6,10 +6,12 @@ import { Screen } from '../components/feed';
 import { Crest, Star, TeamList } from '../components/football';
 import { paths } from '../feed';
 import { selectSettings } from '../redux';
+import { useTextScale } from '../theme';
 
 const TeamRow = memo(function TeamRow({ team: { id, group } }) {
   const navigation = useNavigation();
   const wording = useWording();
+  const { isLargeText } = useTextScale();
   const name = wording.team(id);
   const isFavourite = useSelector((state) => selectSettings(state).favouriteTeamIds.includes(id));
   const label = [name, wording.group(group), isFavourite && wording.t('match.favourite')];
@@ -20,11 +22,13 @@ const TeamRow = memo(function TeamRow({ team: { id, group } }) {
       onPress={() => navigation.navigate('Team', { id })}
     >
       <Crest teamId={id} size={26} />
-      <RowText title={name} />
+      <RowText title={name} description={isLargeText && wording.group(group)} />
       {isFavourite && <Star />}
-      <Text variant="figure" tone="muted">
-        {wording.group(group)}
-      </Text>
+      {!isLargeText && (
+        <Text variant="figure" tone="muted">
+          {wording.group(group)}
+        </Text>
+      )}
     </Row>
   );
 });

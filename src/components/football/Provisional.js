@@ -15,10 +15,10 @@ export function ProvisionalCrest({ teamId, size }) {
 }
 
 /** The slot's placeholder, and under it the team. Where it `isNarrow`, the first may wrap and the team is its code. */
-export function ProvisionalName({ match, side, isNarrow, style }) {
+export function ProvisionalName({ match, side, isNarrow, textLimit = 1.3, style }) {
   const styles = useStyles();
   const wording = useWording();
-  const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.3, style: [styles.line, style] };
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: textLimit, style: [styles.line, style] };
   return (
     <View style={styles.lines}>
       <Text tone="muted" {...line} numberOfLines={isNarrow ? 2 : 1}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { winningSide } from '../../../contract';
 import { provisionalTeamId, unbroken } from '../../i18n';
 import { STRONG, useTextScale } from '../../theme';
@@ -16,6 +16,9 @@ export const scorelineHeight = ({ fontScale, isLargeText }) =>
 
 // About what fits under a score without taking room from the names.
 const SHORT_STATUS = 10;
+
+// Side by side, the longest word of a name just fits at 320 points, so it grows only as the screen does.
+const nameLimit = () => Math.max(1, Dimensions.get('window').width / 320);
 
 /** Both teams, with the score and status between them. The winner's name is the heavier. */
 export function Scoreline({ match }) {
@@ -41,6 +44,7 @@ export function Scoreline({ match }) {
             variant={isTight ? 'caption' : 'name'}
             tone={isMuted ? 'muted' : 'text'}
             numberOfLines={isStacked ? 1 : 2}
+            maxFontSizeMultiplier={isStacked ? undefined : nameLimit()}
             style={[styles.name, alignment, winner === side && styles.winner]}
           >
             {unbroken(wording.side(match, side))}

@@ -21,7 +21,7 @@ function ScorerTitles() {
         <Text variant="label" tone="muted" style={styles.words}>
           {t('tables.player')}
         </Text>
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" style={styles.goals}>
           {t('stats.goals')}
         </Text>
         {!isLargeText && (
@@ -44,6 +44,7 @@ export const Scorers = memo(function Scorers() {
       data={scorers}
       keyExtractor={keyOf}
       renderItem={renderScorer}
+      windowSize={3}
       ListHeaderComponent={scorers?.length > 0 ? <ScorerTitles /> : null}
       empty={{ title: t('tables.noScorers') }}
     />
@@ -54,5 +55,6 @@ const styles = StyleSheet.create({
   note: { paddingHorizontal: GUTTER, paddingTop: 8 },
   titles: { flexDirection: 'row', gap: 8, paddingVertical: 8, paddingLeft: GUTTER, paddingRight: 4 },
   words: { flex: 1 },
+  goals: { paddingRight: 4 },
   team: { width: TEAM_WIDTH, textAlign: 'center' },
 });

@@ -6,6 +6,7 @@ import { Icon, Tappable, Text, useCalendar, useWording } from '../../../componen
 import { Crest, LiveDot, ProvisionalCrest, ProvisionalName } from '../../../components/football';
 import { provisionalTeamId, showsScore } from '../../../i18n';
 import { themedStyles } from '../../../theme';
+import { MOST_WIDENING } from './geometry';
 
 /** A match at full size: its state, which opens it, and its teams, which show their paths. */
 export const CloseUp = memo(function CloseUp({ match, pathTeamId, isAhead, onPathChange }) {
@@ -43,7 +44,7 @@ export const CloseUp = memo(function CloseUp({ match, pathTeamId, isAhead, onPat
         {teamId && <Crest teamId={teamId} size={22} />}
         {provisionalId && <ProvisionalCrest teamId={provisionalId} size={22} />}
         {provisionalId ? (
-          <ProvisionalName match={match} side={side} />
+          <ProvisionalName match={match} side={side} textLimit={MOST_WIDENING} />
         ) : (
           <Text
             variant={winningSide(match) === side ? 'label' : 'figure'}

@@ -2,12 +2,14 @@ import { COLUMNS } from './layout';
 
 export const MARGIN = 8;
 export const TITLES_HEIGHT = 26;
+/** How far a card widens under large text. */
+export const MOST_WIDENING = 1.6;
 
 /** The sizes for the close-up, or for the whole bracket within `viewport`. */
 export function sizesFor({ isWhole, viewport, fontScale }) {
   if (!isWhole)
     return {
-      width: 176 * Math.min(fontScale, 1.6),
+      width: 176 * Math.min(fontScale, MOST_WIDENING),
       height: 136 * Math.max(1, fontScale * 0.9),
       columnGap: 24,
       rowGap: 10,
