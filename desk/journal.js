@@ -108,6 +108,9 @@ export function openJournal({ contentFolder, stateFolder, now }) {
     /** The saved records of one file, oldest first. */
     recordsOf: (kind, id) => savedRecords.get(`${kind}/${id}`) ?? [],
 
+    /** The saved records of each file of a kind. */
+    histories: (kind) => [...savedRecords.values()].filter(([first]) => first.kind === kind),
+
     /**
      * Changes `file`, in the content folder, unless this `request` has been saved before. `change(bytes)` is as
      * for `replaceFile`, and gives `{ bytes, answer, changes }`. Resolves to the request's first `answer`.

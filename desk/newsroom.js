@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isUnderWay } from '../contract/index.js';
+import { KINDS } from '../server/content/kinds.js';
 import { createContentStore } from '../server/content/store.js';
 import { deriveTournament } from '../server/tournament/index.js';
 import { applyEntry } from './entries/apply.js';
@@ -14,6 +15,8 @@ import { detailOf, summaryOf, teamView } from './view/board.js';
 const TOURNAMENT_KINDS = ['teams', 'matches'];
 // A text editor can leave a file empty, or away, for a moment while it saves.
 const HAND_SAVE_MS = 200;
+// After a restart an archive's pictures take minutes to check, so each request for the faults checks a few.
+const PICTURE_CHECK_MS = 500;
 
 const withId = (records, id) => records.find((record) => record.id === id);
 
@@ -22,10 +25,31 @@ const unknownMatch = (id) =>
 
 export function createNewsroom(folder, now, stateFolder) {
   const journal = openJournal({ contentFolder: folder, stateFolder, now });
-  const store = createContentStore(folder, { now });
-  // The matches have a store of their own, so that they never wait for articles to be read or pictures resized.
+  const store = createContentStore(folder, {
+    kinds: Object.keys(KINDS).filter((kind) => kind !== 'pictures'),
+    now,
+  });
+  // The matches have a store of their own, so that they never wait for articles to be read.
   const tournament = createContentStore(folder, { kinds: TOURNAMENT_KINDS, now });
   const histories = new WeakMap();
+  let pictureCheck;
+
+  function checkSomePictures() {
+    let until;
+    const mayRead = () => performance.now() < (until ??= performance.now() + PICTURE_CHECK_MS);
+    pictureCheck ??= store.collections.pictures
+      .refresh({ mayRead })
+      .finally(() => (pictureCheck = undefined));
+    return pictureCheck;
+  }
+
+  /** The journal has a deleted match's entries, but not its teams or its ground, so it needs a copy to go into. */
+  const deletedMatchFaults = () =>
+    journal
+      .histories('matches')
+      .map((records) => records.at(-1))
+      .filter(({ id }) => !tournament.fileOf('matches', id))
+      .map(({ kind, id, file }) => ({ kind, id, file, part: 'file', code: 'matchDeleted' }));
 
   async function load() {
     const { content, faults } = await tournament.load();
@@ -87,11 +111,12 @@ export function createNewsroom(folder, now, stateFolder) {
         const isShown = ids.includes(match.id) || isUnderWay(match) || history.losses.length > 0;
         return isShown ? [detailOf(match, file, history)] : [];
       });
-      return { now: now(), faults, matches: details };
+      return { now: now(), faults: [...faults, ...deletedMatchFaults()], matches: details };
     },
 
     /** The faults that the board leaves out: those of articles, pictures, absences and the like. */
     async otherFaults() {
+      await checkSomePictures();
       const { faults } = await store.load();
       return faults.filter(({ kind }) => kind && !TOURNAMENT_KINDS.includes(kind));
     },

@@ -255,5 +255,5 @@ test('in Spanish and in the dark, every form fits a small phone, with targets fo
 
   await tap(page, 'English');
   await page.reload();
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Match desk');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('World Cup desk');
 });

@@ -2,7 +2,14 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { startDesk } from '../desk/server.js';
 import { editionOf } from '../server/feed/edition.js';
-import { articleFile, folderWith, groupFolderWith, loadFolder, matchFile } from '../server/test/folders.js';
+import {
+  articleFile,
+  folderWith,
+  groupFolderWith,
+  loadFolder,
+  matchFile,
+  writeFiles,
+} from '../server/test/folders.js';
 import {
   addAbsence,
   addArticle,
@@ -41,6 +48,7 @@ const test = base.extend({
         return page;
       },
       served: async () => editionOf((await loadFolder(folder)).content, { now: NOW }),
+      saveByHand: (files) => writeFiles(folder, files),
       filesIn: (kind) => readdirSync(path.join(folder, kind)),
     });
   },
@@ -158,4 +166,19 @@ test('of two editors on one article, neither’s text is lost', async ({ desk })
   await expect(formOf(luis).getByRole('alert')).toContainText('otra persona lo retiró');
   await save(luis);
   expect((await desk.served()).articles()).toMatchObject([{ bodyMarkdown: 'Otra vez de Luis.' }]);
+});
+
+test('what an old copy drops from an article is named on a colleague’s page, and one tap restores it', async ({
+  desk,
+}) => {
+  const ana = await desk.newEditor();
+  await correctArticle(ana, 'Crónica vieja', { Texto: 'De Ana.' });
+  desk.saveByHand({ 'articles/vieja.md': articleFile({ title: 'Crónica vieja' }) });
+
+  const luis = await desk.newEditor();
+  await luis.getByRole('button', { name: 'Anotaciones perdidas en Redacción' }).tap();
+  await expect(luis.getByRole('alert')).toContainText('Noticia · Crónica vieja · Texto');
+  await tap(luis, 'Reponerlo');
+  await expect(luis.getByRole('alert')).toBeHidden();
+  expect((await desk.served()).article('vieja').bodyMarkdown).toBe('De Ana.');
 });

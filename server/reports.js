@@ -18,7 +18,7 @@ function confirmations(changes, faults) {
 }
 
 /** Says each fault once, when it appears, and gives each good save one line. */
-export function contentJournal({ report, confirm }) {
+export function contentLog({ report, confirm }) {
   let reported = new Map();
   const changes = [];
 

@@ -7,7 +7,7 @@ import { jsonAnswer } from './feed/answer.js';
 import { createFeed } from './feed/feed.js';
 import { createStandIn } from './feed/standIn.js';
 import { createApp } from './http/app.js';
-import { cannotKeep, contentJournal, defectReporter } from './reports.js';
+import { cannotKeep, contentLog, defectReporter } from './reports.js';
 
 const STOP_GRACE_MS = 3000;
 
@@ -34,7 +34,7 @@ export async function startServer({
   const standIn = isStandIn ? createStandIn() : undefined;
   const feed = createFeed({ clock, amend: standIn?.amend });
   const onDefect = defectReporter(report);
-  const log = contentJournal({ report, confirm });
+  const log = contentLog({ report, confirm });
   let health, published;
 
   const lastGood = stateFolder

@@ -41,6 +41,7 @@ export const english = {
     notMatchNumber: 'must be the match’s number, such as m12.yaml',
     notTeamCode: 'must be the team’s three-letter code',
     idDiffers: 'differs from the file’s name, {{id}}',
+    matchDeleted: 'has been deleted; put any copy back, and the desk will offer the entries that it lacks',
     folderMissing: 'is missing; what was last read stays in service',
     folderUnreadable: 'cannot be read ({{error}}); what was last read stays in service',
 

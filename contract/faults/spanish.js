@@ -42,6 +42,7 @@ export const spanish = {
     notMatchNumber: 'debe ser el número del partido, como m12.yaml',
     notTeamCode: 'debe ser el código de tres letras de la selección',
     idDiffers: 'no coincide con el nombre del archivo, {{id}}',
+    matchDeleted: 'se borró; repón cualquier copia y la mesa ofrecerá las anotaciones que le falten',
     folderMissing: 'no está; se sigue publicando lo último que se leyó',
     folderUnreadable: 'no se puede leer ({{error}}); se sigue publicando lo último que se leyó',
 

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, utimesSync } from 'node:fs';
 import { request as httpRequest } from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -19,6 +19,7 @@ import {
   loadFolder,
   matchFile,
   winBy,
+  writeFiles,
 } from '../../server/test/folders.js';
 import { addEditor } from '../access/editors.js';
 import { startDesk } from '../server.js';
@@ -75,7 +76,11 @@ async function deskWith(t, files = {}) {
     restart,
     urlOf,
     post,
+    folder,
     list: () => call(''),
+    losses: async () => (await call('/../faults')).losses,
+    answer: (action, { id, kind, recordId }) => post('losses', { do: action, kind, recordId, loss: id }),
+    write: (file, text) => writeFiles(folder, { [file]: text }),
     /** Gives a form's `save(edits)` and `withdraw()`. */
     async open(kind, id) {
       const { values: was } = await call(`/${kind}?id=${id}`);
@@ -206,6 +211,73 @@ test('of two editors on one article, neither’s text is written over unseen', a
   assert.equal((await ana.save({ author: 'Ana' })).reason, 'withdrawn');
 });
 
+test('of two editors who add one injury at once, the second is asked', async (t) => {
+  const desk = await deskWith(t);
+  const answers = await Promise.all(
+    ['Tobillo', 'Pie'].map((reason) => desk.post('availability', { values: { ...NOTE, reason } })),
+  );
+  assert.deepEqual(answers.map(({ reason }) => reason).sort(), ['duplicate', undefined]);
+  await desk.post('availability', { values: { ...NOTE, player: '3' } });
+  await desk.post('availability', { values: NOTE, isConfirmed: true });
+  assert.equal(desk.filesIn('availability').length, 3);
+});
+
+test('text that an old copy drops is named across a restart, and comes back once beside the hand’s edit', async (t) => {
+  const desk = await deskWith(t);
+  const opening = 'Maruecos ganó en Atlanta, y ya espera rival en la segunda ronda.';
+  const { id } = await desk.post('articles', { values: { ...ARTICLE, body: opening } });
+  const file = `articles/${id}.md`;
+  const oldCopy = desk.read(file);
+  await (await desk.open('articles', id)).save({ title: 'Nuevo', body: `${opening}\n\nCuesta $& más.` });
+  assert.deepEqual(await desk.losses(), []);
+  const saved = desk.read(file);
+
+  desk.write(file, oldCopy.replace('Maruecos', 'Marruecos'));
+  await desk.restart();
+  assert.equal((await (await desk.open('articles', id)).save({ body: 'Otro.' })).reason, 'lostFirst');
+  const [loss] = await desk.losses();
+  assert.deepEqual([loss.entries[0].editor, loss.entries[0].entry.fields], ['Ana', ['title', 'body']]);
+  await Promise.all([desk.answer('restore', loss), desk.answer('restore', loss)]);
+  assert.equal(desk.read(file), saved.replace('Maruecos', 'Marruecos'));
+  assert.deepEqual(await desk.losses(), []);
+
+  desk.write(file, saved.replace('Nuevo', 'A mano').replace('Cuesta', 'Vale'));
+  assert.deepEqual(await desk.losses(), []);
+});
+
+test('a lost amount can be left out, and a withdrawal that an old copy undoes is named', async (t) => {
+  const oldCopy = 'amount: 5\nupdatedAt: 2026-06-20T10:00Z\ncurrency: USD\n';
+  const desk = await deskWith(t, { 'jackpot.yaml': oldCopy });
+  await (await desk.open('jackpot', 'jackpot')).save({ amount: '1.500,50' });
+  desk.write('jackpot.yaml', oldCopy);
+  const [loss] = await desk.losses();
+  await desk.answer('dismiss', loss);
+  await desk.answer('restore', loss);
+  assert.deepEqual([await desk.losses(), desk.read('jackpot.yaml')], [[], oldCopy]);
+
+  await (await desk.open('jackpot', 'jackpot')).withdraw();
+  desk.write('jackpot.yaml', oldCopy);
+  await desk.answer('restore', ...(await desk.losses()));
+  assert.ok(!desk.filesIn('.').includes('jackpot.yaml'));
+  desk.write('jackpot.yaml', 'amount: 9\nupdatedAt: 2026-06-23T10:00Z\ncurrency: USD\n');
+  assert.deepEqual(await desk.losses(), []);
+});
+
+test('a replacement that an old copy drops comes back, even after the newcomer has played', async (t) => {
+  const desk = await deskWith(t);
+  const oldCopy = desk.read('teams/mar.yaml');
+  await desk.post('teams', { values: REPLACEMENT });
+  desk.write('matches/m50.yaml', winBy(1));
+  desk.write('teams/mar.yaml', oldCopy);
+  await desk.answer('restore', ...(await desk.losses()));
+  assert.equal((await desk.feed()).match('m50').events[0].playerName, 'Omar Nuevo');
+  assert.deepEqual(await desk.losses(), []);
+
+  desk.write('teams/mar.yaml', oldCopy);
+  await desk.answer('dismiss', ...(await desk.losses()));
+  assert.deepEqual([await desk.losses(), desk.read('teams/mar.yaml')], [[], oldCopy]);
+});
+
 test('a refusal names its field and cause, and writes nothing', async (t) => {
   const desk = await deskWith(t);
   for (const [kind, values, expected] of [
@@ -247,7 +319,8 @@ test('a value that a hand got wrong is mended in the form, and an unreadable fil
 test('a title never chooses where its file goes', async (t) => {
   const desk = await deskWith(t);
   const titles = ['../../jackpot', 'constructor', '🇲🇦', '~', 'a.yaml.tmp', 'ñ'.repeat(200), '~'];
-  for (const title of titles) await desk.post('articles', { values: { ...ARTICLE, title } });
+  for (const title of titles)
+    await desk.post('articles', { values: { ...ARTICLE, title }, isConfirmed: true });
   for (const file of desk.filesIn('articles')) assert.match(file, /^[a-z0-9][a-z0-9-]{5,70}\.md$/);
   assert.deepEqual(
     (await desk.feed())
@@ -318,6 +391,24 @@ test('a phone’s photo is turned upright, loses its location, and is kept once'
   assert.match((await desk.feed()).article(id).imageUrl, /^\/pictures\//);
   for (const format of ['png', 'webp'])
     assert.ok((await desk.upload(await photo()[format]().toBuffer())).name);
+});
+
+test('at the limit, old uploads that no article names make room for a photo', async (t) => {
+  const { maxFiles } = KINDS.pictures;
+  KINDS.pictures.maxFiles = 4;
+  t.after(() => (KINDS.pictures.maxFiles = maxFiles));
+  const kept = ['photo-new.webp', 'photo-used.webp', 'portada.webp'];
+  const desk = await deskWith(t, {
+    ...Object.fromEntries([...kept, 'photo-old.webp'].map((name) => [`pictures/${name}`, ''])),
+    'articles/rota.md': 'image: photo-used.webp',
+  });
+  for (const name of desk.filesIn('pictures')) {
+    const time = new Date(name === 'photo-new.webp' ? NOW : 0);
+    utimesSync(path.join(desk.folder, 'pictures', name), time, time);
+  }
+  const { name } = await desk.upload(await photo().jpeg().toBuffer());
+  assert.deepEqual(desk.filesIn('pictures').sort(), [...kept, name].sort());
+  assert.equal((await desk.upload(await photo().resize(9).png().toBuffer())).faults[0].code, 'tooManyFiles');
 });
 
 test('an upload that is no whole JPEG, PNG or WebP is refused, whatever it is called', async (t) => {

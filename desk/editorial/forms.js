@@ -52,6 +52,9 @@ export const FORMS = {
   },
 };
 
+/** The names of the fields in which `a` differs from `b`. */
+export const differences = (a, b) => Object.keys(a).filter((name) => a[name] !== b[name]);
+
 const LONG_TEXTS = ['body', 'rules'];
 
 /** Text as the feed would read it back, without the control characters that a paste can bring. */

@@ -13,7 +13,7 @@ import { cleanText } from './forms.js';
 
 const shirt = field.whole(99, 1);
 
-const replacementSchema = z.object({
+export const replacementSchema = z.object({
   team: field.reference,
   player: shirt,
   // The name that the editor saw on that shirt.
@@ -24,7 +24,7 @@ const replacementSchema = z.object({
 });
 
 function readReplacement(values) {
-  const given = Object.entries(values).map(([name, typed]) => [name, cleanText(typed) || undefined]);
+  const given = Object.entries(values).map(([name, typed]) => [name, cleanText(`${typed}`) || undefined]);
   const { data, error } = replacementSchema.safeParse(Object.fromEntries(given));
   if (error)
     throw invalid(...error.issues.map((issue) => ({ field: issue.path[0], ...field.causeOf(issue) })));
@@ -48,7 +48,7 @@ async function setInEach({ store, folder }, kind, records, name, text) {
   }
 }
 
-export async function replacePlayer(newsroom, { request, values }, editor) {
+export async function replacePlayer(newsroom, { request, values, isRestore }, editor) {
   const { store, journal, now } = newsroom;
   const { team: id, player, playerName, name, position, number } = readReplacement(values);
   const { content } = await store.load();
@@ -58,7 +58,10 @@ export async function replacePlayer(newsroom, { request, values }, editor) {
     squad.find((one) => one.number === player && cleanText(one.name) === playerName);
   const playerId = `${id}-${player}`;
   // His past matches need him in the squad, under his own shirt.
-  const staysInSquad = hasPlayed(playerId, deriveTournament(content, { now: now() }).matches);
+  // When a replacement is restored, whoever has played in the shirt that passed on was the newcomer.
+  const staysInSquad =
+    !(isRestore && number === player) &&
+    hasPlayed(playerId, deriveTournament(content, { now: now() }).matches);
 
   function change(before) {
     const { squad } = orRefuse('unreadable', () => KINDS.teams.read(before ?? Buffer.alloc(0), id)).record;

@@ -1,5 +1,7 @@
 // What a hand edit drops.
 import assert from 'node:assert/strict';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 import { matchFile } from '../../server/test/folders.js';
 import {
@@ -72,6 +74,17 @@ test('all that an old copy drops is named on any page, across a restart, and com
   for (const loss of (await lossesOf(colleague)).toReversed())
     await colleague.save(answerTo('restore', loss));
   assert.deepEqual([await desk.feed(), await lossesOf(desk)], [published, []]);
+});
+
+test('a deleted match is named until a copy is back, and then its entries are', async (t) => {
+  const desk = await deskWith(t);
+  const oldCopy = desk.read();
+  const faults = async () => (await desk.board()).faults.map(({ file, code }) => `${file} ${code}`);
+  await desk.save(goal('mar'));
+  rmSync(path.join(desk.folder, 'matches/m50.yaml'));
+  assert.deepEqual(await faults(), ['matches/m50.yaml matchDeleted']);
+  desk.write(oldCopy);
+  assert.deepEqual([await faults(), await namesOf(desk)], [[], ['add']]);
 });
 
 test('a finished match that has lost something is on the page of any day', async (t) => {

@@ -1,8 +1,8 @@
 // The routes behind the forms for articles, absences, transfers, the jackpot, the publisher and squads.
 import multipart from '@fastify/multipart';
 import * as z from 'zod';
-import { createContentStore } from '../../server/content/store.js';
 import { FORMS } from '../editorial/forms.js';
+import { answerLoss, listLosses } from '../editorial/losses.js';
 import { MAX_PHOTO_BYTES, savePhoto, servedPicture } from '../editorial/photos.js';
 import { listRecords, openRecord, saveRecord, withdrawRecord } from '../editorial/records.js';
 import { replacePlayer } from '../editorial/squads.js';
@@ -18,8 +18,16 @@ const saveSchema = z.object({
   id: id.optional(),
   was: values,
   values,
+  isConfirmed: z.boolean().optional(),
 });
 const withdrawalSchema = saveSchema.extend({ id });
+const answerSchema = z.object({
+  request: saveSchema.shape.request,
+  do: z.enum(['restore', 'dismiss']),
+  kind: z.enum([...Object.keys(FORMS), 'teams']),
+  recordId: id,
+  loss: z.string(),
+});
 
 function parsed(schema, body) {
   const { data, error } = schema.safeParse(body);
@@ -43,14 +51,16 @@ async function photoRoutes(app, { newsroom }) {
   });
 }
 
-export async function editorialRoutes(app, { newsroom: { folder, journal, now } }) {
-  // A store without the pictures, so that after a restart no form waits for a thousand to be rendered.
-  const store = createContentStore(folder, { kinds: ['teams', 'matches', ...Object.keys(FORMS)], now });
-  const newsroom = { folder, journal, now, store };
-
+export async function editorialRoutes(app, { newsroom }) {
   app.register(photoRoutes, { newsroom });
 
   app.get('/editorial', () => listRecords(newsroom));
+
+  app.get('/faults', async () => ({ faults: await newsroom.otherFaults(), losses: listLosses(newsroom) }));
+
+  app.post('/editorial/losses', ({ body, editor }) =>
+    answerLoss(newsroom, parsed(answerSchema, body), editor),
+  );
 
   for (const kind of Object.keys(FORMS)) {
     app.get(`/editorial/${kind}`, ({ query }) => openRecord(newsroom, kind, parsed(id, query.id)));

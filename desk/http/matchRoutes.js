@@ -1,5 +1,6 @@
 // What the page asks about matches, at addresses relative to wherever this plugin is mounted.
 import { flagFile } from '../../server/content/images.js';
+import { RULES } from '../editorial/rules.js';
 import { parseEntry } from '../entries/schema.js';
 import { fileAnswer } from './pageFiles.js';
 
@@ -11,14 +12,12 @@ export async function matchRoutes(app, { newsroom }) {
     return reply.type(type).send(bytes);
   });
 
-  app.get('/schedule', () => newsroom.schedule());
+  app.get('/schedule', async () => ({ ...(await newsroom.schedule()), rules: RULES }));
 
   app.get('/matches', async ({ query, editor }) => ({
     ...(await newsroom.board(String(query.ids ?? '').split(','))),
     editor,
   }));
-
-  app.get('/faults', async () => ({ faults: await newsroom.otherFaults() }));
 
   app.get('/matches/:id/journal', async ({ params }) => ({ entries: await newsroom.entriesOf(params.id) }));
 

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
-    <title>Mesa de partidos</title>
+    <title>Mesa del Mundial</title>
     <link rel="icon" href="desk/page/icon.svg" />
     <link rel="stylesheet" href="desk/page/theme.css" />
     <link rel="stylesheet" href="desk/page/desk.css" />

@@ -1,4 +1,4 @@
-// The match desk as an editor finds it: by roles and English labels.
+// The desk as an editor finds it: by roles and English labels.
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { inPackage } from '../../server/cli/options.js';

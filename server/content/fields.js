@@ -47,7 +47,7 @@ export const oneOf = (words) =>
     (typed, refuse) =>
       words.find((word) => simplified(word) === simplified(withoutStop(typed))) ??
       refuse('notOneOf', { words }),
-  );
+  ).meta({ words });
 
 export const yesOrNo = scalar((typed, refuse) => {
   if (/^(true|yes|s[ií])$/i.test(typed)) return true;

@@ -32,7 +32,7 @@ function useKept(key, initial) {
 }
 
 export function Desk({ board, outbox }) {
-  const { editor, teams, schedule, day, faults, otherFaults, silence } = board.state;
+  const { editor, teams, schedule, day, faults, otherFaults, otherLosses, silence } = board.state;
   const [language, setLanguage] = useKept('language', navigator.language);
   const [section, setSection] = useKept('section', SECTIONS[0]);
   // By match. Each has its own, so that a goal in one match need not wait for a lineup in the other.
@@ -73,6 +73,11 @@ export function Desk({ board, outbox }) {
     requestAnimationFrame(() => document.querySelector(`#${id} .losses`)?.scrollIntoView());
   }
 
+  function goToNewsroomLosses() {
+    setSection('newsroom');
+    scrollTo(0, 0);
+  }
+
   const tab = (name) => html`
     <button
       data-repeats
@@ -85,6 +90,11 @@ export function Desk({ board, outbox }) {
   const lossAlarm = (match) => html`
     <button key=${match.id} class="notice alarm" onClick=${() => goToLosses(match)}>
       ${words.lost.alarm(say.pairing(match, words.versus))}
+    </button>
+  `;
+  const newsroomAlarm = html`
+    <button class="notice alarm" onClick=${goToNewsroomLosses}>
+      ${words.lost.alarm(words.sections.newsroom)}
     </button>
   `;
   const card = (match) => html`
@@ -118,6 +128,7 @@ export function Desk({ board, outbox }) {
         ${showsMatches && html`<${MatchStrip} matches=${matches} />`}
         ${silence && html`<p class="notice" role="alert">${words.silence[silence]}</p>`}
         ${withLosses.slice(0, MOST_ALARMS).map(lossAlarm)}
+        ${showsMatches && otherLosses.length > 0 && newsroomAlarm}
       </div>
       <main>
         ${areFaultsFirst && faultList}

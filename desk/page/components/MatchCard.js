@@ -81,7 +81,12 @@ export function MatchCard({ match, board, outbox, faults, panel, onPanel }) {
     >
       <${Scoreboard} match=${match} isCompact=${Boolean(panel)} />
       ${panel ? form() : controls()} ${panel && unsaved}
-      <${Losses} match=${match} isBusy=${isBusy} send=${send} />
+      <${Losses}
+        losses=${match.losses}
+        nameOf=${(entry) => say.entry(match, entry)}
+        isBusy=${isBusy}
+        send=${send}
+      />
       <${Faults} title=${words.faults.title} faults=${faults} />
       ${!panel && html`<${TypedNotices} match=${match} send=${send} />`}
       ${!panel && html`<${Timeline} match=${match} open=${open} />`}

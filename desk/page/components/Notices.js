@@ -43,7 +43,7 @@ export function Unsaved({ match, messages, outbox }) {
       ? action(words.question.yes, () => outbox.deliver(message, confirmedEntry(entry, refusal)))
       : action(receipt.again, () => outbox.deliver(message));
     return html`
-      <div key=${entry.request} class="notice failed" role="alert">
+      <div key=${entry.request} class="notice ${refusal && !refusal.question ? 'failed' : ''}" role="alert">
         <p>
           <strong>${say.entry(match, entry)}</strong>
           <small>${state} ${refusal && say.refusal(refusal, { match })}</small>
@@ -56,10 +56,9 @@ export function Unsaved({ match, messages, outbox }) {
 }
 
 /** What a hand edit has dropped. It is on every editor's page until one of them answers. */
-export function Losses({ match, isBusy, send }) {
+export function Losses({ losses, nameOf, isBusy, send }) {
   const { words, say } = useWords();
   const { lost } = words;
-  const { losses } = match;
   if (losses.length === 0) return null;
 
   const answers = (ids, [restore, dismiss]) => html`
@@ -69,7 +68,7 @@ export function Losses({ match, isBusy, send }) {
     </fieldset>
   `;
   // The statistics may have been saved many times over.
-  const distinct = (entries) => [...new Map(entries.map((one) => [say.entry(match, one.entry), one]))];
+  const distinct = (entries) => [...new Map(entries.map((one) => [nameOf(one.entry), one]))];
   const row = ({ id, entries }) => html`
     <li key=${id}>
       ${distinct(entries).map(([name, one]) => html`<p><strong>${name}</strong><small>${say.signature(one)}</small></p>`)}

@@ -7,6 +7,7 @@ import { useWords } from '../words/context.js';
 import { keptDrafts, newDraft } from './drafts.js';
 import { Form } from './Form.js';
 import { FORMS } from './forms.js';
+import { LostText } from './LostText.js';
 import { RecordList } from './RecordList.js';
 import { useEditorialWords } from './words/index.js';
 
@@ -75,7 +76,7 @@ export function Editorial({ board, isShown }) {
     }
     load();
     return () => (isCurrent = false);
-  }, [place, isShown]);
+  }, [place, isShown, board.state.otherLosses.length]);
 
   function goTo(next) {
     keep(PLACE, { kind: next.kind, key: next.draft?.key });
@@ -146,6 +147,7 @@ export function Editorial({ board, isShown }) {
         ${receipt && html`<p class="notice done">${receipt}</p>`}
         ${notice && html`<p class="notice">${notice}</p>`}
       </div>
+      <${LostText} board=${board} />
       ${page()}
     </div>
   `;

@@ -55,7 +55,7 @@ const Tick = ({ input, value, onChange }) =>
 
 function Options({ field, label, value, onChange }) {
   const words = useEditorialWords();
-  const options = field.options.map((option) => [option, words.options[option]]);
+  const options = (field.options ?? []).map((option) => [option, words.options[option]]);
   return html`<${Choice} label=${label} options=${options} value=${value} onChange=${onChange} />`;
 }
 

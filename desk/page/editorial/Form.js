@@ -13,8 +13,11 @@ const fieldOf = (fault, kind) =>
   kind === 'articles' && (fault.line || ['body', 'size'].includes(fault.part)) ? 'body' : fault.field;
 
 /** What a refusal says: `byField` for the fields shown, and `general` for the rest. */
-function explain({ reason, field, faults = [] }, { kind, names, words, language }) {
-  const sentence = words.refusals[reason] ?? words.refusals.defect;
+function explain({ reason, field, values, faults = [] }, { kind, names, words, say, language }) {
+  const sentence =
+    reason === 'duplicate'
+      ? words.duplicate(say.signature(values))
+      : (words.refusals[reason] ?? words.refusals.defect);
   if (names.includes(field)) return { byField: { [field]: sentence }, general: [words.refusals.invalid] };
   const [byField, general] = [{}, [sentence]];
   for (const fault of faults) {
@@ -27,7 +30,10 @@ function explain({ reason, field, faults = [] }, { kind, names, words, language 
 
 /** The one form behind every kind of record. `onClose` gets 'saved', 'withdrawn' or nothing, and the values. */
 export function Form({ opened, board, lists, onClose }) {
-  const language = useWords().words.code;
+  const {
+    say,
+    words: { code: language },
+  } = useWords();
   const words = useEditorialWords();
   const [draft, setDraft] = useState(opened);
   const [refusal, setRefusal] = useState(opened.faults && { reason: 'unreadable', faults: opened.faults });
@@ -40,9 +46,11 @@ export function Form({ opened, board, lists, onClose }) {
   const form = useRef();
 
   const { kind, id, was, values, isEdited } = draft;
-  const fields = FORMS[kind].fields.filter(({ isShown }) => !isShown || isShown(draft));
+  const fields = FORMS[kind].fields
+    .filter(({ isShown }) => !isShown || isShown(draft))
+    .map((field) => ({ ...field, ...board.state.rules[kind]?.[field.name] }));
   const names = fields.map(({ name }) => name);
-  const { byField = {}, general } = refusal ? explain(refusal, { kind, names, words, language }) : {};
+  const { byField = {}, general } = refusal ? explain(refusal, { kind, names, words, say, language }) : {};
 
   useLayoutEffect(() => {
     const first = form.current.querySelector('.entry.refused') ?? form.current.querySelector('[role=alert]');
@@ -96,6 +104,7 @@ export function Form({ opened, board, lists, onClose }) {
     }
     const refused = await send('saved', saveDraft(draft, update));
     setTheirs(refused?.reason === 'changed' ? refused.values : {});
+    if (refused?.reason === 'duplicate') update({ isConfirmed: true });
     if (refused?.reason === 'withdrawn') update({ id: undefined, was: {} });
   }
 

@@ -1,7 +1,8 @@
 // A form as it is being filled in. It is kept in the browser until it is saved or discarded.
 //
-// A draft is `{ key, kind, id, was, values, isEdited, unanswered }`. `was` is the record as the editor last saw it, and
-// `unanswered` a save that the desk may or may not have taken.
+// A draft is `{ key, kind, id, was, values, isEdited, isConfirmed, unanswered }`. `was` is the record as the editor
+// last saw it, and `unanswered` a save that the desk may or may not have taken. `isConfirmed` is set once the
+// editor has been told of a record that looks the same.
 import { ask } from '../state/ask.js';
 import { newRequestId } from '../state/outbox.js';
 import { forget, keep, keptUnder } from '../state/storage.js';
@@ -27,8 +28,8 @@ const areSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
  * it was, and what has been typed since follows as a correction, so that a record is never added twice.
  */
 export async function saveDraft(draft, update) {
-  const { kind, id, was, values } = draft;
-  const save = draft.unanswered ?? { request: newRequestId(), id, was, values };
+  const { kind, id, was, values, isConfirmed } = draft;
+  const save = draft.unanswered ?? { request: newRequestId(), id, was, values, isConfirmed };
   update({ unanswered: save });
   const result = await ask(`editorial/${kind}`, save);
   if (result.silence) return result;

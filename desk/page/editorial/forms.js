@@ -1,20 +1,20 @@
 // The fields of each form. `control` names one in Field.js, and words/ has each field's label and hint.
-import { POSITIONS } from '../../../contract/football.js';
+// Which are required, and a choice's options, come from the desk: see desk/editorial/rules.js.
 
 const sample = { name: 'sample', control: 'tick', isShown: ({ was }) => was.sample };
 
-const team = (clears) => ({ name: 'team', control: 'team', isRequired: true, alsoSets: () => clears });
+const team = (clears) => ({ name: 'team', control: 'team', alsoSets: () => clears });
 
 export const FORMS = {
   articles: {
     hasList: true,
     defaults: ({ editor }) => ({ author: editor }),
     fields: [
-      { name: 'title', control: 'sentence', isRequired: true },
-      { name: 'body', control: 'longText', isRequired: true },
+      { name: 'title', control: 'sentence' },
+      { name: 'body', control: 'longText' },
       { name: 'image', control: 'photo' },
-      { name: 'category', control: 'category', isRequired: true },
-      { name: 'author', control: 'text', isRequired: true },
+      { name: 'category', control: 'category' },
+      { name: 'author', control: 'text' },
       { name: 'publishedAt', control: 'time' },
       { name: 'important', control: 'tick' },
       sample,
@@ -25,9 +25,9 @@ export const FORMS = {
     defaults: () => ({ status: 'OUT' }),
     fields: [
       team({ player: '', expectedReturnMatchId: '' }),
-      { name: 'player', control: 'shirt', isRequired: true },
-      { name: 'status', control: 'choice', options: ['OUT', 'DOUBTFUL'], isRequired: true },
-      { name: 'reason', control: 'sentence', isRequired: true },
+      { name: 'player', control: 'shirt' },
+      { name: 'status', control: 'choice' },
+      { name: 'reason', control: 'sentence' },
       { name: 'expectedReturnMatchId', control: 'match' },
       sample,
     ],
@@ -36,13 +36,13 @@ export const FORMS = {
     hasList: true,
     defaults: () => ({ status: 'RUMOUR' }),
     fields: [
-      { ...team({ playerId: '' }), isRequired: false },
+      team({ playerId: '' }),
       { name: 'playerId', control: 'playerId', alsoSets: (player) => player && { playerName: player.name } },
-      { name: 'playerName', control: 'text', isRequired: true },
-      { name: 'fromClub', control: 'text', isRequired: true },
-      { name: 'toClub', control: 'text', isRequired: true },
+      { name: 'playerName', control: 'text' },
+      { name: 'fromClub', control: 'text' },
+      { name: 'toClub', control: 'text' },
       { name: 'feeText', control: 'text' },
-      { name: 'status', control: 'choice', options: ['RUMOUR', 'AGREED', 'OFFICIAL'], isRequired: true },
+      { name: 'status', control: 'choice' },
       { name: 'date', control: 'time' },
       sample,
     ],
@@ -50,8 +50,8 @@ export const FORMS = {
   jackpot: {
     defaults: () => ({ currency: 'USD' }),
     fields: [
-      { name: 'amount', control: 'text', inputMode: 'decimal', isRequired: true },
-      { name: 'currency', control: 'text', isRequired: true },
+      { name: 'amount', control: 'text', inputMode: 'decimal' },
+      { name: 'currency', control: 'text' },
       { name: 'howToEnter', control: 'sentence' },
       { name: 'rules', control: 'longText' },
       sample,
@@ -63,18 +63,17 @@ export const FORMS = {
       {
         name: 'player',
         control: 'shirt',
-        isRequired: true,
         alsoSets: (player) =>
           player && { playerName: player.name, position: player.position, number: String(player.number) },
       },
-      { name: 'name', control: 'text', isRequired: true },
-      { name: 'position', control: 'choice', options: POSITIONS, isRequired: true },
-      { name: 'number', control: 'text', inputMode: 'numeric', isRequired: true },
+      { name: 'name', control: 'text' },
+      { name: 'position', control: 'choice' },
+      { name: 'number', control: 'text', inputMode: 'numeric' },
     ],
   },
   publisher: {
     fields: [
-      { name: 'name', control: 'text', isRequired: true },
+      { name: 'name', control: 'text' },
       { name: 'website', control: 'text', inputMode: 'url' },
       { name: 'contact', control: 'text', inputMode: 'email' },
       sample,

@@ -12,12 +12,16 @@ export function createBoard({ onChange, onAnswer }) {
     editor: undefined,
     teams: new Map(),
     schedule: [],
+    /** Of the newsroom's forms, by kind and field. */
+    rules: {},
     day: undefined,
     /** By id. A match stays until the day is changed, so that none goes from under the editor's hand. */
     matches: new Map(),
     faults: [],
     /** Those of articles, absences and the like, which take longer to check. */
     otherFaults: [],
+    /** What hand edits have dropped from those files. */
+    otherLosses: [],
     silence: undefined,
   };
   let alsoWanted = [];
@@ -33,13 +37,14 @@ export function createBoard({ onChange, onAnswer }) {
     scheduleAt = Date.now();
     state.teams = new Map([...state.teams, ...answer.teams.map((team) => [team.id, team])]);
     state.schedule = answer.matches;
+    state.rules = answer.rules;
     state.day ??= firstDayFrom(answer.matches, answer.now);
   }
 
   async function readOtherFaults() {
     const { answer } = await ask('faults');
     if (!answer) return;
-    state.otherFaults = answer.faults;
+    Object.assign(state, { otherFaults: answer.faults, otherLosses: answer.losses });
     onChange();
   }
 
@@ -67,6 +72,7 @@ export function createBoard({ onChange, onAnswer }) {
     state,
     now,
     refresh,
+    readOtherFaults,
 
     start(matchIds) {
       alsoWanted = matchIds;

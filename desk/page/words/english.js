@@ -12,7 +12,7 @@ export const english = {
   name: 'English',
   // As in the app, the English names are the folder's own.
   teams: {},
-  title: 'Match desk',
+  title: 'World Cup desk',
   loading: 'Reading the content folder…',
   noMatches: 'No match on this day. Use the arrows, or find a match.',
   silence: {

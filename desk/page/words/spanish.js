@@ -14,7 +14,7 @@ export const spanish = {
   code: 'es',
   name: 'Español',
   teams: spanishTeamNames,
-  title: 'Mesa de partidos',
+  title: 'Mesa del Mundial',
   loading: 'Leyendo la carpeta de contenido…',
   noMatches: 'No hay partidos este día. Usa las flechas o busca un partido.',
   silence: {

@@ -39,7 +39,12 @@ export const english = {
     alreadyWithdrawn: 'Someone else has withdrawn it.',
   },
 
+  lostWithdrawal: 'Withdrawn, and back again',
+  duplicate: (by) =>
+    `Not saved: this seems to be published already (${by}). If yours is a different one, save again.`,
+
   refusals: {
+    lostFirst: 'Not saved: first put back or leave out what was lost, above.',
     invalid: 'Not saved. Check what is marked.',
     changed: 'Not saved: someone else changed the same thing. Choose what stays, and save again.',
     changedBeforeWithdrawal: 'Not withdrawn: someone else has just changed it. Look it over first.',
@@ -161,7 +166,7 @@ export const english = {
         player: ['Player leaving', 'If he has an absence, the note keeps his name.'],
         name: ['Newcomer’s name'],
         position: ['Position'],
-        number: ['Shirt number'],
+        number: ['Shirt number', 'The same one, unless the one leaving has played: then a free one.'],
       },
     },
     publisher: {

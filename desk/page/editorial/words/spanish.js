@@ -39,7 +39,12 @@ export const spanish = {
     alreadyWithdrawn: 'Otra persona ya lo retiró.',
   },
 
+  lostWithdrawal: 'Se retiró y volvió a salir',
+  duplicate: (by) =>
+    `No se guardó: parece que ya se publicó (${by}). Si lo tuyo es distinto, guarda otra vez.`,
+
   refusals: {
+    lostFirst: 'No se guardó: primero repón o deja fuera lo que se perdió, aquí arriba.',
     invalid: 'No se guardó. Revisa lo señalado.',
     changed: 'No se guardó: otra persona cambió lo mismo. Elige qué queda y guarda otra vez.',
     changedBeforeWithdrawal: 'No se retiró: otra persona acaba de cambiarlo. Revísalo primero.',
@@ -161,7 +166,7 @@ export const spanish = {
         player: ['Jugador que sale', 'Si está anotado como baja, la nota conserva su nombre.'],
         name: ['Nombre del que entra'],
         position: ['Posición'],
-        number: ['Dorsal'],
+        number: ['Dorsal', 'El mismo, salvo que el que sale ya haya jugado: entonces, uno libre.'],
       },
     },
     publisher: {
