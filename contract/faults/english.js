@@ -115,7 +115,7 @@ export const english = {
     referencePicture: 'write a picture as ![description](name of file)',
     foreignPicture: '“{{name}}” is on another server and is left out; put the file in pictures/',
     unknownPicture: 'pictures/ has no “{{name}}”, so it is left out',
-    brokenPicture: 'must be a whole image of at most {{megapixels}} megapixels ({{error}})',
+    brokenPicture: 'must be a whole image of at most {{megapixels}} megapixels',
 
     // Players
     unknownPlayer: 'unknown player: no squad in teams/ has “{{id}}”',

@@ -117,7 +117,7 @@ export const spanish = {
     referencePicture: 'escribe una imagen como ![descripción](nombre del archivo)',
     foreignPicture: '“{{name}}” está en otro servidor y no se publica; pon el archivo en pictures/',
     unknownPicture: 'pictures/ no tiene “{{name}}”, así que no se publica',
-    brokenPicture: 'debe ser una imagen completa de {{megapixels}} megapíxeles como máximo ({{error}})',
+    brokenPicture: 'debe ser una imagen completa de {{megapixels}} megapíxeles como máximo',
 
     // Players
     unknownPlayer: 'jugador desconocido: ninguna plantilla de teams/ tiene a “{{id}}”',

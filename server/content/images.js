@@ -49,11 +49,11 @@ export async function renderPicture(original) {
     const upright = sharp(original, { limitInputPixels: MAX_MEGAPIXELS * 1e6 }).autoOrient();
     const full = await fullRendition(upright, PICTURE_BOX);
     return { full, thumbnail: await rendition(within(sharp(full.bytes), THUMBNAIL_BOX)) };
-  } catch (error) {
+  } catch {
     throw new ContentError({
       part: 'picture',
       code: 'brokenPicture',
-      values: { megapixels: MAX_MEGAPIXELS, error: error.message.split('\n')[0] },
+      values: { megapixels: MAX_MEGAPIXELS },
     });
   }
 }

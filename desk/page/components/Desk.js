@@ -43,11 +43,13 @@ export function Desk({ board, outbox }) {
   const showsMatches = section === 'matches';
   const matches = inPageOrder(board.state.matches.values(), board.now());
 
-  const isOnCard = (fault) => showsMatches && matches.some((match) => isAbout(match, fault));
-  const looseFaults = [...otherFaults, ...faults.filter((fault) => !isOnCard(fault))];
   // A match that cannot be read has no card, and may be in play. Without it, or a team, slots stay empty too.
-  const isOfMissingFile = ({ kind, id }) =>
-    kind === 'teams' ? !teams.has(id) : kind === 'matches' && !schedule.some((match) => match.id === id);
+  const isOfMissingFile = ({ kind, id, code }) =>
+    code === 'matchDeleted' ||
+    (kind === 'teams' ? !teams.has(id) : kind === 'matches' && !schedule.some((match) => match.id === id));
+  const isOnCard = (fault) =>
+    showsMatches && !isOfMissingFile(fault) && matches.some((match) => isAbout(match, fault));
+  const looseFaults = [...otherFaults, ...faults.filter((fault) => !isOnCard(fault))];
   const areFaultsFirst = showsMatches ? looseFaults.some(isOfMissingFile) : otherFaults.length > 0;
   const faultList = html`<${Faults}
     title=${words.faults.elsewhere(looseFaults.length)}
@@ -103,7 +105,7 @@ export function Desk({ board, outbox }) {
       match=${match}
       board=${board}
       outbox=${outbox}
-      faults=${faults.filter((fault) => isAbout(match, fault))}
+      faults=${faults.filter((fault) => isOnCard(fault) && isAbout(match, fault))}
       panel=${panels[match.id]}
       onPanel=${(panel) => setPanels((all) => ({ ...all, [match.id]: panel }))}
     />
