@@ -146,6 +146,13 @@ test('a prediction saved during a postponement moves to a new phone, though the 
   expect(stored()).toEqual(['m53 2-1 3']);
 });
 
+test('an imported prediction that has no teams yet cannot be sent, so it does not count as unsent', async () => {
+  const phone = await onlinePhone();
+  await phone.dispatch(chooseName('Ana'));
+  await phone.importBackup(backupOf(['m53', 'm104'].map((id) => entry(id, '2026-06-24T10:00:00Z'))));
+  expect([stored().length, selectUnsentCount(phone.getState())]).toEqual([2, 1]);
+});
+
 describe('a deletion is an edit', () => {
   async function deletedAfterExport() {
     const phone = await onlinePhone();

@@ -52,7 +52,7 @@ export const family = {
   },
   changes: { added: 'New picks: {{count}}', changed: 'Changed: {{count}}', dropped: 'Withdrawn: {{count}}' },
   namesake:
-    'A player already has this name. If it is the same person on a new phone, they should import their backup and send again. With no backup, add this and remove the old row.',
+    'Another player has this name. If it is the same person on a new phone, they should import their backup and send again. With no backup, add this and remove the old row.',
   samePicks: 'The same picks as before',
   changedAfterKickoff: 'Changed, and sent after kickoff:',
   rewritten: 'Already locked in their last message, and now different. Check the chat before you add this:',

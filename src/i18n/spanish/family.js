@@ -57,7 +57,7 @@ export const family = {
     dropped: 'Retirados: {{count}}',
   },
   namesake:
-    'Ya hay un jugador con este nombre. Si es la misma persona con otro teléfono, debe importar su respaldo y enviar de nuevo. Si no tiene respaldo, agrega este y quita el anterior.',
+    'Hay otro jugador con este nombre. Si es la misma persona con otro teléfono, debe importar su respaldo y enviar de nuevo. Si no tiene respaldo, agrega este y quita el anterior.',
   samePicks: 'Los mismos pronósticos de antes',
   changedAfterKickoff: 'Cambiado y enviado con el partido ya empezado:',
   rewritten:

@@ -90,6 +90,8 @@ function compareWithHeld(message, held, context) {
   };
 }
 
+const areNamesakes = (a, b) => a.id !== b.id && a.name.toLowerCase() === b.name.toLowerCase();
+
 /**
  * What a family would want to check before taking these messages: a report on each sender's latest.
  *   status               'own', 'older', 'same' or 'full' if there is nothing to take; else 'new', 'removed' or 'newer'
@@ -97,12 +99,13 @@ function compareWithHeld(message, held, context) {
  *   changedAfterKickoff  changed picks whose match had kicked off when this message was sent
  *   rewritten            differences for matches that had kicked off when the message in hand was sent
  *   isSuggested          whether the sender starts ticked
- *   hasNamesake          whether a new sender has the name of someone in the pool, as after a change of phone
+ *   hasNamesake          whether a new sender has another player's name, as after a change of phone
  */
 export function reviewMessages(family, messages, context) {
-  const names = new Set([family.me, ...family.players].map((player) => player?.name.toLowerCase()));
+  const latest = latestOfEach(messages);
+  const everyone = [family.me, ...family.players, ...latest].filter(Boolean);
   let room = MAX_PLAYERS - 1 - family.players.length;
-  return latestOfEach(messages).map((message) => {
+  return latest.map((message) => {
     const held = family.players.find(({ id }) => id === message.id);
     if (message.id === family.me?.id) return { message, status: 'own' };
     const order = held ? compareMessages(message, held) : 1;
@@ -113,7 +116,7 @@ export function reviewMessages(family, messages, context) {
     if (status === 'new') room -= 1;
     const comparison = compareWithHeld(message, held, context);
     const isSuggested = status !== 'removed' && comparison.rewritten.length === 0;
-    const hasNamesake = status === 'new' && names.has(message.name.toLowerCase());
+    const hasNamesake = status === 'new' && everyone.some((other) => areNamesakes(other, message));
     return { message, status, ...comparison, isSuggested, hasNamesake };
   });
 }

@@ -159,6 +159,8 @@ test('a fan who sends from a new phone before importing is pointed out, and is n
     false,
   ]);
 
+  expect(reviewMessages(NO_FAMILY, [old, fresh], contextAt(9))[1].hasNamesake).toBe(true);
+
   const { family } = restoreFamily({ ...NO_FAMILY, me: fresh }, { ...NO_FAMILY, me: old });
   expect(review(family, old).status).toBe('own');
   expect(review(family, fresh).isSuggested).toBe(false);

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { byKickoff, hasResult, isUnderWay } from '../../../../contract';
-import { alignedTo, isTooLate, roundOrder } from '../../../pool';
+import { alignedTo, hasTeams, isTooLate, roundOrder } from '../../../pool';
 import { differencesBetween, distinctNames, rank, scoreOf } from '../../../pool/family';
 import { createStableSelector } from '../../createStableSelector';
 import { selectMatchesById } from '../../feed';
@@ -27,7 +27,7 @@ export const selectSentAt = (state, id) => selectOthers(state).find((player) => 
 export const selectUnsentCount = createSelector(
   [selectMe, selectOtherPlayerCount, selectPredictions],
   (me, otherCount, predictions) =>
-    me?.name || otherCount > 0 ? differencesBetween(me?.picks ?? [], predictions).length : 0,
+    me?.name || otherCount > 0 ? differencesBetween(me?.picks ?? [], predictions.filter(hasTeams)).length : 0,
 );
 
 const selectorOfNames = (nameOf) =>

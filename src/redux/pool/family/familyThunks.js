@@ -1,4 +1,4 @@
-import { guardedKey, PoolError } from '../../../pool';
+import { guardedKey, hasTeams, PoolError } from '../../../pool';
 import {
   cleanName,
   decodeFamily,
@@ -60,7 +60,7 @@ export const sendPicks = (send) =>
         return withMyFields(family, { serial: Math.max(family.me.serial + 1, Math.floor(now / SECOND)) });
       }),
     );
-    const picks = predictions.filter(({ homeTeamId }) => homeTeamId);
+    const picks = predictions.filter(hasTeams);
     if (await send({ ...me, sentAt: now, picks }))
       await dispatch(storedFamily.update((family) => withMyFields(family, { picks })));
   });
