@@ -18,20 +18,24 @@ i18n.init({
   resources: { en: { translation: english }, es: { translation: spanish } },
   // Most readers' language, which shows only if the store cannot open to give the fan's.
   lng: 'es',
-  fallbackLng: 'en',
+  // A test holds the two catalogues to the same keys.
+  fallbackLng: false,
   initAsync: false,
   // React draws every string as text.
   interpolation: { escapeValue: false },
 });
 
 /** i18next's `t` behind a cache: rows ask for the same few texts over and over, and `t` is slow on Hermes. */
-export function translatorFor(language) {
-  const t = i18n.getFixedT(language);
+function cachedTranslator(lng) {
   const cache = new Map();
   return (key, values) => {
     const request = values ? key + JSON.stringify(values) : key;
     if (cache.size > MOST_CACHED_TEXTS) cache.clear();
-    if (!cache.has(request)) cache.set(request, t(key, values));
+    if (!cache.has(request)) cache.set(request, i18n.t(key, { ...values, lng, skipInterpolation: !values }));
     return cache.get(request);
   };
 }
+
+const translators = { en: cachedTranslator('en'), es: cachedTranslator('es') };
+
+export const translatorFor = (language) => translators[language];

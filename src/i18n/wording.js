@@ -8,7 +8,7 @@ import {
   playCounts,
   scoreText,
 } from '../../contract';
-import { spanishTeamNames } from '../../contract/teamNames';
+import { englishTeamNames, spanishTeamNames } from '../../contract/teamNames';
 import { MINUTE, splitSpan } from '../time';
 import { SPANISH_VENUES } from './venues';
 
@@ -51,8 +51,9 @@ export function createWording(t, language, teamsById) {
   // The feed names teams and venues in English.
   function team(id) {
     const fromFeed = teamsById[id]?.name;
-    if (fromFeed && language === 'en') return fromFeed;
-    return code(id) in spanishTeamNames ? t(`teams.${code(id)}`) : (fromFeed ?? code(id));
+    const name =
+      language === 'es' ? (spanishTeamNames[code(id)] ?? fromFeed) : (fromFeed ?? englishTeamNames[code(id)]);
+    return name ?? code(id);
   }
 
   // `localeCompare` sets up a collator for each pair, which is slow on Hermes.

@@ -1,4 +1,3 @@
-import { spanishTeamNames } from '../../../contract/teamNames';
 import { alerts } from './alerts';
 import { common } from './common';
 import { feed } from './feed';
@@ -8,7 +7,6 @@ import { privacy } from './privacy';
 import { scores } from './scores';
 
 export const spanish = {
-  teams: spanishTeamNames,
   ...common,
   ...feed,
   ...scores,
