@@ -9,6 +9,7 @@ import { useContext, useEffect, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useWording } from '../components/common';
+import { WithPaper } from '../components/shell';
 import { selectPublisher, watchOpenedAlerts } from '../redux';
 import { screens } from '../screens';
 import { ThemeContext } from '../theme';
@@ -28,6 +29,7 @@ const linking = {
 
 const styles = StyleSheet.create({ card: { flex: 1 } });
 const screenOptions = { headerShown: false, cardStyle: styles.card };
+const withPaper = ({ children }) => <WithPaper>{children}</WithPaper>;
 
 /** Always a fresh screen. It takes the place of one for the same thing, so that a match's alerts do not pile up. */
 function openAlert(target) {
@@ -67,7 +69,7 @@ export function Navigation() {
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(STACK_ROUTES).map((name) => (
-          <Stack.Screen key={name} name={name} getComponent={screens[name]} />
+          <Stack.Screen key={name} name={name} getComponent={screens[name]} layout={withPaper} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,54 +1,11 @@
-import { configureFonts } from 'react-native-paper';
-// Paper's Babel plugin cannot find these two by name, and would then bundle all of Paper.
-import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
-import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme';
 import { rolesFor } from './roles';
-import { REGULAR, STRONG } from './type';
 
 /** The thumb-sized minimum for anything that can be tapped. */
 export const TARGET = 48;
 export const GUTTER = 12;
 export const RADIUS = 10;
 
-// Each weight is its own font file, so none asks the system to embolden it.
-const face = (fontFamily) => ({ fontFamily, fontWeight: 'normal', letterSpacing: 0 });
-const fonts = configureFonts({ config: face(REGULAR) });
-for (const variant of ['titleLarge', 'titleMedium', 'headlineSmall'])
-  Object.assign(fonts[variant], face(STRONG));
-fonts.labelLarge = { ...fonts.labelLarge, ...face(STRONG), fontSize: 16 };
-fonts.bodyMedium = { ...fonts.bodyMedium, fontSize: 15 };
-
-function createTheme(base) {
-  const roles = rolesFor(base.dark);
-  const opposite = rolesFor(!base.dark);
-  const elevation = Object.fromEntries(
-    Object.keys(base.colors.elevation).map((level) => [level, roles.surface]),
-  );
-  return {
-    ...base,
-    roundness: 3,
-    fonts,
-    roles,
-    // Paper's names for the same roles.
-    colors: {
-      ...base.colors,
-      primary: roles.primary,
-      onPrimary: roles.onPrimary,
-      background: roles.background,
-      surface: roles.surface,
-      surfaceVariant: roles.primarySoft,
-      onSurface: roles.text,
-      onSurfaceVariant: roles.muted,
-      outline: roles.outline,
-      outlineVariant: roles.divider,
-      error: roles.danger,
-      inverseSurface: opposite.pressed,
-      inverseOnSurface: opposite.text,
-      inversePrimary: opposite.primary,
-      backdrop: 'rgba(0, 0, 0, 0.6)',
-      elevation: { ...elevation, level0: 'transparent' },
-    },
-  };
-}
-
-export const themes = { light: createTheme(MD3LightTheme), dark: createTheme(MD3DarkTheme) };
+export const themes = {
+  light: { dark: false, roles: rolesFor(false) },
+  dark: { dark: true, roles: rolesFor(true) },
+};

@@ -4,18 +4,14 @@ import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { useSystemScheme } from '../../device';
 import { selectLanguage, selectSettings } from '../../redux';
 import { FontScaleContext, ThemeContext, themes } from '../../theme';
-import { Icon } from '../common/Icon';
 import { useSplashUntilFonts } from './useSplashUntilFonts';
 
 // The splash stays until the stored theme and scores can be drawn.
 preventAutoHideAsync();
-
-const paperSettings = { icon: Icon };
 
 /** Gives its children the theme and the fonts, and paints the system's bars to match. */
 export function Appearance({ children }) {
@@ -33,12 +29,10 @@ export function Appearance({ children }) {
   return (
     <ThemeContext value={theme}>
       <FontScaleContext value={fontScale}>
-        <PaperProvider theme={theme} settings={paperSettings}>
-          <StatusBar style="light" />
-          {/* The style names the colour of the buttons, not of the bar. */}
-          {Platform.OS === 'android' && <NavigationBar style={isDark ? 'light' : 'dark'} />}
-          {isReady && children}
-        </PaperProvider>
+        <StatusBar style="light" />
+        {/* The style names the colour of the buttons, not of the bar. */}
+        {Platform.OS === 'android' && <NavigationBar style={isDark ? 'light' : 'dark'} />}
+        {isReady && children}
       </FontScaleContext>
     </ThemeContext>
   );

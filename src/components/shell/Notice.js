@@ -1,14 +1,16 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { Snackbar, ThemeProvider } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import { noticeDismissed, restorePrediction } from '../../redux';
+import { usePaperTheme } from '../../theme';
 import { SECOND } from '../../time';
 import { useWording } from '../common/useWording';
 
 export function Notice({ notice }) {
   const dispatch = useDispatch();
   const { t } = useWording();
+  const paperTheme = usePaperTheme();
   const dismiss = useCallback(() => dispatch(noticeDismissed(notice.id)), [dispatch, notice]);
 
   const message = t(notice.key, notice.values);
@@ -19,15 +21,17 @@ export function Notice({ notice }) {
   // A long message needs time to be read, and an undo time to be found.
   const duration = undo || message.length > 40 ? 9 * SECOND : 2.5 * SECOND;
   return (
-    <Snackbar
-      visible
-      duration={duration}
-      action={undo}
-      onDismiss={dismiss}
-      wrapperStyle={[styles.aboveTabs, !undo && styles.passive]}
-    >
-      {message}
-    </Snackbar>
+    <ThemeProvider theme={paperTheme}>
+      <Snackbar
+        visible
+        duration={duration}
+        action={undo}
+        onDismiss={dismiss}
+        wrapperStyle={[styles.aboveTabs, !undo && styles.passive]}
+      >
+        {message}
+      </Snackbar>
+    </ThemeProvider>
   );
 }
 

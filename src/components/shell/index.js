@@ -3,3 +3,4 @@ export { FailureScreen } from './FailureScreen';
 export { NoticeBar } from './NoticeBar';
 export { usePrivacy } from './usePrivacy';
 export { useRecovery } from './useRecovery';
+export { WithPaper } from './WithPaper';
