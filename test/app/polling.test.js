@@ -57,8 +57,9 @@ describe('the schedule', () => {
     expect(timesOf(TODAY)).toEqual([30, 60, 90, 120, 150, 180, 210, 240, 270, 330]);
     for (const path of ['/matches/m49', '/matches/m50'])
       expect(timesOf(path)).toEqual([0, 30, 60, 90, 120, 150, 180, 210, 240, 270, 300, 330]);
-    expect(timesOf('/matches')).toEqual([0, 300]);
-    // Two goals come in this time. The tables follow each, and again in case a shared cache lagged.
+    // Two goals come in this time. The bracket as it stands follows each, a poll later.
+    expect(timesOf('/matches')).toEqual([0, 90, 300, 330]);
+    // The tables follow at once, and again in case a shared cache lagged.
     expect(timesOf('/standings')).toEqual([0, 60, 90, 300, 330]);
   });
 
@@ -97,6 +98,15 @@ describe('the schedule', () => {
       for (const path of ['/standings', '/scorers', '/teams/bra', '/matches/m49'])
         expect(await phone.shown(path)).toEqual(comparable(await feed.get(path)));
     }
+  });
+
+  test('the teams that the bracket would get follow a goal at the poll after it', async () => {
+    feed.freeze();
+    const phone = await launchStore();
+    for (let goal = 0; goal < 2; goal += 1)
+      await feed.addEvent('m49', { ...brazilGoal, teamId: 'sco', playerId: 'sco-4' });
+    await pass(MINUTE, 10 * SECOND);
+    expect(await phone.shown('/matches')).toEqual(comparable(await feed.get('/matches')));
   });
 
   test('a detail from a lagging copy does not take back the goal that the day has shown', async () => {

@@ -10,6 +10,7 @@ import { selectPage } from './pageSlices';
 const SCORE_FIELDS = ['homeScore', 'awayScore', 'homeRedCards', 'awayRedCards'];
 
 const isOver = ({ status }) => status === 'FINISHED';
+const hasProspects = ({ homeAsItStands, awayAsItStands }) => homeAsItStands || awayAsItStands;
 
 // A feed with only the core routes has no packs and no totals.
 const thoseHeld = (state, wanted) => wanted.filter((path) => selectPage(state, path));
@@ -21,14 +22,17 @@ function followScores({ payload: { changes } }, { getState, extra: { poller, str
     const hasScoreChanged = SCORE_FIELDS.some((field) => before[field] !== match[field]);
     if (before.status !== match.status || (hasScoreChanged && isOver(match)))
       poller.pollTwice(thoseHeld(getState(), [paths.packs, paths.totals]));
+    if (!hasScoreChanged && before.status === match.status) continue;
+    // A result fills the bracket's slots, and any play moves those held as it stands. Asked for at once, a
+    // lagging list would take the change back.
+    if (isOver(before) || isOver(match) || selectMatches(getState()).some(hasProspects))
+      poller.recheck([paths.matches]);
     if (!hasScoreChanged && isOver(before) === isOver(match)) continue;
 
     stream.distrustLateOpening();
     const pages = [paths.match(match.id), ...SIDES.map((side) => paths.team(match[`${side}TeamId`]))];
     const shown = poller.watchedPaths().filter((path) => pages.includes(path));
     poller.pollTwice([paths.standings, paths.scorers, ...thoseHeld(getState(), [paths.totals]), ...shown]);
-    // A result also fills the bracket's slots. Asked for at once, a lagging list would take the result back.
-    if (isOver(before) || isOver(match)) poller.recheck([paths.matches]);
   }
 }
 
