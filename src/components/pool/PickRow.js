@@ -54,7 +54,7 @@ export function MatchPicks({ id }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', minHeight: 40, gap: 0, columnGap: 8, paddingVertical: 4 },
+  row: { flexWrap: 'wrap', alignContent: 'center', minHeight: 40, gap: 0, columnGap: 8, paddingVertical: 4 },
   ownLine: { width: '100%' },
   title: { flex: 1 },
   points: { minWidth: 44, alignItems: 'flex-end' },

@@ -10,14 +10,14 @@ import { GUTTER, TARGET, themedStyles, useTextScale } from '../../theme';
 
 const TONES = { empty: 'muted', unsaved: 'warningText', saved: 'accentText' };
 
-function Inputs({ match, draft, saved, when, onUsualScore }) {
+function Inputs({ match, draft, saved, when, onUsualScore, onHeight }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { t, round, matchLine } = useWording();
   const named = { match: matchLine(match, t('match.versus')) };
   return (
-    <View style={styles.inputs}>
+    <View style={styles.inputs} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
       <ScoreInputs match={match} score={draft ?? saved} onUsualScore={onUsualScore} />
       <View style={styles.links}>
         <Tappable
@@ -47,7 +47,7 @@ function Inputs({ match, draft, saved, when, onUsualScore }) {
 }
 
 /** An open match on one line, with its inputs below while `isOpen`. A tap redraws this row alone. */
-export const EntryRow = memo(function EntryRow({ id, isOpen, onToggle, onUsualScore }) {
+export const EntryRow = memo(function EntryRow({ id, isOpen, onToggle, onUsualScore, onInputsHeight }) {
   const styles = useStyles();
   const { t, matchLine } = useWording();
   const calendar = useCalendar();
@@ -82,7 +82,16 @@ export const EntryRow = memo(function EntryRow({ id, isOpen, onToggle, onUsualSc
           </View>
         </MatchLine>
       </Tappable>
-      {isOpen && <Inputs match={match} draft={draft} saved={saved} when={when} onUsualScore={onUsualScore} />}
+      {isOpen && (
+        <Inputs
+          match={match}
+          draft={draft}
+          saved={saved}
+          when={when}
+          onUsualScore={onUsualScore}
+          onHeight={onInputsHeight}
+        />
+      )}
     </>
   );
 });

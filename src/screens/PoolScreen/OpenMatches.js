@@ -1,11 +1,11 @@
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { FeedList } from '../../components/feed';
-import { itemsByDay } from '../../components/football';
+import { itemsByDay, layoutsOf } from '../../components/football';
 import { matchLineHeight, PredictionsProblem } from '../../components/pool';
 import { paths } from '../../feed';
 import { createStableSelector, selectCalendar, selectMatchesById, selectOpenIds } from '../../redux';
-import { useTextScale } from '../../theme';
+import { TARGET, useTextScale } from '../../theme';
 import { Day, DAY_HEIGHT } from './Day';
 import { EntryRow } from './EntryRow';
 import { NoneOpen } from './NoneOpen';
@@ -28,6 +28,8 @@ export const OpenMatches = memo(function OpenMatches() {
   const items = useSelector(selectItems);
   const rowHeight = matchLineHeight(useTextScale());
   const [opened, setOpened] = useState(null);
+  // The usual height, until a note under the inputs adds to it.
+  const [inputsHeight, setInputsHeight] = useState(5 * TARGET);
 
   const toggle = useCallback(
     (id) => setOpened((current) => (current?.id === id ? null : { id, isByTap: true })),
@@ -41,6 +43,12 @@ export const OpenMatches = memo(function OpenMatches() {
     },
     [store],
   );
+
+  // A browser does not report a row that only moves, so measured places would go stale as rows open and close.
+  const layouts = useMemo(() => {
+    const heightOf = ({ id }) => (id ? rowHeight + (id === opened?.id ? inputsHeight : 0) : DAY_HEIGHT);
+    return layoutsOf(items.map(heightOf));
+  }, [items, rowHeight, inputsHeight, opened]);
 
   // The open row goes near the top, under the last score. Moving on jumps there, so the inputs stay under the thumb.
   useLayoutEffect(() => {
@@ -59,7 +67,13 @@ export const OpenMatches = memo(function OpenMatches() {
 
   const renderItem = ({ item: { id, instant } }) =>
     id ? (
-      <EntryRow id={id} isOpen={id === opened?.id} onToggle={toggle} onUsualScore={moveOn} />
+      <EntryRow
+        id={id}
+        isOpen={id === opened?.id}
+        onToggle={toggle}
+        onUsualScore={moveOn}
+        onInputsHeight={setInputsHeight}
+      />
     ) : (
       <Day instant={instant} />
     );
@@ -73,6 +87,7 @@ export const OpenMatches = memo(function OpenMatches() {
         path={paths.matches}
         data={items}
         renderItem={renderItem}
+        getItemLayout={(_, index) => layouts[index]}
         ListHeaderComponent={PredictionsProblem}
         ListEmptyComponent={items.length === 0 ? NoneOpen : null}
         initialNumToRender={10}
