@@ -30,6 +30,7 @@ const useStyles = themedStyles((roles) => ({
     paddingHorizontal: 7,
     paddingVertical: 1,
     borderRadius: 5,
+    maxWidth: '100%',
   },
   tagTitle: { fontSize: 13, flexShrink: 1 },
   primarySoft: { backgroundColor: roles.primarySoft },
