@@ -6,21 +6,28 @@ const UNFINISHED = 'unfinished';
 
 /** The system may empty an `isExpendable` folder when the phone runs short of room. */
 export function keptFolder(folderName, { isExpendable = false } = {}) {
-  const folder = new Directory(isExpendable ? Paths.cache : Paths.document, folderName);
-  const { uri } = folder;
-  const fileAt = (name) => new File(uri + name);
+  // Joining a path is slow, and a launch needs only the crests.
+  let directory;
+  const folder = () => (directory ??= new Directory(isExpendable ? Paths.cache : Paths.document, folderName));
+  const uriOf = (name) => folder().uri + name;
+  const fileAt = (name) => new File(uriOf(name));
 
   return {
     // One native call, where `list` would build an object for every file.
-    names: async () => (folder.exists ? folder.info().files.filter((name) => name !== UNFINISHED) : []),
+    names: async () =>
+      folder().exists
+        ? folder()
+            .info()
+            .files.filter((name) => name !== UNFINISHED)
+        : [],
 
-    uriOf: (name) => uri + name,
+    uriOf,
 
     readText: async (name) => withTimeLimit(fileAt(name).text()),
 
     /** A file gets its name only once it is whole, whenever the app is killed. */
     async write(name, content) {
-      folder.create({ idempotent: true });
+      folder().create({ idempotent: true });
       const unfinished = fileAt(UNFINISHED);
       unfinished.write(content);
       unfinished.moveSync(fileAt(name), { overwrite: true });
@@ -32,7 +39,7 @@ export function keptFolder(folderName, { isExpendable = false } = {}) {
     },
 
     async erase() {
-      if (folder.exists) folder.delete();
+      if (folder().exists) folder().delete();
     },
   };
 }

@@ -15,7 +15,19 @@ Intl.PluralRules ??= class {
 export const i18n = createInstance();
 
 i18n.init({
-  resources: { en: { translation: english }, es: { translation: spanish } },
+  // Behind getters, so that a launch runs only the fan's catalogue.
+  resources: {
+    en: {
+      get translation() {
+        return english;
+      },
+    },
+    es: {
+      get translation() {
+        return spanish;
+      },
+    },
+  },
   // Most readers' language, which shows only if the store cannot open to give the fan's.
   lng: 'es',
   // A test holds the two catalogues to the same keys.
