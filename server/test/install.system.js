@@ -20,9 +20,10 @@ async function assertSubcommandsRun(t, command, home) {
   await run(command, ['new-content', 'newsroom'], home);
   assert.match((await run(command, ['check-content', 'newsroom'], home)).stdout, /0 faults/);
 
+  const state = ['--state', 'state'];
   const [feed, desk] = await Promise.all(
     ['feed', 'desk'].map(async (name) => {
-      const program = await startProgram(command, [name, '--content', 'newsroom', '--port', '0'], {
+      const program = await startProgram(command, [name, '--content', 'newsroom', '--port', '0', ...state], {
         cwd: home,
       });
       t.after(program.stop);
@@ -33,7 +34,11 @@ async function assertSubcommandsRun(t, command, home) {
   const page = await ask(desk.url);
   assert.deepEqual([page.status, page.headers['content-type'].split(';')[0]], [200, 'text/html']);
 
-  const { stdout } = await run(command, ['editor', 'add', 'Ana', '--port', new URL(desk.url).port], home);
+  const { stdout } = await run(
+    command,
+    ['editor', 'add', 'Ana', '--port', new URL(desk.url).port, ...state],
+    home,
+  );
   assert.equal((await ask(`${stdout.trim()}matches`)).json().editor, 'Ana');
 }
 
