@@ -11,16 +11,14 @@ import { checkFile, invalid, orRefuse } from './checks.js';
 import { openDocument } from './document.js';
 import { cleanText } from './forms.js';
 
-const shirt = field.whole(99, 1);
-
 export const replacementSchema = z.object({
   team: field.reference,
-  player: shirt,
+  player: field.shirt,
   // The name that the editor saw on that shirt.
   playerName: field.text(),
   name: field.text(),
   position: field.oneOf(POSITIONS),
-  number: shirt,
+  number: field.shirt,
 });
 
 function readReplacement(values) {

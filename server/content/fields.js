@@ -39,6 +39,8 @@ export const whole = (limit, least = 0) =>
       : refuse('notWhole', { least, limit }),
   );
 
+export const shirt = whole(99, 1);
+
 // A phone's keyboard adds a full stop after two spaces, and no keyword or id ends in one.
 const withoutStop = (typed) => typed.replace(/(?<=\w)[.,;]+$/, '');
 

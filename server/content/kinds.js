@@ -39,7 +39,7 @@ const articleFields = {
 
 const availabilityFields = {
   team: field.reference,
-  player: field.whole(99, 1),
+  player: field.shirt,
   playerName: field.text().optional(),
   status: field.oneOf(['OUT', 'DOUBTFUL']),
   reason: field.text(300),

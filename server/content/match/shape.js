@@ -15,7 +15,7 @@ import * as field from '../fields.js';
 import { each, entries, entry, group, freeText } from './readers.js';
 import { rescueGoal, rescueKick } from './rescue.js';
 
-const shirt = field.whole(99, 1);
+const { shirt } = field;
 const tally = field.whole(99);
 const minutes = field.row(field.matchMinute, 99);
 const stamp = field.instant.transform((iso) => Date.parse(iso));
