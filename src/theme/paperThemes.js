@@ -4,7 +4,7 @@ import { configureFonts } from 'react-native-paper';
 import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
 import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme';
 import { ThemeContext } from './hooks';
-import { rolesFor } from './roles';
+import { themes } from './themes';
 import { REGULAR, STRONG } from './type';
 
 // Each weight is its own font file, so none asks the system to embolden it.
@@ -15,9 +15,7 @@ for (const variant of ['titleLarge', 'titleMedium', 'headlineSmall'])
 fonts.labelLarge = { ...fonts.labelLarge, ...face(STRONG), fontSize: 16 };
 fonts.bodyMedium = { ...fonts.bodyMedium, fontSize: 15 };
 
-function createTheme(base) {
-  const roles = rolesFor(base.dark);
-  const opposite = rolesFor(!base.dark);
+function createTheme(base, { roles }, { roles: opposite }) {
   const elevation = Object.fromEntries(
     Object.keys(base.colors.elevation).map((level) => [level, roles.surface]),
   );
@@ -47,6 +45,7 @@ function createTheme(base) {
   };
 }
 
-const [light, dark] = [MD3LightTheme, MD3DarkTheme].map(createTheme);
+const light = createTheme(MD3LightTheme, themes.light, themes.dark);
+const dark = createTheme(MD3DarkTheme, themes.dark, themes.light);
 
 export const usePaperTheme = () => (useContext(ThemeContext).dark ? dark : light);
